@@ -1,0 +1,74 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+
+const DEV_IMPORTS = {
+  group: ['**/dev/**'],
+  message: 'src/ must not depend on dev/.',
+};
+
+const NATIVE_IMPORTS = {
+  group: [
+    './native/**',
+    '../**/native/**',
+    '@notifee/react-native',
+    '@react-native-async-storage/*',
+    '@react-native-community/*',
+    'react-native-bootsplash',
+    'react-native-config',
+    'react-native-haptic-feedback',
+    'react-native-keychain',
+    'react-native-localize',
+    'react-native-maps',
+    'react-native-permissions',
+    'react-native-webview',
+  ],
+  message: 'Use the interface in src/services/; index.js passes the adapter.',
+};
+
+module.exports = [
+  {
+    ignores: [
+      'android/',
+      'build/',
+      'ios/',
+      'playwright-report/',
+      'server/',
+      'src/api/generated/',
+      'test-results/',
+    ],
+  },
+  // The Flow plugin does not run on ESLint 9, and the project has no Flow code.
+  ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
+  { rules: { 'no-void': ['error', { allowAsStatement: true }] } },
+  {
+    files: ['{src,dev}/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEV_IMPORTS, NATIVE_IMPORTS] },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks Array.toSorted.' },
+        {
+          object: 'Intl',
+          property: 'RelativeTimeFormat',
+          message: 'Hermes lacks Intl.RelativeTimeFormat.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['index.js', 'src/native/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+  },
+];
