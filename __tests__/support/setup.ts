@@ -1,0 +1,6 @@
+import '../../src/locales/i18n';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

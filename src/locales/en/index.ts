@@ -1,0 +1,19 @@
+import account from './account.json';
+import common from './common.json';
+import community from './community.json';
+import history from './history.json';
+import notifications from './notifications.json';
+import prayer from './prayer.json';
+import profile from './profile.json';
+import walk from './walk.json';
+
+export const en = {
+  account,
+  common,
+  community,
+  history,
+  notifications,
+  prayer,
+  profile,
+  walk,
+};

@@ -1,0 +1,62 @@
+import type { LocationError } from '../services/location';
+import type { MapLine } from '../services/map';
+import type { Coordinate } from '../types/geo';
+import type { FinishedWalk, PrayerMarker } from '../types/walk';
+import type { ReadableStore } from '../utils/store';
+
+export interface IdleState {
+  status: 'idle';
+}
+
+export interface RecordingState {
+  status: 'active' | 'paused';
+  startedAtMs: number;
+  focus: string | null;
+  distanceM: number;
+  /** The latest usable position, for display. */
+  position: Coordinate | null;
+  /** The route for display, in short lines. Only the last line changes. */
+  routeLines: readonly MapLine[];
+  markers: PrayerMarker[];
+  locationError: LocationError | null;
+  /** True from a restore after a process kill until the next resume. */
+  wasRestored: boolean;
+  /** True while the latest storage write has failed. Recording continues in memory. */
+  hasStorageError: boolean;
+}
+
+export interface FinishedState {
+  status: 'finished';
+  walk: FinishedWalk;
+  /** `interrupted`: the process was killed and the 12-hour limit passed before the next launch. */
+  finishReason: 'user' | 'timeLimit' | 'interrupted';
+  /** True when fixes stopped for minutes, which suggests a battery restriction. */
+  hadLocationGap: boolean;
+}
+
+export type RecorderState = IdleState | RecordingState | FinishedState;
+
+export type GpsStatus = 'searching' | 'good' | 'weak';
+
+export type MarkerChanges = Partial<Pick<PrayerMarker, 'text' | 'isAnswered'>>;
+
+/** A command that does not apply to the current status does nothing. */
+export interface Recorder extends ReadableStore<RecorderState> {
+  /** Loads the walk that was unsaved when the process ended. */
+  restoreWalk(): Promise<void>;
+  startWalk(focus?: string | null): Promise<void>;
+  pauseWalk(): Promise<void>;
+  resumeWalk(): Promise<void>;
+  finishWalk(): Promise<void>;
+  discardWalk(): Promise<void>;
+  /** Stores the finished walk's note, so that a process kill does not lose it. */
+  setNote(note: string | null): Promise<void>;
+  /** Moves the finished walk to the history. On failure it rejects and keeps the walk. */
+  saveWalk(options: { isShared: boolean }): Promise<void>;
+  /** Returns null without a position, or at `MAX_MARKER_COUNT`. */
+  addMarker(): Promise<PrayerMarker | null>;
+  updateMarker(markerId: string, changes: MarkerChanges): Promise<void>;
+  removeMarker(markerId: string): Promise<void>;
+  getMovingSeconds(): number;
+  getGpsStatus(): GpsStatus;
+}

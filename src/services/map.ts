@@ -1,0 +1,55 @@
+import type { Bounds, Coordinate } from '../types/geo';
+
+/** Each shape is a native view on a phone, so a map draws no more than these. */
+export const MAX_MAP_LINES = 400;
+export const MAX_MAP_AREAS = 150;
+export const MAX_MAP_PINS = 210;
+
+export type MapCamera =
+  | { type: 'bounds'; bounds: Bounds }
+  | { type: 'center'; center: Coordinate; zoom: number };
+
+export interface MapLine {
+  id: string;
+  coordinates: Coordinate[];
+  /** `hidden` is the part of the user's own route that others do not see. */
+  variant: 'route' | 'hidden' | 'community' | 'selected';
+}
+
+export interface MapPin {
+  id: string;
+  coordinate: Coordinate;
+  variant: 'start' | 'end' | 'position' | 'prayer' | 'answeredPrayer';
+}
+
+export interface MapArea {
+  id: string;
+  coordinates: Coordinate[];
+  /** From 0 to 1. */
+  intensity: number;
+}
+
+export interface MapPadding {
+  top: number;
+  bottom: number;
+}
+
+/** A shape is drawn again only when its object identity changes. */
+export interface MapViewProps {
+  accessibilityLabel: string;
+  /** The map starts here, and moves each time the object identity changes. */
+  camera: MapCamera;
+  lines?: readonly MapLine[];
+  pins?: readonly MapPin[];
+  areas?: readonly MapArea[];
+  /** The space that floating cards cover. */
+  padding?: MapPadding;
+  /** Defaults to true. */
+  isInteractive?: boolean;
+  /** Reports the bounds inside `padding`, at first layout and after each move. */
+  onBoundsChange?(bounds: Bounds): void;
+  onUserPan?(): void;
+  onLinePress?(lineId: string): void;
+  onPinPress?(pinId: string): void;
+  onMapPress?(): void;
+}

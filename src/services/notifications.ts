@@ -1,0 +1,54 @@
+import type { Unsubscribe } from '../utils/store';
+
+export interface NotificationContent {
+  title: string;
+  body: string;
+}
+
+export interface WalkNotification extends NotificationContent {
+  /** Selects the Resume action instead of Pause. */
+  isPaused: boolean;
+}
+
+export interface WeeklySchedule {
+  /** 0 is Sunday, as in `Date.getDay`. */
+  days: number[];
+  /** Wall time as `HH:mm`. */
+  time: string;
+}
+
+export type WalkAction = 'pause' | 'resume';
+
+/** The screen that a notification press opens. */
+export type NotificationTarget =
+  'walk' | 'activeWalk' | 'finishWalk' | 'community';
+
+export interface NotificationListener {
+  /** The adapter awaits the result, because it may run in a headless task. */
+  onWalkAction(action: WalkAction): Promise<void>;
+  onReminderDelivered(): Promise<void>;
+  onPress(target: NotificationTarget): void;
+}
+
+export interface NotificationService {
+  /** On Android, the first call starts the foreground service, so the app must be visible. */
+  showWalkNotification(notification: WalkNotification): Promise<void>;
+  /** Also stops the foreground service. */
+  hideWalkNotification(): Promise<void>;
+  scheduleFinishPrompt(
+    timeMs: number,
+    content: NotificationContent,
+  ): Promise<void>;
+  cancelFinishPrompt(): Promise<void>;
+  /** Replaces all scheduled reminders. */
+  scheduleReminders(
+    schedule: WeeklySchedule,
+    content: NotificationContent,
+  ): Promise<void>;
+  cancelReminders(): Promise<void>;
+  showCommunityNotification(
+    id: string,
+    content: NotificationContent,
+  ): Promise<void>;
+  addListener(listener: NotificationListener): Unsubscribe;
+}

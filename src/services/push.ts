@@ -1,0 +1,13 @@
+import type { Unsubscribe } from '../utils/store';
+import type { NotificationContent } from './notifications';
+
+export interface PushMessage extends NotificationContent {
+  id: string;
+}
+
+export interface PushGateway {
+  register(token: string): Promise<void>;
+  unregister(): Promise<void>;
+  /** A message counts as delivered once `listener` resolves. */
+  onMessage(listener: (message: PushMessage) => Promise<void>): Unsubscribe;
+}

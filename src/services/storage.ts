@@ -1,0 +1,18 @@
+/** Each batch call is one transaction. Separate calls may run concurrently. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+/** Holds the session token in the platform keychain. */
+export interface TokenStorage {
+  /** Returns null when the token is absent or cannot be decrypted. */
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}

@@ -1,0 +1,12 @@
+export interface Coordinate {
+  latitude: number;
+  longitude: number;
+}
+
+/** `west > east` means that the box crosses the antimeridian. */
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}

@@ -1,0 +1,16 @@
+import type { z } from 'zod';
+
+/** Returns null when `json` is absent, malformed, or does not match `schema`. */
+export function parseStoredJson<Value>(
+  schema: z.ZodType<Value>,
+  json: string | null,
+): Value | null {
+  if (json === null) {
+    return null;
+  }
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
