@@ -1,0 +1,106 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { i18n } from '../locales/i18n';
+import type { Services } from '../services';
+import type { WeeklySchedule } from '../services/notifications';
+import { parseStoredJson } from '../utils/parseStoredJson';
+import { createStore, type ReadableStore } from '../utils/store';
+
+const STORAGE_KEY = 'reminders';
+
+const storedSettingsSchema = z.object({
+  formatVersion: z.literal(1),
+  settings: z.object({
+    isEnabled: z.boolean(),
+    days: z.array(z.int().min(0).max(6)),
+    time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  }),
+});
+
+export interface ReminderSettings extends WeeklySchedule {
+  isEnabled: boolean;
+}
+
+export interface ReminderState extends ReminderSettings {
+  /** True while reminders are enabled but the system does not show them. */
+  isBlocked: boolean;
+}
+
+/** Reminders belong to the phone, so guests have them too. */
+export interface Reminders extends ReadableStore<ReminderState> {
+  /** Reads the stored settings. It must complete before the other methods are called. */
+  loadReminders(): Promise<void>;
+  /** Applies `changes` at once, and rejects if they could not be stored or scheduled. */
+  updateReminders(changes: Partial<ReminderSettings>): Promise<void>;
+  /** Checks the permission and extends the schedule. Call it on foregrounding and on delivery. */
+  refreshReminders(): Promise<void>;
+}
+
+const INITIAL_STATE: ReminderState = {
+  isEnabled: false,
+  days: [1, 3, 6],
+  time: '07:30',
+  isBlocked: false,
+};
+
+export function createReminders({
+  storage,
+  notifications,
+  permissions,
+}: Pick<Services, 'storage' | 'notifications' | 'permissions'>): Reminders {
+  const store = createStore(INITIAL_STATE);
+  const enqueueTask = pLimit(1);
+
+  function mergeState(changes: Partial<ReminderState>): void {
+    store.setState({ ...store.getState(), ...changes });
+  }
+
+  function writeSettings(): Promise<void> {
+    const { isEnabled, days, time } = store.getState();
+    return storage.setItem(
+      STORAGE_KEY,
+      JSON.stringify({ formatVersion: 1, settings: { isEnabled, days, time } }),
+    );
+  }
+
+  async function applySchedule(): Promise<void> {
+    const { isEnabled, days, time } = store.getState();
+    if (!isEnabled) {
+      mergeState({ isBlocked: false });
+      return notifications.cancelReminders();
+    }
+    const hasAccess = await permissions.checkNotificationAccess('reminders');
+    mergeState({ isBlocked: !hasAccess });
+    if (!hasAccess) {
+      // iOS rejects a notification request without authorization.
+      return notifications.cancelReminders();
+    }
+    return notifications.scheduleReminders(
+      { days, time },
+      {
+        title: i18n.t('notifications.reminder.title'),
+        body: i18n.t('notifications.reminder.body'),
+      },
+    );
+  }
+
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    async loadReminders() {
+      const json = await storage.getItem(STORAGE_KEY);
+      mergeState(parseStoredJson(storedSettingsSchema, json)?.settings ?? {});
+    },
+    updateReminders(changes) {
+      mergeState(changes);
+      return enqueueTask(async () => {
+        await writeSettings();
+        if (changes.isEnabled) {
+          await permissions.requestNotificationAccess('reminders');
+        }
+        await applySchedule();
+      });
+    },
+    refreshReminders: () => enqueueTask(applySchedule),
+  };
+}
