@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import type { LocationFix } from '../../src/services/location';
+import { numberCellSchema, parseCsv } from './parseCsv';
+
+function createDegreesSchema(limit: number): z.ZodType<number> {
+  return numberCellSchema.refine(degrees => Math.abs(degrees) <= limit, {
+    error: `must be between -${limit} and ${limit}`,
+  });
+}
+
+const trackRowSchema = z.object({
+  t: z.iso.datetime({
+    offset: true,
+    error: 'must be an RFC 3339 time such as 2027-01-07T08:00:00Z',
+  }),
+  lat: createDegreesSchema(90),
+  lng: createDegreesSchema(180),
+  accuracy_m: numberCellSchema,
+  speed_mps: z.preprocess(cell => cell || null, numberCellSchema.nullable()),
+});
+
+/** Parses the columns `t,lat,lng,accuracy_m,speed_mps`. An empty or negative speed is unknown. */
+export function parseTrackCsv(text: string): LocationFix[] {
+  const rows = parseCsv(text, trackRowSchema);
+  if (rows.length === 0) {
+    throw new Error('the track must contain at least 1 fix, got 0');
+  }
+  return rows.map(row => ({
+    timeMs: Date.parse(row.t),
+    latitude: row.lat,
+    longitude: row.lng,
+    accuracyM: row.accuracy_m,
+    speedMps:
+      row.speed_mps !== null && row.speed_mps >= 0 ? row.speed_mps : null,
+  }));
+}
