@@ -1,0 +1,16 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: {
+    path: 'src/api/generated',
+    // The client runtime refers to DOM types that React Native does not declare.
+    header: ({ defaultValue }) => ['// @ts-nocheck', ...defaultValue],
+  },
+  plugins: [
+    { name: '@hey-api/client-axios', baseUrl: false, throwOnError: true },
+    '@hey-api/typescript',
+    { name: 'zod', dates: { offset: true }, requests: false },
+    { name: '@hey-api/sdk', client: false, validator: { response: 'zod' } },
+  ],
+});

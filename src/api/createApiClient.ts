@@ -1,0 +1,59 @@
+import { HttpStatusCode, type AxiosError } from 'axios';
+import { ApiError } from './ApiError';
+import type { ErrorCode } from './generated';
+import { createClient, type Client } from './generated/client';
+import { zErrorBody } from './generated/zod.gen';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+/** Error codes for responses from a reverse proxy, which have no `ErrorBody`. */
+const PROXY_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
+  [HttpStatusCode.PayloadTooLarge]: 'payload_too_large',
+  [HttpStatusCode.TooManyRequests]: 'rate_limited',
+};
+
+export type ApiClient = Client;
+
+interface ApiClientOptions {
+  baseUrl: string;
+  getToken?(): string | null;
+  /** Receives the rejected token, which may no longer be the current one. */
+  onUnauthorized?(token: string): void;
+}
+
+export function createApiClient({
+  baseUrl,
+  getToken,
+  onUnauthorized,
+}: ApiClientOptions): ApiClient {
+  const client = createClient({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    throwOnError: true,
+    auth: () => getToken?.() ?? undefined,
+  });
+
+  client.instance.interceptors.response.use(null, (axiosError: AxiosError) => {
+    const error = convertToApiError(axiosError);
+    const authorization = axiosError.config?.headers.get('Authorization');
+    if (error.code === 'unauthorized' && typeof authorization === 'string') {
+      onUnauthorized?.(authorization.replace('Bearer ', ''));
+    }
+    throw error;
+  });
+
+  return client;
+}
+
+/** Omits the axios error, whose request configuration holds the token and the body. */
+function convertToApiError({ response, message }: AxiosError): ApiError {
+  if (!response) {
+    return new ApiError({ code: 'offline', message });
+  }
+  const { status, data } = response;
+  const body = zErrorBody.safeParse(data).data ?? {
+    code: PROXY_ERROR_CODES[status] ?? 'unavailable',
+    message,
+  };
+  return new ApiError({ ...body, status });
+}
