@@ -1,0 +1,75 @@
+import type {
+  NotificationContent,
+  NotificationListener,
+  NotificationService,
+  NotificationTarget,
+  WalkAction,
+  WalkNotification,
+  WeeklySchedule,
+} from '../../src/services/notifications';
+import { createObjectStore, type ObjectStore } from './createObjectStore';
+
+export interface NotificationState {
+  /** Non-null while the foreground service runs. */
+  walkNotification: WalkNotification | null;
+  finishPrompt: (NotificationContent & { timeMs: number }) | null;
+  reminders: (NotificationContent & WeeklySchedule) | null;
+  communityNotifications: (NotificationContent & { id: string })[];
+}
+
+export interface FakeNotificationService
+  extends NotificationService, ObjectStore<NotificationState> {
+  emitWalkAction(action: WalkAction): Promise<void>;
+  emitReminderDelivered(): Promise<void>;
+  emitPress(target: NotificationTarget): void;
+}
+
+export function createFakeNotificationService(): FakeNotificationService {
+  const store = createObjectStore<NotificationState>({
+    walkNotification: null,
+    finishPrompt: null,
+    reminders: null,
+    communityNotifications: [],
+  });
+  const { getState, updateState } = store;
+  const listeners = new Set<NotificationListener>();
+
+  return {
+    ...store,
+    showWalkNotification: async walkNotification =>
+      updateState({ walkNotification }),
+    hideWalkNotification: async () => updateState({ walkNotification: null }),
+    scheduleFinishPrompt: async (timeMs, content) =>
+      updateState({ finishPrompt: { ...content, timeMs } }),
+    cancelFinishPrompt: async () => updateState({ finishPrompt: null }),
+    scheduleReminders: async (schedule, content) =>
+      updateState({ reminders: { ...content, ...schedule } }),
+    cancelReminders: async () => updateState({ reminders: null }),
+    async showCommunityNotification(id, content) {
+      const otherNotifications = getState().communityNotifications.filter(
+        notification => notification.id !== id,
+      );
+      updateState({
+        communityNotifications: [...otherNotifications, { ...content, id }],
+      });
+    },
+    addListener(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    async emitWalkAction(action) {
+      await Promise.all(
+        [...listeners].map(listener => listener.onWalkAction(action)),
+      );
+    },
+    async emitReminderDelivered() {
+      await Promise.all(
+        [...listeners].map(listener => listener.onReminderDelivered()),
+      );
+    },
+    emitPress: target =>
+      listeners.forEach(listener => listener.onPress(target)),
+  };
+}
