@@ -1,0 +1,141 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createStylesHook } from '../../context/ThemeContext';
+import { radii, sizes, spacing } from '../../styles/theme';
+import { AppText } from './AppText';
+
+const DISMISS_DRAG_DISTANCE = 80;
+
+interface BottomSheetProps {
+  title: string;
+  /** Called on Android Back, a tap outside the sheet, and a downward drag. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Open while mounted. iOS presents one modal at a time, so mount one sheet at a time. */
+export function BottomSheet({
+  title,
+  onClose,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offsetY = useSharedValue(useWindowDimensions().height / 2);
+  const position = useAnimatedStyle(() => ({
+    transform: [{ translateY: offsetY.get() }],
+  }));
+
+  useEffect(() => {
+    offsetY.set(
+      withTiming(0, { duration: 220, easing: Easing.out(Easing.cubic) }),
+    );
+  }, [offsetY]);
+
+  const dragGesture = usePanGesture({
+    onUpdate: ({ translationY }) => {
+      'worklet';
+      offsetY.set(Math.max(0, translationY));
+    },
+    onDeactivate: ({ translationY }) => {
+      'worklet';
+      offsetY.set(withTiming(0));
+      if (translationY > DISMISS_DRAG_DISTANCE) {
+        scheduleOnRN(onClose);
+      }
+    },
+  });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={[
+              styles.outside,
+              { minHeight: Math.max(insets.top, sizes.touchTarget) },
+            ]}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom }, position]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: colors.scrim },
+    fill: { flex: 1 },
+    outside: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+    sheet: {
+      flexShrink: 1,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.surface,
+    },
+    header: {
+      gap: spacing.lg,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.sm,
+    },
+    handle: {
+      alignSelf: 'center',
+      width: 40,
+      height: 4,
+      borderRadius: radii.pill,
+      backgroundColor: colors.border,
+    },
+    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  }),
+);

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { createStylesHook } from '../../context/ThemeContext';
+import {
+  floatingShadow,
+  radii,
+  sizes,
+  type ColorName,
+} from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress(): void;
+  color?: ColorName;
+  /** For use over a map. */
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  color,
+  isFloating = false,
+  style,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.button, isFloating && styles.floating, style]}
+    >
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    button: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.pill,
+    },
+    floating: {
+      ...floatingShadow,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+  }),
+);

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { sizes, spacing } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+}
+
+export function getRowLabel({ title, subtitle }: RowProps): string {
+  return subtitle === undefined ? title : `${title}, ${subtitle}`;
+}
+
+/** The layout that `LinkRow`, `SwitchRow` and `RadioRow` share. */
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  isDestructive = false,
+  trailing,
+}: RowProps & { trailing?: ReactNode }): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.row}>
+      {icon && !isLargeText && (
+        <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />
+      )}
+      <View style={styles.text}>
+        <AppText color={isDestructive ? 'error' : 'text'}>{title}</AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

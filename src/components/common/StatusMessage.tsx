@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Illustration } from './Illustration';
+
+interface StatusMessageProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress(): void };
+}
+
+/** The body of an empty, error, offline or signed-out state. */
+export function StatusMessage({
+  icon,
+  title,
+  message,
+  action,
+}: StatusMessageProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Illustration icon={icon} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="textMuted" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.lg,
+  },
+  text: { gap: spacing.sm },
+  action: {
+    alignSelf: 'center',
+    minWidth: 200,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xl,
+  },
+});

@@ -1,0 +1,7 @@
+import { useRuntime } from '../context/RuntimeContext';
+import type { Preferences } from '../preferences/preferences';
+import { useStore } from './useStore';
+
+export function usePreferences(): Preferences {
+  return useStore(useRuntime().preferences);
+}

@@ -1,0 +1,7 @@
+import { useRuntime } from '../context/RuntimeContext';
+import type { WalkHistoryState } from '../offline/types';
+import { useStore } from './useStore';
+
+export function useWalkHistory(): WalkHistoryState {
+  return useStore(useRuntime().walkHistory);
+}
