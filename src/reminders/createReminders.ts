@@ -71,10 +71,6 @@ export function createReminders({
     }
     const hasAccess = await permissions.checkNotificationAccess('reminders');
     mergeState({ isBlocked: !hasAccess });
-    if (!hasAccess) {
-      // iOS rejects a notification request without authorization.
-      return notifications.cancelReminders();
-    }
     return notifications.scheduleReminders(
       { days, time },
       {
