@@ -14,6 +14,7 @@ const NATIVE_IMPORTS = {
     '@react-native-community/*',
     'react-native-bootsplash',
     'react-native-config',
+    'react-native-device-info',
     'react-native-haptic-feedback',
     'react-native-keychain',
     'react-native-localize',

@@ -1,0 +1,116 @@
+import {
+  createAccountServices,
+  type AccountServices,
+} from './account/createAccountServices';
+import {
+  createCommunityServices,
+  type CommunityServices,
+} from './community/createCommunityServices';
+import {
+  createPreferenceStore,
+  type PreferenceStore,
+} from './preferences/preferences';
+import { createRecorder } from './recording/createRecorder';
+import type { Recorder } from './recording/types';
+import { connectWalkNotification } from './recording/walkNotification';
+import { createReminders, type Reminders } from './reminders/createReminders';
+import type { Services } from './services';
+import type { NotificationTarget } from './services/notifications';
+import { createStore, type ReadableStore, type Store } from './utils/store';
+
+type StartupStatus = 'loading' | 'ready' | 'failed';
+
+/** The part of the app that runs with or without a mounted screen. */
+export interface AppRuntime extends AccountServices {
+  services: Services;
+  preferences: PreferenceStore;
+  recorder: Recorder;
+  reminders: Reminders;
+  community: CommunityServices;
+  startupStatus: ReadableStore<StartupStatus>;
+  /** The screen that a pressed notification asks for, until it is opened. */
+  notificationTarget: Store<NotificationTarget | null>;
+  /** Loads the stored state once. After a failure, another call retries. */
+  startApp(): Promise<void>;
+}
+
+export function createAppRuntime(services: Services): AppRuntime {
+  const preferences = createPreferenceStore(services.storage);
+  const accountServices = createAccountServices(services);
+  const { api, session, walkHistory } = accountServices;
+  const recorder = createRecorder({
+    services,
+    onSaveWalk: walkHistory.addWalk,
+  });
+  const reminders = createReminders(services);
+  const community = createCommunityServices({
+    services,
+    session,
+    api,
+    preferences,
+  });
+  const startupStatus = createStore<StartupStatus>('loading');
+  const notificationTarget = createStore<NotificationTarget | null>(null);
+  let startup: Promise<void> | null = null;
+
+  async function loadStoredState(): Promise<void> {
+    startupStatus.setState('loading');
+    try {
+      await Promise.all([
+        preferences.loadPreferences(),
+        session.restoreSession(),
+        recorder.restoreWalk(),
+        reminders.loadReminders(),
+      ]);
+    } catch (error) {
+      console.error('Failed to load the stored state', error);
+      startup = null;
+      startupStatus.setState('failed');
+      return;
+    }
+    startupStatus.setState('ready');
+  }
+
+  function startApp(): Promise<void> {
+    startup ??= loadStoredState();
+    return startup;
+  }
+
+  /** Before the settings are loaded, a refresh would cancel the stored schedule. */
+  async function refreshLoadedReminders(): Promise<void> {
+    if (startupStatus.getState() === 'ready') {
+      await reminders.refreshReminders();
+    }
+  }
+
+  connectWalkNotification({ recorder, services, preferences });
+  startupStatus.subscribe(refreshLoadedReminders);
+  services.isForeground.subscribe(() => {
+    if (services.isForeground.getState()) {
+      void refreshLoadedReminders();
+    }
+  });
+  services.notifications.addListener({
+    async onWalkAction(action) {
+      await startApp();
+      await (action === 'pause' ? recorder.pauseWalk() : recorder.resumeWalk());
+    },
+    async onReminderDelivered() {
+      await startApp();
+      await refreshLoadedReminders();
+    },
+    onPress: notificationTarget.setState,
+  });
+
+  return {
+    ...accountServices,
+    services,
+    preferences,
+    recorder,
+    reminders,
+    community,
+    startupStatus,
+    notificationTarget,
+    startApp,
+  };
+}

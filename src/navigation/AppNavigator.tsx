@@ -1,0 +1,80 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useRuntime } from '../context/RuntimeContext';
+import { useTheme } from '../context/ThemeContext';
+import type { AppRuntime } from '../createAppRuntime';
+import { BrowserScreen } from '../screens/BrowserScreen';
+import { CurrentWalkScreen } from '../screens/CurrentWalkScreen';
+import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { GuestWalksScreen } from '../screens/GuestWalksScreen';
+import { LocationPrimerScreen } from '../screens/LocationPrimerScreen';
+import { VisibilitySetupScreen } from '../screens/VisibilitySetupScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParams } from './types';
+import { useNotificationNavigation } from './useNotificationNavigation';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+function getInitialState({ session, recorder }: AppRuntime): InitialState {
+  if (recorder.getState().status !== 'idle') {
+    return { routes: [{ name: 'Tabs' }, { name: 'CurrentWalk' }] };
+  }
+  const isSignedOut = session.getState().status === 'signedOut';
+  return { routes: [{ name: isSignedOut ? 'Welcome' : 'Tabs' }] };
+}
+
+export function AppNavigator(): ReactElement {
+  const runtime = useRuntime();
+  const { isDark, colors } = useTheme();
+  const navigationRef = useNavigationContainerRef<RootStackParams>();
+  const [initialState] = useState(() => getInitialState(runtime));
+  const [isReady, setIsReady] = useState(false);
+  useNotificationNavigation(navigationRef, isReady);
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background },
+    };
+  }, [isDark, colors]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      initialState={initialState}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen
+          name="VisibilitySetup"
+          component={VisibilitySetupScreen}
+        />
+        <Stack.Screen name="GuestWalks" component={GuestWalksScreen} />
+        <Stack.Screen
+          name="LocationPrimer"
+          component={LocationPrimerScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="CurrentWalk"
+          component={CurrentWalkScreen}
+          options={{ gestureEnabled: false, animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="Browser" component={BrowserScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,88 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { AboutScreen } from '../screens/AboutScreen';
+import { AcrossIrelandScreen } from '../screens/AcrossIrelandScreen';
+import { BlockedWalkersScreen } from '../screens/BlockedWalkersScreen';
+import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { CommunityScreen } from '../screens/CommunityScreen';
+import { CountyScreen } from '../screens/CountyScreen';
+import { DataExportScreen } from '../screens/DataExportScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { MyMapScreen } from '../screens/MyMapScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { WalkDetailScreen } from '../screens/WalkDetailScreen';
+import { WalkScreen } from '../screens/WalkScreen';
+import { TabBar } from './TabBar';
+import type {
+  CommunityStackParams,
+  HistoryStackParams,
+  ProfileStackParams,
+  TabParams,
+} from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+const HistoryStack = createNativeStackNavigator<HistoryStackParams>();
+const CommunityStack = createNativeStackNavigator<CommunityStackParams>();
+const ProfileStack = createNativeStackNavigator<ProfileStackParams>();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function HistoryNavigator(): ReactElement {
+  return (
+    <HistoryStack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <HistoryStack.Screen name="History" component={HistoryScreen} />
+      <HistoryStack.Screen name="WalkDetail" component={WalkDetailScreen} />
+      <HistoryStack.Screen name="MyMap" component={MyMapScreen} />
+    </HistoryStack.Navigator>
+  );
+}
+
+function CommunityNavigator(): ReactElement {
+  return (
+    <CommunityStack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <CommunityStack.Screen name="Community" component={CommunityScreen} />
+      <CommunityStack.Screen
+        name="AcrossIreland"
+        component={AcrossIrelandScreen}
+      />
+      <CommunityStack.Screen name="County" component={CountyScreen} />
+    </CommunityStack.Navigator>
+  );
+}
+
+function ProfileNavigator(): ReactElement {
+  return (
+    <ProfileStack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <ProfileStack.Screen name="Profile" component={ProfileScreen} />
+      <ProfileStack.Screen
+        name="ChangePassword"
+        component={ChangePasswordScreen}
+      />
+      <ProfileStack.Screen name="DataExport" component={DataExportScreen} />
+      <ProfileStack.Screen
+        name="BlockedWalkers"
+        component={BlockedWalkersScreen}
+      />
+      <ProfileStack.Screen name="About" component={AboutScreen} />
+    </ProfileStack.Navigator>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+      <Tabs.Screen name="WalkTab" component={WalkScreen} />
+      <Tabs.Screen name="HistoryTab" component={HistoryNavigator} />
+      <Tabs.Screen name="CommunityTab" component={CommunityNavigator} />
+      <Tabs.Screen name="ProfileTab" component={ProfileNavigator} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Coordinate } from '../types/geo';
+
+export type HistoryStackParams = {
+  History: undefined;
+  WalkDetail: { localId: string };
+  MyMap: undefined;
+};
+
+export type CommunityStackParams = {
+  Community: { mapCenter: Coordinate } | undefined;
+  AcrossIreland: undefined;
+  County: { county: string };
+};
+
+export type ProfileStackParams = {
+  Profile: undefined;
+  ChangePassword: undefined;
+  DataExport: undefined;
+  BlockedWalkers: undefined;
+  About: undefined;
+};
+
+export type TabParams = {
+  WalkTab: undefined;
+  HistoryTab: NavigatorScreenParams<HistoryStackParams> | undefined;
+  CommunityTab: NavigatorScreenParams<CommunityStackParams> | undefined;
+  ProfileTab: NavigatorScreenParams<ProfileStackParams> | undefined;
+};
+
+export type AuthMode = 'signIn' | 'createAccount';
+
+export type RootStackParams = {
+  Welcome: { mode?: AuthMode } | undefined;
+  ForgotPassword: { email: string };
+  VisibilitySetup: undefined;
+  GuestWalks: { walkCount: number };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  LocationPrimer: { focus: string | null };
+  /** Shows Active walk while recording, and Summary once finished. */
+  CurrentWalk: { isFinishRequested?: boolean } | undefined;
+  Browser: { title: string; url: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;
+
+type TabStackParams = HistoryStackParams &
+  CommunityStackParams &
+  ProfileStackParams;
+
+export type TabStackScreenProps<Name extends keyof TabStackParams> =
+  CompositeScreenProps<
+    NativeStackScreenProps<TabStackParams, Name>,
+    RootScreenProps<'Tabs'>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams, TabStackParams {}
+  }
+}
