@@ -83,15 +83,22 @@ export const permissionService: PermissionService = {
       return 'servicesOff';
     }
     return Platform.OS === 'android'
-      ? convertAndroidStatuses(await checkMultiple(ANDROID_LOCATION_PERMISSIONS))
-      : convertIosStatus(await check(LOCATION_WHEN_IN_USE), checkLocationAccuracy);
+      ? convertAndroidStatuses(
+          await checkMultiple(ANDROID_LOCATION_PERMISSIONS),
+        )
+      : convertIosStatus(
+          await check(LOCATION_WHEN_IN_USE),
+          checkLocationAccuracy,
+        );
   },
   async requestLocationAccess() {
     if (!(await isLocationEnabled())) {
       return 'servicesOff';
     }
     return Platform.OS === 'android'
-      ? convertAndroidStatuses(await requestMultiple(ANDROID_LOCATION_PERMISSIONS))
+      ? convertAndroidStatuses(
+          await requestMultiple(ANDROID_LOCATION_PERMISSIONS),
+        )
       : convertIosStatus(await request(LOCATION_WHEN_IN_USE), () =>
           requestLocationAccuracy({ purposeKey: ACCURACY_PURPOSE_KEY }),
         );

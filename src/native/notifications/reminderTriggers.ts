@@ -18,7 +18,10 @@ export function isReminderId(notificationId: string): boolean {
   return notificationId.startsWith(REMINDER_ID_PREFIX);
 }
 
-function listOccurrences({ days, time }: WeeklySchedule, nowMs: number): Date[] {
+function listOccurrences(
+  { days, time }: WeeklySchedule,
+  nowMs: number,
+): Date[] {
   return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayOffset) =>
     setWallTime(addDays(nowMs, dayOffset), time),
   ).filter(date => days.includes(date.getDay()) && date.getTime() > nowMs);

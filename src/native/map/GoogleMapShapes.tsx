@@ -1,0 +1,74 @@
+import { memo, useEffect, useState } from 'react';
+import { Marker, Polygon, Polyline } from 'react-native-maps';
+import { MapPinIcon } from '../../components/map/MapPinIcon';
+import {
+  getAreaColor,
+  getLineStyle,
+} from '../../components/map/mapShapeStyles';
+import { useTheme } from '../../context/ThemeContext';
+import type { MapArea, MapLine, MapPin } from '../../services/map';
+import { LINE_ORDER } from './lineOrder';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+/** iOS rasterises a tracked marker on every frame, so tracking ends once the icon is drawn. */
+const PIN_TRACKING_MS = 1000;
+
+interface GoogleLineProps {
+  line: MapLine;
+  onPress(lineId: string): void;
+}
+
+interface GooglePinProps {
+  /** The icon is rasterised once, so a new `variant` needs a new key. */
+  pin: MapPin;
+  onPress(pinId: string): void;
+}
+
+export const GoogleArea = memo(({ area }: { area: MapArea }) => {
+  const { colors } = useTheme();
+  return (
+    <Polygon
+      coordinates={area.coordinates}
+      fillColor={getAreaColor(area.intensity, colors)}
+      strokeColor="transparent"
+      strokeWidth={0}
+    />
+  );
+});
+
+export const GoogleLine = memo(({ line, onPress }: GoogleLineProps) => {
+  const { color, width } = getLineStyle(line.variant, useTheme().colors);
+  return (
+    <Polyline
+      coordinates={line.coordinates}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={1 + LINE_ORDER.indexOf(line.variant)}
+      tappable
+      onPress={() => onPress(line.id)}
+    />
+  );
+});
+
+export const GooglePin = memo(({ pin, onPress }: GooglePinProps) => {
+  const { colors } = useTheme();
+  const [isTracking, setIsTracking] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTracking(false), PIN_TRACKING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      coordinate={pin.coordinate}
+      anchor={CENTER_ANCHOR}
+      tracksViewChanges={isTracking}
+      stopPropagation
+      onPress={() => onPress(pin.id)}
+    >
+      <MapPinIcon variant={pin.variant} colors={colors} />
+    </Marker>
+  );
+});

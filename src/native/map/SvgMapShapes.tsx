@@ -1,0 +1,112 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { G, Polyline } from 'react-native-svg';
+import irelandOutline from '../../assets/ireland-outline.json';
+import {
+  getAreaColor,
+  getLineStyle,
+} from '../../components/map/mapShapeStyles';
+import { useTheme } from '../../context/ThemeContext';
+import type { Coordinate } from '../../types/geo';
+import { LINE_ORDER } from './lineOrder';
+import { type CameraPosition, projectCoordinate } from './mapCamera';
+import type { MapRendererProps } from './types';
+
+const PROJECTION_ZOOM = 14;
+
+/** Native paths hold 32-bit floats, so the projection's centre follows the camera in steps. */
+const PROJECTION_STEP_DEGREES = 5;
+
+/** The outline is too coarse for a closer view. */
+const MAX_COASTLINE_ZOOM = 11;
+const COASTLINE_WIDTH = 1;
+
+const COASTLINE = irelandOutline[0].map(([longitude, latitude]) => ({
+  latitude,
+  longitude,
+}));
+
+interface SvgShapeProps {
+  coordinates: readonly Coordinate[];
+  projection: CameraPosition;
+  fill?: string;
+}
+
+/** Inherits its stroke, so that a camera move updates only the groups around it. */
+const SvgShape = memo(
+  ({ coordinates, projection, fill = 'none' }: SvgShapeProps) => {
+    const points = coordinates.map(coordinate => {
+      const { x, y } = projectCoordinate(coordinate, projection);
+      return `${x.toFixed(2)},${y.toFixed(2)}`;
+    });
+    return <Polyline points={points.join(' ')} fill={fill} />;
+  },
+);
+
+function roundToStep(degrees: number): number {
+  return (
+    Math.round(degrees / PROJECTION_STEP_DEGREES) * PROJECTION_STEP_DEGREES
+  );
+}
+
+interface SvgMapShapesProps extends Pick<MapRendererProps, 'lines' | 'areas'> {
+  position: CameraPosition;
+}
+
+/** Draws `position.center` at (0, 0). */
+export function SvgMapShapes({
+  lines,
+  areas,
+  position,
+}: SvgMapShapesProps): ReactElement {
+  const { colors } = useTheme();
+  const latitude = roundToStep(position.center.latitude);
+  const longitude = roundToStep(position.center.longitude);
+  const projection = useMemo(
+    () => ({ center: { latitude, longitude }, zoom: PROJECTION_ZOOM }),
+    [latitude, longitude],
+  );
+  const offset = projectCoordinate(projection.center, position);
+  const scale = 2 ** (position.zoom - PROJECTION_ZOOM);
+
+  return (
+    <G
+      transform={[scale, 0, 0, scale, offset.x, offset.y]}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {position.zoom <= MAX_COASTLINE_ZOOM && (
+        <G stroke={colors.controlBorder} strokeWidth={COASTLINE_WIDTH / scale}>
+          <SvgShape
+            coordinates={COASTLINE}
+            projection={projection}
+            fill={colors.mapRoad}
+          />
+        </G>
+      )}
+      {areas.map(area => (
+        <SvgShape
+          key={area.id}
+          coordinates={area.coordinates}
+          projection={projection}
+          fill={getAreaColor(area.intensity, colors)}
+        />
+      ))}
+      {LINE_ORDER.map(variant => {
+        const { color, width } = getLineStyle(variant, colors);
+        return (
+          <G key={variant} stroke={color} strokeWidth={width / scale}>
+            {lines
+              .filter(line => line.variant === variant)
+              .map(line => (
+                <SvgShape
+                  key={line.id}
+                  coordinates={line.coordinates}
+                  projection={projection}
+                />
+              ))}
+          </G>
+        );
+      })}
+    </G>
+  );
+}
