@@ -11,6 +11,8 @@ export interface IdleState {
 export interface RecordingState {
   status: 'active' | 'paused';
   startedAtMs: number;
+  /** The phone's time at the pause. Null while active. */
+  pausedAtMs: number | null;
   focus: string | null;
   distanceM: number;
   /** The latest usable position, for display. */
@@ -18,6 +20,8 @@ export interface RecordingState {
   /** The route for display, in short lines. Only the last line changes. */
   routeLines: readonly MapLine[];
   markers: PrayerMarker[];
+  /** False after a restore, until the app is visible and location is permitted. */
+  isWatchingLocation: boolean;
   locationError: LocationError | null;
   /** True from a restore after a process kill until the next resume. */
   wasRestored: boolean;
@@ -25,11 +29,13 @@ export interface RecordingState {
   hasStorageError: boolean;
 }
 
+/** `interrupted`: the process was killed and the 12-hour limit passed before the next launch. */
+export type FinishReason = 'user' | 'timeLimit' | 'interrupted';
+
 export interface FinishedState {
   status: 'finished';
   walk: FinishedWalk;
-  /** `interrupted`: the process was killed and the 12-hour limit passed before the next launch. */
-  finishReason: 'user' | 'timeLimit' | 'interrupted';
+  finishReason: FinishReason;
   /** True when fixes stopped for minutes, which suggests a battery restriction. */
   hadLocationGap: boolean;
 }
@@ -44,6 +50,7 @@ export type MarkerChanges = Partial<Pick<PrayerMarker, 'text' | 'isAnswered'>>;
 export interface Recorder extends ReadableStore<RecorderState> {
   /** Loads the walk that was unsaved when the process ended. */
   restoreWalk(): Promise<void>;
+  /** Rejects unless precise location access is granted. */
   startWalk(focus?: string | null): Promise<void>;
   pauseWalk(): Promise<void>;
   resumeWalk(): Promise<void>;

@@ -1,0 +1,279 @@
+import pLimit from 'p-limit';
+import { v4 as createUuid } from 'uuid';
+import {
+  MAX_FOCUS_LENGTH,
+  MAX_MARKER_COUNT,
+  MAX_MARKER_TEXT_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '../config/limits';
+import type { Services } from '../services';
+import type { LocationFix } from '../services/location';
+import type { FinishedWalk, PrayerMarker } from '../types/walk';
+import { createStore } from '../utils/store';
+import { createDraftHeader, type DraftHeader } from './draftFormat';
+import { createDraftStorage } from './draftStorage';
+import { LocationWatch } from './locationWatch';
+import { sanitizeText } from './sanitizeText';
+import type { MarkerChanges, Recorder, RecorderState } from './types';
+import { WalkRecording } from './walkRecording';
+
+const CHECKPOINT_INTERVAL_MS = 5000;
+/** Fixes trigger checkpoints. This timeout takes over while none arrives. */
+const CHECKPOINT_TIMEOUT_MS = 8000;
+const IDLE_STATE: RecorderState = { status: 'idle' };
+
+interface RecorderOptions {
+  services: Pick<
+    Services,
+    'clock' | 'storage' | 'location' | 'permissions' | 'isForeground'
+  >;
+  /** Must be idempotent by `walk.localId`: a process kill can repeat it. */
+  onSaveWalk(walk: FinishedWalk, options: { isShared: boolean }): Promise<void>;
+}
+
+function applyMarkerChanges(
+  marker: PrayerMarker,
+  { text = marker.text, isAnswered = marker.isAnswered }: MarkerChanges,
+): PrayerMarker {
+  return {
+    ...marker,
+    text: sanitizeText(text, MAX_MARKER_TEXT_LENGTH),
+    isAnswered,
+  };
+}
+
+export function createRecorder({
+  services,
+  onSaveWalk,
+}: RecorderOptions): Recorder {
+  const { clock, permissions, isForeground } = services;
+  const store = createStore(IDLE_STATE);
+  const draftStorage = createDraftStorage(services);
+  const locationWatch = new LocationWatch(services, {
+    onFix: handleFix,
+    onError: publishState,
+  });
+  // Only the commands that replace `recording` wait. The others apply at once.
+  const enqueueCommand = pLimit(1);
+  let recording: WalkRecording | null = null;
+  let hasStorageError = false;
+  let checkpointTimeMs = 0;
+  let checkpointTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function createState(): RecorderState {
+    if (!recording) {
+      return IDLE_STATE;
+    }
+    const { finishReason, hadLocationGap } = recording.getHeader();
+    if (finishReason) {
+      const walk = recording.getFinishedWalk();
+      return { status: 'finished', walk, finishReason, hadLocationGap };
+    }
+    return {
+      ...recording.getProgress(),
+      isWatchingLocation: locationWatch.isWatching(),
+      locationError: locationWatch.getError(),
+      hasStorageError,
+    };
+  }
+
+  function publishState(): void {
+    store.setState(createState());
+  }
+
+  /** Applies the recording's status to the watcher and timer, then publishes and stores it. */
+  async function commitChanges(): Promise<void> {
+    clearTimeout(checkpointTimer);
+    checkpointTimeMs = clock.getTimeMs();
+    if (recording?.isActive()) {
+      checkpointTimer = setTimeout(checkDeadlines, CHECKPOINT_TIMEOUT_MS);
+    } else if (!recording?.isInProgress()) {
+      locationWatch.stopWatching();
+    }
+    publishState();
+    if (!recording) {
+      return;
+    }
+    const hasFailed = await draftStorage
+      .writeChanges(recording.collectChanges())
+      .then(
+        () => false,
+        () => true,
+      );
+    if (hasFailed !== hasStorageError) {
+      hasStorageError = hasFailed;
+      publishState();
+    }
+  }
+
+  async function checkDeadlines(): Promise<void> {
+    const isCheckpointDue =
+      Math.abs(clock.getTimeMs() - checkpointTimeMs) >= CHECKPOINT_INTERVAL_MS;
+    if (recording?.isInProgress() && recording.hasReachedTimeLimit()) {
+      recording.finishWalk('timeLimit');
+      await commitChanges();
+    } else if (isCheckpointDue && (recording?.isActive() || hasStorageError)) {
+      await commitChanges();
+    }
+  }
+
+  function handleFix(fix: LocationFix): void {
+    recording?.addFix(fix);
+    const state = store.getState();
+    if (
+      state.status === 'active' ||
+      (state.status === 'paused' && state.locationError)
+    ) {
+      publishState();
+    }
+    void checkDeadlines();
+  }
+
+  async function refreshLocationWatch(): Promise<void> {
+    if (!recording?.isInProgress()) {
+      return;
+    }
+    const access = await permissions
+      .checkLocationAccess()
+      .catch(() => 'denied' as const);
+    if (recording?.isInProgress()) {
+      locationWatch.ensureWatching(access);
+      publishState();
+    }
+  }
+
+  async function updateHeader(changes: Partial<DraftHeader>): Promise<void> {
+    recording?.updateHeader(changes);
+    await commitChanges();
+  }
+
+  function getMarkers(): PrayerMarker[] {
+    return recording?.getHeader().markers ?? [];
+  }
+
+  async function removeRecording(): Promise<void> {
+    const localId = recording?.localId;
+    recording = null;
+    await commitChanges();
+    if (localId) {
+      await draftStorage.removeDraft(localId);
+    }
+  }
+
+  isForeground.subscribe(() => {
+    if (isForeground.getState()) {
+      void checkDeadlines();
+      void refreshLocationWatch();
+    }
+  });
+
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    getMovingSeconds: () => recording?.getMovingSeconds() ?? 0,
+    getGpsStatus: () => locationWatch.getGpsStatus(),
+
+    restoreWalk: () =>
+      enqueueCommand(async () => {
+        const draft = recording ? null : await draftStorage.readDraft();
+        if (!draft) {
+          return;
+        }
+        recording = new WalkRecording(clock, draft, 'restored');
+        if (recording.isInProgress() && recording.hasReachedTimeLimit()) {
+          recording.finishWalk('interrupted');
+        }
+        publishState();
+        await refreshLocationWatch();
+      }),
+
+    startWalk: (focus = null) =>
+      enqueueCommand(async () => {
+        if (recording) {
+          return;
+        }
+        const access = await permissions.checkLocationAccess();
+        if (access !== 'granted') {
+          throw new Error(`location access must be granted, got ${access}`);
+        }
+        const header = {
+          ...createDraftHeader(clock.getTimeMs(), clock.getTimeZone()),
+          focus: sanitizeText(focus, MAX_FOCUS_LENGTH),
+        };
+        const draft = { localId: createUuid(), header, chunks: [] };
+        recording = new WalkRecording(clock, draft, 'new');
+        locationWatch.ensureWatching(access);
+        await commitChanges();
+      }),
+
+    async pauseWalk() {
+      if (recording?.isActive()) {
+        recording.pauseWalk();
+        await commitChanges();
+      }
+    },
+
+    async resumeWalk() {
+      // Without a watcher, a resume in the background would record time but no route.
+      const canRecord = locationWatch.isWatching() || isForeground.getState();
+      if (store.getState().status === 'paused' && canRecord) {
+        recording?.resumeWalk();
+        await Promise.all([commitChanges(), refreshLocationWatch()]);
+      }
+    },
+
+    async finishWalk() {
+      if (recording?.isInProgress()) {
+        recording.finishWalk();
+        await commitChanges();
+      }
+    },
+
+    discardWalk: () => enqueueCommand(removeRecording),
+
+    saveWalk: options =>
+      enqueueCommand(async () => {
+        const state = store.getState();
+        if (state.status === 'finished') {
+          await onSaveWalk(state.walk, options);
+          // The walk is saved. A draft that remains only reopens Summary once.
+          await removeRecording().catch(() => {});
+        }
+      }),
+
+    setNote: note =>
+      updateHeader({ note: sanitizeText(note, MAX_NOTE_LENGTH) }),
+
+    async addMarker() {
+      const position = recording?.getProgress().position;
+      if (
+        !recording?.isInProgress() ||
+        !position ||
+        getMarkers().length >= MAX_MARKER_COUNT
+      ) {
+        return null;
+      }
+      const marker = {
+        id: createUuid(),
+        ...position,
+        createdAtMs: recording.getTimeMs(),
+        text: null,
+        isAnswered: false,
+      };
+      await updateHeader({ markers: [...getMarkers(), marker] });
+      return marker;
+    },
+
+    updateMarker: (markerId, changes) =>
+      updateHeader({
+        markers: getMarkers().map(marker =>
+          marker.id === markerId ? applyMarkerChanges(marker, changes) : marker,
+        ),
+      }),
+
+    removeMarker: markerId =>
+      updateHeader({
+        markers: getMarkers().filter(marker => marker.id !== markerId),
+      }),
+  };
+}

@@ -1,0 +1,76 @@
+import { format } from 'date-fns/format';
+import { z } from 'zod';
+import { formatLocalDate } from '../utils/format';
+
+export const DRAFT_FORMAT_VERSION = 1;
+
+/** Everything in an unsaved walk except its track. */
+export const draftHeaderSchema = z.object({
+  formatVersion: z.literal(DRAFT_FORMAT_VERSION),
+  timeZone: z.string(),
+  localDate: z.string(),
+  localTime: z.string(),
+  startedAtMs: z.number(),
+  focus: z.string().nullable(),
+  note: z.string().nullable(),
+  markers: z.array(
+    z.object({
+      id: z.string(),
+      latitude: z.number(),
+      longitude: z.number(),
+      createdAtMs: z.number(),
+      text: z.string().nullable(),
+      isAnswered: z.boolean(),
+    }),
+  ),
+  hadLocationGap: z.boolean(),
+  finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
+});
+
+/** Pairs of variable-length numbers: each ends with a character from `?` to `^`. */
+const POLYLINE_PATTERN = /^(?:(?:[_-~]{0,5}[?-^]){2})+$/;
+
+/** A few minutes of the track, readable without any other chunk. */
+export const trackChunkSchema = z.object({
+  formatVersion: z.literal(DRAFT_FORMAT_VERSION),
+  index: z.number(),
+  clockOffsetMs: z.number(),
+  segments: z
+    .array(
+      z.object({
+        startedAtMs: z.number(),
+        endedAtMs: z.number(),
+        polylines: z.array(z.string().regex(POLYLINE_PATTERN)),
+      }),
+    )
+    .min(1),
+});
+
+export type DraftHeader = z.infer<typeof draftHeaderSchema>;
+export type TrackChunk = z.infer<typeof trackChunkSchema>;
+
+/** A walk from Start until Save or Discard. */
+export interface WalkDraft {
+  localId: string;
+  header: DraftHeader;
+  /** In `index` order. */
+  chunks: TrackChunk[];
+}
+
+export function createDraftHeader(
+  startedAtMs: number,
+  timeZone: string,
+): DraftHeader {
+  return {
+    formatVersion: DRAFT_FORMAT_VERSION,
+    timeZone,
+    localDate: formatLocalDate(startedAtMs),
+    localTime: format(startedAtMs, 'HH:mm'),
+    startedAtMs,
+    focus: null,
+    note: null,
+    markers: [],
+    hadLocationGap: false,
+    finishReason: null,
+  };
+}

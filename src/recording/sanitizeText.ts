@@ -1,0 +1,14 @@
+import { trimToNull } from '../utils/text';
+
+/** The server refuses U+0000 and unpaired surrogates. */
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE_CHARACTERS = /[\u0000\ud800-\udfff]/gu;
+
+/** Returns trimmed text of at most `maxLength` code points, or null when it is blank. */
+export function sanitizeText(
+  text: string | null,
+  maxLength: number,
+): string | null {
+  const storableText = (text ?? '').replace(UNSTORABLE_CHARACTERS, '').trim();
+  return trimToNull(Array.from(storableText).slice(0, maxLength).join(''));
+}

@@ -1,0 +1,73 @@
+import type { Clock } from '../services/clock';
+
+/** A smaller difference between phone time and GPS time is delivery latency. */
+const MIN_FORWARD_STEP_MS = 60_000;
+
+interface TimeSample {
+  phoneTimeMs: number;
+  gpsTimeMs: number;
+}
+
+/**
+ * The phone's clock as it was set at Start. Later changes to that clock are
+ * subtracted, so that they alter neither moving time nor segment order.
+ */
+export class WalkClock {
+  private latestPhoneTimeMs: number;
+  private previousSample: TimeSample | null = null;
+  private unconfirmedStepMs = 0;
+
+  /**
+   * @param minTimeMs The latest walk time that is already recorded.
+   * @param offsetMs Phone time minus walk time.
+   */
+  constructor(
+    private readonly phoneClock: Clock,
+    minTimeMs: number,
+    private offsetMs: number,
+  ) {
+    this.latestPhoneTimeMs = minTimeMs + offsetMs;
+  }
+
+  getTimeMs(): number {
+    return this.readPhoneTimeMs() - this.offsetMs;
+  }
+
+  getOffsetMs(): number {
+    return this.offsetMs;
+  }
+
+  /**
+   * Detects a forward step: phone time advances much further than GPS time
+   * between two fixes. A late delivery looks the same, so the step is undone
+   * unless both advance equally up to the next fix.
+   */
+  observeGpsTime(gpsTimeMs: number): void {
+    const phoneTimeMs = this.readPhoneTimeMs();
+    if (this.previousSample) {
+      const gpsElapsedMs = gpsTimeMs - this.previousSample.gpsTimeMs;
+      const stepMs =
+        phoneTimeMs - this.previousSample.phoneTimeMs - gpsElapsedMs;
+      if (Math.abs(stepMs) >= gpsElapsedMs / 2) {
+        this.offsetMs -= this.unconfirmedStepMs;
+      }
+      this.unconfirmedStepMs =
+        gpsElapsedMs > 0 && stepMs >= MIN_FORWARD_STEP_MS ? stepMs : 0;
+      this.offsetMs += this.unconfirmedStepMs;
+    }
+    this.previousSample = { phoneTimeMs, gpsTimeMs };
+  }
+
+  /** Call before a period in which fixes are not observed. */
+  clearGpsTime(): void {
+    this.previousSample = null;
+    this.unconfirmedStepMs = 0;
+  }
+
+  private readPhoneTimeMs(): number {
+    const phoneTimeMs = this.phoneClock.getTimeMs();
+    this.offsetMs += Math.min(0, phoneTimeMs - this.latestPhoneTimeMs);
+    this.latestPhoneTimeMs = phoneTimeMs;
+    return phoneTimeMs;
+  }
+}

@@ -1,0 +1,133 @@
+import pLimit from 'p-limit';
+import { i18n } from '../locales/i18n';
+import type { Preferences } from '../preferences/preferences';
+import type { Services } from '../services';
+import type { WalkNotification } from '../services/notifications';
+import { formatDistance } from '../utils/format';
+import type { ReadableStore } from '../utils/store';
+import type { RecorderState, RecordingState } from './types';
+
+const FINISH_PROMPT_DELAY_MS = 2 * 60 * 60_000;
+/** Each update crosses to native code and redraws the notification. */
+const MIN_UPDATE_INTERVAL_MS = 5000;
+
+interface WalkNotificationOptions {
+  recorder: ReadableStore<RecorderState>;
+  services: Pick<Services, 'clock' | 'notifications' | 'isForeground'>;
+  preferences: ReadableStore<Pick<Preferences, 'distanceUnit'>>;
+}
+
+function isRecordingState(state: RecorderState): state is RecordingState {
+  return state.status === 'active' || state.status === 'paused';
+}
+
+function getFinishPromptTimeMs(state: RecorderState): number | null {
+  return isRecordingState(state) && state.pausedAtMs !== null
+    ? state.pausedAtMs + FINISH_PROMPT_DELAY_MS
+    : null;
+}
+
+/** Mirrors the recorder in the ongoing notification and the finish prompt. Call before `restoreWalk`. */
+export function connectWalkNotification({
+  recorder,
+  services: { clock, notifications, isForeground },
+  preferences,
+}: WalkNotificationOptions): void {
+  // An update that overtook the hide call would restart the foreground service.
+  const limitCalls = pLimit(1);
+  let previousStatus: RecorderState['status'] = 'idle';
+  let shownNotification: WalkNotification | null = null;
+  let updateTimeMs = 0;
+
+  /** A failure is only logged, because the walk is recorded without notifications too. */
+  function enqueueCall(call: () => Promise<void>): void {
+    limitCalls(call).catch(error =>
+      console.warn('Walk notification call failed', error),
+    );
+  }
+
+  function createNotification(state: RecordingState): WalkNotification {
+    const { distanceUnit } = preferences.getState();
+    const promptTimeMs = getFinishPromptTimeMs(state) ?? Infinity;
+    return {
+      title: i18n.t('notifications.walk.title'),
+      body:
+        promptTimeMs <= clock.getTimeMs()
+          ? i18n.t('notifications.finishPrompt.body')
+          : i18n.t(`notifications.walk.${state.status}`, {
+              distance: formatDistance(state.distanceM, distanceUnit),
+            }),
+      isPaused: state.status === 'paused',
+    };
+  }
+
+  function updateNotification(): void {
+    const state = recorder.getState();
+    if (!isRecordingState(state)) {
+      return;
+    }
+    // The first call starts the foreground service.
+    const canStartService =
+      isForeground.getState() &&
+      state.isWatchingLocation &&
+      state.locationError !== 'permissionDenied';
+    if (!shownNotification && !canStartService) {
+      return;
+    }
+    updateTimeMs = clock.getTimeMs();
+    const notification = createNotification(state);
+    if (notification.body === shownNotification?.body) {
+      return;
+    }
+    const previousNotification = shownNotification;
+    shownNotification = notification;
+    enqueueCall(async () => {
+      try {
+        await notifications.showWalkNotification(notification);
+      } catch (error) {
+        if (shownNotification === notification) {
+          shownNotification = previousNotification;
+        }
+        throw error;
+      }
+    });
+  }
+
+  function updateFinishPrompt(state: RecorderState): void {
+    const promptTimeMs = getFinishPromptTimeMs(state);
+    if (promptTimeMs === null) {
+      enqueueCall(() => notifications.cancelFinishPrompt());
+    } else if (promptTimeMs > clock.getTimeMs()) {
+      enqueueCall(() =>
+        notifications.scheduleFinishPrompt(promptTimeMs, {
+          title: i18n.t('notifications.finishPrompt.title'),
+          body: i18n.t('notifications.finishPrompt.body'),
+        }),
+      );
+    }
+  }
+
+  function handleStatusChange(state: RecorderState): void {
+    if (isRecordingState(state)) {
+      updateNotification();
+    } else {
+      shownNotification = null;
+      enqueueCall(() => notifications.hideWalkNotification());
+    }
+    updateFinishPrompt(state);
+  }
+
+  recorder.subscribe(() => {
+    const state = recorder.getState();
+    if (state.status !== previousStatus) {
+      previousStatus = state.status;
+      handleStatusChange(state);
+    } else if (
+      Math.abs(clock.getTimeMs() - updateTimeMs) >= MIN_UPDATE_INTERVAL_MS
+    ) {
+      updateNotification();
+    }
+  });
+  preferences.subscribe(updateNotification);
+  isForeground.subscribe(updateNotification);
+}

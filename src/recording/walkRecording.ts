@@ -1,0 +1,232 @@
+import { measureSegments } from '../domain/segments';
+import { MAX_WALK_DURATION_MS } from '../domain/walkLimits';
+import type { Clock } from '../services/clock';
+import type { LocationFix } from '../services/location';
+import type { Coordinate } from '../types/geo';
+import type { FinishedWalk } from '../types/walk';
+import {
+  DRAFT_FORMAT_VERSION,
+  type DraftHeader,
+  type TrackChunk,
+  type WalkDraft,
+} from './draftFormat';
+import type { DraftChanges } from './draftStorage';
+import { GpsFilter } from './filter/gpsFilter';
+import type { FinishReason, RecordingState } from './types';
+import { WalkClock } from './walkClock';
+import { WalkTrack, type RouteLeg } from './walkTrack';
+
+/** Twelve hours fill 360 chunks, which one storage transaction can read or remove. */
+const CHUNK_DURATION_MS = 2 * 60_000;
+const MIN_LOCATION_GAP_MS = 3 * 60_000;
+
+type WalkProgress = Omit<
+  RecordingState,
+  'isWatchingLocation' | 'locationError' | 'hasStorageError'
+>;
+
+/** The in-memory state of one walk. It performs no I/O. */
+export class WalkRecording {
+  readonly localId: string;
+  private header: DraftHeader;
+  private collectedHeader: DraftHeader | null = null;
+  private readonly clock: WalkClock;
+  private readonly track: WalkTrack;
+  /** Non-null while the walk is active. Each segment has its own. */
+  private filter: GpsFilter | null;
+  private position: Coordinate | null;
+  private wasRestored: boolean;
+  private lastFixAtMs: number;
+  private chunkIndex: number;
+  private chunkStartedAtMs: number;
+  private finishedRoute: Pick<
+    FinishedWalk,
+    'segments' | 'distanceM' | 'movingSeconds'
+  > | null = null;
+
+  /** A new walk is active. A restored walk is paused at its last stored instant. */
+  constructor(
+    phoneClock: Clock,
+    { localId, header, chunks }: WalkDraft,
+    origin: 'new' | 'restored',
+  ) {
+    const lastChunk = chunks.at(-1);
+    this.localId = localId;
+    this.header = header;
+    this.track = new WalkTrack(
+      header.startedAtMs,
+      chunks.map(chunk => chunk.segments),
+    );
+    const endMs = this.track.getEndMs();
+    this.clock = new WalkClock(
+      phoneClock,
+      endMs,
+      lastChunk?.clockOffsetMs ?? 0,
+    );
+    this.wasRestored = origin === 'restored';
+    this.filter = this.wasRestored ? null : new GpsFilter();
+    this.position = this.track.getLastPoint();
+    this.lastFixAtMs = endMs;
+    this.chunkIndex = lastChunk ? lastChunk.index + 1 : 0;
+    this.chunkStartedAtMs = endMs;
+  }
+
+  getHeader(): DraftHeader {
+    return this.header;
+  }
+
+  updateHeader(changes: Partial<DraftHeader>): void {
+    this.header = { ...this.header, ...changes };
+  }
+
+  getTimeMs(): number {
+    return this.clock.getTimeMs();
+  }
+
+  isActive(): boolean {
+    return this.filter !== null;
+  }
+
+  isInProgress(): boolean {
+    return this.header.finishReason === null;
+  }
+
+  hasReachedTimeLimit(): boolean {
+    return this.clock.getTimeMs() >= this.getDeadlineMs();
+  }
+
+  getMovingSeconds(): number {
+    return Math.floor(this.track.calculateMovingMs(this.getEndMs()) / 1000);
+  }
+
+  /** Discards `fix` unless the walk is active. */
+  addFix(fix: LocationFix): void {
+    if (!this.filter) {
+      return;
+    }
+    this.clock.observeGpsTime(fix.timeMs);
+    if (!this.hasReachedTimeLimit()) {
+      this.detectLocationGap();
+      this.filter.addFix(fix).forEach(leg => this.track.addLeg(leg));
+      this.position = this.filter.getPosition() ?? this.position;
+    }
+  }
+
+  pauseWalk(): void {
+    if (!this.filter) {
+      return;
+    }
+    this.detectLocationGap();
+    this.filter.getPendingLegs().forEach(leg => this.track.addLeg(leg));
+    this.track.setEndMs(this.getEndMs());
+    this.clock.clearGpsTime();
+    this.filter = null;
+  }
+
+  /** Finishes the walk instead at the time limit or the segment limit. */
+  resumeWalk(): void {
+    if (this.hasReachedTimeLimit() || !this.track.canStartSegment()) {
+      this.finishWalk();
+      return;
+    }
+    this.lastFixAtMs = this.clock.getTimeMs();
+    this.track.startSegment(this.lastFixAtMs);
+    this.filter = new GpsFilter();
+    this.wasRestored = false;
+  }
+
+  finishWalk(
+    finishReason: FinishReason = this.hasReachedTimeLimit()
+      ? 'timeLimit'
+      : 'user',
+  ): void {
+    this.pauseWalk();
+    this.updateHeader({ finishReason });
+  }
+
+  /** Returns the records that must be stored since the previous call. */
+  collectChanges(): DraftChanges {
+    const endMs = this.getEndMs();
+    this.track.setEndMs(endMs);
+
+    const chunks: TrackChunk[] = [];
+    if (endMs - this.chunkStartedAtMs >= CHUNK_DURATION_MS) {
+      chunks.push(this.createChunk([]));
+      this.track.closeChunk();
+      this.chunkIndex++;
+      this.chunkStartedAtMs = endMs;
+    }
+    chunks.push(this.createChunk(this.filter?.getPendingLegs() ?? []));
+
+    const header = this.header === this.collectedHeader ? null : this.header;
+    this.collectedHeader = this.header;
+    return { localId: this.localId, header, chunks };
+  }
+
+  getProgress(): WalkProgress {
+    return {
+      status: this.isActive() ? 'active' : 'paused',
+      startedAtMs: this.header.startedAtMs,
+      pausedAtMs: this.isActive()
+        ? null
+        : this.track.getEndMs() + this.clock.getOffsetMs(),
+      focus: this.header.focus,
+      markers: this.header.markers,
+      distanceM: this.track.getDistanceM(),
+      routeLines: this.track.getRouteLines(),
+      position: this.position,
+      wasRestored: this.wasRestored,
+    };
+  }
+
+  /** Call only after `finishWalk`. */
+  getFinishedWalk(): FinishedWalk {
+    if (!this.finishedRoute) {
+      const segments = this.track.encodeSegments();
+      this.finishedRoute = { segments, ...measureSegments(segments) };
+    }
+    const { timeZone, localDate, localTime, focus, note, markers } =
+      this.header;
+    return {
+      localId: this.localId,
+      timeZone,
+      localDate,
+      localTime,
+      startedAtMs: this.finishedRoute.segments[0].startedAtMs,
+      endedAtMs: this.track.getEndMs(),
+      focus,
+      note,
+      markers,
+      ...this.finishedRoute,
+    };
+  }
+
+  private createChunk(pendingLegs: readonly RouteLeg[]): TrackChunk {
+    return {
+      formatVersion: DRAFT_FORMAT_VERSION,
+      index: this.chunkIndex,
+      clockOffsetMs: this.clock.getOffsetMs(),
+      segments: this.track.encodeOpenChunk(pendingLegs),
+    };
+  }
+
+  private getDeadlineMs(): number {
+    return this.header.startedAtMs + MAX_WALK_DURATION_MS;
+  }
+
+  private getEndMs(): number {
+    if (!this.isActive()) {
+      return this.track.getEndMs();
+    }
+    const endMs = Math.max(this.clock.getTimeMs(), this.track.getMinEndMs());
+    return Math.min(endMs, this.getDeadlineMs());
+  }
+
+  private detectLocationGap(): void {
+    const timeMs = this.clock.getTimeMs();
+    if (timeMs - this.lastFixAtMs >= MIN_LOCATION_GAP_MS) {
+      this.updateHeader({ hadLocationGap: true });
+    }
+    this.lastFixAtMs = timeMs;
+  }
+}

@@ -1,0 +1,177 @@
+import { calculateDistanceM } from '../domain/geometry';
+import { decodePolyline, encodePolyline } from '../domain/polyline';
+import {
+  MAX_POLYLINE_COUNT,
+  MAX_ROUTE_POINT_COUNT,
+  MAX_SEGMENT_COUNT,
+  MAX_WALK_SPEED_MPS,
+} from '../domain/walkLimits';
+import type { MapLine } from '../services/map';
+import type { Coordinate } from '../types/geo';
+import type { WalkSegment } from '../types/walk';
+import { RouteLines } from './routeLines';
+
+/** The line between two accepted points. A leg continues a path when its `start` is the same object as the previous `end`. */
+export interface RouteLeg {
+  start: Coordinate;
+  end: Coordinate;
+}
+
+interface DecodedSegment {
+  startedAtMs: number;
+  endedAtMs: number;
+  paths: Coordinate[][];
+}
+
+function encodeSegment({ paths, ...times }: DecodedSegment): WalkSegment {
+  return { ...times, polylines: paths.map(encodePolyline) };
+}
+
+/** Extends the last of `paths` when `path` starts at its end. */
+function appendPath(paths: Coordinate[][], path: Coordinate[]): void {
+  const lastPath = paths.at(-1);
+  if (lastPath && calculateDistanceM(lastPath.at(-1)!, path[0]) === 0) {
+    lastPath.push(...path.slice(1));
+  } else {
+    paths.push(path);
+  }
+}
+
+/** Joins the parts of each segment and path that chunk boundaries divide. */
+function joinChunks(chunks: readonly WalkSegment[][]): DecodedSegment[] {
+  const segmentsByStart = new Map<number, DecodedSegment>();
+  for (const { startedAtMs, endedAtMs, polylines } of chunks.flat()) {
+    const paths = segmentsByStart.get(startedAtMs)?.paths ?? [];
+    polylines.forEach(polyline => appendPath(paths, decodePolyline(polyline)));
+    segmentsByStart.set(startedAtMs, { startedAtMs, endedAtMs, paths });
+  }
+  return [...segmentsByStart.values()];
+}
+
+/**
+ * The segments of a walk, with running totals. Only the open chunk changes, so
+ * the cost of adding and storing a leg does not grow with the walk.
+ */
+export class WalkTrack {
+  private readonly closedChunks: WalkSegment[][];
+  private openChunk: DecodedSegment[];
+  private readonly routeLines = new RouteLines();
+  private lastPoint: Coordinate | null = null;
+  private distanceM = 0;
+  private earlierSegmentsMs = 0;
+  private segmentCount: number;
+  private polylineCount = 0;
+  private pointCount = 0;
+
+  constructor(startedAtMs: number, storedChunks: readonly WalkSegment[][]) {
+    const segments = joinChunks(storedChunks);
+    for (const path of segments.flatMap(segment => segment.paths)) {
+      path.slice(1).forEach((end, index) => this.countLeg(path[index], end));
+    }
+    const lastSegment = segments.pop() ?? {
+      startedAtMs,
+      endedAtMs: startedAtMs,
+    };
+    for (const segment of segments) {
+      this.earlierSegmentsMs += segment.endedAtMs - segment.startedAtMs;
+    }
+    this.segmentCount = segments.length + 1;
+    this.closedChunks = [...storedChunks];
+    this.openChunk = [{ ...lastSegment, paths: [] }];
+  }
+
+  private get lastSegment(): DecodedSegment {
+    return this.openChunk[this.openChunk.length - 1];
+  }
+
+  getDistanceM(): number {
+    return Math.floor(this.distanceM);
+  }
+
+  getRouteLines(): readonly MapLine[] {
+    return this.routeLines.getLines();
+  }
+
+  getLastPoint(): Coordinate | null {
+    return this.lastPoint;
+  }
+
+  getEndMs(): number {
+    return this.lastSegment.endedAtMs;
+  }
+
+  /** Returns the earliest end at which the walk averages no more than `MAX_WALK_SPEED_MPS`. */
+  getMinEndMs(): number {
+    const minMovingMs = (1000 * this.getDistanceM()) / MAX_WALK_SPEED_MPS;
+    const missingMs = Math.ceil(minMovingMs) - this.earlierSegmentsMs;
+    return this.lastSegment.startedAtMs + Math.max(0, missingMs);
+  }
+
+  /** Returns the moving time with the last segment ending at `endMs`. */
+  calculateMovingMs(endMs: number): number {
+    return this.earlierSegmentsMs + endMs - this.lastSegment.startedAtMs;
+  }
+
+  setEndMs(endMs: number): void {
+    this.lastSegment.endedAtMs = endMs;
+  }
+
+  canStartSegment(): boolean {
+    return this.segmentCount < MAX_SEGMENT_COUNT;
+  }
+
+  startSegment(timeMs: number): void {
+    const startedAtMs = Math.max(timeMs, this.getEndMs());
+    this.earlierSegmentsMs = this.calculateMovingMs(this.getEndMs());
+    this.segmentCount++;
+    this.openChunk.push({ startedAtMs, endedAtMs: startedAtMs, paths: [] });
+  }
+
+  addLeg({ start, end }: RouteLeg): void {
+    if (this.hasCapacity()) {
+      appendPath(this.lastSegment.paths, [start, end]);
+      this.countLeg(start, end);
+    }
+  }
+
+  /** Includes `pendingLegs` in the result without adding them to the track. */
+  encodeOpenChunk(pendingLegs: readonly RouteLeg[] = []): WalkSegment[] {
+    const paths = this.lastSegment.paths.map(path => [...path]);
+    if (this.hasCapacity(pendingLegs.length)) {
+      pendingLegs.forEach(({ start, end }) => appendPath(paths, [start, end]));
+    }
+    return [...this.openChunk.slice(0, -1), { ...this.lastSegment, paths }].map(
+      encodeSegment,
+    );
+  }
+
+  /** Continues the last segment in a new chunk. */
+  closeChunk(): void {
+    this.closedChunks.push(this.encodeOpenChunk());
+    this.openChunk = [{ ...this.lastSegment, paths: [] }];
+  }
+
+  encodeSegments(): WalkSegment[] {
+    const chunks = [...this.closedChunks, this.encodeOpenChunk()];
+    return joinChunks(chunks).map(encodeSegment);
+  }
+
+  /** Assumes the worst case, in which each leg starts a polyline. */
+  private hasCapacity(legCount = 1): boolean {
+    return (
+      this.polylineCount + legCount <= MAX_POLYLINE_COUNT &&
+      this.pointCount + 2 * legCount <= MAX_ROUTE_POINT_COUNT
+    );
+  }
+
+  private countLeg(start: Coordinate, end: Coordinate): void {
+    if (start !== this.lastPoint) {
+      this.polylineCount++;
+      this.pointCount++;
+    }
+    this.pointCount++;
+    this.lastPoint = end;
+    this.distanceM += calculateDistanceM(start, end);
+    this.routeLines.addLeg(start, end);
+  }
+}
