@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@notifee',
   '@shopify/flash-list',
+  'csv-parse',
   'standard-navigation',
   'uuid',
 ];
