@@ -6,10 +6,11 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useTheme } from '../context/ThemeContext';
 import type { AppRuntime } from '../createAppRuntime';
+import { useStoreSelector } from '../hooks/useStore';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { CurrentWalkScreen } from '../screens/CurrentWalkScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
@@ -37,7 +38,21 @@ export function AppNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParams>();
   const [initialState] = useState(() => getInitialState(runtime));
   const [isReady, setIsReady] = useState(false);
+  const isSignedOut = useStoreSelector(
+    runtime.session,
+    state => state.status === 'signedOut',
+  );
   useNotificationNavigation(navigationRef, isReady);
+
+  useEffect(() => {
+    if (
+      isSignedOut &&
+      isReady &&
+      navigationRef.getCurrentRoute()?.name !== 'Welcome'
+    ) {
+      navigationRef.resetRoot(getInitialState(runtime));
+    }
+  }, [isSignedOut, isReady, navigationRef, runtime]);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

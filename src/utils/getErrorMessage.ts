@@ -1,6 +1,17 @@
 import { ApiError } from '../api/ApiError';
 import { i18n } from '../locales/i18n';
 
+function getInvalidValueMessage(field: ApiError['field']): string {
+  switch (field) {
+    case 'email':
+      return i18n.t('account.errors.email');
+    case 'display_name':
+      return i18n.t('account.errors.displayNameRefused');
+    default:
+      return i18n.t('common.errors.server');
+  }
+}
+
 /** Returns the text for a failed action. Actions fail in the API or in storage. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) {
@@ -13,6 +24,16 @@ export function getErrorMessage(error: unknown): string {
       return i18n.t('common.errors.rateLimited');
     case 'unauthorized':
       return i18n.t('common.errors.signInAgain');
+    case 'invalid_credentials':
+      return i18n.t('account.errors.invalidCredentials');
+    case 'wrong_password':
+      return i18n.t('account.errors.wrongPassword');
+    case 'email_taken':
+      return i18n.t('account.errors.emailTaken');
+    case 'invalid_reset_code':
+      return i18n.t('account.errors.invalidCode');
+    case 'invalid_value':
+      return getInvalidValueMessage(error.field);
     default:
       return i18n.t('common.errors.server');
   }

@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ErrorText } from '../common/ErrorText';
+import { EmailField } from './EmailField';
+import { emailSchema } from './fieldSchemas';
+
+const schema = z.object({ email: emailSchema });
+
+interface ResetRequestFormProps {
+  initialEmail: string;
+  onSendCode(email: string): Promise<void>;
+}
+
+export function ResetRequestForm({
+  initialEmail,
+  onSendCode,
+}: ResetRequestFormProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: initialEmail },
+  });
+  const submitForm = useFormSubmit(form, ({ email }) => onSendCode(email), {
+    email: 'email',
+  });
+
+  return (
+    <>
+      <AppText color="textMuted" align="center">
+        {t('account.reset.intro')}
+      </AppText>
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
+      />
+      <ErrorText message={form.formState.errors.root?.message} />
+      <Button
+        label={t('account.reset.sendCode')}
+        isLoading={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+}

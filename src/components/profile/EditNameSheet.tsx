@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { DisplayNameField } from '../account/DisplayNameField';
+import { displayNameSchema } from '../account/fieldSchemas';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { ErrorText } from '../common/ErrorText';
+
+const schema = z.object({ displayName: displayNameSchema });
+
+interface EditNameSheetProps {
+  displayName: string;
+  onClose(): void;
+}
+
+export function EditNameSheet({
+  displayName,
+  onClose,
+}: EditNameSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { displayName },
+  });
+
+  const submitForm = useFormSubmit(
+    form,
+    async values => {
+      await session.changeDisplayName(values.displayName);
+      onClose();
+    },
+    { display_name: 'displayName' },
+  );
+
+  return (
+    <BottomSheet title={t('profile.editName')} onClose={onClose}>
+      <DisplayNameField
+        control={form.control}
+        name="displayName"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <ErrorText message={form.formState.errors.root?.message} />
+      <Button
+        label={t('common.save')}
+        isLoading={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={onClose}
+      />
+    </BottomSheet>
+  );
+}

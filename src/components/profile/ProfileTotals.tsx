@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { calculateTotals } from '../../history/totals';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useWalkHistory } from '../../hooks/useWalkHistory';
+import { formatDistance, formatInteger } from '../../utils/format';
+import { Card } from '../common/Card';
+import { Skeleton } from '../common/Skeleton';
+import { Stat, StatGroup } from '../common/Stat';
+
+export function ProfileTotals(): ReactElement {
+  const { t } = useTranslation();
+  const { distanceUnit } = usePreferences();
+  const { walks, isLoading } = useWalkHistory();
+
+  if (isLoading) {
+    return <Skeleton heights={[82]} />;
+  }
+  const totals = calculateTotals(walks);
+  return (
+    <Card>
+      <StatGroup>
+        <Stat
+          label={t('profile.distance')}
+          value={formatDistance(totals.distanceM, distanceUnit, 1)}
+        />
+        <Stat label={t('profile.walks')} value={formatInteger(walks.length)} />
+        <Stat
+          label={t('profile.points')}
+          value={formatInteger(totals.points)}
+          color="highlight"
+        />
+      </StatGroup>
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { Screen } from '../components/common/Screen';
+import { StatusMessage } from '../components/common/StatusMessage';
+import { useRuntime } from '../context/RuntimeContext';
+import { useAction } from '../hooks/useAction';
+import type { RootScreenProps } from '../navigation/types';
+
+export function GuestWalksScreen({
+  navigation,
+  route,
+}: RootScreenProps<'GuestWalks'>): ReactElement {
+  const { t } = useTranslation();
+  const { walkHistory } = useRuntime();
+
+  const importAction = useAction(async () => {
+    await walkHistory.importGuestWalks();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label={t('account.guestWalks.add')}
+            isLoading={importAction.isPending}
+            onPress={importAction.run}
+          />
+          <Button
+            variant="text"
+            label={t('account.guestWalks.skip')}
+            isDisabled={importAction.isPending}
+            onPress={navigation.goBack}
+          />
+        </>
+      }
+    >
+      <StatusMessage
+        icon="cloud-upload-outline"
+        title={t('account.guestWalks.title', { count: route.params.walkCount })}
+        message={t('account.guestWalks.message')}
+      />
+    </Screen>
+  );
+}

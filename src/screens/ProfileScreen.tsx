@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
+import { Screen } from '../components/common/Screen';
+import { AccountInvitation } from '../components/profile/AccountInvitation';
+import { AccountSection } from '../components/profile/AccountSection';
+import { LinkSection } from '../components/profile/LinkSection';
+import { NotificationSection } from '../components/profile/NotificationSection';
+import { ProfileHeader } from '../components/profile/ProfileHeader';
+import { ProfileTotals } from '../components/profile/ProfileTotals';
+import { SettingsSection } from '../components/profile/SettingsSection';
+import { VisibilitySection } from '../components/profile/VisibilitySection';
+import { useSession } from '../hooks/useSession';
+
+export function ProfileScreen(): ReactElement {
+  const { profile } = useSession();
+
+  return (
+    <Screen>
+      <ProfileHeader profile={profile} />
+      <SessionExpiredBanner />
+      <ProfileTotals />
+      {profile ? (
+        <VisibilitySection profile={profile} />
+      ) : (
+        <AccountInvitation />
+      )}
+      <NotificationSection />
+      <SettingsSection />
+      <LinkSection />
+      {profile && <AccountSection email={profile.email} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AuthForm } from '../components/account/AuthForm';
+import { BrandHero } from '../components/account/BrandHero';
+import { Button } from '../components/common/Button';
+import { Screen } from '../components/common/Screen';
+import { useRuntime } from '../context/RuntimeContext';
+import { useAction } from '../hooks/useAction';
+import type { RootScreenProps } from '../navigation/types';
+
+export function WelcomeScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const canGoBack = navigation.canGoBack();
+
+  const guestAction = useAction(async () => {
+    await session.continueAsGuest();
+    navigation.replace('Tabs');
+  });
+
+  return (
+    <Screen
+      hero={
+        <BrandHero
+          message={t('account.tagline')}
+          onBack={canGoBack ? navigation.goBack : undefined}
+        />
+      }
+    >
+      <AuthForm initialMode={route.params?.mode ?? 'signIn'} />
+      {canGoBack ? (
+        <Button
+          variant="text"
+          label={t('account.notNow')}
+          onPress={navigation.goBack}
+        />
+      ) : (
+        <Button
+          variant="text"
+          label={t('account.continueAsGuest')}
+          onPress={guestAction.run}
+        />
+      )}
+    </Screen>
+  );
+}
