@@ -46,7 +46,11 @@ export const GoogleLine = memo(({ line, onPress }: GoogleLineProps) => {
       strokeWidth={width}
       zIndex={1 + LINE_ORDER.indexOf(line.variant)}
       tappable
-      onPress={() => onPress(line.id)}
+      onPress={event => {
+        // On Android this event has no `action`, so the map would take it for its own.
+        event.stopPropagation();
+        onPress(line.id);
+      }}
     />
   );
 });
