@@ -1,0 +1,78 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import type { Session } from '../account/types';
+import { getAccountKeyPrefix } from '../offline/storageKeys';
+import type { KeyValueStorage } from '../services/storage';
+
+/** A stored cache with another version is discarded. Increment it when a response changes shape. */
+const FORMAT_VERSION = '1';
+
+interface CacheDependencies {
+  queryClient: QueryClient;
+  storage: KeyValueStorage;
+  session: Session;
+}
+
+function logStorageError(error: unknown): void {
+  console.warn('Failed to access the stored community cache', error);
+}
+
+/** Returns a function that stops persisting and removes the stored cache. */
+function startPersistence(
+  { queryClient, storage }: CacheDependencies,
+  accountId: string,
+): () => void {
+  let isStopped = false;
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: `${getAccountKeyPrefix(accountId)}communityCache`,
+  });
+  const [unsubscribe, restoration] = persistQueryClient({
+    queryClient,
+    buster: FORMAT_VERSION,
+    maxAge: Infinity,
+    persister: {
+      ...persister,
+      async restoreClient() {
+        const storedCache = await persister.restoreClient();
+        // The account may have changed during the read.
+        return isStopped ? undefined : storedCache;
+      },
+    },
+    dehydrateOptions: {
+      // The default would drop the last copy of a query whose refetch failed.
+      shouldDehydrateQuery: query =>
+        query.state.data !== undefined &&
+        matchQuery({ queryKey: COMMUNITY_QUERY_KEY }, query),
+    },
+  });
+  restoration.catch(logStorageError);
+
+  return () => {
+    isStopped = true;
+    unsubscribe();
+    // Also cancels a throttled write, which could otherwise follow account deletion.
+    Promise.resolve(persister.removeClient()).catch(logStorageError);
+  };
+}
+
+/** Restricts the cache, in memory and in storage, to the current account. */
+export function connectCachePersistence(dependencies: CacheDependencies): void {
+  const { queryClient, session } = dependencies;
+  let accountId: string | undefined;
+  let stopPersistence: (() => void) | undefined;
+
+  session.subscribe(() => {
+    const nextAccountId = session.getState().profile?.id;
+    if (nextAccountId === accountId) {
+      return;
+    }
+    accountId = nextAccountId;
+    stopPersistence?.();
+    queryClient.clear();
+    stopPersistence = accountId
+      ? startPersistence(dependencies, accountId)
+      : undefined;
+  });
+}

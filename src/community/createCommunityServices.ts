@@ -1,0 +1,69 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Session } from '../account/types';
+import type { ApiClient } from '../api/createApiClient';
+import { getProfile } from '../api/generated';
+import type { PreferenceStore } from '../preferences/preferences';
+import type { Services } from '../services';
+import { connectCachePersistence } from './cachePersistence';
+import { createQueryClient } from './createQueryClient';
+import { connectDeviceRegistration } from './deviceRegistration';
+import { createLiveConnection } from './liveConnection';
+import { connectLiveRefresh } from './liveRefresh';
+import {
+  createNotificationSettings,
+  type NotificationSettings,
+} from './notificationSettings';
+import { createSocketPushGateway } from './socketPushGateway';
+
+export interface CommunityServices {
+  /** Holds the server data of the current account only. */
+  queryClient: QueryClient;
+  notifications: NotificationSettings;
+}
+
+interface CommunityDependencies {
+  services: Services;
+  session: Session;
+  api: ApiClient;
+  preferences: PreferenceStore;
+}
+
+/** Must be called before `session` is restored, because it reacts to changes only. */
+export function createCommunityServices({
+  services,
+  session,
+  api,
+  preferences,
+}: CommunityDependencies): CommunityServices {
+  const queryClient = createQueryClient(services);
+  connectCachePersistence({ queryClient, session, storage: services.storage });
+
+  const connection = createLiveConnection(services, session);
+  connectLiveRefresh(connection, queryClient);
+  connection.addListener(({ type }) => {
+    if (type === 'sessionRevoked') {
+      getProfile({ client: api }).catch(() => {
+        // The expected 401 makes the API client expire the session.
+      });
+    }
+  });
+
+  const settings = createNotificationSettings(services, session);
+  const gateway =
+    services.pushGateway ?? createSocketPushGateway(connection, preferences);
+  connectDeviceRegistration({
+    services,
+    session,
+    api,
+    connection,
+    gateway,
+    settings,
+  });
+  gateway.onMessage(async ({ id, ...content }) => {
+    if (settings.getState().isEnabled) {
+      await services.notifications.showCommunityNotification(id, content);
+    }
+  });
+
+  return { queryClient, notifications: settings };
+}

@@ -1,0 +1,46 @@
+import type { CommunityNotification } from '../api/generated';
+import { i18n } from '../locales/i18n';
+import type { NotificationContent } from '../services/notifications';
+import {
+  formatDistance,
+  formatInteger,
+  type DistanceUnit,
+} from '../utils/format';
+
+export function formatNotification(
+  notification: CommunityNotification,
+  unit: DistanceUnit,
+): NotificationContent {
+  switch (notification.kind) {
+    case 'weekly_result': {
+      const thanks = i18n.t('community.notifications.weeklyThanks', {
+        count: notification.walks,
+        distance: formatDistance(notification.distance_m, unit, 1),
+      });
+      const score = i18n.t('community.notifications.weeklyScore', {
+        points: formatInteger(notification.points),
+        rank: formatInteger(notification.rank),
+      });
+      return {
+        title: i18n.t('community.notifications.weeklyTitle'),
+        body: notification.points > 0 ? `${thanks} ${score}` : thanks,
+      };
+    }
+    case 'county_completed': {
+      const { county } = notification;
+      return {
+        title: i18n.t('community.notifications.countyTitle', { county }),
+        body: i18n.t('community.notifications.countyBody', { county }),
+      };
+    }
+    case 'town_milestone':
+      return {
+        title: i18n.t('community.notifications.milestoneTitle', {
+          townCount: formatInteger(notification.town_count),
+        }),
+        body: i18n.t('community.notifications.milestoneBody', {
+          town: notification.town,
+        }),
+      };
+  }
+}

@@ -1,0 +1,100 @@
+import type { Session } from '../account/types';
+import type { LiveClientMessage, LiveMessage } from '../api/generated';
+import { zLiveMessage } from '../api/generated/zod.gen';
+import type { Services } from '../services';
+import type { Socket } from '../services/socket';
+import { parseStoredJson } from '../utils/parseStoredJson';
+import type { Unsubscribe } from '../utils/store';
+import { openReconnectingSocket } from './reconnectingSocket';
+
+export const SESSION_REVOKED_CLOSE_CODE = 4401;
+
+export type LiveEvent =
+  LiveMessage | { type: 'connected' } | { type: 'sessionRevoked' };
+
+export interface LiveConnection {
+  addListener(listener: (event: LiveEvent) => void): Unsubscribe;
+  sendMessage(message: LiveClientMessage): void;
+  /** The server sends notifications only to a connection that names a device. */
+  setDeviceToken(deviceToken: string | null): void;
+}
+
+/** Stays connected while the user is signed in, online and in the foreground. */
+export function createLiveConnection(
+  { apiBaseUrl, isForeground, isOnline, openSocket }: Services,
+  session: Session,
+): LiveConnection {
+  const listeners = new Set<(event: LiveEvent) => void>();
+  let deviceToken: string | null = null;
+  let connection: { url: string; token: string; socket: Socket } | null = null;
+
+  function emitEvent(event: LiveEvent): void {
+    listeners.forEach(listener => listener(event));
+  }
+
+  function sendMessage(message: LiveClientMessage): void {
+    connection?.socket.send(JSON.stringify(message));
+  }
+
+  function handleMessage(text: string): void {
+    // A newer server may send message types that this version does not know.
+    const message = parseStoredJson(zLiveMessage, text);
+    if (message?.type === 'heartbeat') {
+      sendMessage({ type: 'heartbeat' });
+    } else if (message) {
+      emitEvent(message);
+    }
+  }
+
+  function handleClose(code: number | undefined): void {
+    if (code === SESSION_REVOKED_CLOSE_CODE) {
+      emitEvent({ type: 'sessionRevoked' });
+    }
+  }
+
+  function buildUrl(): string {
+    const query = deviceToken
+      ? `?device_token=${encodeURIComponent(deviceToken)}`
+      : '';
+    return `${apiBaseUrl.replace(/^http/, 'ws')}/community/live${query}`;
+  }
+
+  function updateConnection(): void {
+    const canConnect = isOnline.getState() && isForeground.getState();
+    const token = canConnect ? session.getToken() : null;
+    const url = buildUrl();
+    if (connection?.token === token && connection.url === url) {
+      return;
+    }
+    connection?.socket.close();
+    connection = null;
+    if (token !== null) {
+      const socket = openReconnectingSocket(openSocket, {
+        url,
+        token,
+        onOpen: () => emitEvent({ type: 'connected' }),
+        onMessage: handleMessage,
+        onClose: handleClose,
+      });
+      connection = { url, token, socket };
+    }
+  }
+
+  session.subscribe(updateConnection);
+  isOnline.subscribe(updateConnection);
+  isForeground.subscribe(updateConnection);
+
+  return {
+    sendMessage,
+    addListener(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    setDeviceToken(nextDeviceToken) {
+      deviceToken = nextDeviceToken;
+      updateConnection();
+    },
+  };
+}
