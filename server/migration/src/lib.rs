@@ -1,0 +1,14 @@
+//! The schema's migrations, oldest first. The server applies pending ones when it starts.
+
+pub use sea_orm_migration::MigratorTrait;
+use sea_orm_migration::prelude::*;
+
+mod m20270109_000001_create_core_tables;
+
+pub struct Migrator;
+
+impl MigratorTrait for Migrator {
+    fn migrations() -> Vec<Box<dyn MigrationTrait>> {
+        vec![Box::new(m20270109_000001_create_core_tables::Migration)]
+    }
+}

@@ -1,0 +1,74 @@
+use std::time::Duration;
+
+use anyhow::{Context, anyhow};
+use apalis_postgres::PostgresStorage;
+use migration::{Migrator, MigratorTrait};
+use sea_orm::{
+    AccessMode, ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DatabaseTransaction,
+    DbErr, IsolationLevel, RuntimeErr, TransactionTrait, sqlx,
+};
+
+use crate::config::Config;
+
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// Pinging every connection before use would double the round trips of most requests.
+const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
+
+pub async fn connect_database(config: &Config) -> anyhow::Result<DatabaseConnection> {
+    // Checked here because SeaORM's own error message quotes the URL with its password.
+    config
+        .database_url
+        .parse::<sqlx::postgres::PgConnectOptions>()
+        .context("DATABASE_URL is invalid")?;
+    let mut options = ConnectOptions::new(&config.database_url);
+    options
+        .max_connections(config.database_pool_size)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire_if_idle_for(IDLE_TIME_BEFORE_PING)
+        .sqlx_logging(false);
+    Database::connect(options)
+        .await
+        .map_err(|error| anyhow!("cannot connect to DATABASE_URL: {error}"))
+}
+
+/// Applies pending migrations. The advisory lock serialises replicas that start together.
+pub async fn migrate_database(database: &DatabaseConnection) -> anyhow::Result<()> {
+    let lock = database.begin().await?;
+    lock.execute_unprepared("SELECT pg_advisory_xact_lock(hashtext('turas_migrations'))")
+        .await?;
+    PostgresStorage::setup(database.get_postgres_connection_pool()).await?;
+    Migrator::up(database, None).await?;
+    Ok(lock.commit().await?)
+}
+
+/// Begins a read-only transaction whose queries all see the same committed state.
+pub async fn begin_snapshot(database: &DatabaseConnection) -> Result<DatabaseTransaction, DbErr> {
+    database
+        .begin_with_config(
+            Some(IsolationLevel::RepeatableRead),
+            Some(AccessMode::ReadOnly),
+        )
+        .await
+}
+
+/// Returns whether `error` is caused by the database's availability and not by the query.
+pub fn is_transient_error(error: &DbErr) -> bool {
+    // Connection exception, transaction rollback, insufficient resources, operator intervention.
+    const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+
+    match error {
+        DbErr::ConnectionAcquire(_) | DbErr::Conn(_) => true,
+        DbErr::Exec(RuntimeErr::SqlxError(cause)) | DbErr::Query(RuntimeErr::SqlxError(cause)) => {
+            match cause.as_ref() {
+                sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut => true,
+                sqlx::Error::Database(cause) => cause.code().is_some_and(|code| {
+                    TRANSIENT_SQLSTATE_CLASSES
+                        .iter()
+                        .any(|class| code.starts_with(class))
+                }),
+                _ => false,
+            }
+        }
+        _ => false,
+    }
+}

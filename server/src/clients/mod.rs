@@ -1,0 +1,5 @@
+//! Connections to PostgreSQL, the mail server and object storage.
+
+pub mod database;
+pub mod mailer;
+pub mod storage;

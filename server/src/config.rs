@@ -1,0 +1,105 @@
+//! Settings from environment variables, validated when the server starts.
+
+use std::collections::HashMap;
+use std::fmt::Display;
+use std::net::SocketAddr;
+use std::num::NonZeroU32;
+use std::str::FromStr;
+
+use anyhow::{Context, anyhow, ensure};
+use axum::http::Uri;
+use lettre::Address;
+use lettre::message::Mailbox;
+
+const MIN_SECRET_BYTES: usize = 32;
+/// Two connections are held by `LISTEN`; requests and jobs share the others.
+const MIN_POOL_SIZE: u32 = 4;
+
+/// Does not implement `Debug`, so that its secrets cannot be logged.
+#[derive(Clone)]
+pub struct Config {
+    pub database_url: String,
+    pub database_pool_size: u32,
+    pub listen_address: SocketAddr,
+    pub jwt_secret: String,
+    pub smtp_url: String,
+    pub mail_from: Mailbox,
+    pub s3_endpoint: Uri,
+    pub s3_region: String,
+    pub s3_bucket: String,
+    pub s3_access_key_id: String,
+    pub s3_secret_access_key: String,
+    pub operator_name: String,
+    pub operator_email: Address,
+    pub rate_limit_multiplier: NonZeroU32,
+    pub trusted_proxy_count: usize,
+}
+
+impl Config {
+    pub fn from_variables(
+        variables: impl IntoIterator<Item = (String, String)>,
+    ) -> anyhow::Result<Self> {
+        let variables = Variables::new(variables);
+        let config = Self {
+            database_url: variables.parse("DATABASE_URL")?,
+            database_pool_size: variables.parse("DATABASE_POOL_SIZE")?,
+            listen_address: variables.parse("LISTEN_ADDRESS")?,
+            jwt_secret: variables.parse("JWT_SECRET")?,
+            smtp_url: variables.parse("SMTP_URL")?,
+            mail_from: variables.parse("MAIL_FROM")?,
+            s3_endpoint: variables.parse("S3_ENDPOINT")?,
+            s3_region: variables.parse("S3_REGION")?,
+            s3_bucket: variables.parse("S3_BUCKET")?,
+            s3_access_key_id: variables.parse("S3_ACCESS_KEY_ID")?,
+            s3_secret_access_key: variables.parse("S3_SECRET_ACCESS_KEY")?,
+            operator_name: variables.parse("OPERATOR_NAME")?,
+            operator_email: variables.parse("OPERATOR_EMAIL")?,
+            rate_limit_multiplier: variables.parse("RATE_LIMIT_MULTIPLIER")?,
+            trusted_proxy_count: variables.parse("TRUSTED_PROXY_COUNT")?,
+        };
+        ensure!(
+            config.jwt_secret.len() >= MIN_SECRET_BYTES,
+            "JWT_SECRET must have at least {MIN_SECRET_BYTES} bytes, got {}",
+            config.jwt_secret.len()
+        );
+        ensure!(
+            config.database_pool_size >= MIN_POOL_SIZE,
+            "DATABASE_POOL_SIZE must be at least {MIN_POOL_SIZE}, got {}",
+            config.database_pool_size
+        );
+        ensure!(
+            matches!(config.s3_endpoint.scheme_str(), Some("http" | "https")),
+            "S3_ENDPOINT must be an http or https URL, got {}",
+            config.s3_endpoint
+        );
+        Ok(config)
+    }
+}
+
+struct Variables(HashMap<String, String>);
+
+impl Variables {
+    const DEFAULTS: [(&str, &str); 4] = [
+        ("DATABASE_POOL_SIZE", "16"),
+        ("LISTEN_ADDRESS", "127.0.0.1:8080"),
+        ("RATE_LIMIT_MULTIPLIER", "1"),
+        ("TRUSTED_PROXY_COUNT", "0"),
+    ];
+
+    fn new(variables: impl IntoIterator<Item = (String, String)>) -> Self {
+        let mut values =
+            HashMap::from(Self::DEFAULTS.map(|(name, value)| (name.to_owned(), value.to_owned())));
+        values.extend(variables.into_iter().filter(|(_, value)| !value.is_empty()));
+        Self(values)
+    }
+
+    fn parse<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<T> {
+        let value = self
+            .0
+            .get(name)
+            .with_context(|| format!("{name} is not set"))?;
+        value
+            .parse()
+            .map_err(|error| anyhow!("{name} is invalid: {error}"))
+    }
+}

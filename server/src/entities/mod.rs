@@ -1,0 +1,14 @@
+//! SeaORM entities, one module for each table.
+
+pub mod community;
+pub mod data_export;
+pub mod marker;
+pub mod outbox_job;
+pub mod password_reset;
+pub mod rate_limit_counter;
+pub mod scheduled_run;
+pub mod segment;
+pub mod session;
+pub mod user;
+pub mod walk;
+pub mod walk_tombstone;

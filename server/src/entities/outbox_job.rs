@@ -1,0 +1,59 @@
+//! A background job that has not succeeded yet.
+
+use sea_orm::FromJsonQueryResult;
+use sea_orm::entity::prelude::*;
+use serde::{Deserialize, Serialize};
+
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, FromJsonQueryResult)]
+#[serde(tag = "kind", rename_all = "snake_case")]
+pub enum Job {
+    /// `user_id` is `None` when no account has the requested address.
+    SendPasswordResetCode {
+        user_id: Option<Uuid>,
+    },
+    SendDeletionConfirmation {
+        email: String,
+    },
+    BuildExport {
+        user_id: Uuid,
+        export_id: Uuid,
+    },
+    /// Enqueued by a trigger on `data_exports`.
+    DeleteExport {
+        export_id: Uuid,
+    },
+    RunMaintenance,
+}
+
+impl Job {
+    /// The job's name for logs, without its payload.
+    pub fn kind(&self) -> &'static str {
+        match self {
+            Self::SendPasswordResetCode { .. } => "send_password_reset_code",
+            Self::SendDeletionConfirmation { .. } => "send_deletion_confirmation",
+            Self::BuildExport { .. } => "build_export",
+            Self::DeleteExport { .. } => "delete_export",
+            Self::RunMaintenance => "run_maintenance",
+        }
+    }
+}
+
+#[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
+#[sea_orm(table_name = "outbox_jobs")]
+pub struct Model {
+    #[sea_orm(primary_key, auto_increment = false)]
+    pub id: Uuid,
+    /// Set when the job must be deleted together with this user.
+    pub user_id: Option<Uuid>,
+    #[sea_orm(column_type = "JsonBinary")]
+    pub payload: Job,
+    pub attempt_count: i32,
+    pub run_at: DateTimeUtc,
+    /// Set while the job waits in the apalis queue.
+    pub dispatched_at: Option<DateTimeUtc>,
+}
+
+#[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]
+pub enum Relation {}
+
+impl ActiveModelBehavior for ActiveModel {}

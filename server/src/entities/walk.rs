@@ -1,0 +1,55 @@
+//! A finished walk with its derived statistics and score.
+
+use sea_orm::entity::prelude::*;
+
+#[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
+#[sea_orm(table_name = "walks")]
+pub struct Model {
+    #[sea_orm(primary_key, auto_increment = false)]
+    pub id: Uuid,
+    pub user_id: Uuid,
+    /// The identifier that the phone generated.
+    pub local_id: Uuid,
+    pub time_zone: String,
+    /// The date of `started_at` in `time_zone`.
+    pub local_date: Date,
+    pub started_at: DateTimeUtc,
+    pub ended_at: DateTimeUtc,
+    pub moving_seconds: i32,
+    pub distance_m: i32,
+    pub coordinate_count: i32,
+    pub focus: Option<String>,
+    pub note: Option<String>,
+    pub shared: bool,
+    /// The unclamped `updated_at` of the last upload that shared the walk; identifies its retries.
+    pub share_requested_at: Option<DateTimeUtc>,
+    pub points: i32,
+    pub qualifying: bool,
+    pub has_daily_bonus: bool,
+    pub newly_covered_towns: Vec<String>,
+    pub updated_at: DateTimeUtc,
+    /// The position in the change feed. A trigger advances it whenever the row changes.
+    pub change_sequence: i64,
+}
+
+#[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]
+pub enum Relation {
+    #[sea_orm(has_many = "super::segment::Entity")]
+    Segments,
+    #[sea_orm(has_many = "super::marker::Entity")]
+    Markers,
+}
+
+impl Related<super::segment::Entity> for Entity {
+    fn to() -> RelationDef {
+        Relation::Segments.def()
+    }
+}
+
+impl Related<super::marker::Entity> for Entity {
+    fn to() -> RelationDef {
+        Relation::Markers.def()
+    }
+}
+
+impl ActiveModelBehavior for ActiveModel {}

@@ -1,0 +1,96 @@
+//! Background jobs and their retry policy. A job runs at least once, so each is idempotent.
+
+mod archive;
+pub mod community;
+mod exports;
+mod mail;
+pub mod maintenance;
+pub mod workers;
+
+use std::time::Duration;
+
+use chrono::TimeDelta;
+use sea_orm::DbErr;
+use uuid::Uuid;
+
+use crate::entities::data_export;
+use crate::entities::outbox_job::{self, Job};
+use crate::services::outbox::{claim_job, delete_job, reschedule_job};
+use crate::state::AppState;
+
+/// Shorter than the outbox's lease, so that two attempts never run together.
+const JOB_TIMEOUT: Duration = Duration::from_mins(4);
+const FIRST_RETRY_DELAY: TimeDelta = TimeDelta::seconds(5);
+const MAX_RETRY_DELAY: TimeDelta = TimeDelta::minutes(10);
+
+/// Makes one attempt at the job, unless another worker has claimed it.
+#[tracing::instrument(name = "job", skip(state))]
+pub async fn run_job(state: &AppState, job_id: Uuid) -> Result<(), DbErr> {
+    let Some(job) = claim_job(&state.database, job_id, state.now()).await? else {
+        return Ok(());
+    };
+    let result = tokio::time::timeout(JOB_TIMEOUT, execute_job(state, &job.payload)).await;
+    match result.unwrap_or_else(|timeout| Err(timeout.into())) {
+        Ok(()) => {
+            tracing::info!(kind = job.payload.kind(), "job succeeded");
+            delete_job(&state.database, job.id).await
+        }
+        Err(error) => handle_failure(state, job, error).await,
+    }
+}
+
+async fn execute_job(state: &AppState, job: &Job) -> anyhow::Result<()> {
+    match job {
+        Job::SendPasswordResetCode {
+            user_id: Some(user_id),
+        } => mail::send_password_reset_code(state, *user_id).await,
+        Job::SendPasswordResetCode { user_id: None } => Ok(()),
+        Job::SendDeletionConfirmation { email } => {
+            mail::send_deletion_confirmation(state, email).await
+        }
+        Job::BuildExport { user_id, export_id } => {
+            exports::build_export(state, *user_id, *export_id).await
+        }
+        Job::DeleteExport { export_id } => state.storage.delete_archive(*export_id).await,
+        Job::RunMaintenance => maintenance::run_maintenance(state).await,
+    }
+}
+
+async fn handle_failure(
+    state: &AppState,
+    job: outbox_job::Model,
+    error: anyhow::Error,
+) -> Result<(), DbErr> {
+    let kind = job.payload.kind();
+    let attempt_count = job.attempt_count;
+    if attempt_count < get_max_attempts(&job.payload) {
+        tracing::warn!(
+            kind,
+            attempt_count,
+            "job failed and will be retried: {error:#}"
+        );
+        let run_at = state.now() + calculate_retry_delay(attempt_count);
+        return reschedule_job(&state.database, job.id, run_at).await;
+    }
+    tracing::error!(kind, attempt_count, "job failed permanently: {error:#}");
+    if let Job::BuildExport { export_id, .. } = job.payload {
+        exports::finish_export(state, export_id, data_export::Status::Failed).await?;
+    }
+    delete_job(&state.database, job.id).await
+}
+
+fn get_max_attempts(job: &Job) -> i32 {
+    match job {
+        // About 40 minutes. The user can ask again, and maintenance runs again within the hour.
+        Job::SendPasswordResetCode { .. } | Job::BuildExport { .. } | Job::RunMaintenance => 11,
+        // About 3 days, which bounds how long a deleted user's address is kept.
+        Job::SendDeletionConfirmation { .. } => 400,
+        // Personal data must not stay in storage, however long an outage lasts.
+        Job::DeleteExport { .. } => i32::MAX,
+    }
+}
+
+fn calculate_retry_delay(attempt_count: i32) -> TimeDelta {
+    let factor = 2_i32.saturating_pow(attempt_count.unsigned_abs() - 1);
+    MAX_RETRY_DELAY.min(FIRST_RETRY_DELAY * factor)
+}

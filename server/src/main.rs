@@ -1,0 +1,43 @@
+use std::io::{IsTerminal, stdout};
+use std::process::ExitCode;
+
+use anyhow::bail;
+use tracing_subscriber::EnvFilter;
+use turas_server::config::Config;
+use turas_server::{routes, server};
+
+const DEFAULT_LOG_FILTER: &str = "warn,turas_server=info";
+
+#[tokio::main]
+async fn main() -> ExitCode {
+    match run_command(std::env::args().nth(1).as_deref()).await {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("turas-server: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+async fn run_command(command: Option<&str>) -> anyhow::Result<()> {
+    match command {
+        None | Some("serve") => {
+            let config = Config::from_variables(std::env::vars())?;
+            initialize_logging();
+            server::serve(config).await
+        }
+        Some("openapi") => {
+            println!("{}", routes::create_openapi().to_pretty_json()?);
+            Ok(())
+        }
+        Some(command) => bail!("the command must be serve or openapi, got {command}"),
+    }
+}
+
+fn initialize_logging() {
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into());
+    tracing_subscriber::fmt()
+        .with_env_filter(filter)
+        .with_ansi(stdout().is_terminal())
+        .init();
+}

@@ -1,0 +1,113 @@
+use axum::extract::State;
+use axum::http::StatusCode;
+use serde::Deserialize;
+use utoipa::IntoParams;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult, ErrorBody};
+use crate::extractors::{AuthenticatedUser, Json, Path, Query};
+use crate::schemas::walk::{Walk, WalkChanges, WalkUpload};
+use crate::services::{walk_changes, walk_uploads, walks};
+use crate::state::AppState;
+
+pub fn create_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(upsert_walk, get_walk, delete_walk))
+        .routes(routes!(list_walk_changes))
+}
+
+/// Upload or edit a walk
+#[utoipa::path(
+    put, path = "/walks/{local_id}", tag = "walks",
+    params(("local_id" = Uuid, Path)),
+    request_body = WalkUpload,
+    responses(
+        (status = OK, body = Walk, description = "The stored walk with its score"),
+        (status = CONFLICT, body = ErrorBody, description = "stale_update"),
+        (status = GONE, body = ErrorBody, description = "walk_deleted"),
+        (
+            status = UNPROCESSABLE_ENTITY, body = ErrorBody,
+            description = "invalid_value, walk_in_future, walk_too_fast or walk_too_long",
+        ),
+    ),
+)]
+async fn upsert_walk(
+    State(state): State<AppState>,
+    user: AuthenticatedUser,
+    Path(local_id): Path<Uuid>,
+    Json(upload): Json<WalkUpload>,
+) -> ApiResult<Json<Walk>> {
+    walk_uploads::upsert_walk(&state, user.user_id, local_id, upload)
+        .await
+        .map(Json)
+}
+
+/// Get a walk
+#[utoipa::path(
+    get, path = "/walks/{local_id}", tag = "walks",
+    params(("local_id" = Uuid, Path)),
+    responses(
+        (status = OK, body = Walk, description = "The stored walk"),
+        (status = NOT_FOUND, body = ErrorBody, description = "not_found"),
+        (status = GONE, body = ErrorBody, description = "walk_deleted"),
+    ),
+)]
+async fn get_walk(
+    State(state): State<AppState>,
+    user: AuthenticatedUser,
+    Path(local_id): Path<Uuid>,
+) -> ApiResult<Json<Walk>> {
+    walks::get_walk(&state, user.user_id, local_id)
+        .await
+        .map(Json)
+}
+
+/// Delete a walk
+#[utoipa::path(
+    delete, path = "/walks/{local_id}", tag = "walks",
+    params(("local_id" = Uuid, Path, description = "The walk's local_id or id")),
+    responses(
+        (status = NO_CONTENT, description = "Also when it was deleted before or never uploaded"),
+        (status = NOT_FOUND, body = ErrorBody, description = "It belongs to another user"),
+    ),
+)]
+async fn delete_walk(
+    State(state): State<AppState>,
+    user: AuthenticatedUser,
+    Path(local_id): Path<Uuid>,
+) -> ApiResult<StatusCode> {
+    walks::delete_walk(&state, user.user_id, local_id).await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct WalkChangesQuery {
+    /// The `next_cursor` of the previous response. Absent or empty for the whole history.
+    #[serde(default)]
+    cursor: String,
+}
+
+/// List the changes after a cursor, oldest first
+#[utoipa::path(
+    get, path = "/walks", tag = "walks",
+    params(WalkChangesQuery),
+    responses((status = OK, body = WalkChanges, description = "One page of changes")),
+)]
+async fn list_walk_changes(
+    State(state): State<AppState>,
+    user: AuthenticatedUser,
+    Query(query): Query<WalkChangesQuery>,
+) -> ApiResult<Json<WalkChanges>> {
+    let cursor = match query.cursor.as_str() {
+        "" => 0,
+        cursor => cursor
+            .parse()
+            .map_err(|_| ApiError::invalid_value("cursor", "cursor must be a next_cursor value"))?,
+    };
+    walk_changes::list_walk_changes(&state, user.user_id, cursor)
+        .await
+        .map(Json)
+}

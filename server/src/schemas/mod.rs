@@ -1,0 +1,4 @@
+//! Request and response bodies. The app's types are generated from them.
+
+pub mod account;
+pub mod walk;

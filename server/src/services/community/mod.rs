@@ -1,0 +1,1 @@
+//! Transactions and queries of the community map and leaderboard.

@@ -1,0 +1,77 @@
+//! Requesting a data export and reading its state. A job builds the archive.
+
+use sea_orm::prelude::*;
+use sea_orm::{Set, TransactionTrait};
+
+use super::accounts::lock_user;
+use super::outbox::enqueue_job;
+use super::rate_limits::EXPORT_BY_USER;
+use crate::entities::data_export::{self, Status};
+use crate::entities::outbox_job::Job;
+use crate::error::ApiResult;
+use crate::schemas::account::{DataExport, DataExportStatus};
+use crate::state::AppState;
+
+/// Starts a new export, which replaces a finished one. Does nothing while one is pending.
+pub async fn request_data_export(state: &AppState, user_id: Uuid) -> ApiResult<()> {
+    EXPORT_BY_USER.count_request(state, user_id).await?;
+
+    let transaction = state.database.begin().await?;
+    lock_user(&transaction, user_id).await?;
+    if let Some(previous_export) = find_export(&transaction, user_id).await? {
+        if previous_export.status == Status::Pending {
+            return Ok(());
+        }
+        previous_export.delete(&transaction).await?;
+    }
+    let export_id = Uuid::new_v4();
+    data_export::ActiveModel {
+        id: Set(export_id),
+        user_id: Set(user_id),
+        status: Set(Status::Pending),
+        expires_at: Set(None),
+    }
+    .insert(&transaction)
+    .await?;
+    enqueue_job(
+        &transaction,
+        Job::BuildExport { user_id, export_id },
+        state.now(),
+    )
+    .await?;
+    Ok(transaction.commit().await?)
+}
+
+pub async fn get_data_export(state: &AppState, user_id: Uuid) -> ApiResult<DataExport> {
+    let Some(export) = find_export(&state.database, user_id).await? else {
+        return Ok(DataExport::without_link(DataExportStatus::None));
+    };
+    let remaining_lifetime = export
+        .expires_at
+        .and_then(|expires_at| (expires_at - state.now()).to_std().ok());
+    Ok(match (export.status, remaining_lifetime) {
+        (Status::Pending, _) => DataExport::without_link(DataExportStatus::Pending),
+        (Status::Failed, _) => DataExport::without_link(DataExportStatus::Failed),
+        (Status::Ready, None) => DataExport::without_link(DataExportStatus::None),
+        (Status::Ready, Some(lifetime)) => DataExport {
+            status: DataExportStatus::Ready,
+            download_url: Some(
+                state
+                    .storage
+                    .create_download_url(export.id, lifetime)
+                    .await?,
+            ),
+            expires_at: export.expires_at,
+        },
+    })
+}
+
+async fn find_export(
+    database: &impl ConnectionTrait,
+    user_id: Uuid,
+) -> Result<Option<data_export::Model>, DbErr> {
+    data_export::Entity::find()
+        .filter(data_export::Column::UserId.eq(user_id))
+        .one(database)
+        .await
+}

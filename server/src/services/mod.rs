@@ -1,0 +1,13 @@
+//! Transactions and queries, called by routes and jobs.
+
+pub mod accounts;
+pub mod community;
+pub mod exports;
+pub mod outbox;
+pub mod passwords;
+pub mod rate_limits;
+pub mod scoring;
+pub mod sessions;
+pub mod walk_changes;
+pub mod walk_uploads;
+pub mod walks;

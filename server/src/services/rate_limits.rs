@@ -1,0 +1,109 @@
+//! Fixed-window rate limits. The counters are in PostgreSQL, so that replicas share them.
+
+use std::fmt::Display;
+use std::net::{IpAddr, Ipv6Addr};
+
+use chrono::TimeDelta;
+use sea_orm::prelude::*;
+use sea_orm::sea_query::OnConflict;
+use sea_orm::{ExprTrait, Set};
+
+use crate::entities::rate_limit_counter::{ActiveModel, Column, Entity};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
+
+// A congregation shares one Wi-Fi address, so the limits by address admit hundreds of people.
+pub const LOGIN_BY_ADDRESS: RateLimit =
+    RateLimit::new("login_address", 600, TimeDelta::minutes(15));
+pub const LOGIN_BY_EMAIL: RateLimit = RateLimit::new("login_email", 10, TimeDelta::minutes(15));
+pub const REGISTRATION_BY_ADDRESS: RateLimit =
+    RateLimit::new("registration_address", 400, TimeDelta::hours(1));
+pub const REGISTRATION_BY_EMAIL: RateLimit =
+    RateLimit::new("registration_email", 10, TimeDelta::hours(1));
+pub const RESET_BY_ADDRESS: RateLimit = RateLimit::new("reset_address", 400, TimeDelta::hours(1));
+pub const RESET_REQUEST_BY_EMAIL: RateLimit =
+    RateLimit::new("reset_request_email", 5, TimeDelta::hours(1));
+pub const RESET_CONFIRMATION_BY_EMAIL: RateLimit =
+    RateLimit::new("reset_confirmation_email", 20, TimeDelta::days(1));
+pub const PASSWORD_CHANGE_BY_USER: RateLimit =
+    RateLimit::new("password_change_user", 10, TimeDelta::minutes(15));
+pub const EXPORT_BY_USER: RateLimit = RateLimit::new("export_user", 10, TimeDelta::hours(1));
+/// Admits the first sync of a history of several years.
+pub const WALK_WRITE_BY_USER: RateLimit =
+    RateLimit::new("walk_write_user", 3_000, TimeDelta::hours(1));
+
+pub struct RateLimit {
+    name: &'static str,
+    max_requests: u32,
+    window: TimeDelta,
+}
+
+impl RateLimit {
+    pub const fn new(name: &'static str, max_requests: u32, window: TimeDelta) -> Self {
+        Self {
+            name,
+            max_requests,
+            window,
+        }
+    }
+
+    /// Counts a request of `subject`, and fails if it exceeds the limit.
+    ///
+    /// Takes its own connection, so it must not be called inside a transaction.
+    pub async fn count_request(&self, state: &AppState, subject: impl Display) -> ApiResult<()> {
+        let now = state.now();
+        let new_expiry = now + self.window;
+        let is_expired = Column::ExpiresAt.lte(now);
+        let on_conflict = OnConflict::column(Column::KeyHash)
+            .value(
+                Column::RequestCount,
+                Expr::case(is_expired.clone(), 1).finally(Column::RequestCount.into_expr().add(1)),
+            )
+            .value(
+                Column::ExpiresAt,
+                Expr::case(is_expired, new_expiry).finally(Column::ExpiresAt.into_expr()),
+            )
+            .to_owned();
+        let counter = Entity::insert(ActiveModel {
+            key_hash: Set(self.hash_key(state, subject)),
+            request_count: Set(1),
+            expires_at: Set(new_expiry),
+        })
+        .on_conflict(on_conflict)
+        .exec_with_returning(&state.database)
+        .await?;
+
+        let max_requests = self
+            .max_requests
+            .saturating_mul(state.config.rate_limit_multiplier.get());
+        if counter.request_count.unsigned_abs() > max_requests {
+            let retry_after_seconds = (counter.expires_at - now).as_seconds_f64().ceil() as i64;
+            return Err(ApiError::RateLimited {
+                retry_after_seconds,
+            });
+        }
+        Ok(())
+    }
+
+    /// Counts a request of `address`. One subscriber controls a whole IPv6 /64, so it counts as one.
+    pub async fn count_address(&self, state: &AppState, address: IpAddr) -> ApiResult<()> {
+        const PREFIX_MASK: Ipv6Addr = Ipv6Addr::from_bits(u128::MAX << 64);
+
+        let network = match address.to_canonical() {
+            IpAddr::V6(address) => IpAddr::V6(address & PREFIX_MASK),
+            address => address,
+        };
+        self.count_request(state, network).await
+    }
+
+    pub async fn reset_count(&self, state: &AppState, subject: impl Display) -> Result<(), DbErr> {
+        Entity::delete_by_id(self.hash_key(state, subject))
+            .exec(&state.database)
+            .await?;
+        Ok(())
+    }
+
+    fn hash_key(&self, state: &AppState, subject: impl Display) -> Vec<u8> {
+        state.signer.hash_value(self.name, &subject.to_string())
+    }
+}

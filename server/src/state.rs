@@ -1,0 +1,43 @@
+use std::sync::Arc;
+
+use chrono::{DateTime, SubsecRound, Utc};
+use sea_orm::DatabaseConnection;
+
+use crate::clients::database::connect_database;
+use crate::clients::mailer::Mailer;
+use crate::clients::storage::Storage;
+use crate::config::Config;
+use crate::crypto::{PasswordHasher, Signer};
+
+pub type Clock = Arc<dyn Fn() -> DateTime<Utc> + Send + Sync>;
+
+/// The clients that handlers and jobs share. Cloning is cheap.
+#[derive(Clone)]
+pub struct AppState {
+    pub config: Arc<Config>,
+    pub database: DatabaseConnection,
+    pub mailer: Arc<Mailer>,
+    pub storage: Arc<Storage>,
+    pub signer: Arc<Signer>,
+    pub password_hasher: PasswordHasher,
+    clock: Clock,
+}
+
+impl AppState {
+    pub async fn new(config: Config, clock: Clock) -> anyhow::Result<Self> {
+        Ok(Self {
+            mailer: Arc::new(Mailer::new(&config)?),
+            storage: Arc::new(Storage::new(&config)),
+            signer: Arc::new(Signer::new(&config.jwt_secret)?),
+            password_hasher: PasswordHasher::default(),
+            database: connect_database(&config).await?,
+            config: Arc::new(config),
+            clock,
+        })
+    }
+
+    /// Returns the current time in whole milliseconds, the precision of the app's timestamps.
+    pub fn now(&self) -> DateTime<Utc> {
+        (self.clock)().trunc_subsecs(3)
+    }
+}

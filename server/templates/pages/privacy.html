@@ -1,0 +1,60 @@
+{% extends "pages/layout.html" %}
+
+{% block title %}Privacy policy{% endblock %}
+
+{% block heading %}
+<h1>Privacy policy</h1>
+<p>A walk can show where you live and what you believe. Here is how we look after it.</p>
+{% endblock %}
+
+{% block content %}
+<section class="summary">
+  <h2>In short</h2>
+  <ul>
+    <li>Your routes are private until you choose to share them.</li>
+    <li>Other walkers never see your prayer focus, notes or markers.</li>
+    <li>There are no adverts, and we never sell your data.</li>
+    <li>You can download or delete everything from Profile in the app.</li>
+  </ul>
+</section>
+<section>
+  <h2>What we keep</h2>
+  <p>Without an account, your walks stay on your phone. With one, we keep:</p>
+  <ul>
+    <li>your email address, display name, settings and a scrambled form of your password;</li>
+    <li>your saved walks: the route, times, time zone, points, prayer focus, note and markers;</li>
+    <li>the areas around your starts and finishes that we hide from other walkers;</li>
+    <li>reports you make, walkers you block and routes you hide;</li>
+    <li>a random code for your phone, to deliver community notifications.</li>
+  </ul>
+  <p>To prevent abuse, we also count sign-in attempts for about a day, under a scrambled form of your email and internet address.</p>
+</section>
+<section>
+  <h2>Your location</h2>
+  <p>Turas records your location only during a walk, including while the screen is off. It stops when you finish or discard the walk.</p>
+</section>
+<section>
+  <h2>What other walkers see</h2>
+  <ul>
+    <li><strong>Private:</strong> none of your routes. Every account starts this way.</li>
+    <li><strong>Public anonymous:</strong> the routes you share, for 90 days, as “Anonymous walker”.</li>
+    <li><strong>Public with name:</strong> the same routes, with your display name.</li>
+  </ul>
+  <p>The leaderboard shows everyone’s points, whole kilometres and number of walks. It shows your name only if you choose Public with name.</p>
+  <p>Trimming hides at least the first and last 200 m of a shared route. It may not hide a house that stands on its own, so think before you share a walk from your door.</p>
+</section>
+<section>
+  <h2>Why we keep it</h2>
+  <p>{{ config.operator_name }} is the data controller. Prayer walks can reveal a religious belief, so we keep them only with the explicit consent you give when you create an account. You can withdraw it at any time by deleting the account.</p>
+  <p>The companies that host our server, email and file storage handle your data on our behalf. Maps in the app come from Google, which learns which area you are viewing, under <a href="https://policies.google.com/privacy">its own privacy policy</a>.</p>
+</section>
+<section>
+  <h2>How long we keep it</h2>
+  <p>We keep a walk until you delete it or <a href="account-deletion">delete your account</a>. A download of your data is available for 24 hours, and is then erased.</p>
+</section>
+<section>
+  <h2>Your rights</h2>
+  <p>You may see, correct, download or erase your data, and object to or restrict its use. If the app does not do what you need, write to {% include "pages/contact.html" %}.</p>
+  <p>You may also complain to the <a href="https://www.dataprotection.ie">Data Protection Commission</a> or the <a href="https://ico.org.uk">Information Commissioner’s Office</a>.</p>
+</section>
+{% endblock %}
