@@ -16,6 +16,7 @@ use crate::clients::database::migrate_database;
 use crate::config::Config;
 use crate::jobs::workers::run_workers;
 use crate::routes::create_app;
+use crate::services::community::live::listen_for_events;
 use crate::state::AppState;
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
@@ -46,6 +47,11 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     let http_server =
         axum::serve(listener, app).with_graceful_shutdown(shutdown.clone().cancelled_owned());
     tasks.spawn(http_server.into_future());
+    tasks.spawn(
+        shutdown
+            .clone()
+            .run_until_cancelled_owned(listen_for_events(state.clone())),
+    );
     tasks.spawn(run_workers(state, shutdown.clone()));
     tasks.close();
 

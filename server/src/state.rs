@@ -8,6 +8,7 @@ use crate::clients::mailer::Mailer;
 use crate::clients::storage::Storage;
 use crate::config::Config;
 use crate::crypto::{PasswordHasher, Signer};
+use crate::services::community::live::LiveUpdates;
 
 pub type Clock = Arc<dyn Fn() -> DateTime<Utc> + Send + Sync>;
 
@@ -20,6 +21,7 @@ pub struct AppState {
     pub storage: Arc<Storage>,
     pub signer: Arc<Signer>,
     pub password_hasher: PasswordHasher,
+    pub live_updates: LiveUpdates,
     clock: Clock,
 }
 
@@ -30,6 +32,7 @@ impl AppState {
             storage: Arc::new(Storage::new(&config)),
             signer: Arc::new(Signer::new(&config.jwt_secret)?),
             password_hasher: PasswordHasher::default(),
+            live_updates: LiveUpdates::default(),
             database: connect_database(&config).await?,
             config: Arc::new(config),
             clock,

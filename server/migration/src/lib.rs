@@ -4,11 +4,15 @@ pub use sea_orm_migration::MigratorTrait;
 use sea_orm_migration::prelude::*;
 
 mod m20270109_000001_create_core_tables;
+mod m20270109_000002_create_community_tables;
 
 pub struct Migrator;
 
 impl MigratorTrait for Migrator {
     fn migrations() -> Vec<Box<dyn MigrationTrait>> {
-        vec![Box::new(m20270109_000001_create_core_tables::Migration)]
+        vec![
+            Box::new(m20270109_000001_create_core_tables::Migration),
+            Box::new(m20270109_000002_create_community_tables::Migration),
+        ]
     }
 }

@@ -5,6 +5,7 @@ use sea_orm::prelude::*;
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{Set, TransactionTrait};
 
+use super::community::run_hourly_tasks;
 use crate::crypto::SESSION_LIFETIME;
 use crate::entities::outbox_job::Job;
 use crate::entities::{data_export, password_reset, rate_limit_counter, scheduled_run, session};
@@ -55,6 +56,7 @@ pub async fn run_maintenance(state: &AppState) -> anyhow::Result<()> {
     )
     .await?;
     purge_queue(database).await?;
+    run_hourly_tasks(state, now).await?;
     Ok(())
 }
 

@@ -1,4 +1,5 @@
 //! Request and response bodies. The app's types are generated from them.
 
 pub mod account;
+pub mod community;
 pub mod walk;

@@ -6,6 +6,7 @@ use sea_orm::prelude::*;
 use sea_orm::sea_query::LockType;
 use sea_orm::{DatabaseTransaction, IntoActiveModel, QuerySelect, Set, SqlErr, TransactionTrait};
 
+use super::community::publishing::apply_privacy_settings;
 use super::outbox::enqueue_job;
 use super::rate_limits::{REGISTRATION_BY_ADDRESS, REGISTRATION_BY_EMAIL};
 use super::sessions::create_session;
@@ -91,6 +92,7 @@ pub async fn update_profile(
         changes.trim_ends = Set(trim_ends);
     }
     let user = changes.update(&transaction).await?;
+    apply_privacy_settings(&transaction, &previous_user, &user, state.now()).await?;
     let profile = load_profile(&transaction, user).await?;
     transaction.commit().await?;
     Ok(profile)

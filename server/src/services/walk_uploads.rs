@@ -5,6 +5,7 @@ use sea_orm::prelude::*;
 use sea_orm::{DatabaseTransaction, IntoActiveModel, Set, TransactionTrait};
 
 use super::accounts::lock_user;
+use super::community::publishing::apply_sharing;
 use super::rate_limits::WALK_WRITE_BY_USER;
 use super::scoring::rescore_walks;
 use super::walks::{find_walk, load_walk};
@@ -33,6 +34,7 @@ pub async fn upsert_walk(
     let is_stale = stored_walk
         .as_ref()
         .is_some_and(|walk| walk.updated_at > upload.updated_at);
+    let was_shared = stored_walk.as_ref().is_some_and(|walk| walk.shared);
     let walk = match stored_walk {
         None => insert_walk(&transaction, user.id, local_id, upload, statistics, now).await?,
         Some(walk) if !is_stale => update_walk(&transaction, walk, upload, now).await?,
@@ -40,6 +42,9 @@ pub async fn upsert_walk(
         Some(walk) if upload.shared == Some(false) => unshare_walk(&transaction, walk).await?,
         Some(walk) => walk,
     };
+    if walk.shared != was_shared {
+        apply_sharing(&transaction, &user, &walk, now).await?;
+    }
     let response = load_walk(&transaction, user.id, walk.local_id).await?;
     transaction.commit().await?;
     if is_stale {

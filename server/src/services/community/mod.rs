@@ -1,1 +1,12 @@
-//! Transactions and queries of the community map and leaderboard.
+//! Database triggers maintain leaderboard totals, coverage and towns, so that they also stay
+//! correct after SQL in a console. These services write route shapes and read the aggregates.
+
+pub mod leaderboard;
+pub mod live;
+pub mod map;
+pub mod moderation;
+pub mod notifications;
+pub mod public_route;
+pub mod publishing;
+mod shapes;
+pub mod towns;

@@ -1,0 +1,158 @@
+//! The protocol of one live-updates WebSocket.
+
+use std::collections::HashMap;
+use std::time::Duration;
+
+use anyhow::Context;
+use axum::extract::ws::{CloseFrame, Message, WebSocket, close_code};
+use serde_json::json;
+use tokio::time::{Instant, interval_at, timeout};
+use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult};
+use crate::extractors::AuthenticatedUser;
+use crate::schemas::community::{LiveClientMessage, LiveMessage};
+use crate::services::community::live::{LiveEvent, Subscription, check_session};
+use crate::services::community::notifications::{
+    acknowledge_notification, list_pending_notifications,
+};
+use crate::state::AppState;
+
+const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
+const IDLE_TIMEOUT: Duration = Duration::from_secs(60);
+const SEND_TIMEOUT: Duration = Duration::from_secs(10);
+const SESSION_REVOKED_CLOSE_CODE: u16 = 4401;
+
+pub struct LiveConnection {
+    state: AppState,
+    user: AuthenticatedUser,
+    device_token: Option<String>,
+    socket: WebSocket,
+    /// Maps each notification that was sent on this socket and not acknowledged to its device id.
+    unacknowledged: HashMap<Uuid, i64>,
+}
+
+impl LiveConnection {
+    pub fn new(
+        state: AppState,
+        user: AuthenticatedUser,
+        device_token: Option<String>,
+        socket: WebSocket,
+    ) -> Self {
+        Self {
+            state,
+            user,
+            device_token,
+            socket,
+            unacknowledged: HashMap::new(),
+        }
+    }
+
+    pub async fn serve(mut self, subscription: Subscription) {
+        let code = match self.exchange_messages(subscription).await {
+            Ok(()) => close_code::NORMAL,
+            Err(ApiError::Unauthorized) => SESSION_REVOKED_CLOSE_CODE,
+            Err(error) => {
+                tracing::debug!("closing a live connection: {error}");
+                close_code::AGAIN
+            }
+        };
+        // The peer may already have disconnected.
+        let _ = self
+            .send_frame(Message::Close(Some(CloseFrame {
+                code,
+                reason: "".into(),
+            })))
+            .await;
+    }
+
+    async fn exchange_messages(&mut self, mut subscription: Subscription) -> ApiResult<()> {
+        // The session may have been revoked between authentication and subscription.
+        check_session(&self.state, self.user.session_id).await?;
+        self.send_pending_notifications().await?;
+
+        let mut last_received_at = Instant::now();
+        let mut heartbeat = interval_at(last_received_at + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
+        loop {
+            tokio::select! {
+                event = subscription.receive_event() => self.handle_event(event).await?,
+                _ = heartbeat.tick() => self.send_message(LiveMessage::Heartbeat).await?,
+                () = tokio::time::sleep_until(last_received_at + IDLE_TIMEOUT) => return Ok(()),
+                received = self.socket.recv() => {
+                    let Some(Ok(frame)) = received else { return Ok(()) };
+                    last_received_at = Instant::now();
+                    self.handle_frame(frame).await?;
+                }
+            }
+        }
+    }
+
+    async fn handle_event(&mut self, event: LiveEvent) -> ApiResult<()> {
+        match event {
+            LiveEvent::CommunityChanged => self.send_message(LiveMessage::Refresh).await,
+            LiveEvent::NotificationCreated => self.send_pending_notifications().await,
+            LiveEvent::SessionRevoked { id } if id == self.user.session_id => {
+                Err(ApiError::Unauthorized)
+            }
+            LiveEvent::SessionRevoked { .. } => Ok(()),
+            LiveEvent::EventsMissed => {
+                check_session(&self.state, self.user.session_id).await?;
+                self.send_pending_notifications().await?;
+                self.send_message(LiveMessage::Refresh).await
+            }
+        }
+    }
+
+    /// Any frame other than an acknowledgement only shows that the client is connected.
+    async fn handle_frame(&mut self, frame: Message) -> ApiResult<()> {
+        if let Ok(LiveClientMessage::Acknowledge { id }) =
+            serde_json::from_slice(&frame.into_data())
+            && let Some(device_id) = self.unacknowledged.remove(&id)
+        {
+            let query = acknowledge_notification(&self.state.database, device_id, id);
+            self.state.live_updates.run_query(query).await?;
+        }
+        Ok(())
+    }
+
+    async fn send_pending_notifications(&mut self) -> ApiResult<()> {
+        let Some(token) = &self.device_token else {
+            return Ok(());
+        };
+        let query = list_pending_notifications(
+            &self.state.database,
+            self.user.user_id,
+            token,
+            self.state.now(),
+        );
+        let notifications = self.state.live_updates.run_query(query).await?;
+        for pending in notifications {
+            let is_unsent = self
+                .unacknowledged
+                .insert(pending.id, pending.device_id)
+                .is_none();
+            if is_unsent {
+                let notification = serde_json::from_value(pending.payload)
+                    .context("stored notification payload is invalid")?;
+                self.send_message(LiveMessage::Notification {
+                    id: pending.id,
+                    notification,
+                })
+                .await?;
+            }
+        }
+        Ok(())
+    }
+
+    async fn send_message(&mut self, message: LiveMessage) -> ApiResult<()> {
+        self.send_frame(Message::text(json!(message).to_string()))
+            .await
+    }
+
+    async fn send_frame(&mut self, frame: Message) -> ApiResult<()> {
+        let result = timeout(SEND_TIMEOUT, self.socket.send(frame))
+            .await
+            .context("sending a WebSocket frame timed out")?;
+        Ok(result.context("cannot send a WebSocket frame")?)
+    }
+}
