@@ -1,0 +1,64 @@
+import path from 'node:path';
+import react from '@vitejs/plugin-react';
+import type { InlineConfig, ProxyOptions } from 'vite';
+import {
+  API_PATH,
+  OFFLINE_COOKIE,
+  SOCKET_TOKEN_PARAMETER,
+} from './proxyProtocol';
+
+/** `.web.*` comes first to select the libraries' own browser files. */
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+function createApiProxy(apiUrl: string): ProxyOptions {
+  return {
+    target: apiUrl,
+    ws: true,
+    rewrite: requestPath => requestPath.slice(API_PATH.length),
+    bypass(request) {
+      if (request.headers.cookie?.includes(OFFLINE_COOKIE)) {
+        request.socket.destroy();
+        return false;
+      }
+    },
+    configure(proxy) {
+      proxy.on('proxyReqWs', request => {
+        const url = new URL(request.path, apiUrl);
+        const token = url.searchParams.get(SOCKET_TOKEN_PARAMETER);
+        url.searchParams.delete(SOCKET_TOKEN_PARAMETER);
+        request.path = url.pathname + url.search;
+        request.setHeader('Authorization', `Bearer ${token}`);
+      });
+    },
+  };
+}
+
+/** `port` 0 selects a free port. */
+export function createViteConfig(apiUrl: string, port: number): InlineConfig {
+  const serverOptions = {
+    host: '127.0.0.1',
+    port,
+    strictPort: true,
+    proxy: { [`${API_PATH}/`]: createApiProxy(apiUrl) },
+  };
+  return {
+    configFile: false,
+    root: __dirname,
+    cacheDir: path.join(__dirname, '../../node_modules/.vite'),
+    logLevel: 'error',
+    plugins: [react({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+    define: { __DEV__: 'false', global: 'globalThis', 'process.env': '{}' },
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      esbuildOptions: {
+        resolveExtensions: EXTENSIONS,
+        loader: { '.js': 'jsx' },
+      },
+    },
+    server: serverOptions,
+    preview: serverOptions,
+  };
+}

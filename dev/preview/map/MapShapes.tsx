@@ -1,0 +1,86 @@
+import L from 'leaflet';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import {
+  MAP_PIN_SIZE,
+  MapPinIcon,
+} from '../../../src/components/map/MapPinIcon';
+import {
+  getAreaColor,
+  getLineStyle,
+} from '../../../src/components/map/mapShapeStyles';
+import { useTheme } from '../../../src/context/ThemeContext';
+import type { MapArea, MapLine, MapPin } from '../../../src/services/map';
+import { convertToLatLng } from './leafletGeometry';
+
+// The Playwright fixtures locate shapes by the class names that are set here.
+
+export function LineShape({ map, line }: { map: L.Map; line: MapLine }): null {
+  const { colors } = useTheme();
+  useEffect(() => {
+    const { color, width } = getLineStyle(line.variant, colors);
+    const layer = L.polyline(line.coordinates.map(convertToLatLng), {
+      className: `map-line ${line.variant}`,
+      color,
+      weight: width,
+      interactive: false,
+    }).addTo(map);
+    return () => {
+      layer.remove();
+    };
+  }, [map, line, colors]);
+  return null;
+}
+
+export function AreaShape({ map, area }: { map: L.Map; area: MapArea }): null {
+  const { colors } = useTheme();
+  useEffect(() => {
+    const layer = L.polygon(area.coordinates.map(convertToLatLng), {
+      className: 'map-area',
+      fillColor: getAreaColor(area.intensity, colors),
+      fillOpacity: 1,
+      stroke: false,
+      interactive: false,
+    });
+    layer.addTo(map).bringToBack();
+    return () => {
+      layer.remove();
+    };
+  }, [map, area, colors]);
+  return null;
+}
+
+interface PinShapeProps {
+  map: L.Map;
+  pin: MapPin;
+  onPress?(pinId: string): void;
+}
+
+export function PinShape({ map, pin, onPress }: PinShapeProps): ReactElement {
+  const { colors } = useTheme();
+  const [element] = useState(() => document.createElement('div'));
+  const handleClick = useEffectEvent(() => onPress?.(pin.id));
+  const isPressable =
+    pin.variant === 'prayer' || pin.variant === 'answeredPrayer';
+
+  useEffect(() => {
+    const marker = L.marker(convertToLatLng(pin.coordinate), {
+      icon: L.divIcon({
+        className: `map-pin ${pin.variant}`,
+        html: element,
+        iconSize: [MAP_PIN_SIZE, MAP_PIN_SIZE],
+      }),
+      interactive: isPressable,
+      keyboard: false,
+    });
+    marker.on('click', () => handleClick()).addTo(map);
+    return () => {
+      marker.remove();
+    };
+  }, [map, pin, element, isPressable]);
+
+  return createPortal(
+    <MapPinIcon variant={pin.variant} colors={colors} />,
+    element,
+  );
+}
