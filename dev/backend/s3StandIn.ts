@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import type { IncomingHttpHeaders } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import express from 'express';
+import type { RunningServer } from './types';
+
+const STORED_HEADERS = ['content-type', 'content-disposition'];
+
+interface StoredObject {
+  body: Buffer;
+  headers: IncomingHttpHeaders;
+}
+
+/** Implements PutObject, GetObject and DeleteObject in memory. It checks no signature. */
+export async function startS3StandIn(): Promise<RunningServer> {
+  const objects = new Map<string, StoredObject>();
+  const app = express();
+  app
+    .route('/:bucket/*key')
+    .put(async (request, response) => {
+      const headers = Object.entries(request.headers).filter(([name]) =>
+        STORED_HEADERS.includes(name),
+      );
+      objects.set(request.path, {
+        body: await buffer(request),
+        headers: Object.fromEntries(headers),
+      });
+      response.end();
+    })
+    .get((request, response) => {
+      const object = objects.get(request.path);
+      if (object) {
+        response.set(object.headers).send(object.body);
+      } else {
+        response
+          .status(404)
+          .type('xml')
+          .send('<Error><Code>NoSuchKey</Code></Error>');
+      }
+    })
+    .delete((request, response) => {
+      objects.delete(request.path);
+      response.status(204).end();
+    });
+  const listener = app.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    async close() {
+      listener.close().closeAllConnections();
+      await once(listener, 'close');
+    },
+  };
+}

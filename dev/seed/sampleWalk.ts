@@ -1,0 +1,110 @@
+import { v4 as createUuid } from 'uuid';
+import type { ApiClient } from '../../src/api/createApiClient';
+import { upsertWalk, type Walk } from '../../src/api/generated';
+import {
+  formatTimestamp,
+  serializeMarker,
+  serializeSegment,
+} from '../../src/api/walkConversion';
+import { encodePolyline } from '../../src/domain/polyline';
+import { measureSegments } from '../../src/domain/segments';
+import type { Coordinate } from '../../src/types/geo';
+import type { FinishedWalk } from '../../src/types/walk';
+import { BELFAST } from '../streets/cities';
+import { createStreetRoute } from '../streets/createStreetRoute';
+import { getCoordinateAtDistance } from '../streets/samplePath';
+
+export const SAMPLE_TIME_ZONE = 'Europe/Dublin';
+const METERS_PER_MINUTE = 75;
+/** Rounding the coordinates must not bring the measured distance below `distanceM`. */
+const ROUNDING_MARGIN_M = 0.5;
+
+/** Swedish dates have the form `yyyy-MM-dd HH:mm`. */
+const localTimeFormat = new Intl.DateTimeFormat('sv-SE', {
+  timeZone: SAMPLE_TIME_ZONE,
+  dateStyle: 'short',
+  timeStyle: 'short',
+});
+
+export interface SampleWalkOptions {
+  startedAtMs: number;
+  localId?: string;
+  /** 0 gives a walk without a route. */
+  distanceM?: number;
+  minutes?: number;
+  start?: Coordinate;
+  /** Selects one of the routes from `start`. */
+  seed?: string;
+  focus?: string | null;
+  note?: string | null;
+  /** They are spaced evenly along the route. */
+  markers?: { text: string | null; isAnswered?: boolean }[];
+}
+
+/** Returns a walk along the preview's streets. */
+export function createSampleWalk({
+  startedAtMs,
+  localId = createUuid(),
+  distanceM = 2400,
+  minutes = distanceM / METERS_PER_MINUTE,
+  start = BELFAST,
+  seed = String(distanceM),
+  focus = null,
+  note = null,
+  markers = [],
+}: SampleWalkOptions): FinishedWalk {
+  const durationMs = Math.round(minutes * 60) * 1000;
+  const endedAtMs = startedAtMs + durationMs;
+  const path = createStreetRoute({
+    start,
+    distanceM: distanceM + ROUNDING_MARGIN_M,
+    seed,
+  });
+  const polylines = distanceM > 0 ? [encodePolyline(path)] : [];
+  const segments = [{ startedAtMs, endedAtMs, polylines }];
+  const [localDate, localTime] = localTimeFormat.format(startedAtMs).split(' ');
+
+  return {
+    ...measureSegments(segments),
+    localId,
+    timeZone: SAMPLE_TIME_ZONE,
+    localDate,
+    localTime,
+    startedAtMs,
+    endedAtMs,
+    focus,
+    note,
+    segments,
+    markers: markers.map(({ text, isAnswered = false }, index) => {
+      const fraction = (index + 1) / (markers.length + 1);
+      return {
+        ...getCoordinateAtDistance(path, distanceM * fraction),
+        id: createUuid(),
+        createdAtMs: startedAtMs + Math.round(durationMs * fraction),
+        text,
+        isAnswered,
+      };
+    }),
+  };
+}
+
+export async function uploadSampleWalk(
+  api: ApiClient,
+  options: SampleWalkOptions & { isShared: boolean },
+): Promise<Walk> {
+  const walk = createSampleWalk(options);
+  const { data } = await upsertWalk({
+    client: api,
+    path: { local_id: walk.localId },
+    body: {
+      time_zone: walk.timeZone,
+      focus: walk.focus,
+      note: walk.note,
+      shared: options.isShared,
+      updated_at: formatTimestamp(walk.endedAtMs),
+      segments: walk.segments.map(serializeSegment),
+      markers: walk.markers.map(serializeMarker),
+    },
+  });
+  return data;
+}
