@@ -87,15 +87,18 @@ export function createReminders({
       const json = await storage.getItem(STORAGE_KEY);
       mergeState(parseStoredJson(storedSettingsSchema, json)?.settings ?? {});
     },
-    updateReminders(changes) {
+    async updateReminders(changes) {
       mergeState(changes);
-      return enqueueTask(async () => {
-        await writeSettings();
-        if (changes.isEnabled) {
-          await permissions.requestNotificationAccess('reminders');
-        }
-        await applySchedule();
-      });
+      // Separate tasks, so that the schedule follows the screen even if the write fails.
+      await Promise.all([
+        enqueueTask(writeSettings),
+        enqueueTask(async () => {
+          if (changes.isEnabled) {
+            await permissions.requestNotificationAccess('reminders');
+          }
+          await applySchedule();
+        }),
+      ]);
     },
     refreshReminders: () => enqueueTask(applySchedule),
   };

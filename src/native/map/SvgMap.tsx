@@ -71,18 +71,21 @@ export function SvgMap({
     }
   }
 
-  const moveGestureConfig = {
-    runOnJS: true,
-    onActivate(): void {
-      setActiveGestureCount(count => count + 1);
-      onUserPan();
-    },
-    onDeactivate: (): void => setActiveGestureCount(count => count - 1),
-  };
+  function handleMoveStart(): void {
+    setActiveGestureCount(count => count + 1);
+    onUserPan();
+  }
+
+  function handleMoveEnd(): void {
+    setActiveGestureCount(count => count - 1);
+  }
+
   const panGesture = usePanGesture({
-    ...moveGestureConfig,
+    runOnJS: true,
     testID: 'map-pan',
     averageTouches: true,
+    onActivate: handleMoveStart,
+    onDeactivate: handleMoveEnd,
     onUpdate: ({ changeX, changeY }) =>
       setPosition(current => ({
         center: unprojectPoint({ x: -changeX, y: -changeY }, current),
@@ -90,8 +93,10 @@ export function SvgMap({
       })),
   });
   const pinchGesture = usePinchGesture({
-    ...moveGestureConfig,
+    runOnJS: true,
     testID: 'map-pinch',
+    onActivate: handleMoveStart,
+    onDeactivate: handleMoveEnd,
     onUpdate: ({ scaleChange }) =>
       setPosition(current => scaleCamera(current, scaleChange)),
   });
