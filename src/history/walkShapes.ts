@@ -1,0 +1,55 @@
+import { simplifyPath } from '../domain/geometry';
+import { decodeRoute } from '../domain/segments';
+import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
+import type { Coordinate } from '../types/geo';
+import type { PrayerMarker, WalkSegment } from '../types/walk';
+
+const DISPLAY_TOLERANCE_M = 2;
+/** Walk detail draws two routes: the whole walk and its public part. */
+const MAX_ROUTE_LINES = MAX_MAP_LINES / 2;
+
+/** Returns the route without the points that a map cannot distinguish. */
+export function decodeDisplayPaths(
+  segments: readonly WalkSegment[],
+): Coordinate[][] {
+  return decodeRoute(segments).map(path =>
+    simplifyPath(path, DISPLAY_TOLERANCE_M),
+  );
+}
+
+/** Beyond `MAX_ROUTE_LINES`, the paths with the fewest points are omitted. */
+export function createRouteLines(
+  idPrefix: string,
+  paths: readonly Coordinate[][],
+  variant: MapLine['variant'] = 'route',
+): MapLine[] {
+  return paths
+    .map((coordinates, index) => ({
+      id: `${idPrefix}/${index}`,
+      coordinates,
+      variant,
+    }))
+    .sort(
+      (first, second) => second.coordinates.length - first.coordinates.length,
+    )
+    .slice(0, MAX_ROUTE_LINES);
+}
+
+export function createMarkerPin(marker: PrayerMarker): MapPin {
+  return {
+    id: marker.id,
+    coordinate: { latitude: marker.latitude, longitude: marker.longitude },
+    variant: marker.isAnswered ? 'answeredPrayer' : 'prayer',
+  };
+}
+
+export function createEndpointPins(paths: readonly Coordinate[][]): MapPin[] {
+  if (paths.length === 0) {
+    return [];
+  }
+  const lastPath = paths[paths.length - 1];
+  return [
+    { id: 'start', variant: 'start', coordinate: paths[0][0] },
+    { id: 'end', variant: 'end', coordinate: lastPath[lastPath.length - 1] },
+  ];
+}
