@@ -1,0 +1,126 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../context/RuntimeContext';
+import {
+  calculateHistoryBounds,
+  calculateLocalBounds,
+  getLineWalkId,
+  highlightWalk,
+  selectMarkerPins,
+} from '../../history/myMapShapes';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useMyMapLines } from '../../hooks/useMyMapLines';
+import { useOpenWalk } from '../../hooks/useOpenWalk';
+import { useToday } from '../../hooks/useToday';
+import { spacing } from '../../styles/theme';
+import type { PrayerMarker, SavedWalk } from '../../types/walk';
+import { IconButton } from '../common/IconButton';
+import { MyMapTotals } from './MyMapTotals';
+import { WalkRow } from './WalkRow';
+
+/** Fits the first camera, which is set before the card has been measured. */
+const ESTIMATED_CARD_HEIGHT = 128;
+
+/** `walks` must not be empty, and each must have a route or a marker. */
+export function MyMap({
+  walks,
+}: {
+  walks: readonly SavedWalk[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useRuntime().services;
+  const today = useToday();
+  const openWalk = useOpenWalk();
+  const isLargeText = useIsLargeText();
+  const [camera, setCamera] = useState(() => ({
+    type: 'bounds' as const,
+    bounds: calculateLocalBounds(walks),
+  }));
+  const [viewport, setViewport] = useState(camera.bounds);
+  const [padding, setPadding] = useState({
+    top: 0,
+    bottom: isLargeText ? 0 : ESTIMATED_CARD_HEIGHT,
+  });
+  // The id of a walk or of a marker.
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const isSelectedMarker = (marker: PrayerMarker): boolean =>
+    marker.id === selectedId;
+  const selectedWalk = walks.find(
+    walk => walk.localId === selectedId || walk.markers.some(isSelectedMarker),
+  );
+  const selectedMarker = selectedWalk?.markers.find(isSelectedMarker);
+  const routeLines = useMyMapLines(walks, viewport);
+  const lines = useMemo(
+    () => highlightWalk(routeLines, selectedWalk?.localId),
+    [routeLines, selectedWalk],
+  );
+  const pins = useMemo(
+    () => selectMarkerPins(walks, viewport),
+    [walks, viewport],
+  );
+
+  function describeMarker({ text, isAnswered }: PrayerMarker): string {
+    const status = t(
+      isAnswered ? 'prayer.markers.answered' : 'prayer.markers.add',
+    );
+    return text === null ? status : `${status}: ${text}`;
+  }
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        accessibilityLabel={t('history.myMap.mapLabel')}
+        camera={camera}
+        lines={lines}
+        pins={pins}
+        padding={padding}
+        onBoundsChange={setViewport}
+        onLinePress={lineId => setSelectedId(getLineWalkId(lineId))}
+        onPinPress={setSelectedId}
+        onMapPress={() => setSelectedId(null)}
+      />
+      <IconButton
+        isFloating
+        icon="fit-to-screen-outline"
+        accessibilityLabel={t('history.myMap.showAll')}
+        onPress={() =>
+          setCamera({ type: 'bounds', bounds: calculateHistoryBounds(walks) })
+        }
+        style={styles.showAllButton}
+      />
+      <View
+        onLayout={event =>
+          setPadding({ top: 0, bottom: event.nativeEvent.layout.height })
+        }
+        style={styles.card}
+      >
+        {selectedWalk ? (
+          <WalkRow
+            isFloating
+            walk={selectedWalk}
+            today={today}
+            excerpt={selectedMarker && describeMarker(selectedMarker)}
+            onPress={openWalk}
+          />
+        ) : (
+          !isLargeText && <MyMapTotals walks={walks} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  showAllButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+  card: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: spacing.md,
+    paddingTop: 0,
+  },
+});

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WalkMonth } from '../../history/months';
+import { findExcerpt } from '../../history/search';
+import { useOpenWalk } from '../../hooks/useOpenWalk';
+import { useToday } from '../../hooks/useToday';
+import { spacing } from '../../styles/theme';
+import type { SavedWalk } from '../../types/walk';
+import { MonthCard } from './MonthCard';
+import { WalkRow } from './WalkRow';
+
+type ListItem = WalkMonth | SavedWalk;
+
+/** By default FlashList holds the visible rows still, which hides a new walk above them. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface WalkListProps {
+  items: readonly ListItem[];
+  header: ReactElement;
+  /** Rows quote the text that matches it. */
+  query?: string;
+}
+
+function isMonth(item: ListItem): item is WalkMonth {
+  return 'yearMonth' in item;
+}
+
+export function WalkList({
+  items,
+  header,
+  query,
+}: WalkListProps): ReactElement {
+  const today = useToday();
+  const openWalk = useOpenWalk();
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => (isMonth(item) ? item.yearMonth : item.localId)}
+      getItemType={item => (isMonth(item) ? 'month' : 'walk')}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          {isMonth(item) ? (
+            <MonthCard month={item} />
+          ) : (
+            <WalkRow
+              walk={item}
+              today={today}
+              excerpt={query && findExcerpt(item, query)}
+              onPress={openWalk}
+            />
+          )}
+        </View>
+      )}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  item: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { radii, sizes, spacing } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Icon, type IconName } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+interface FloatingButtonProps {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+}
+
+export function FloatingButton({
+  label,
+  icon,
+  onPress,
+}: FloatingButtonProps): ReactElement {
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Card isFloating style={styles.pill}>
+        <Icon name={icon} color="highlight" />
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={1.4}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
+  pill: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  label: { flexShrink: 1 },
+});

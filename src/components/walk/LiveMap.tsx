@@ -1,0 +1,108 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../context/RuntimeContext';
+import { createMarkerPin } from '../../history/walkShapes';
+import type { RecordingState } from '../../recording/types';
+import type { MapCamera, MapPin } from '../../services/map';
+import { sizes, spacing } from '../../styles/theme';
+import type { Coordinate } from '../../types/geo';
+import { IconButton } from '../common/IconButton';
+import { AddMarkerButton } from './AddMarkerButton';
+
+const FOLLOW_ZOOM = 15.5;
+/** The island of Ireland, shown until the first position is known. */
+const OVERVIEW_CAMERA: MapCamera = {
+  type: 'bounds',
+  bounds: { west: -10.5, south: 51.4, east: -5.4, north: 55.4 },
+};
+
+interface LiveMapProps extends Pick<
+  RecordingState,
+  'position' | 'routeLines' | 'markers'
+> {
+  /** The heights that floating cards cover. */
+  topInset?: number;
+  bottomInset?: number;
+  onEditMarker(markerId: string): void;
+}
+
+function usePin(variant: MapPin['variant'], coordinate?: Coordinate): MapPin[] {
+  return useMemo(
+    () => (coordinate ? [{ id: variant, variant, coordinate }] : []),
+    [variant, coordinate],
+  );
+}
+
+/** The camera follows the position until the user pans. */
+export const LiveMap = memo(function LiveMap({
+  position,
+  routeLines,
+  markers,
+  topInset = 0,
+  bottomInset = 0,
+  onEditMarker,
+}: LiveMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useRuntime().services;
+  const lastPosition = position ?? routeLines.at(-1)?.coordinates.at(-1);
+  // The map moves only when the camera's identity changes.
+  const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
+  const camera = useMemo(
+    (): MapCamera =>
+      frozenCamera ??
+      (lastPosition
+        ? { type: 'center', center: lastPosition, zoom: FOLLOW_ZOOM }
+        : { ...OVERVIEW_CAMERA }),
+    [frozenCamera, lastPosition],
+  );
+
+  const startPin = usePin('start', routeLines.at(0)?.coordinates[0]);
+  const positionPin = usePin('position', lastPosition);
+  const markerPins = useMemo(() => markers.map(createMarkerPin), [markers]);
+  // The padding includes the buttons, which would cover the map provider's logo.
+  const padding = useMemo(
+    () => ({
+      top: topInset,
+      bottom: bottomInset + spacing.md + sizes.touchTarget,
+    }),
+    [topInset, bottomInset],
+  );
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <MapView
+        accessibilityLabel={t('walk.active.mapLabel')}
+        camera={camera}
+        lines={routeLines}
+        pins={[...startPin, ...positionPin, ...markerPins]}
+        padding={padding}
+        onUserPan={() => setFrozenCamera(camera)}
+        onPinPress={onEditMarker}
+      />
+      <View style={[styles.buttons, { bottom: bottomInset }]}>
+        <AddMarkerButton markers={markers} onEditMarker={onEditMarker} />
+        <IconButton
+          isFloating
+          icon={frozenCamera ? 'crosshairs' : 'crosshairs-gps'}
+          color={frozenCamera ? 'text' : 'primary'}
+          accessibilityLabel={t('walk.active.recenter')}
+          onPress={() => setFrozenCamera(null)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  buttons: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { usePolledValue } from '../../hooks/usePolledValue';
+import { usePreferences } from '../../hooks/usePreferences';
+import {
+  formatDistanceValue,
+  formatPace,
+  formatStopwatch,
+} from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Stat, StatGroup } from '../common/Stat';
+import { WalkStats } from './WalkStats';
+
+/** Shorter than a second, so that timer drift never skips a displayed second. */
+const TICK_INTERVAL_MS = 250;
+
+/** Owns the clock's tick, so that a tick renders nothing else. */
+export function LiveStats({ distanceM }: { distanceM: number }): ReactElement {
+  const { t } = useTranslation();
+  const { recorder } = useRuntime();
+  const { distanceUnit } = usePreferences();
+  const movingSeconds = usePolledValue(
+    recorder.getMovingSeconds,
+    TICK_INTERVAL_MS,
+  );
+  const isShortScreen = useIsShortScreen();
+  const unit = t(`common.units.${distanceUnit}`);
+
+  if (isShortScreen) {
+    return <WalkStats distanceM={distanceM} movingSeconds={movingSeconds} />;
+  }
+  return (
+    <>
+      <AppText variant="figureLarge" align="center">
+        {formatDistanceValue(distanceM, distanceUnit)}
+        <AppText
+          variant="figureLarge"
+          color="textMuted"
+          style={styles.unit}
+        >{` ${unit}`}</AppText>
+      </AppText>
+      <StatGroup>
+        <Stat
+          variant="figure"
+          align="center"
+          label={t('walk.stats.movingTime')}
+          value={formatStopwatch(movingSeconds)}
+        />
+        <Stat
+          variant="figure"
+          align="center"
+          label={t('walk.stats.pace')}
+          value={`${formatPace(distanceM, movingSeconds, distanceUnit)} /${unit}`}
+        />
+      </StatGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { fontSize: 20, fontWeight: '500' },
+});

@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MAX_MARKER_TEXT_LENGTH } from '../../config/limits';
+import type { MarkerEditor } from '../../history/createMarkerEditor';
+import { useAction } from '../../hooks/useAction';
+import { markerSchema } from '../../prayer/walkTextSchemas';
+import type { PrayerMarker } from '../../types/walk';
+import { trimToNull } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { ErrorText } from '../common/ErrorText';
+import { FormTextField } from '../common/FormTextField';
+import { SwitchRow } from '../common/SwitchRow';
+
+interface MarkerSheetProps {
+  marker: PrayerMarker;
+  editor: MarkerEditor;
+  onClose(): void;
+}
+
+/** Dismissing the sheet saves its changes, so that a stray tap loses no text. */
+export function MarkerSheet({
+  marker,
+  editor,
+  onClose,
+}: MarkerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: zodResolver(markerSchema),
+    mode: 'onChange',
+    defaultValues: { text: marker.text ?? '', isAnswered: marker.isAnswered },
+  });
+  const { field: answeredField } = useController({
+    control,
+    name: 'isAnswered',
+  });
+
+  const saveAction = useAction(
+    handleSubmit(async ({ text, isAnswered }) => {
+      if (isDirty) {
+        await editor.updateMarker(marker.id, {
+          text: trimToNull(text),
+          isAnswered,
+        });
+      }
+      onClose();
+    }),
+    setErrorMessage,
+  );
+  const removeAction = useAction(async () => {
+    await editor.removeMarker(marker.id);
+    onClose();
+  }, setErrorMessage);
+
+  // Both steps share one BottomSheet, because iOS cannot swap modals in one render.
+  if (isConfirmingRemoval) {
+    return (
+      <BottomSheet
+        title={t('prayer.markers.removeTitle')}
+        onClose={() => setIsConfirmingRemoval(false)}
+      >
+        <AppText color="textMuted">{t('prayer.markers.removeMessage')}</AppText>
+        <ErrorText message={errorMessage} />
+        <Button
+          variant="danger"
+          label={t('prayer.markers.remove')}
+          onPress={removeAction.run}
+        />
+        <Button
+          variant="secondary"
+          label={t('prayer.markers.keep')}
+          onPress={() => setIsConfirmingRemoval(false)}
+        />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      title={t('prayer.markers.sheetTitle')}
+      onClose={() => saveAction.run()}
+    >
+      <FormTextField
+        multiline
+        control={control}
+        name="text"
+        label={t('prayer.markers.label')}
+        placeholder={t('prayer.markers.placeholder')}
+        lengthLimit={MAX_MARKER_TEXT_LENGTH}
+      />
+      <SwitchRow
+        icon="check-decagram-outline"
+        title={t('prayer.markers.markAnswered')}
+        value={answeredField.value}
+        onChange={answeredField.onChange}
+      />
+      <ErrorText message={errorMessage} />
+      <Button label={t('common.done')} onPress={saveAction.run} />
+      {errorMessage ? (
+        <Button
+          variant="dangerText"
+          label={t('history.detail.unsavedConfirm')}
+          onPress={onClose}
+        />
+      ) : (
+        <Button
+          variant="dangerText"
+          label={t('prayer.markers.remove')}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

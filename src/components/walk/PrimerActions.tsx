@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import type { LocationPrimer } from '../../hooks/useLocationPrimer';
+import { Button } from '../common/Button';
+
+interface PrimerAction {
+  label: string;
+  perform(): Promise<void>;
+}
+
+export function PrimerActions({
+  primer,
+}: {
+  primer: LocationPrimer;
+}): ReactElement[] {
+  const { t } = useTranslation();
+  const { run } = useAction((action: PrimerAction) => action.perform());
+
+  function listActions(): PrimerAction[] {
+    const openSettings = {
+      label: t('common.openSettings'),
+      perform: primer.openSettings,
+    };
+    switch (primer.step) {
+      case null:
+        return [];
+      case 'intro':
+        return [
+          { label: t('walk.primer.continue'), perform: primer.requestLocation },
+        ];
+      case 'background':
+        return [
+          {
+            label: t('walk.primer.continue'),
+            perform: primer.requestBackgroundLocation,
+          },
+          { label: t('walk.primer.skipBackground'), perform: primer.startWalk },
+        ];
+      case 'ready':
+        return [{ label: t('walk.start'), perform: primer.startWalk }];
+      case 'denied':
+      case 'approximate':
+        return [
+          openSettings,
+          { label: t('walk.primer.askAgain'), perform: primer.requestLocation },
+        ];
+      case 'blocked':
+      case 'servicesOff':
+        return [openSettings];
+    }
+  }
+
+  return listActions().map((action, index) => (
+    <Button
+      key={action.label}
+      label={action.label}
+      variant={index === 0 ? 'primary' : 'text'}
+      onPress={() => run(action)}
+    />
+  ));
+}

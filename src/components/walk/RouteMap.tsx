@@ -1,0 +1,62 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../context/RuntimeContext';
+import { calculateBounds } from '../../domain/geometry';
+import {
+  createEndpointPins,
+  createMarkerPin,
+  createRouteLines,
+} from '../../history/walkShapes';
+import type { MapCamera } from '../../services/map';
+import type { Coordinate } from '../../types/geo';
+import type { PrayerMarker } from '../../types/walk';
+
+export interface RouteMapProps {
+  /** Must not be empty. */
+  paths: readonly Coordinate[][];
+  /** When present, only these are drawn in colour. */
+  publicPaths?: readonly Coordinate[][];
+  markers: readonly PrayerMarker[];
+  isInteractive: boolean;
+  onEditMarker(markerId: string): void;
+}
+
+export const RouteMap = memo(function RouteMap({
+  paths,
+  publicPaths,
+  markers,
+  isInteractive,
+  onEditMarker,
+}: RouteMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useRuntime().services;
+  const camera = useMemo(
+    (): MapCamera => ({
+      type: 'bounds',
+      bounds: calculateBounds(paths.flat()),
+    }),
+    [paths],
+  );
+  const lines = useMemo(
+    () => [
+      ...createRouteLines('route', paths, publicPaths ? 'hidden' : 'route'),
+      ...createRouteLines('public', publicPaths ?? []),
+    ],
+    [paths, publicPaths],
+  );
+  const pins = useMemo(
+    () => [...createEndpointPins(paths), ...markers.map(createMarkerPin)],
+    [paths, markers],
+  );
+
+  return (
+    <MapView
+      accessibilityLabel={t('walk.route.mapLabel')}
+      camera={camera}
+      lines={lines}
+      pins={pins}
+      isInteractive={isInteractive}
+      onPinPress={onEditMarker}
+    />
+  );
+});

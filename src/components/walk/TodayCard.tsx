@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WeekDay } from '../../history/streak';
+import type { HistoryTotals } from '../../history/totals';
+import { usePreferences } from '../../hooks/usePreferences';
+import {
+  formatDistance,
+  formatDuration,
+  formatInteger,
+} from '../../utils/format';
+import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
+import { Stat, StatGroup } from '../common/Stat';
+import { WeekRow } from './WeekRow';
+
+interface TodayCardProps {
+  totals: HistoryTotals;
+  weekDays: readonly WeekDay[];
+}
+
+export function TodayCard({ totals, weekDays }: TodayCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { distanceUnit } = usePreferences();
+
+  return (
+    <Card>
+      <StatGroup>
+        <Stat
+          label={t('walk.stats.today')}
+          value={formatDistance(totals.distanceM, distanceUnit, 1)}
+          variant="figure"
+        />
+        <Stat
+          label={t('walk.stats.inPrayer')}
+          value={formatDuration(totals.movingSeconds)}
+          variant="figure"
+        />
+        <Stat
+          label={t('walk.stats.points')}
+          value={formatInteger(totals.points)}
+          variant="figure"
+        />
+      </StatGroup>
+      <Divider />
+      <WeekRow days={weekDays} />
+    </Card>
+  );
+}

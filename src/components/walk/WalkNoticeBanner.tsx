@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../context/RuntimeContext';
+import type { WalkNotice } from '../../hooks/useWalkNotice';
+import type { SettingsPage } from '../../services/permissions';
+import { Banner } from '../common/Banner';
+import type { IconName } from '../common/Icon';
+import type { Tone } from '../common/tones';
+import { floatingShadow } from '../../styles/theme';
+
+const NOTICES: Record<
+  WalkNotice,
+  { icon: IconName; tone: Tone; settingsPage?: SettingsPage }
+> = {
+  permissionDenied: {
+    icon: 'map-marker-off',
+    tone: 'error',
+    settingsPage: 'app',
+  },
+  unavailable: {
+    icon: 'crosshairs-off',
+    tone: 'error',
+    settingsPage: 'location',
+  },
+  storageFull: { icon: 'alert-circle-outline', tone: 'error' },
+  restored: { icon: 'shield-check-outline', tone: 'primary' },
+  paused: { icon: 'pause-circle-outline', tone: 'highlight' },
+  searching: { icon: 'crosshairs-question', tone: 'primary' },
+  weak: { icon: 'signal-cellular-1', tone: 'highlight' },
+};
+
+interface WalkNoticeBannerProps {
+  notice: WalkNotice;
+  isFloating?: boolean;
+}
+
+export function WalkNoticeBanner({
+  notice,
+  isFloating = false,
+}: WalkNoticeBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const { permissions } = useRuntime().services;
+  const { icon, tone, settingsPage } = NOTICES[notice];
+
+  return (
+    <Banner
+      icon={icon}
+      tone={tone}
+      title={t(`walk.notices.${notice}.title`)}
+      message={t(`walk.notices.${notice}.message`)}
+      action={
+        settingsPage && {
+          label: t('common.openSettings'),
+          onPress: () => permissions.openSettings(settingsPage),
+        }
+      }
+      style={isFloating && floatingShadow}
+    />
+  );
+}

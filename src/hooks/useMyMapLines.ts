@@ -1,0 +1,66 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useRuntime } from '../context/RuntimeContext';
+import {
+  mergeFullRoutes,
+  selectOutlineLines,
+  type LinesByWalk,
+} from '../history/myMapShapes';
+import { readDisplayPaths } from '../history/readDisplayPaths';
+import { createRouteLines } from '../history/walkShapes';
+import type { MapLine } from '../services/map';
+import type { Bounds } from '../types/geo';
+import type { SavedWalk } from '../types/walk';
+
+/** About 4 km. In a taller viewport, an outline is within a few pixels of its route. */
+const MAX_STREET_LEVEL_LATITUDE_SPAN = 0.036;
+const TRACK_BATCH_SIZE = 24;
+
+/** Returns the lines for `viewport`: outlines, replaced by full routes at street level. */
+export function useMyMapLines(
+  walks: readonly SavedWalk[],
+  viewport: Bounds,
+): MapLine[] {
+  const { walkHistory } = useRuntime();
+  const [fullRoutes, setFullRoutes] = useState<LinesByWalk>(new Map());
+  const outlines = useMemo(
+    () => selectOutlineLines(walks, viewport),
+    [walks, viewport],
+  );
+  const isStreetLevel =
+    viewport.north - viewport.south <= MAX_STREET_LEVEL_LATITUDE_SPAN;
+
+  // Each stored batch runs this again, until no visible route is missing.
+  useEffect(() => {
+    const missingIds = [...outlines.keys()].filter(
+      localId => !fullRoutes.has(localId),
+    );
+    if (!isStreetLevel || missingIds.length === 0) {
+      return;
+    }
+
+    async function readRoute(localId: string): Promise<[string, MapLine[]]> {
+      const paths = await readDisplayPaths(walkHistory, localId);
+      return [localId, createRouteLines(localId, paths)];
+    }
+
+    let isCurrent = true;
+    void Promise.all(missingIds.slice(0, TRACK_BATCH_SIZE).map(readRoute)).then(
+      batch => {
+        if (isCurrent) {
+          const visibleRoutes = [...fullRoutes].filter(([localId]) =>
+            outlines.has(localId),
+          );
+          setFullRoutes(new Map([...visibleRoutes, ...batch]));
+        }
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [walkHistory, outlines, fullRoutes, isStreetLevel]);
+
+  return useMemo(
+    () => mergeFullRoutes(outlines, fullRoutes),
+    [outlines, fullRoutes],
+  );
+}

@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { getPublicRoute, type PublicRouteStatus } from '../api/generated';
+import { useRuntime } from '../context/RuntimeContext';
+import { decodePolyline } from '../domain/polyline';
+import type { Coordinate } from '../types/geo';
+import type { SavedWalk } from '../types/walk';
+import { useSession } from './useSession';
+import { useStore } from './useStore';
+
+export interface PublicRouteView {
+  status: PublicRouteStatus | 'queued' | 'loading' | 'offline' | 'error';
+  /** Present when `status` is `visible`. */
+  paths?: Coordinate[][];
+  refetch(): void;
+}
+
+/** Returns the part of `walk` that the server publishes, or null when it cannot be public. */
+export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
+  const { api, services } = useRuntime();
+  const session = useSession();
+  const isOnline = useStore(services.isOnline);
+  const canBePublic =
+    walk.isShared &&
+    session.status === 'signedIn' &&
+    session.profile.route_visibility !== 'private';
+  const isSynced =
+    canBePublic &&
+    walk.syncState === 'synced' &&
+    !session.hasQueuedProfileUpdate;
+
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['publicRoute', walk.localId, session.profile?.trim_ends],
+    queryFn: async ({ signal }) =>
+      (
+        await getPublicRoute({
+          client: api,
+          path: { local_id: walk.localId },
+          signal,
+        })
+      ).data,
+    enabled: isSynced,
+    staleTime: 0,
+  });
+  const paths = useMemo(
+    () =>
+      data?.status === 'visible'
+        ? data.polylines.map(decodePolyline)
+        : undefined,
+    [data],
+  );
+
+  if (!canBePublic) {
+    return null;
+  }
+  if (!isSynced) {
+    return { status: 'queued', refetch };
+  }
+  if (data) {
+    return { status: data.status, paths, refetch };
+  }
+  if (!isOnline) {
+    return { status: 'offline', refetch };
+  }
+  return { status: isError ? 'error' : 'loading', refetch };
+}

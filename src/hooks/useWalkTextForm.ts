@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../context/RuntimeContext';
+import { useToast } from '../context/ToastContext';
+import { walkTextSchema, type WalkTextValues } from '../prayer/walkTextSchemas';
+import type { SavedWalk } from '../types/walk';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { trimToNull } from '../utils/text';
+
+interface WalkTextForm {
+  control: Control<WalkTextValues>;
+  isDirty: boolean;
+  /** Returns whether the text was valid and is stored. */
+  saveText(): Promise<boolean>;
+  /** Non-null after an attempt to leave with text that could not be saved. */
+  blockedExit: { confirmExit(): void; cancelExit(): void } | null;
+}
+
+/** Edits the focus and note of `walk`. Leaving the screen or the app saves them too. */
+export function useWalkTextForm(walk: SavedWalk): WalkTextForm {
+  const { t } = useTranslation();
+  const { walkHistory, services } = useRuntime();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const { control, formState, trigger, getValues, reset } = useForm({
+    resolver: zodResolver(walkTextSchema),
+    mode: 'onChange',
+    values: { focus: walk.focus ?? '', note: walk.note ?? '' },
+    // An edit from another phone must not replace text that is being typed.
+    resetOptions: { keepDirtyValues: true },
+  });
+  const isDirty = Object.keys(formState.dirtyFields).length > 0;
+
+  async function saveText(): Promise<boolean> {
+    if (!(await trigger())) {
+      return false;
+    }
+    const { focus, note } = getValues();
+    try {
+      await walkHistory.editWalk(walk.localId, {
+        focus: trimToNull(focus),
+        note: trimToNull(note),
+      });
+    } catch (error) {
+      showToast(getErrorMessage(error));
+      return false;
+    }
+    reset({ focus, note }, { keepDirtyValues: false });
+    showToast(t('history.detail.saved'));
+    return true;
+  }
+
+  const saveDirtyText = useEffectEvent(() => {
+    if (isDirty) {
+      void saveText();
+    }
+  });
+  useEffect(
+    () => navigation.addListener('blur', () => saveDirtyText()),
+    [navigation],
+  );
+  useEffect(
+    () => services.isForeground.subscribe(() => saveDirtyText()),
+    [services],
+  );
+
+  usePreventRemove(isDirty, async ({ data: { action } }) => {
+    if (await saveText()) {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  return {
+    control,
+    isDirty,
+    saveText,
+    blockedExit: blockedAction && {
+      confirmExit: () => navigation.dispatch(blockedAction),
+      cancelExit: () => setBlockedAction(null),
+    },
+  };
+}

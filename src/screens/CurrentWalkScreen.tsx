@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useRuntime } from '../context/RuntimeContext';
+import { useForegroundStore } from '../hooks/useForegroundStore';
+import type { RootScreenProps } from '../navigation/types';
+import { ActiveWalkScreen } from './ActiveWalkScreen';
+import { SummaryScreen } from './SummaryScreen';
+
+export function CurrentWalkScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CurrentWalk'>): ReactElement | null {
+  const state = useForegroundStore(useRuntime().recorder);
+
+  switch (state.status) {
+    case 'idle':
+      return null;
+    case 'finished':
+      return (
+        <SummaryScreen
+          state={state}
+          onSaved={() =>
+            navigation.popTo('Tabs', {
+              screen: 'HistoryTab',
+              params: { screen: 'History', pop: true },
+            })
+          }
+          onDiscarded={() => navigation.popTo('Tabs', { screen: 'WalkTab' })}
+        />
+      );
+    default:
+      return (
+        <ActiveWalkScreen
+          state={state}
+          isFinishRequested={route.params?.isFinishRequested ?? false}
+          onFinishRequestChange={isFinishRequested =>
+            navigation.setParams({ isFinishRequested })
+          }
+          onMinimize={navigation.goBack}
+        />
+      );
+  }
+}

@@ -1,0 +1,91 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../components/common/Chip';
+import { IconButton } from '../components/common/IconButton';
+import { Screen } from '../components/common/Screen';
+import { ScreenTitle } from '../components/common/ScreenTitle';
+import { Skeleton } from '../components/common/Skeleton';
+import { StatusMessage } from '../components/common/StatusMessage';
+import { HistoryNotices } from '../components/history/HistoryNotices';
+import { HistorySearch } from '../components/history/HistorySearch';
+import { WalkList } from '../components/history/WalkList';
+import { groupByMonth } from '../history/months';
+import { useWalkHistory } from '../hooks/useWalkHistory';
+import type { TabStackScreenProps } from '../navigation/types';
+import { spacing } from '../styles/theme';
+
+const SKELETON_HEIGHTS = [200, 88, 88, 88];
+
+export function HistoryScreen({
+  navigation,
+}: TabStackScreenProps<'History'>): ReactElement {
+  const { t } = useTranslation();
+  const { walks, isLoading } = useWalkHistory();
+  const [isSearching, setIsSearching] = useState(false);
+  const items = useMemo(
+    () => groupByMonth(walks).flatMap(month => [month, ...month.walks]),
+    [walks],
+  );
+  const hasWalks = walks.length > 0;
+
+  if (isSearching && hasWalks) {
+    return (
+      <HistorySearch walks={walks} onClose={() => setIsSearching(false)} />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <ScreenTitle
+        title={t('history.title')}
+        trailing={
+          <View style={styles.actions}>
+            {hasWalks && (
+              <IconButton
+                icon="magnify"
+                accessibilityLabel={t('history.search.open')}
+                onPress={() => setIsSearching(true)}
+              />
+            )}
+            <Chip
+              icon="map-outline"
+              label={t('history.myMap.title')}
+              onPress={() => navigation.navigate('MyMap')}
+            />
+          </View>
+        }
+      />
+    </View>
+  );
+
+  if (hasWalks) {
+    return (
+      <Screen header={header} isScrollable={false}>
+        <WalkList items={items} header={<HistoryNotices />} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <HistoryNotices />
+      {isLoading ? (
+        <Skeleton heights={SKELETON_HEIGHTS} />
+      ) : (
+        <StatusMessage
+          icon="walk"
+          title={t('history.empty')}
+          action={{
+            label: t('history.emptyAction'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'WalkTab' }),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

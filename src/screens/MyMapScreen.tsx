@@ -1,0 +1,48 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { Skeleton } from '../components/common/Skeleton';
+import { StatusMessage } from '../components/common/StatusMessage';
+import { MyMap } from '../components/history/MyMap';
+import { hasMapShapes } from '../history/myMapShapes';
+import { useWalkHistory } from '../hooks/useWalkHistory';
+import type { TabStackScreenProps } from '../navigation/types';
+
+const SKELETON_HEIGHTS = [360, 112];
+
+export function MyMapScreen({
+  navigation,
+}: TabStackScreenProps<'MyMap'>): ReactElement {
+  const { t } = useTranslation();
+  const { walks, isLoading } = useWalkHistory();
+  const mappedWalks = useMemo(() => walks.filter(hasMapShapes), [walks]);
+  const header = (
+    <ScreenHeader title={t('history.myMap.title')} onBack={navigation.goBack} />
+  );
+
+  if (mappedWalks.length > 0) {
+    return (
+      <Screen header={header} isScrollable={false}>
+        <MyMap walks={mappedWalks} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      {isLoading ? (
+        <Skeleton heights={SKELETON_HEIGHTS} />
+      ) : (
+        <StatusMessage
+          icon="map-outline"
+          title={t('history.myMap.emptyTitle')}
+          message={t('history.myMap.emptyMessage')}
+          action={{
+            label: t('history.emptyAction'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'WalkTab' }),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,155 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/common/Button';
+import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { RowGroup } from '../components/common/RowGroup';
+import { Screen } from '../components/common/Screen';
+import { ScreenTitle } from '../components/common/ScreenTitle';
+import { MarkerList } from '../components/walk/MarkerList';
+import { MarkerSheet } from '../components/walk/MarkerSheet';
+import { NoteField } from '../components/walk/NoteField';
+import { PointsCard } from '../components/walk/PointsCard';
+import { RouteCard } from '../components/walk/RouteCard';
+import { ShareRow } from '../components/walk/ShareRow';
+import { SummaryNotices } from '../components/walk/SummaryNotices';
+import { useRuntime } from '../context/RuntimeContext';
+import { decodeDisplayPaths } from '../history/walkShapes';
+import { useAction } from '../hooks/useAction';
+import { useProvisionalScore } from '../hooks/useProvisionalScore';
+import { useSession } from '../hooks/useSession';
+import { noteSchema } from '../prayer/walkTextSchemas';
+import type { FinishedState } from '../recording/types';
+import { spacing } from '../styles/theme';
+import { formatWalkStart } from '../utils/format';
+import { trimToNull } from '../utils/text';
+
+interface SummaryScreenProps {
+  state: FinishedState;
+  onSaved(): void;
+  onDiscarded(): void;
+}
+
+export function SummaryScreen({
+  state,
+  onSaved,
+  onDiscarded,
+}: SummaryScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { recorder, services } = useRuntime();
+  const { profile } = useSession();
+  const { walk } = state;
+  const score = useProvisionalScore(walk);
+  const [paths] = useState(() => decodeDisplayPaths(walk.segments));
+  const [isShareSelected, setIsShareSelected] = useState(true);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [editedMarkerId, setEditedMarkerId] = useState<string | null>(null);
+
+  const editedMarker = walk.markers.find(
+    marker => marker.id === editedMarkerId,
+  );
+  const isProfilePublic =
+    profile !== null && profile.route_visibility !== 'private';
+  const isShared = isShareSelected && isProfilePublic && paths.length > 0;
+  const startText = formatWalkStart(walk, services.clock.getTimeMs());
+
+  const { control, handleSubmit, subscribe } = useForm({
+    resolver: zodResolver(noteSchema),
+    mode: 'onChange',
+    defaultValues: { note: walk.note ?? '' },
+  });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => recorder.setNote(trimToNull(values.note)),
+      }),
+    [subscribe, recorder],
+  );
+
+  const saveAction = useAction(
+    handleSubmit(async () => {
+      await recorder.saveWalk({ isShared });
+      onSaved();
+    }),
+  );
+
+  async function discardWalk(): Promise<void> {
+    onDiscarded();
+    await recorder.discardWalk();
+  }
+
+  return (
+    <Screen
+      footer={
+        <View style={styles.actions}>
+          <Button
+            variant="dangerText"
+            label={t('walk.summary.discard')}
+            onPress={() => setIsConfirmingDiscard(true)}
+            style={styles.discard}
+          />
+          <Button
+            label={t('walk.summary.save')}
+            isLoading={saveAction.isPending}
+            onPress={saveAction.run}
+            style={styles.save}
+          />
+        </View>
+      }
+    >
+      <ScreenTitle
+        overline={
+          walk.focus === null ? startText : `${startText} · ${walk.focus}`
+        }
+        title={t('walk.summary.title')}
+      />
+      <SummaryNotices state={state} />
+      <RouteCard walk={walk} paths={paths} onEditMarker={setEditedMarkerId} />
+      <PointsCard
+        isAnimated
+        walk={walk}
+        score={score}
+        syncState={profile ? 'queued' : 'local'}
+      />
+      <NoteField control={control} name="note" isLabelHidden />
+      {paths.length > 0 && (
+        <RowGroup>
+          <ShareRow isShared={isShared} onChange={setIsShareSelected} />
+        </RowGroup>
+      )}
+      <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
+
+      {editedMarker && (
+        <MarkerSheet
+          marker={editedMarker}
+          editor={recorder}
+          onClose={() => setEditedMarkerId(null)}
+        />
+      )}
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          isDestructive
+          title={t('walk.summary.discardTitle')}
+          message={t('walk.summary.discardMessage')}
+          confirmLabel={t('walk.summary.discardConfirm')}
+          cancelLabel={t('walk.summary.keep')}
+          onConfirm={discardWalk}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    columnGap: spacing.sm,
+  },
+  discard: { flexGrow: 1 },
+  save: { flexGrow: 6 },
+});

@@ -1,0 +1,59 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { WalkDetail } from '../components/history/WalkDetail';
+import { useRuntime } from '../context/RuntimeContext';
+import { useToast } from '../context/ToastContext';
+import { useStoreSelector } from '../hooks/useStore';
+import type { TabStackScreenProps } from '../navigation/types';
+
+export function WalkDetailScreen({
+  navigation,
+  route,
+}: TabStackScreenProps<'WalkDetail'>): ReactElement | null {
+  const { t } = useTranslation();
+  const { walkHistory } = useRuntime();
+  const showToast = useToast();
+  const { localId } = route.params;
+  const walk = useStoreSelector(walkHistory, ({ walks }) =>
+    walks.find(candidate => candidate.localId === localId),
+  );
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const isDeleted = walk === undefined;
+
+  // The deletion may also come from another phone.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) {
+        showToast(t('history.detail.deleted'));
+        navigation.goBack();
+      }
+    }, [isDeleted, navigation, showToast, t]),
+  );
+
+  if (isDeleted) {
+    return null;
+  }
+  return (
+    <>
+      <WalkDetail
+        key={localId}
+        walk={walk}
+        onBack={navigation.goBack}
+        onDelete={() => setIsConfirmingDelete(true)}
+      />
+      {isConfirmingDelete && (
+        <ConfirmSheet
+          isDestructive
+          title={t('history.detail.deleteTitle')}
+          message={t('history.detail.deleteMessage')}
+          confirmLabel={t('history.detail.deleteConfirm')}
+          cancelLabel={t('walk.summary.keep')}
+          onConfirm={() => walkHistory.deleteWalk(localId)}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </>
+  );
+}

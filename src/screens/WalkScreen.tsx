@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
+import { Banner } from '../components/common/Banner';
+import { Button } from '../components/common/Button';
+import { Screen } from '../components/common/Screen';
+import { DailyPrayerCard } from '../components/walk/DailyPrayerCard';
+import { FocusPicker } from '../components/walk/FocusPicker';
+import { Greeting } from '../components/walk/Greeting';
+import { TodayCard } from '../components/walk/TodayCard';
+import { calculateStreak, listWeekDays } from '../history/streak';
+import { calculateTotals } from '../history/totals';
+import { useAction } from '../hooks/useAction';
+import { usePreferences } from '../hooks/usePreferences';
+import { useRecorderStatus } from '../hooks/useRecorderStatus';
+import { useStartWalk } from '../hooks/useStartWalk';
+import { useToday } from '../hooks/useToday';
+import { useWalkHistory } from '../hooks/useWalkHistory';
+import { focusSchema } from '../prayer/walkTextSchemas';
+import { trimToNull } from '../utils/text';
+
+export function WalkScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showsPrayerPrompts } = usePreferences();
+  const { walks } = useWalkHistory();
+  const status = useRecorderStatus();
+  const today = useToday();
+  const walkDates = useMemo(
+    () => new Set(walks.map(walk => walk.localDate)),
+    [walks],
+  );
+  const streakDayCount = useMemo(
+    () => calculateStreak(walkDates, today),
+    [walkDates, today],
+  );
+
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(focusSchema),
+    mode: 'onChange',
+    defaultValues: { focus: '' },
+  });
+  const startWalk = useStartWalk();
+  const startAction = useAction(
+    handleSubmit(({ focus }) => {
+      Keyboard.dismiss();
+      return startWalk(trimToNull(focus));
+    }),
+  );
+
+  // The focus is cleared only once a walk has it, so that it survives a refused permission.
+  useEffect(() => {
+    if (status !== 'idle') {
+      reset();
+    }
+  }, [status, reset]);
+
+  return (
+    <Screen
+      footer={
+        status === 'idle' ? (
+          <Button
+            isLarge
+            icon="play"
+            label={t('walk.start')}
+            onPress={startAction.run}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('walk.inProgress.return')}
+            onPress={() => navigation.navigate('CurrentWalk')}
+          />
+        )
+      }
+    >
+      <Greeting today={today} streakDayCount={streakDayCount} />
+      <SessionExpiredBanner />
+      {showsPrayerPrompts && <DailyPrayerCard today={today} />}
+      <TodayCard
+        totals={calculateTotals(walks.filter(walk => walk.localDate === today))}
+        weekDays={listWeekDays(walkDates, today)}
+      />
+      {status === 'idle' ? (
+        <FocusPicker control={control} walks={walks} />
+      ) : (
+        <Banner
+          icon="walk"
+          tone="primary"
+          message={t(`walk.inProgress.${status}`)}
+        />
+      )}
+    </Screen>
+  );
+}
