@@ -19,16 +19,20 @@ interface ApiClientOptions {
   getToken?(): string | null;
   /** Receives the rejected token, which may no longer be the current one. */
   onUnauthorized?(token: string): void;
+  /** Cancels the client's current and future requests. */
+  signal?: AbortSignal;
 }
 
 export function createApiClient({
   baseUrl,
   getToken,
   onUnauthorized,
+  signal,
 }: ApiClientOptions): ApiClient {
   const client = createClient({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
+    signal,
     throwOnError: true,
     auth: () => getToken?.() ?? undefined,
   });

@@ -1,0 +1,269 @@
+import pLimit from 'p-limit';
+import { createApiClient, type ApiClient } from '../api/createApiClient';
+import {
+  confirmPasswordReset,
+  deleteAccount,
+  logIn,
+  registerUser,
+  type AuthResponse,
+} from '../api/generated';
+import { setStateIfChanged } from '../offline/setStateIfChanged';
+import { getAccountKeyPrefix, removeKeys } from '../offline/storageKeys';
+import type { SyncQueue } from '../offline/types';
+import {
+  createWalkRepository,
+  type WalkRepository,
+} from '../offline/walkRepository';
+import type { Services } from '../services';
+import { createStore, type Store } from '../utils/store';
+import {
+  isConnected,
+  type AccountData,
+  type ActiveAccount,
+} from './activeAccount';
+import {
+  createProfileRepository,
+  loadProfileRepository,
+  type ProfileRepository,
+} from './profileRepository';
+import {
+  readSessionRecord,
+  removeSessionRecord,
+  writeSessionRecord,
+} from './sessionRecord';
+import type { TokenRepository } from './tokenRepository';
+import type { Session, SessionState } from './types';
+
+interface SessionDependencies {
+  services: Pick<Services, 'apiBaseUrl' | 'storage'>;
+  activeAccount: Store<ActiveAccount | null>;
+  guestWalks: WalkRepository;
+  syncQueue: SyncQueue;
+  tokens: TokenRepository;
+}
+
+/** The returned `api` sends the token of whichever account is signed in. */
+export function createSession({
+  services: { apiBaseUrl, storage },
+  activeAccount,
+  guestWalks,
+  syncQueue,
+  tokens,
+}: SessionDependencies): { api: ApiClient; session: Session } {
+  const store = createStore<SessionState>({
+    status: 'signedOut',
+    profile: null,
+  });
+  const enqueueTransition = pLimit(1);
+  const clientOptions = { baseUrl: apiBaseUrl, onUnauthorized: expireToken };
+  const api = createApiClient({ ...clientOptions, getToken });
+
+  function getToken(): string | null {
+    return activeAccount.getState()?.token ?? null;
+  }
+
+  function requireAccount(): ActiveAccount {
+    const account = activeAccount.getState();
+    if (!account) {
+      const { status } = store.getState();
+      throw new Error(`expected an active account, got status ${status}`);
+    }
+    return account;
+  }
+
+  function publishAccountState(): void {
+    const account = activeAccount.getState();
+    if (account) {
+      setStateIfChanged(store, {
+        status: isConnected(account) ? 'signedIn' : 'expired',
+        profile: account.profile.getProfile(),
+        hasQueuedProfileUpdate:
+          account.profile.getState().queuedUpdate !== null,
+      });
+    }
+  }
+
+  function replaceActiveAccount(account: ActiveAccount | null): void {
+    const previousAccount = activeAccount.getState();
+    if (isConnected(previousAccount)) {
+      previousAccount.cancelRequests();
+    }
+    activeAccount.setState(account);
+    account?.profile.subscribe(publishAccountState);
+    publishAccountState();
+  }
+
+  function activateAccount(data: AccountData, token: string | null): void {
+    if (token === null) {
+      replaceActiveAccount({ ...data, token });
+      return;
+    }
+    const abortController = new AbortController();
+    replaceActiveAccount({
+      ...data,
+      token,
+      api: createApiClient({
+        ...clientOptions,
+        getToken: () => token,
+        signal: abortController.signal,
+      }),
+      cancelRequests: () => abortController.abort(),
+    });
+  }
+
+  /** Resolves when nothing writes to the previous account's data any more. */
+  async function deactivateAccount(
+    status: 'signedOut' | 'guest',
+  ): Promise<void> {
+    const account = activeAccount.getState();
+    await guestWalks.loadNewestWalks();
+    replaceActiveAccount(null);
+    store.setState({ status, profile: null });
+    await syncQueue.flushSyncQueue();
+    await account?.walks.loadAllWalks();
+  }
+
+  function expireToken(token: string): void {
+    enqueueTransition(async () => {
+      if (token === getToken()) {
+        activateAccount(requireAccount(), null);
+        await tokens.removeToken(token);
+      }
+    }).catch(() => {
+      // A token that stays in the keychain is rejected again at the next launch.
+    });
+  }
+
+  async function loadAccountData(
+    profile: ProfileRepository,
+  ): Promise<AccountData> {
+    const { id } = profile.getProfile();
+    const walks = createWalkRepository(storage, getAccountKeyPrefix(id));
+    await walks.loadNewestWalks();
+    return { id, profile, walks };
+  }
+
+  async function removeAccountData(accountId: string): Promise<void> {
+    await removeKeys(storage, getAccountKeyPrefix(accountId));
+    await removeSessionRecord(storage);
+  }
+
+  function startSession({ token, profile }: AuthResponse): Promise<void> {
+    return enqueueTransition(async () => {
+      const accountId = profile.id;
+      let data: AccountData | null = activeAccount.getState();
+      if (data?.id !== accountId) {
+        data = await loadAccountData(
+          (await loadProfileRepository(storage, accountId)) ??
+            createProfileRepository(storage, {
+              serverProfile: profile,
+              queuedUpdate: null,
+            }),
+        );
+      }
+      await data.profile.saveServerProfile(profile);
+      await tokens.replaceSessionToken({ accountId, token });
+      await writeSessionRecord(storage, { kind: 'account', accountId });
+      activateAccount(data, token);
+      void tokens.revokeQueuedTokens();
+    });
+  }
+
+  async function restoreSession(): Promise<void> {
+    const [record, sessionToken] = await Promise.all([
+      readSessionRecord(storage),
+      tokens.readSessionToken(),
+    ]);
+    if (record?.kind === 'deletedAccount') {
+      await removeAccountData(record.accountId);
+    }
+    const profile =
+      record?.kind === 'account' &&
+      (await loadProfileRepository(storage, record.accountId));
+    if (profile) {
+      const data = await loadAccountData(profile);
+      const isOwnToken = sessionToken?.accountId === data.id;
+      activateAccount(data, isOwnToken ? sessionToken.token : null);
+    } else {
+      await deactivateAccount(record?.kind === 'guest' ? 'guest' : 'signedOut');
+    }
+    if (sessionToken && getToken() === null) {
+      // A kill during sign-in or sign-out left the token without a session.
+      await tokens.replaceSessionToken(null);
+    }
+    void tokens.revokeQueuedTokens();
+  }
+
+  const session: Session = {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    getToken,
+    restoreSession: () => enqueueTransition(restoreSession),
+
+    continueAsGuest: () =>
+      enqueueTransition(async () => {
+        if (!activeAccount.getState()) {
+          await writeSessionRecord(storage, { kind: 'guest' });
+          await deactivateAccount('guest');
+        }
+      }),
+
+    async signIn({ email, password }) {
+      const { data } = await logIn({ client: api, body: { email, password } });
+      await startSession(data);
+    },
+
+    async createAccount({ email, password, displayName }) {
+      const { data } = await registerUser({
+        client: api,
+        body: {
+          email,
+          password,
+          display_name: displayName,
+          accepted_terms: true,
+        },
+      });
+      await startSession(data);
+    },
+
+    async resetPassword({ email, code, password }) {
+      const { data } = await confirmPasswordReset({
+        client: api,
+        body: { email, code, new_password: password },
+      });
+      await startSession(data);
+    },
+
+    updateProfile: update =>
+      enqueueTransition(async () => {
+        await requireAccount().profile.queueUpdate(update);
+        void syncQueue.flushSyncQueue();
+      }),
+
+    signOut: () =>
+      enqueueTransition(async () => {
+        await removeSessionRecord(storage);
+        await deactivateAccount('signedOut');
+        await tokens.replaceSessionToken(null);
+        void tokens.revokeQueuedTokens();
+      }),
+
+    deleteAccount: () =>
+      enqueueTransition(async () => {
+        const { id: accountId, token } = requireAccount();
+        await deleteAccount({ client: api });
+        // The record only lets the removal resume after a kill, so full storage must not stop it.
+        await writeSessionRecord(storage, {
+          kind: 'deletedAccount',
+          accountId,
+        }).catch(() => {});
+        await deactivateAccount('signedOut');
+        await removeAccountData(accountId);
+        if (token) {
+          await tokens.removeToken(token);
+        }
+      }),
+  };
+
+  return { api, session };
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import type { KeyValueStorage } from '../services/storage';
+import { parseStoredJson } from '../utils/parseStoredJson';
+
+const STORAGE_KEY = 'session';
+
+const sessionRecordSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('guest') }),
+  z.object({ kind: z.literal('account'), accountId: z.string() }),
+  // The server has deleted the account, and its local data is being removed.
+  z.object({ kind: z.literal('deletedAccount'), accountId: z.string() }),
+]);
+
+const storedValueSchema = z.object({
+  formatVersion: z.literal(1),
+  session: sessionRecordSchema,
+});
+
+type SessionRecord = z.infer<typeof sessionRecordSchema>;
+
+/** Returns null when the user is signed out. */
+export async function readSessionRecord(
+  storage: KeyValueStorage,
+): Promise<SessionRecord | null> {
+  const json = await storage.getItem(STORAGE_KEY);
+  return parseStoredJson(storedValueSchema, json)?.session ?? null;
+}
+
+export function writeSessionRecord(
+  storage: KeyValueStorage,
+  session: SessionRecord,
+): Promise<void> {
+  const json = JSON.stringify({ formatVersion: 1, session });
+  return storage.setItem(STORAGE_KEY, json);
+}
+
+export function removeSessionRecord(storage: KeyValueStorage): Promise<void> {
+  return storage.removeItem(STORAGE_KEY);
+}

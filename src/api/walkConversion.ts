@@ -1,0 +1,44 @@
+import type { PrayerMarker, WalkSegment } from '../types/walk';
+import type * as Api from './generated';
+
+export function formatTimestamp(timeMs: number): string {
+  return new Date(timeMs).toISOString();
+}
+
+export function serializeSegment(segment: WalkSegment): Api.WalkSegment {
+  return {
+    started_at: formatTimestamp(segment.startedAtMs),
+    ended_at: formatTimestamp(segment.endedAtMs),
+    polylines: segment.polylines,
+  };
+}
+
+export function deserializeSegment(segment: Api.WalkSegment): WalkSegment {
+  return {
+    startedAtMs: Date.parse(segment.started_at),
+    endedAtMs: Date.parse(segment.ended_at),
+    polylines: segment.polylines,
+  };
+}
+
+export function serializeMarker(marker: PrayerMarker): Api.PrayerMarker {
+  return {
+    id: marker.id,
+    lat: marker.latitude,
+    lng: marker.longitude,
+    created_at: formatTimestamp(marker.createdAtMs),
+    text: marker.text,
+    answered: marker.isAnswered,
+  };
+}
+
+export function deserializeMarker(marker: Api.PrayerMarker): PrayerMarker {
+  return {
+    id: marker.id,
+    latitude: marker.lat,
+    longitude: marker.lng,
+    createdAtMs: Date.parse(marker.created_at),
+    text: marker.text ?? null,
+    isAnswered: marker.answered,
+  };
+}

@@ -1,0 +1,127 @@
+import type { ConnectedAccount } from '../account/activeAccount';
+import { hasErrorCode } from '../api/ApiError';
+import {
+  deleteWalk,
+  updateProfile,
+  upsertWalk,
+  type Walk,
+  type WalkUpload,
+} from '../api/generated';
+import {
+  fetchWalk,
+  readOrDownloadTrack,
+  refreshWalk,
+  TRANSFER_TIMEOUT_MS,
+} from './downloadChanges';
+import { isPermanentError } from './syncErrors';
+import {
+  acknowledgeUpload,
+  createWalkUpload,
+  mergeServerWalk,
+  setUploadError,
+} from './walkRecord';
+
+/** Resolves once no profile change is queued. */
+export async function sendProfileUpdate({
+  api,
+  profile,
+}: ConnectedAccount): Promise<void> {
+  let update = profile.getState().queuedUpdate;
+  while (update) {
+    try {
+      const { data } = await updateProfile({ client: api, body: update });
+      await profile.saveServerProfile(data, update);
+    } catch (error) {
+      if (!isPermanentError(error) || update.display_name === undefined) {
+        throw error;
+      }
+      // A rejected name must not hold back the privacy settings.
+      await profile.saveServerProfile(profile.getState().serverProfile, {
+        display_name: update.display_name,
+      });
+    }
+    update = profile.getState().queuedUpdate;
+  }
+}
+
+export async function sendDeletion(
+  { api, walks }: ConnectedAccount,
+  localId: string,
+): Promise<void> {
+  try {
+    await deleteWalk({ client: api, path: { local_id: localId } });
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+  }
+  await walks.removeWalk(localId);
+}
+
+/** Returns the version that the server keeps: `body`, or its own newer one. */
+async function putWalk(
+  account: ConnectedAccount,
+  localId: string,
+  body: WalkUpload,
+): Promise<Walk> {
+  try {
+    const { data } = await upsertWalk({
+      client: account.api,
+      path: { local_id: localId },
+      body,
+      timeout: TRANSFER_TIMEOUT_MS,
+    });
+    return data;
+  } catch (error) {
+    if (hasErrorCode(error, 'stale_update')) {
+      return fetchWalk(account, localId);
+    }
+    throw error;
+  }
+}
+
+async function uploadPendingChanges(
+  account: ConnectedAccount,
+  localId: string,
+): Promise<void> {
+  const { profile, walks } = account;
+  // An upload carries every field, so a stale one would undo another phone's edit.
+  if (walks.findRecord(localId)?.serverScore) {
+    await refreshWalk(account, localId);
+  }
+  let record = walks.findRecord(localId);
+  while (record?.pendingUpload) {
+    const sentRecord = record;
+    const segments = await readOrDownloadTrack(account, localId);
+    if (profile.getState().queuedUpdate) {
+      // The privacy settings go first. Queuing them has requested another run.
+      return;
+    }
+    const body = createWalkUpload(sentRecord, segments);
+    const serverWalk = await putWalk(account, localId, body);
+    await walks.updateRecord(localId, currentRecord =>
+      mergeServerWalk(acknowledgeUpload(currentRecord, sentRecord), serverWalk),
+    );
+    record = walks.findRecord(localId);
+  }
+}
+
+/** Rejects when the upload should be retried. A permanent failure is stored with the walk. */
+export async function sendWalk(
+  account: ConnectedAccount,
+  localId: string,
+): Promise<void> {
+  try {
+    await uploadPendingChanges(account, localId);
+  } catch (error) {
+    if (hasErrorCode(error, 'walk_deleted')) {
+      await account.walks.removeWalk(localId);
+    } else if (isPermanentError(error)) {
+      await account.walks.updateRecord(localId, record =>
+        setUploadError(record, error.code),
+      );
+    } else {
+      throw error;
+    }
+  }
+}
