@@ -11,7 +11,7 @@ const preferencesSchema = z.object({
   distanceUnit: z.enum(['km', 'mi']).default('km'),
   themeMode: z.enum(['system', 'light', 'dark']).default('system'),
   showsPrayerPrompts: z.boolean().default(true),
-  hasRequestedBackgroundLocation: z.boolean().default(false),
+  hasCompletedPrimer: z.boolean().default(false),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
