@@ -4,6 +4,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import type { Session } from '../account/types';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
+import { COMMUNITY_QUERY_KEY } from './queries';
 
 /** A stored cache with another version is discarded. Increment it when a response changes shape. */
 const FORMAT_VERSION = '1';

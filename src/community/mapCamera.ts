@@ -1,0 +1,41 @@
+import {
+  applyOffset,
+  calculateBounds,
+  getBoundsCenter,
+} from '../domain/geometry';
+import type { MapCamera } from '../services/map';
+import type { Bounds, Coordinate } from '../types/geo';
+
+export const IRELAND_BOUNDS: Bounds = {
+  west: -10.65,
+  south: 51.35,
+  east: -5.25,
+  north: 55.48,
+};
+
+/** A short walk is shown with the streets around it. */
+const MIN_VIEW_RADIUS_M = 800;
+
+/** Shows about 4 km across, which includes a town's 1.5 km coverage radius. */
+const TOWN_ZOOM = 13;
+
+/** Frames `latestRoute`, or Ireland when it is empty. */
+export function createDefaultCamera(
+  latestRoute: readonly Coordinate[],
+): MapCamera {
+  if (latestRoute.length === 0) {
+    return { type: 'bounds', bounds: IRELAND_BOUNDS };
+  }
+  const center = getBoundsCenter(calculateBounds(latestRoute));
+  const corners = [-MIN_VIEW_RADIUS_M, MIN_VIEW_RADIUS_M].map(offsetM =>
+    applyOffset(center, { x: offsetM, y: offsetM }),
+  );
+  return {
+    type: 'bounds',
+    bounds: calculateBounds([...latestRoute, ...corners]),
+  };
+}
+
+export function createTownCamera(center: Coordinate): MapCamera {
+  return { type: 'center', center, zoom: TOWN_ZOOM };
+}

@@ -1,0 +1,70 @@
+import type { CommunityRoute, CoverageCell } from '../api/generated';
+import { decodePolyline } from '../domain/polyline';
+import {
+  MAX_MAP_AREAS,
+  MAX_MAP_LINES,
+  type MapArea,
+  type MapLine,
+} from '../services/map';
+import type { Coordinate } from '../types/geo';
+
+type EncodedShape<Shape> = Omit<Shape, 'coordinates'> & { polyline: string };
+
+/** A shape that is equal to one of the previous call keeps its object identity. */
+export interface ShapeBuilder {
+  buildLines(
+    routes: readonly CommunityRoute[],
+    selectedRouteId: string | undefined,
+  ): MapLine[];
+  buildAreas(cells: readonly CoverageCell[]): MapArea[];
+}
+
+function createShapeDecoder<Encoded extends { polyline: string }>(): (
+  encodedShapes: Encoded[],
+) => (Encoded & { coordinates: Coordinate[] })[] {
+  let shapesByKey = new Map<string, Encoded & { coordinates: Coordinate[] }>();
+
+  return encodedShapes => {
+    shapesByKey = new Map(
+      encodedShapes.map(encodedShape => {
+        const key = JSON.stringify(encodedShape);
+        const shape = shapesByKey.get(key) ?? {
+          ...encodedShape,
+          coordinates: decodePolyline(encodedShape.polyline),
+        };
+        return [key, shape];
+      }),
+    );
+    return [...shapesByKey.values()];
+  };
+}
+
+export function getRouteId(lineId: string): string {
+  return lineId.split('/')[0];
+}
+
+export function createShapeBuilder(): ShapeBuilder {
+  const decodeLines = createShapeDecoder<EncodedShape<MapLine>>();
+  const decodeAreas = createShapeDecoder<EncodedShape<MapArea>>();
+
+  return {
+    buildLines(routes, selectedRouteId) {
+      const lines = routes.flatMap(({ route_id: routeId, polylines }) =>
+        polylines.map<EncodedShape<MapLine>>((polyline, index) => ({
+          id: `${routeId}/${index}`,
+          variant: routeId === selectedRouteId ? 'selected' : 'community',
+          polyline,
+        })),
+      );
+      return decodeLines(lines.slice(0, MAX_MAP_LINES));
+    },
+    buildAreas: cells =>
+      decodeAreas(
+        cells.slice(0, MAX_MAP_AREAS).map(({ outline, intensity }) => ({
+          id: outline,
+          intensity,
+          polyline: outline,
+        })),
+      ),
+  };
+}

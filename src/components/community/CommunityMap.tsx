@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getRouteId } from '../../community/mapShapes';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useCommunityCamera } from '../../hooks/useCommunityCamera';
+import { useCommunityRoutes } from '../../hooks/useCommunityRoutes';
+import { useCommunityShapes } from '../../hooks/useCommunityShapes';
+import { spacing } from '../../styles/theme';
+import type { Bounds, Coordinate } from '../../types/geo';
+import { IconButton } from '../common/IconButton';
+import { CoverageCard } from './CoverageCard';
+import { MapBanner } from './MapBanner';
+import { ModerationSheet, type ModerationRequest } from './ModerationSheet';
+import { RouteCard } from './RouteCard';
+
+interface CommunityMapProps {
+  isVisible: boolean;
+  mapCenter: Coordinate | undefined;
+  /** The height that the status bar and the segmented control cover. */
+  topInset: number;
+}
+
+export function CommunityMap({
+  isVisible,
+  mapCenter,
+  topInset,
+}: CommunityMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useRuntime().services;
+  const [bounds, setBounds] = useState<Bounds | null>(null);
+  const [cardHeight, setCardHeight] = useState(0);
+  const [selectedRouteId, setSelectedRouteId] = useState<string>();
+  const [moderation, setModeration] = useState<ModerationRequest | null>(null);
+  const { camera, freezeCamera, resetCamera } = useCommunityCamera(mapCenter);
+  const result = useCommunityRoutes(bounds, isVisible);
+  const data = result.snapshot?.data;
+  const { lines, areas } = useCommunityShapes(data, selectedRouteId);
+  const selectedRoute = data?.routes.find(
+    route => route.route_id === selectedRouteId,
+  );
+
+  function clearSelection(): void {
+    setSelectedRouteId(undefined);
+  }
+
+  return (
+    <View aria-hidden={!isVisible} style={styles.container}>
+      <MapView
+        accessibilityLabel={t('community.map.label')}
+        camera={camera}
+        lines={lines}
+        areas={areas}
+        padding={{ top: topInset, bottom: cardHeight + spacing.md }}
+        onBoundsChange={setBounds}
+        onUserPan={freezeCamera}
+        onLinePress={lineId => setSelectedRouteId(getRouteId(lineId))}
+        onMapPress={clearSelection}
+      />
+      {isVisible && (
+        <>
+          <View style={[styles.banner, { top: topInset }]}>
+            <MapBanner result={result} />
+          </View>
+          <View style={styles.footer}>
+            <IconButton
+              isFloating
+              icon="crosshairs-gps"
+              accessibilityLabel={t('community.map.recentre')}
+              onPress={resetCamera}
+              style={styles.recenterButton}
+            />
+            {selectedRoute ? (
+              <RouteCard
+                route={selectedRoute}
+                onModerate={setModeration}
+                onClose={clearSelection}
+              />
+            ) : (
+              <CoverageCard
+                result={result}
+                // Never shrinks: height changes the viewport, whose figures change the height.
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setCardHeight(Math.max(cardHeight, layout.height))
+                }
+              />
+            )}
+          </View>
+        </>
+      )}
+      {moderation && (
+        <ModerationSheet request={moderation} onChange={setModeration} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  banner: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  footer: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: spacing.md,
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  recenterButton: { alignSelf: 'flex-end' },
+});

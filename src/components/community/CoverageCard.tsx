@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
+import { formatArea } from '../../community/formatArea';
+import { ROUTE_WINDOW_DAYS } from '../../community/queries';
+import type { CommunityRoutesResult } from '../../hooks/useCommunityRoutes';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { usePreferences } from '../../hooks/usePreferences';
+import { spacing, typography } from '../../styles/theme';
+import { formatInteger } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
+import { Skeleton } from '../common/Skeleton';
+import { Stat, StatGroup } from '../common/Stat';
+import { AcrossIrelandLink } from './AcrossIrelandLink';
+
+/** Below this window height, the full card would cover most of the map. */
+const MIN_FULL_CARD_WINDOW_HEIGHT = 700;
+const UNKNOWN_VALUE = '–';
+
+interface CoverageCardProps extends Pick<ViewProps, 'onLayout'> {
+  result: CommunityRoutesResult;
+}
+
+function CoverageStats({
+  result: { snapshot, failure, matchesViewport },
+  variant,
+}: {
+  result: CommunityRoutesResult;
+  variant: 'figure' | 'figureSmall';
+}): ReactElement {
+  const { t } = useTranslation();
+  const { distanceUnit } = usePreferences();
+  const isLargeText = useIsLargeText();
+  const data = snapshot?.data;
+
+  if (!data && !failure) {
+    const height =
+      typography[variant].lineHeight + typography.caption.lineHeight;
+    return <Skeleton heights={[height]} />;
+  }
+  const area = data
+    ? formatArea(data.covered_area_m2, distanceUnit)
+    : UNKNOWN_VALUE;
+  const count = data?.route_count ?? 0;
+  const formattedCount = data ? formatInteger(count) : UNKNOWN_VALUE;
+
+  if (isLargeText) {
+    return (
+      <AppText variant="label">
+        {t('community.map.summary', { area, count, formattedCount })}
+      </AppText>
+    );
+  }
+  return (
+    <StatGroup>
+      <Stat
+        variant={variant}
+        value={area}
+        label={
+          data && failure && !matchesViewport
+            ? t('community.map.coveredInLastView')
+            : t('community.map.covered')
+        }
+      />
+      <Stat
+        variant={variant}
+        value={formattedCount}
+        label={t('community.map.walks', { count, days: ROUTE_WINDOW_DAYS })}
+      />
+    </StatGroup>
+  );
+}
+
+export function CoverageCard({
+  result,
+  onLayout,
+}: CoverageCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const isCompact = isLargeText || height < MIN_FULL_CARD_WINDOW_HEIGHT;
+
+  return (
+    <Card isFloating onLayout={onLayout} style={styles.card}>
+      <View style={styles.stats}>
+        <CoverageStats
+          result={result}
+          variant={isCompact ? 'figureSmall' : 'figure'}
+        />
+      </View>
+      <Divider />
+      <AcrossIrelandLink isCompact={isCompact} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  stats: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { LeaderboardRow } from '../../api/generated';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { usePreferences } from '../../hooks/usePreferences';
+import { spacing } from '../../styles/theme';
+import {
+  formatDistance,
+  formatInteger,
+  METERS_PER_UNIT,
+} from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Touchable } from '../common/Touchable';
+
+const MAX_HIGHLIGHTED_RANK = 3;
+
+/** In a narrower window, the name needs the avatar's space. */
+const MIN_AVATAR_WINDOW_WIDTH = 360;
+
+interface RankingProps {
+  row: LeaderboardRow;
+  onPress?(): void;
+}
+
+/** The content of a leaderboard row, which a screen reader announces as one element. */
+export function Ranking({ row, onPress }: RankingProps): ReactElement {
+  const { t } = useTranslation();
+  const { distanceUnit } = usePreferences();
+  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isTopRank = row.rank <= MAX_HIGHLIGHTED_RANK && row.points > 0;
+  const rank = formatInteger(row.rank);
+  const points = formatInteger(row.points);
+  const name = row.is_current_user
+    ? t('community.leaderboard.you')
+    : row.display_name;
+  const title = name ?? t('common.anonymousWalker');
+  const totals = t('community.leaderboard.totals', {
+    distance:
+      row.distance_m < METERS_PER_UNIT[distanceUnit]
+        ? t(`community.leaderboard.underOneUnit.${distanceUnit}`)
+        : formatDistance(row.distance_m, distanceUnit, 0),
+    count: row.walks,
+    formattedCount: formatInteger(row.walks),
+  });
+  const label = t('community.leaderboard.rowLabel', {
+    rank,
+    name: title,
+    points,
+    totals,
+  });
+
+  const content = (
+    <>
+      <AppText
+        variant="bodyStrong"
+        color={isTopRank ? 'highlight' : 'textMuted'}
+        align="center"
+        style={styles.rank}
+      >
+        {rank}
+      </AppText>
+      {!isLargeText && width >= MIN_AVATAR_WINDOW_WIDTH && (
+        <Avatar name={name} tone={isTopRank ? 'highlight' : 'primary'} />
+      )}
+      <View style={[styles.details, !isLargeText && styles.inlineDetails]}>
+        <View style={!isLargeText && styles.details}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {totals}
+          </AppText>
+        </View>
+        <AppText style={styles.points}>
+          {points}{' '}
+          <AppText variant="small" color="textMuted">
+            {t('community.leaderboard.pointsUnit')}
+          </AppText>
+        </AppText>
+      </View>
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      accessibilityLabel={label}
+      accessibilityHint={t('community.leaderboard.rowHint')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  rank: { minWidth: 24, flexShrink: 0, fontVariant: ['tabular-nums'] },
+  details: { flex: 1 },
+  inlineDetails: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  points: { fontSize: 18, fontWeight: '700', fontVariant: ['tabular-nums'] },
+});

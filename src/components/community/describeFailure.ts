@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+import type { QueryFailure } from '../../hooks/useCommunityQuery';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import type { IconName } from '../common/Icon';
+
+interface FailureDescription {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function describeFailure(
+  { isOffline, error, retryRequest }: QueryFailure,
+  t: TFunction,
+): FailureDescription {
+  const action = retryRequest && {
+    label: t('common.retry'),
+    onPress: retryRequest,
+  };
+  return isOffline
+    ? {
+        icon: 'cloud-off-outline',
+        title: t('community.status.offlineTitle'),
+        message: t('community.status.offlineMessage'),
+        action,
+      }
+    : {
+        icon: 'cloud-alert-outline',
+        title: t('community.status.errorTitle'),
+        message: getErrorMessage(error),
+        action,
+      };
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/common/Screen';
+import { ScreenTitle } from '../components/common/ScreenTitle';
+import { CommunityViews } from '../components/community/CommunityViews';
+import { SignInPrompt } from '../components/community/SignInPrompt';
+import { useSession } from '../hooks/useSession';
+import type { TabStackScreenProps } from '../navigation/types';
+
+export function CommunityScreen({
+  route,
+}: TabStackScreenProps<'Community'>): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+
+  if (session.status !== 'signedIn') {
+    return (
+      <Screen>
+        <ScreenTitle title={t('community.title')} />
+        <SignInPrompt />
+      </Screen>
+    );
+  }
+  return (
+    <CommunityViews
+      key={session.profile.id}
+      mapCenter={route.params?.mapCenter}
+    />
+  );
+}
