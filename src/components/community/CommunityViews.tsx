@@ -9,7 +9,9 @@ import { SegmentedControl } from '../common/SegmentedControl';
 import { CommunityMap } from './CommunityMap';
 import { Leaderboard } from './Leaderboard';
 
-const VIEWS = ['map', 'leaderboard'] as const;
+type CommunityView = 'map' | 'leaderboard';
+
+const VIEWS: CommunityView[] = ['map', 'leaderboard'];
 
 export function CommunityViews({
   mapCenter,
@@ -18,7 +20,7 @@ export function CommunityViews({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('map');
+  const [view, setView] = useState<CommunityView>('map');
   const controlTop = useSafeAreaInsets().top + spacing.sm;
   const contentTop = controlTop + sizes.touchTarget + spacing.sm;
 
@@ -26,7 +28,7 @@ export function CommunityViews({
 
   return (
     <View style={styles.screen}>
-      <SegmentedControl
+      <SegmentedControl<CommunityView>
         options={VIEWS.map(value => ({
           value,
           label: t(`community.views.${value}`),
