@@ -12,8 +12,11 @@ export type MapCamera =
 export interface MapLine {
   id: string;
   coordinates: Coordinate[];
-  /** `hidden` is the part of the user's own route that others do not see. */
-  variant: 'route' | 'hidden' | 'community' | 'selected';
+  /**
+   * `hidden` is the part of the user's own route that others do not see.
+   * `halo` is a wide translucent line under a community route.
+   */
+  variant: 'route' | 'hidden' | 'halo' | 'community' | 'selected';
 }
 
 export interface MapPin {

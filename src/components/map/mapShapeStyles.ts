@@ -24,6 +24,8 @@ export function getLineStyle(
       return { color: colors.primary, width: 5 };
     case 'hidden':
       return { color: colors.controlBorder, width: 3 };
+    case 'halo':
+      return { color: addAlpha(colors.brandTeal, 0.18), width: 14 };
     case 'community':
       // Translucent, so that streets walked often look stronger.
       return { color: addAlpha(colors.primary, 0.6), width: 3 };
