@@ -20,14 +20,13 @@ export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
   const { api, services } = useRuntime();
   const session = useSession();
   const isOnline = useStore(services.isOnline);
-  const canBePublic =
-    walk.isShared &&
-    session.status === 'signedIn' &&
-    session.profile.route_visibility !== 'private';
+  const isProfilePublic =
+    session.profile !== null && session.profile.route_visibility !== 'private';
   const isSynced =
-    canBePublic &&
     walk.syncState === 'synced' &&
+    session.profile !== null &&
     !session.hasQueuedProfileUpdate;
+  const canReachServer = isOnline && session.status === 'signedIn';
 
   const { data, isError, refetch } = useQuery({
     queryKey: ['publicRoute', walk.localId, session.profile?.trim_ends],
@@ -39,8 +38,7 @@ export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
           signal,
         })
       ).data,
-    enabled: isSynced,
-    staleTime: 0,
+    enabled: isProfilePublic && walk.isShared && isSynced && canReachServer,
   });
   const paths = useMemo(
     () =>
@@ -50,7 +48,9 @@ export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
     [data],
   );
 
-  if (!canBePublic) {
+  // An unshared walk stays public until the change reaches the server.
+  const mayBeShared = walk.isShared || (!isSynced && !canReachServer);
+  if (!isProfilePublic || !mayBeShared) {
     return null;
   }
   if (!isSynced) {
@@ -59,7 +59,7 @@ export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
   if (data) {
     return { status: data.status, paths, refetch };
   }
-  if (!isOnline) {
+  if (!canReachServer) {
     return { status: 'offline', refetch };
   }
   return { status: isError ? 'error' : 'loading', refetch };

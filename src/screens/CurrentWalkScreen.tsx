@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useForegroundStore } from '../hooks/useForegroundStore';
 import type { RootScreenProps } from '../navigation/types';
@@ -10,6 +10,7 @@ export function CurrentWalkScreen({
   route,
 }: RootScreenProps<'CurrentWalk'>): ReactElement | null {
   const state = useForegroundStore(useRuntime().recorder);
+  const [initialStatus] = useState(state.status);
 
   switch (state.status) {
     case 'idle':
@@ -18,6 +19,7 @@ export function CurrentWalkScreen({
       return (
         <SummaryScreen
           state={state}
+          isReopened={initialStatus === 'finished'}
           onSaved={() =>
             navigation.popTo('Tabs', {
               screen: 'HistoryTab',

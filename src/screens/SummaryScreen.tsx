@@ -28,12 +28,15 @@ import { trimToNull } from '../utils/text';
 
 interface SummaryScreenProps {
   state: FinishedState;
+  /** A reopened Summary starts unshared, because the user may have switched sharing off. */
+  isReopened: boolean;
   onSaved(): void;
   onDiscarded(): void;
 }
 
 export function SummaryScreen({
   state,
+  isReopened,
   onSaved,
   onDiscarded,
 }: SummaryScreenProps): ReactElement {
@@ -43,7 +46,7 @@ export function SummaryScreen({
   const { walk } = state;
   const score = useProvisionalScore(walk);
   const [paths] = useState(() => decodeDisplayPaths(walk.segments));
-  const [isShareSelected, setIsShareSelected] = useState(true);
+  const [isShareSelected, setIsShareSelected] = useState(!isReopened);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [editedMarkerId, setEditedMarkerId] = useState<string | null>(null);
 

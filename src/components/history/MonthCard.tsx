@@ -15,39 +15,37 @@ import { Card } from '../common/Card';
 import { Stat, StatGroup } from '../common/Stat';
 import { MonthChart } from './MonthChart';
 
-export const MonthCard = memo(function MonthCard({
-  month,
-}: {
-  month: WalkMonth;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { distanceUnit } = usePreferences();
-  const totals = calculateTotals(month.walks);
+export const MonthCard = memo(
+  ({ month }: { month: WalkMonth }): ReactElement => {
+    const { t } = useTranslation();
+    const { distanceUnit } = usePreferences();
+    const totals = calculateTotals(month.walks);
 
-  return (
-    <Card>
-      <AppText role="heading" variant="subheading">
-        {format(parseISO(month.yearMonth), 'MMMM yyyy')}
-      </AppText>
-      <StatGroup>
-        <Stat
-          label={t('walk.stats.distance')}
-          value={formatDistance(totals.distanceM, distanceUnit, 1)}
-        />
-        <Stat
-          label={t('walk.stats.time')}
-          value={formatDuration(totals.movingSeconds)}
-        />
-        <Stat
-          label={t('walk.stats.walks')}
-          value={formatInteger(month.walks.length)}
-        />
-        <Stat
-          label={t('walk.stats.points')}
-          value={formatInteger(totals.points)}
-        />
-      </StatGroup>
-      <MonthChart dailyDistancesM={calculateDailyDistancesM(month)} />
-    </Card>
-  );
-});
+    return (
+      <Card>
+        <AppText role="heading" variant="subheading">
+          {format(parseISO(month.yearMonth), 'MMMM yyyy')}
+        </AppText>
+        <StatGroup>
+          <Stat
+            label={t('walk.stats.distance')}
+            value={formatDistance(totals.distanceM, distanceUnit, 1)}
+          />
+          <Stat
+            label={t('walk.stats.time')}
+            value={formatDuration(totals.movingSeconds)}
+          />
+          <Stat
+            label={t('walk.stats.walks')}
+            value={formatInteger(month.walks.length)}
+          />
+          <Stat
+            label={t('walk.stats.points')}
+            value={formatInteger(totals.points)}
+          />
+        </StatGroup>
+        <MonthChart dailyDistancesM={calculateDailyDistancesM(month)} />
+      </Card>
+    );
+  },
+);

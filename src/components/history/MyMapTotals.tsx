@@ -8,39 +8,40 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Stat, StatGroup } from '../common/Stat';
 
-export const MyMapTotals = memo(function MyMapTotals({
-  walks,
-}: {
-  walks: readonly SavedWalk[];
-}): ReactElement {
-  const { t } = useTranslation();
-  const { distanceUnit } = usePreferences();
-  const markerCount = walks.reduce((sum, walk) => sum + walk.markers.length, 0);
+export const MyMapTotals = memo(
+  ({ walks }: { walks: readonly SavedWalk[] }): ReactElement => {
+    const { t } = useTranslation();
+    const { distanceUnit } = usePreferences();
+    const markerCount = walks.reduce(
+      (sum, walk) => sum + walk.markers.length,
+      0,
+    );
 
-  return (
-    <Card isFloating>
-      <StatGroup>
-        <Stat
-          label={t('walk.stats.distance')}
-          value={formatDistance(
-            calculateTotals(walks).distanceM,
-            distanceUnit,
-            1,
-          )}
-        />
-        <Stat
-          label={t('walk.stats.walks')}
-          value={formatInteger(walks.length)}
-        />
-        <Stat
-          label={t('history.myMap.prayers')}
-          value={formatInteger(markerCount)}
-          color="highlight"
-        />
-      </StatGroup>
-      <AppText variant="caption" color="textMuted">
-        {t('history.myMap.hint')}
-      </AppText>
-    </Card>
-  );
-});
+    return (
+      <Card isFloating>
+        <StatGroup>
+          <Stat
+            label={t('walk.stats.distance')}
+            value={formatDistance(
+              calculateTotals(walks).distanceM,
+              distanceUnit,
+              1,
+            )}
+          />
+          <Stat
+            label={t('walk.stats.walks')}
+            value={formatInteger(walks.length)}
+          />
+          <Stat
+            label={t('history.myMap.prayers')}
+            value={formatInteger(markerCount)}
+            color="highlight"
+          />
+        </StatGroup>
+        <AppText variant="caption" color="textMuted">
+          {t('history.myMap.hint')}
+        </AppText>
+      </Card>
+    );
+  },
+);

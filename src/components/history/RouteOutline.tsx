@@ -10,34 +10,32 @@ const TILE_SIZE = 60;
 const DRAWING_SIZE = 42;
 const VIEW_BOX = `${-TILE_SIZE / 2} ${-TILE_SIZE / 2} ${TILE_SIZE} ${TILE_SIZE}`;
 
-export const RouteOutline = memo(function RouteOutline({
-  outline,
-}: {
-  outline: readonly string[];
-}): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View
-      aria-hidden
-      style={[styles.tile, { backgroundColor: colors.primaryContainer }]}
-    >
-      {outline.length === 0 ? (
-        <Icon name="map-marker-off-outline" color="primary" />
-      ) : (
-        <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox={VIEW_BOX}>
-          <Path
-            d={createOutlinePath(outline, DRAWING_SIZE)}
-            fill="none"
-            stroke={colors.primary}
-            strokeWidth={2.25}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
-      )}
-    </View>
-  );
-});
+export const RouteOutline = memo(
+  ({ outline }: { outline: readonly string[] }): ReactElement => {
+    const { colors } = useTheme();
+    return (
+      <View
+        aria-hidden
+        style={[styles.tile, { backgroundColor: colors.primaryContainer }]}
+      >
+        {outline.length === 0 ? (
+          <Icon name="map-marker-off-outline" color="primary" />
+        ) : (
+          <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox={VIEW_BOX}>
+            <Path
+              d={createOutlinePath(outline, DRAWING_SIZE)}
+              fill="none"
+              stroke={colors.primary}
+              strokeWidth={2.25}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Svg>
+        )}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tile: {

@@ -27,83 +27,85 @@ interface WalkRowProps {
   onPress(localId: string): void;
 }
 
-export const WalkRow = memo(function WalkRow({
-  walk,
-  today,
-  excerpt,
-  isFloating,
-  onPress,
-}: WalkRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { distanceUnit } = usePreferences();
-  const isLargeText = useIsLargeText();
-
-  const title = getWalkTitle(walk);
-  const start = formatWalkStart(walk, parseISO(today).getTime());
-  const distance =
-    walk.outline.length > 0
-      ? formatDistance(walk.distanceM, distanceUnit)
-      : t('walk.route.unavailable');
-  const duration = formatDuration(walk.movingSeconds);
-  const towns =
-    walk.newlyCoveredTowns.length > 0 &&
-    t('history.towns.row', { towns: walk.newlyCoveredTowns.join(', ') });
-  const labelParts = [
-    title,
-    start,
-    distance,
-    duration,
-    t('walk.points.total', { count: walk.points }),
-    t(`history.syncState.${walk.syncState}`),
-    towns,
+export const WalkRow = memo(
+  ({
+    walk,
+    today,
     excerpt,
-  ];
+    isFloating,
+    onPress,
+  }: WalkRowProps): ReactElement => {
+    const { t } = useTranslation();
+    const { distanceUnit } = usePreferences();
+    const isLargeText = useIsLargeText();
 
-  return (
-    <Touchable
-      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      onPress={() => onPress(walk.localId)}
-    >
-      <Card isFloating={isFloating} style={styles.card}>
-        {!isLargeText && <RouteOutline outline={walk.outline} />}
-        <View style={styles.text}>
-          <View style={isLargeText ? undefined : styles.titleLine}>
-            <AppText
-              variant="bodyStrong"
-              numberOfLines={2}
-              style={styles.title}
-            >
-              {title}
+    const title = getWalkTitle(walk);
+    const start = formatWalkStart(walk, parseISO(today).getTime());
+    const distance =
+      walk.outline.length > 0
+        ? formatDistance(walk.distanceM, distanceUnit)
+        : t('walk.route.unavailable');
+    const duration = formatDuration(walk.movingSeconds);
+    const towns =
+      walk.newlyCoveredTowns.length > 0 &&
+      t('history.towns.row', { towns: walk.newlyCoveredTowns.join(', ') });
+    const labelParts = [
+      title,
+      start,
+      distance,
+      duration,
+      t('walk.points.total', { count: walk.points }),
+      t(`history.syncState.${walk.syncState}`),
+      towns,
+      excerpt,
+    ];
+
+    return (
+      <Touchable
+        accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+        onPress={() => onPress(walk.localId)}
+      >
+        <Card isFloating={isFloating} style={styles.card}>
+          {!isLargeText && <RouteOutline outline={walk.outline} />}
+          <View style={styles.text}>
+            <View style={isLargeText ? undefined : styles.titleLine}>
+              <AppText
+                variant="bodyStrong"
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              <AppText
+                variant="bodyStrong"
+                color={walk.points > 0 ? 'highlight' : 'textMuted'}
+              >
+                {t('history.points', { count: walk.points })}
+              </AppText>
+            </View>
+            <AppText variant="caption" color="textMuted">
+              {start}
             </AppText>
-            <AppText
-              variant="bodyStrong"
-              color={walk.points > 0 ? 'highlight' : 'textMuted'}
-            >
-              {t('history.points', { count: walk.points })}
-            </AppText>
+            <View style={styles.figuresLine}>
+              <AppText variant="caption">{`${distance} · ${duration}`}</AppText>
+              <SyncStateLabel syncState={walk.syncState} />
+            </View>
+            {towns ? (
+              <AppText variant="label" color="highlight">
+                {towns}
+              </AppText>
+            ) : null}
+            {excerpt ? (
+              <AppText variant="caption" color="primary" numberOfLines={2}>
+                {excerpt}
+              </AppText>
+            ) : null}
           </View>
-          <AppText variant="caption" color="textMuted">
-            {start}
-          </AppText>
-          <View style={styles.figuresLine}>
-            <AppText variant="caption">{`${distance} · ${duration}`}</AppText>
-            <SyncStateLabel syncState={walk.syncState} />
-          </View>
-          {towns ? (
-            <AppText variant="label" color="highlight">
-              {towns}
-            </AppText>
-          ) : null}
-          {excerpt ? (
-            <AppText variant="caption" color="primary" numberOfLines={2}>
-              {excerpt}
-            </AppText>
-          ) : null}
-        </View>
-      </Card>
-    </Touchable>
-  );
-});
+        </Card>
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: spacing.md },

@@ -35,64 +35,66 @@ function usePin(variant: MapPin['variant'], coordinate?: Coordinate): MapPin[] {
 }
 
 /** The camera follows the position until the user pans. */
-export const LiveMap = memo(function LiveMap({
-  position,
-  routeLines,
-  markers,
-  topInset = 0,
-  bottomInset = 0,
-  onEditMarker,
-}: LiveMapProps): ReactElement {
-  const { t } = useTranslation();
-  const { MapView } = useRuntime().services;
-  const lastPosition = position ?? routeLines.at(-1)?.coordinates.at(-1);
-  // The map moves only when the camera's identity changes.
-  const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
-  const camera = useMemo(
-    (): MapCamera =>
-      frozenCamera ??
-      (lastPosition
-        ? { type: 'center', center: lastPosition, zoom: FOLLOW_ZOOM }
-        : { ...OVERVIEW_CAMERA }),
-    [frozenCamera, lastPosition],
-  );
+export const LiveMap = memo(
+  ({
+    position,
+    routeLines,
+    markers,
+    topInset = 0,
+    bottomInset = 0,
+    onEditMarker,
+  }: LiveMapProps): ReactElement => {
+    const { t } = useTranslation();
+    const { MapView } = useRuntime().services;
+    const lastPosition = position ?? routeLines.at(-1)?.coordinates.at(-1);
+    // The map moves only when the camera's identity changes.
+    const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
+    const camera = useMemo(
+      (): MapCamera =>
+        frozenCamera ??
+        (lastPosition
+          ? { type: 'center', center: lastPosition, zoom: FOLLOW_ZOOM }
+          : { ...OVERVIEW_CAMERA }),
+      [frozenCamera, lastPosition],
+    );
 
-  const startPin = usePin('start', routeLines.at(0)?.coordinates[0]);
-  const positionPin = usePin('position', lastPosition);
-  const markerPins = useMemo(() => markers.map(createMarkerPin), [markers]);
-  // The padding includes the buttons, which would cover the map provider's logo.
-  const padding = useMemo(
-    () => ({
-      top: topInset,
-      bottom: bottomInset + spacing.md + sizes.touchTarget,
-    }),
-    [topInset, bottomInset],
-  );
+    const startPin = usePin('start', routeLines.at(0)?.coordinates[0]);
+    const positionPin = usePin('position', lastPosition);
+    const markerPins = useMemo(() => markers.map(createMarkerPin), [markers]);
+    // The padding includes the buttons, which would cover the map provider's logo.
+    const padding = useMemo(
+      () => ({
+        top: topInset,
+        bottom: bottomInset + spacing.md + sizes.touchTarget,
+      }),
+      [topInset, bottomInset],
+    );
 
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      <MapView
-        accessibilityLabel={t('walk.active.mapLabel')}
-        camera={camera}
-        lines={routeLines}
-        pins={[...startPin, ...positionPin, ...markerPins]}
-        padding={padding}
-        onUserPan={() => setFrozenCamera(camera)}
-        onPinPress={onEditMarker}
-      />
-      <View style={[styles.buttons, { bottom: bottomInset }]}>
-        <AddMarkerButton markers={markers} onEditMarker={onEditMarker} />
-        <IconButton
-          isFloating
-          icon={frozenCamera ? 'crosshairs' : 'crosshairs-gps'}
-          color={frozenCamera ? 'text' : 'primary'}
-          accessibilityLabel={t('walk.active.recenter')}
-          onPress={() => setFrozenCamera(null)}
+    return (
+      <View style={StyleSheet.absoluteFill}>
+        <MapView
+          accessibilityLabel={t('walk.active.mapLabel')}
+          camera={camera}
+          lines={routeLines}
+          pins={[...startPin, ...positionPin, ...markerPins]}
+          padding={padding}
+          onUserPan={() => setFrozenCamera(camera)}
+          onPinPress={onEditMarker}
         />
+        <View style={[styles.buttons, { bottom: bottomInset }]}>
+          <AddMarkerButton markers={markers} onEditMarker={onEditMarker} />
+          <IconButton
+            isFloating
+            icon={frozenCamera ? 'crosshairs' : 'crosshairs-gps'}
+            color={frozenCamera ? 'text' : 'primary'}
+            accessibilityLabel={t('walk.active.recenter')}
+            onPress={() => setFrozenCamera(null)}
+          />
+        </View>
       </View>
-    </View>
-  );
-});
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   buttons: {

@@ -23,73 +23,74 @@ interface PromptCardProps {
 }
 
 /** Shows one prompt at a time. With prompts switched off, it shows only the focus. */
-export const PromptCard = memo(function PromptCard({
-  focus,
-  startedAtMs,
-}: PromptCardProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { recorder } = useRuntime();
-  const { showsPrayerPrompts } = usePreferences();
-  const isFloating = !useIsLargeText();
-  const [origin, setOrigin] = useState({
-    index: Math.floor(startedAtMs / 1000),
-    movingSeconds: 0,
-  });
-  const index = usePolledValue(() => {
-    const elapsedSeconds = Math.max(
-      0,
-      recorder.getMovingSeconds() - origin.movingSeconds,
-    );
-    return origin.index + Math.floor(elapsedSeconds / PROMPT_DURATION_SECONDS);
-  }, POLL_INTERVAL_MS);
-  const heading = formatFocusHeading(focus);
+export const PromptCard = memo(
+  ({ focus, startedAtMs }: PromptCardProps): ReactElement | null => {
+    const { t } = useTranslation();
+    const { recorder } = useRuntime();
+    const { showsPrayerPrompts } = usePreferences();
+    const isFloating = !useIsLargeText();
+    const [origin, setOrigin] = useState({
+      index: Math.floor(startedAtMs / 1000),
+      movingSeconds: 0,
+    });
+    const index = usePolledValue(() => {
+      const elapsedSeconds = Math.max(
+        0,
+        recorder.getMovingSeconds() - origin.movingSeconds,
+      );
+      return (
+        origin.index + Math.floor(elapsedSeconds / PROMPT_DURATION_SECONDS)
+      );
+    }, POLL_INTERVAL_MS);
+    const heading = formatFocusHeading(focus);
 
-  if (!showsPrayerPrompts) {
-    return focus === null ? null : (
-      <Card isFloating={isFloating} style={styles.card}>
-        <Icon name="hands-pray" color="highlight" size={20} />
-        <AppText numberOfLines={2} style={styles.text}>
-          {heading}
-        </AppText>
-      </Card>
-    );
-  }
+    if (!showsPrayerPrompts) {
+      return focus === null ? null : (
+        <Card isFloating={isFloating} style={styles.card}>
+          <Icon name="hands-pray" color="highlight" size={20} />
+          <AppText numberOfLines={2} style={styles.text}>
+            {heading}
+          </AppText>
+        </Card>
+      );
+    }
 
-  const { text, reference } = getPrompt(focus, index);
-  return (
-    <Touchable
-      accessibilityLabel={`${heading}. ${text} ${reference}`}
-      accessibilityHint={t('prayer.nextPrompt')}
-      onPress={() =>
-        setOrigin({
-          index: index + 1,
-          movingSeconds: recorder.getMovingSeconds(),
-        })
-      }
-    >
-      <Card isFloating={isFloating} style={styles.card}>
-        <View style={styles.text}>
-          <View style={styles.heading}>
-            <Icon name="hands-pray" color="highlight" size={16} />
-            <AppText
-              variant="label"
-              color="highlight"
-              numberOfLines={isFloating ? 1 : undefined}
-              style={styles.text}
-            >
-              {heading}
+    const { text, reference } = getPrompt(focus, index);
+    return (
+      <Touchable
+        accessibilityLabel={`${heading}. ${text} ${reference}`}
+        accessibilityHint={t('prayer.nextPrompt')}
+        onPress={() =>
+          setOrigin({
+            index: index + 1,
+            movingSeconds: recorder.getMovingSeconds(),
+          })
+        }
+      >
+        <Card isFloating={isFloating} style={styles.card}>
+          <View style={styles.text}>
+            <View style={styles.heading}>
+              <Icon name="hands-pray" color="highlight" size={16} />
+              <AppText
+                variant="label"
+                color="highlight"
+                numberOfLines={isFloating ? 1 : undefined}
+                style={styles.text}
+              >
+                {heading}
+              </AppText>
+            </View>
+            <AppText>{text}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {reference}
             </AppText>
           </View>
-          <AppText>{text}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {reference}
-          </AppText>
-        </View>
-        <Icon name="chevron-right" color="textMuted" />
-      </Card>
-    </Touchable>
-  );
-});
+          <Icon name="chevron-right" color="textMuted" />
+        </Card>
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: {

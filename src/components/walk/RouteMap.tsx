@@ -21,42 +21,44 @@ export interface RouteMapProps {
   onEditMarker(markerId: string): void;
 }
 
-export const RouteMap = memo(function RouteMap({
-  paths,
-  publicPaths,
-  markers,
-  isInteractive,
-  onEditMarker,
-}: RouteMapProps): ReactElement {
-  const { t } = useTranslation();
-  const { MapView } = useRuntime().services;
-  const camera = useMemo(
-    (): MapCamera => ({
-      type: 'bounds',
-      bounds: calculateBounds(paths.flat()),
-    }),
-    [paths],
-  );
-  const lines = useMemo(
-    () => [
-      ...createRouteLines('route', paths, publicPaths ? 'hidden' : 'route'),
-      ...createRouteLines('public', publicPaths ?? []),
-    ],
-    [paths, publicPaths],
-  );
-  const pins = useMemo(
-    () => [...createEndpointPins(paths), ...markers.map(createMarkerPin)],
-    [paths, markers],
-  );
+export const RouteMap = memo(
+  ({
+    paths,
+    publicPaths,
+    markers,
+    isInteractive,
+    onEditMarker,
+  }: RouteMapProps): ReactElement => {
+    const { t } = useTranslation();
+    const { MapView } = useRuntime().services;
+    const camera = useMemo(
+      (): MapCamera => ({
+        type: 'bounds',
+        bounds: calculateBounds(paths.flat()),
+      }),
+      [paths],
+    );
+    const lines = useMemo(
+      () => [
+        ...createRouteLines('route', paths, publicPaths ? 'hidden' : 'route'),
+        ...createRouteLines('public', publicPaths ?? []),
+      ],
+      [paths, publicPaths],
+    );
+    const pins = useMemo(
+      () => [...createEndpointPins(paths), ...markers.map(createMarkerPin)],
+      [paths, markers],
+    );
 
-  return (
-    <MapView
-      accessibilityLabel={t('walk.route.mapLabel')}
-      camera={camera}
-      lines={lines}
-      pins={pins}
-      isInteractive={isInteractive}
-      onPinPress={onEditMarker}
-    />
-  );
-});
+    return (
+      <MapView
+        accessibilityLabel={t('walk.route.mapLabel')}
+        camera={camera}
+        lines={lines}
+        pins={pins}
+        isInteractive={isInteractive}
+        onPinPress={onEditMarker}
+      />
+    );
+  },
+);

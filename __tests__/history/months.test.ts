@@ -1,0 +1,33 @@
+import {
+  calculateDailyDistancesM,
+  groupByMonth,
+} from '../../src/history/months';
+import { buildSavedWalk } from '../support/walkBuilders';
+
+test('puts a Dublin walk that starts at 2027-03-31T23:30Z in April', () => {
+  const walk = buildSavedWalk({ startedAtMs: Date.parse('2027-03-31T23:30Z') });
+
+  expect(groupByMonth([walk])).toEqual([
+    { yearMonth: '2027-04', walks: [walk] },
+  ]);
+});
+
+test('lists a month once when travel puts local dates out of order', () => {
+  const walks = ['2027-02-01', '2027-01-31', '2027-02-01'].map(localDate =>
+    buildSavedWalk({ localDate }),
+  );
+
+  expect(groupByMonth(walks).map(month => month.yearMonth)).toEqual([
+    '2027-02',
+    '2027-01',
+  ]);
+});
+
+test('sums the distance of each day in a leap February', () => {
+  const [month] = groupByMonth([
+    buildSavedWalk({ localDate: '2028-02-29', distanceM: 1000 }),
+    buildSavedWalk({ localDate: '2028-02-29', distanceM: 500 }),
+  ]);
+
+  expect(calculateDailyDistancesM(month)).toEqual([...Array(28).fill(0), 1500]);
+});

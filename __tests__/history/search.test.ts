@@ -1,0 +1,37 @@
+import { findExcerpt, searchWalks } from '../../src/history/search';
+import { buildMarker, buildSavedWalk } from '../support/walkBuilders';
+
+const walk = buildSavedWalk({
+  focus: 'Dún Laoghaire',
+  note: 'It rained all the way along the pier (again).',
+  markers: [buildMarker(), buildMarker({ text: 'Seán O’Neill' })],
+});
+const walks = [buildSavedWalk(), walk];
+
+test.each([
+  'dun',
+  'PIER',
+  'sean',
+  '  Seán ',
+  "o'neill",
+  'pier laoghaire',
+  '(again',
+])('finds the walk by %j', query => {
+  expect(searchWalks(walks, query)).toEqual([walk]);
+});
+
+test.each(['pier hospital', 'null', '.*'])('finds nothing for %j', query => {
+  expect(searchWalks(walks, query)).toEqual([]);
+});
+
+test('returns every walk for a blank query', () => {
+  expect(searchWalks(walks, ' ')).toEqual(walks);
+});
+
+test('starts an excerpt shortly before the match', () => {
+  expect(findExcerpt(walk, 'pier')).toBe('…way along the pier (again).');
+});
+
+test('gives no excerpt when only the focus matches', () => {
+  expect(findExcerpt(walk, 'laoghaire')).toBeNull();
+});

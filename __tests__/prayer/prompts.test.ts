@@ -1,0 +1,56 @@
+import { addDays } from 'date-fns/addDays';
+import {
+  getDailyPrompt,
+  getPrompt,
+  listThemePrompts,
+} from '../../src/prayer/prompts';
+import {
+  findTheme,
+  getThemeName,
+  PRAYER_THEMES,
+} from '../../src/prayer/themes';
+import { formatLocalDate } from '../../src/utils/format';
+
+const MAX_PROMPT_LENGTH = 70;
+const allPrompts = PRAYER_THEMES.flatMap(listThemePrompts);
+
+test('keeps every prompt short enough for the card over the map', () => {
+  expect(
+    allPrompts.filter(({ text }) => text.length > MAX_PROMPT_LENGTH),
+  ).toEqual([]);
+});
+
+test('gives every prompt a book, chapter and verse', () => {
+  const pattern = /^([12] )?[A-Z][a-z]+ \d+:\d+(–\d+)?$/;
+
+  expect(
+    allPrompts.filter(({ reference }) => !pattern.test(reference)),
+  ).toEqual([]);
+});
+
+test('shows 100 different prompts on 100 consecutive days', () => {
+  const texts = Array.from(
+    { length: 100 },
+    (_, dayIndex) =>
+      getDailyPrompt(formatLocalDate(addDays(new Date(2027, 0, 9), dayIndex)))
+        .text,
+  );
+
+  expect(new Set(texts).size).toBe(100);
+});
+
+test.each(PRAYER_THEMES)('finds the theme %s by its name', theme => {
+  expect(findTheme(getThemeName(theme))).toBe(theme);
+});
+
+test('stays in the theme that a typed focus mentions', () => {
+  const prompts = Array.from({ length: 10 }, (_, index) =>
+    getPrompt('The CRÈCHE on our road', index),
+  );
+
+  expect(prompts).toEqual(listThemePrompts('schools'));
+});
+
+test('finds no theme inside a longer word', () => {
+  expect(findTheme('William and Seán')).toBeUndefined();
+});
