@@ -46,6 +46,15 @@ export function applyOffset(origin: Coordinate, { x, y }: Offset): Coordinate {
   };
 }
 
+export function isSameCoordinate(
+  first: Coordinate,
+  second: Coordinate | null | undefined,
+): boolean {
+  return (
+    first.latitude === second?.latitude && first.longitude === second.longitude
+  );
+}
+
 export function calculateDistanceM(start: Coordinate, end: Coordinate): number {
   return haversineDistance(start, end);
 }

@@ -1,3 +1,4 @@
+import { isSameCoordinate } from '../domain/geometry';
 import { MAX_MAP_LINES, type MapLine } from '../services/map';
 import type { Coordinate } from '../types/geo';
 
@@ -17,7 +18,8 @@ export class RouteLines {
   addLeg(start: Coordinate, end: Coordinate): void {
     const lastLine = this.lines.at(-1);
     if (
-      lastLine?.coordinates.at(-1) === start &&
+      lastLine &&
+      isSameCoordinate(start, lastLine.coordinates.at(-1)) &&
       lastLine.coordinates.length < MAX_LINE_POINT_COUNT
     ) {
       this.lines = this.lines

@@ -107,7 +107,8 @@ export class WalkRecording {
     this.clock.observeGpsTime(fix.timeMs);
     if (!this.hasReachedTimeLimit()) {
       this.detectLocationGap();
-      this.filter.addFix(fix).forEach(leg => this.track.addLeg(leg));
+      const elapsedMs = this.getTimeMs() - this.track.getLastSegmentStartMs();
+      this.filter.addFix(fix, elapsedMs).forEach(leg => this.track.addLeg(leg));
       this.position = this.filter.getPosition() ?? this.position;
     }
   }

@@ -1,4 +1,4 @@
-import { calculateDistanceM } from '../domain/geometry';
+import { calculateDistanceM, isSameCoordinate } from '../domain/geometry';
 import { decodePolyline, encodePolyline } from '../domain/polyline';
 import {
   MAX_POLYLINE_COUNT,
@@ -11,7 +11,7 @@ import type { Coordinate } from '../types/geo';
 import type { WalkSegment } from '../types/walk';
 import { RouteLines } from './routeLines';
 
-/** The line between two accepted points. A leg continues a path when its `start` is the same object as the previous `end`. */
+/** The line between two accepted points. It continues the path that ends at its `start`. */
 export interface RouteLeg {
   start: Coordinate;
   end: Coordinate;
@@ -30,7 +30,7 @@ function encodeSegment({ paths, ...times }: DecodedSegment): WalkSegment {
 /** Extends the last of `paths` when `path` starts at its end. */
 function appendPath(paths: Coordinate[][], path: Coordinate[]): void {
   const lastPath = paths.at(-1);
-  if (lastPath && calculateDistanceM(lastPath.at(-1)!, path[0]) === 0) {
+  if (lastPath && isSameCoordinate(path[0], lastPath.at(-1))) {
     lastPath.push(...path.slice(1));
   } else {
     paths.push(path);
@@ -96,6 +96,10 @@ export class WalkTrack {
     return this.lastPoint;
   }
 
+  getLastSegmentStartMs(): number {
+    return this.lastSegment.startedAtMs;
+  }
+
   getEndMs(): number {
     return this.lastSegment.endedAtMs;
   }
@@ -124,6 +128,7 @@ export class WalkTrack {
     const startedAtMs = Math.max(timeMs, this.getEndMs());
     this.earlierSegmentsMs = this.calculateMovingMs(this.getEndMs());
     this.segmentCount++;
+    this.lastPoint = null;
     this.openChunk.push({ startedAtMs, endedAtMs: startedAtMs, paths: [] });
   }
 
@@ -165,7 +170,7 @@ export class WalkTrack {
   }
 
   private countLeg(start: Coordinate, end: Coordinate): void {
-    if (start !== this.lastPoint) {
+    if (!isSameCoordinate(start, this.lastPoint)) {
       this.polylineCount++;
       this.pointCount++;
     }

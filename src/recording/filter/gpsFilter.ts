@@ -1,106 +1,103 @@
-import {
-  applyOffset,
-  calculateDistanceM,
-  calculateOffset,
-} from '../../domain/geometry';
 import { roundCoordinate } from '../../domain/polyline';
-import { MAX_WALK_SPEED_MPS } from '../../domain/walkLimits';
 import type { LocationFix } from '../../services/location';
 import type { Coordinate } from '../../types/geo';
 import type { RouteLeg } from '../walkTrack';
+import { FixValidator } from './fixValidator';
+import { LegBuilder } from './legBuilder';
+import { PositionSmoother } from './positionSmoother';
+import { RideGuard } from './rideGuard';
+import { calculateElapsedSeconds } from './timedPoint';
+import { VehicleDetector } from './vehicleDetector';
 
-const MAX_ACCURACY_M = 50;
-const MIN_STEP_M = 10;
-const SMOOTHING_WINDOW_MS = 8000;
-const RIDE_TIMEOUT_MS = 60_000;
+/** While a ride is suspected, a longer gap between fixes is taken for a tunnel. */
+const MAX_RIDE_GAP_SECONDS = 30;
 
-interface TimedPoint {
-  coordinate: Coordinate;
-  timeMs: number;
+/** The stages that restart after a jump. */
+interface MotionEstimate {
+  smoother: PositionSmoother;
+  vehicleDetector: VehicleDetector;
 }
 
-function isWalkable(
-  start: TimedPoint,
-  end: TimedPoint,
-  marginM: number,
-): boolean {
-  const maxDistanceM =
-    (MAX_WALK_SPEED_MPS * (end.timeMs - start.timeMs)) / 1000;
-  return (
-    calculateDistanceM(start.coordinate, end.coordinate) <=
-    maxDistanceM + marginM
-  );
-}
-
-function calculateMean(points: TimedPoint[]): TimedPoint {
-  const origin = points[0];
-  const sum = { x: 0, y: 0, timeMs: 0 };
-  for (const { coordinate, timeMs } of points) {
-    const { x, y } = calculateOffset(origin.coordinate, coordinate);
-    sum.x += x / points.length;
-    sum.y += y / points.length;
-    sum.timeMs += (timeMs - origin.timeMs) / points.length;
-  }
-  return {
-    coordinate: roundCoordinate(applyOffset(origin.coordinate, sum)),
-    timeMs: origin.timeMs + sum.timeMs,
-  };
-}
-
-/** Turns the fixes of one segment into route legs. */
+/** Turns the fixes of one segment into route legs. docs/recording.md describes the stages. */
 export class GpsFilter {
-  private window: TimedPoint[] = [];
-  private anchor: TimedPoint | null = null;
-  private rideEndMs = -Infinity;
-  private outlierCount = 0;
+  private readonly validator = new FixValidator();
+  private readonly rideGuard = new RideGuard();
+  private motion: MotionEstimate | null = null;
+  /** Null between polylines. */
+  private legBuilder: LegBuilder | null = null;
 
+  /** Returns the position of the latest valid fix. */
   getPosition(): Coordinate | null {
-    return this.window.at(-1)?.coordinate ?? null;
+    return this.motion && roundCoordinate(this.motion.smoother.getLatestFix());
   }
 
-  addFix(fix: LocationFix): RouteLeg[] {
-    if (!(fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M)) {
+  /** Returns the legs that `fix` completes or confirms. */
+  addFix(fix: LocationFix, segmentElapsedMs: number): RouteLeg[] {
+    const fixClass = this.validator.classifyFix(fix, segmentElapsedMs);
+    if (fixClass === 'rejected') {
       return [];
     }
-    const point = { coordinate: roundCoordinate(fix), timeMs: fix.timeMs };
-    const previousPoint = this.window.at(-1);
-    if (previousPoint && !isWalkable(previousPoint, point, MAX_ACCURACY_M)) {
-      if (++this.outlierCount < 3) {
-        return [];
-      }
-      this.window = [];
-      this.anchor = null;
+    if (fixClass === 'first' || !this.motion) {
+      this.restartMotion(fix);
+      this.legBuilder = new LegBuilder(fix);
+      return [];
     }
-    this.outlierCount = 0;
-    this.window = [...this.window, point].filter(
-      ({ timeMs }) => fix.timeMs - timeMs <= SMOOTHING_WINDOW_MS,
+
+    const { smoother, vehicleDetector } = this.motion;
+    const elapsedSeconds = calculateElapsedSeconds(
+      smoother.getLatestFix(),
+      fix,
     );
-    const mean = calculateMean(this.window);
-    const anchor = (this.anchor ??= mean);
-    if (
-      calculateDistanceM(anchor.coordinate, mean.coordinate) <
-      Math.max(MIN_STEP_M, fix.accuracyM)
-    ) {
-      return [];
+    if (fixClass === 'jump') {
+      const finalLegs = this.getPendingLegs();
+      this.restartMotion(fix);
+      // The jump may be backwards in GPS time.
+      this.recordRide(fix, Math.max(0, elapsedSeconds));
+      return finalLegs;
     }
-    this.anchor = mean;
-    if (!isWalkable(anchor, mean, 1)) {
-      this.rideEndMs = fix.timeMs + RIDE_TIMEOUT_MS;
+
+    smoother.addFix(fix);
+    const isVehicle = vehicleDetector.detectVehicle(
+      fix,
+      smoother.getPosition(),
+    );
+    const isRideGap =
+      this.rideGuard.isRideSuspected() && elapsedSeconds > MAX_RIDE_GAP_SECONDS;
+    if (isVehicle || isRideGap) {
+      this.recordRide(fix, elapsedSeconds);
     }
-    return fix.timeMs < this.rideEndMs
+    return this.rideGuard.isInCooldown(fix.timeMs)
       ? []
-      : [{ start: anchor.coordinate, end: mean.coordinate }];
+      : this.extendPolyline(smoother);
   }
 
   /** Returns the legs that complete the route if the segment ends now. */
   getPendingLegs(): RouteLeg[] {
-    const point = this.window.at(-1);
-    return this.anchor &&
-      point &&
-      point.timeMs >= this.rideEndMs &&
-      calculateDistanceM(this.anchor.coordinate, point.coordinate) > 0 &&
-      isWalkable(this.anchor, point, 1)
-      ? [{ start: this.anchor.coordinate, end: point.coordinate }]
-      : [];
+    if (!this.motion || this.rideGuard.isRideSuspected()) {
+      return [];
+    }
+    const leg = this.legBuilder?.getFinalLeg(
+      this.motion.smoother.getLatestFix(),
+    );
+    return leg ? [leg] : [];
+  }
+
+  private restartMotion(fix: LocationFix): void {
+    this.motion = {
+      smoother: new PositionSmoother(fix),
+      vehicleDetector: new VehicleDetector(fix),
+    };
+  }
+
+  private recordRide(fix: LocationFix, durationSeconds: number): void {
+    this.rideGuard.recordRide(fix.timeMs, durationSeconds);
+    this.legBuilder = null;
+  }
+
+  private extendPolyline(smoother: PositionSmoother): RouteLeg[] {
+    const position = smoother.getPosition();
+    this.legBuilder ??= new LegBuilder(position);
+    const leg = this.legBuilder.addPosition(position, smoother.getNoiseM());
+    return leg ? this.rideGuard.submitLeg(leg) : [];
   }
 }

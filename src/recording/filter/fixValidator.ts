@@ -1,0 +1,102 @@
+import { calculateDistanceM } from '../../domain/geometry';
+import type { LocationFix } from '../../services/location';
+import { calculateExcessDistanceM } from './timedPoint';
+
+const MAX_ACCURACY_M = 50;
+/** Added to the two fixes' accuracies, which phones often understate. */
+const OUTLIER_MARGIN_M = 15;
+/** This many outliers in a row show that the earlier position was left or was wrong. */
+const JUMP_FIX_COUNT = 3;
+/** A larger step back in GPS time is a clock change, not a late delivery. */
+const MAX_FIX_DELAY_MS = 30_000;
+/** The first fix counts only if a second one confirms it within this time. */
+const FIRST_FIX_TIMEOUT_MS = 3 * 60_000;
+
+/**
+ * - `first`: the route starts here; an earlier `first` fix was not confirmed.
+ * - `continuous`: it can be reached on foot from the previous valid fix.
+ * - `jump`: it cannot, and neither could the fixes just before it.
+ */
+export type FixClass = 'rejected' | 'first' | 'continuous' | 'jump';
+
+/** iOS reports a negative accuracy for an invalid fix. Each comparison is false for NaN. */
+function isUsable(fix: LocationFix): boolean {
+  return (
+    fix.accuracyM > 0 &&
+    fix.accuracyM <= MAX_ACCURACY_M &&
+    Math.abs(fix.latitude) <= 90 &&
+    Math.abs(fix.longitude) <= 180 &&
+    Number.isFinite(fix.timeMs)
+  );
+}
+
+/** Rejects inaccurate, repeated, stale and outlying fixes. */
+export class FixValidator {
+  private previousFix: LocationFix | null = null;
+  private isConfirmed = false;
+  private outliers: LocationFix[] = [];
+
+  /** @param segmentElapsedMs The time since Start or Resume, by the walk's clock. */
+  classifyFix(fix: LocationFix, segmentElapsedMs: number): FixClass {
+    if (!isUsable(fix) || this.isLate(fix)) {
+      return 'rejected';
+    }
+    const fixClass = this.compareWithPreviousFix(fix, segmentElapsedMs);
+    if (fixClass === 'rejected') {
+      this.outliers.push(fix);
+    } else {
+      this.previousFix = fix;
+      this.isConfirmed = fixClass !== 'first';
+      this.outliers = [];
+    }
+    return fixClass;
+  }
+
+  private isLate(fix: LocationFix): boolean {
+    const latestFix = this.outliers.at(-1) ?? this.previousFix;
+    const delayMs = (latestFix?.timeMs ?? -Infinity) - fix.timeMs;
+    return delayMs >= 0 && delayMs <= MAX_FIX_DELAY_MS;
+  }
+
+  private compareWithPreviousFix(
+    fix: LocationFix,
+    segmentElapsedMs: number,
+  ): FixClass {
+    const { previousFix } = this;
+    if (!previousFix) {
+      return 'first';
+    }
+    // A first fix that is older than the segment came from the platform's cache.
+    const maxFirstFixAgeMs = Math.min(
+      segmentElapsedMs + MAX_FIX_DELAY_MS,
+      FIRST_FIX_TIMEOUT_MS,
+    );
+    if (
+      !this.isConfirmed &&
+      fix.timeMs - previousFix.timeMs > maxFirstFixAgeMs
+    ) {
+      return 'first';
+    }
+    if (!this.isOutlier(fix, previousFix)) {
+      return 'continuous';
+    }
+    if (this.outliers.length + 1 < JUMP_FIX_COUNT) {
+      return 'rejected';
+    }
+    return this.isConfirmed ? 'jump' : 'first';
+  }
+
+  private isOutlier(fix: LocationFix, previousFix: LocationFix): boolean {
+    const marginM = OUTLIER_MARGIN_M + previousFix.accuracyM + fix.accuracyM;
+    if (calculateExcessDistanceM(previousFix, fix) > marginM) {
+      return true;
+    }
+    // Time alone brings any position into range, so a fix beside an outlier is one too.
+    const lastOutlier = this.outliers.at(-1);
+    return (
+      lastOutlier !== undefined &&
+      calculateDistanceM(lastOutlier, fix) <
+        calculateDistanceM(previousFix, fix) - marginM
+    );
+  }
+}
