@@ -1,25 +1,17 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import type { Profile, ProfileUpdate } from '../api/generated';
-import { zProfile } from '../api/generated/zod.gen';
+import type { Profile } from '../api/generated';
+import { zProfile, zProfileUpdate } from '../api/generated/zod.gen';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
 import { parseStoredJson } from '../utils/parseStoredJson';
 import { createStore, type ReadableStore } from '../utils/store';
-
-const EDITABLE_FIELDS = [
-  'display_name',
-  'route_visibility',
-  'trim_ends',
-] as const;
+import type { PrivacyUpdate } from './types';
 
 const profileRecordSchema = z.object({
   formatVersion: z.literal(1),
   serverProfile: zProfile,
-  queuedUpdate: zProfile
-    .pick({ display_name: true, route_visibility: true, trim_ends: true })
-    .partial()
-    .nullable(),
+  queuedUpdate: zProfileUpdate.omit({ display_name: true }).nullable(),
 });
 
 type ProfileRecord = z.infer<typeof profileRecordSchema>;
@@ -27,11 +19,11 @@ type ProfileRecord = z.infer<typeof profileRecordSchema>;
 export interface ProfileRepository extends ReadableStore<ProfileRecord> {
   /** Returns the server's profile with the queued changes applied. */
   getProfile(): Profile;
-  queueUpdate(update: ProfileUpdate): Promise<void>;
-  /** Also dequeues the values of `settledUpdate` that have not changed since. */
+  queueUpdate(update: PrivacyUpdate): Promise<void>;
+  /** Also dequeues the values of `sentUpdate` that have not changed since. */
   saveServerProfile(
     serverProfile: Profile,
-    settledUpdate?: ProfileUpdate,
+    sentUpdate?: PrivacyUpdate,
   ): Promise<void>;
 }
 
@@ -39,15 +31,13 @@ function getProfileKey(accountId: string): string {
   return `${getAccountKeyPrefix(accountId)}profile`;
 }
 
-/** Returns the values of `update` that are set and differ from `baseline`, or null. */
-function findChangedValues(
-  update: ProfileUpdate | null,
-  baseline: ProfileUpdate = {},
-): ProfileRecord['queuedUpdate'] {
-  const entries = EDITABLE_FIELDS.flatMap(field => {
-    const value = update?.[field] ?? baseline[field];
-    return value === baseline[field] ? [] : [[field, value]];
-  });
+function omitSentValues(
+  queuedUpdate: PrivacyUpdate | null,
+  sentUpdate: Record<string, unknown> = {},
+): PrivacyUpdate | null {
+  const entries = Object.entries(queuedUpdate ?? {}).filter(
+    ([field, value]) => value !== sentUpdate[field],
+  );
   return entries.length > 0 ? Object.fromEntries(entries) : null;
 }
 
@@ -81,15 +71,12 @@ export function createProfileRepository(
     },
     queueUpdate: update =>
       updateRecord(({ queuedUpdate }) => ({
-        queuedUpdate: findChangedValues({
-          ...queuedUpdate,
-          ...findChangedValues(update),
-        }),
+        queuedUpdate: { ...queuedUpdate, ...update },
       })),
-    saveServerProfile: (serverProfile, settledUpdate) =>
+    saveServerProfile: (serverProfile, sentUpdate) =>
       updateRecord(({ queuedUpdate }) => ({
         serverProfile,
-        queuedUpdate: findChangedValues(queuedUpdate, settledUpdate),
+        queuedUpdate: omitSentValues(queuedUpdate, sentUpdate),
       })),
   };
 }

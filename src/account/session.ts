@@ -5,6 +5,7 @@ import {
   deleteAccount,
   logIn,
   registerUser,
+  updateProfile,
   type AuthResponse,
 } from '../api/generated';
 import { setStateIfChanged } from '../offline/setStateIfChanged';
@@ -239,6 +240,19 @@ export function createSession({
         await requireAccount().profile.queueUpdate(update);
         void syncQueue.flushSyncQueue();
       }),
+
+    async changeDisplayName(displayName) {
+      const { profile } = requireAccount();
+      const { data } = await updateProfile({
+        client: api,
+        body: { display_name: displayName },
+      });
+      if (profile === activeAccount.getState()?.profile) {
+        await profile.saveServerProfile(data);
+        // A sync in progress may have fetched the previous name.
+        void syncQueue.flushSyncQueue();
+      }
+    },
 
     signOut: () =>
       enqueueTransition(async () => {

@@ -14,6 +14,11 @@ export type SessionState =
       hasQueuedProfileUpdate: boolean;
     };
 
+export type PrivacyUpdate = Pick<
+  ProfileUpdate,
+  'route_visibility' | 'trim_ends'
+>;
+
 export interface Credentials {
   email: string;
   password: string;
@@ -29,7 +34,9 @@ export interface Session extends ReadableStore<SessionState> {
   /** Sets `details.password` with an emailed code, and signs in. */
   resetPassword(details: Credentials & { code: string }): Promise<void>;
   /** Applies `update` on the phone and queues it for the server. */
-  updateProfile(update: ProfileUpdate): Promise<void>;
+  updateProfile(update: PrivacyUpdate): Promise<void>;
+  /** Needs the server, which may refuse the name. */
+  changeDisplayName(displayName: string): Promise<void>;
   /** Works offline. The account's walks stay on the phone. */
   signOut(): Promise<void>;
   /** Clears the account's local data after the server confirms. */

@@ -28,18 +28,8 @@ export async function sendProfileUpdate({
 }: ConnectedAccount): Promise<void> {
   let update = profile.getState().queuedUpdate;
   while (update) {
-    try {
-      const { data } = await updateProfile({ client: api, body: update });
-      await profile.saveServerProfile(data, update);
-    } catch (error) {
-      if (!isPermanentError(error) || update.display_name === undefined) {
-        throw error;
-      }
-      // A rejected name must not hold back the privacy settings.
-      await profile.saveServerProfile(profile.getState().serverProfile, {
-        display_name: update.display_name,
-      });
-    }
+    const { data } = await updateProfile({ client: api, body: update });
+    await profile.saveServerProfile(data, update);
     update = profile.getState().queuedUpdate;
   }
 }

@@ -1,0 +1,139 @@
+import { once } from 'node:events';
+import {
+  createServer,
+  request as sendRequest,
+  type IncomingMessage,
+} from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text as readText } from 'node:stream/consumers';
+import type { ErrorCode } from '../../src/api/generated';
+
+export interface ProxiedRequest {
+  method: string;
+  /** Includes the query. */
+  path: string;
+  body: Record<string, unknown> | null;
+}
+
+export interface ProxiedResponse {
+  status: number;
+  body: string;
+}
+
+/** Returns the response that the client receives. Null drops the connection. */
+export type Interceptor = (
+  forwardRequest: () => Promise<ProxiedResponse>,
+  request: ProxiedRequest,
+) => Promise<ProxiedResponse | null>;
+
+export const forwardUnchanged: Interceptor = forwardRequest => forwardRequest();
+
+export const dropRequest: Interceptor = async () => null;
+
+export const dropResponse: Interceptor = async forwardRequest => {
+  await forwardRequest();
+  return null;
+};
+
+/** Without `code`, the body is HTML, as from a reverse proxy. */
+export function respondWithError(
+  status: number,
+  code?: ErrorCode,
+): Interceptor {
+  const body = code
+    ? JSON.stringify({ code, message: code })
+    : '<h1>Error</h1>';
+  return async () => ({ status, body });
+}
+
+/** Runs `action` after the server has answered the first request, before the client knows. */
+export function runBeforeResponse(action: () => Promise<unknown>): Interceptor {
+  let hasRun = false;
+  return async forwardRequest => {
+    const response = await forwardRequest();
+    if (!hasRun) {
+      hasRun = true;
+      await action();
+    }
+    return response;
+  };
+}
+
+async function forwardTo(
+  targetUrl: string,
+  { method, url, headers }: IncomingMessage,
+  body: string,
+): Promise<ProxiedResponse> {
+  const request = sendRequest(targetUrl + url, {
+    method,
+    headers: { ...headers, 'accept-encoding': 'identity' },
+    agent: false,
+  }).end(body);
+  const [response] = await once(request, 'response');
+  return { status: response.statusCode, body: await readText(response) };
+}
+
+/** Starts a loopback proxy to `targetUrl` that records requests and injects faults. */
+export async function startFaultProxy(targetUrl: string) {
+  const requests: ProxiedRequest[] = [];
+  const activeExchanges = new Set<Promise<unknown>>();
+  let rule = { routePrefix: '', interceptor: forwardUnchanged };
+
+  async function handleRequest(incoming: IncomingMessage) {
+    const body = await readText(incoming);
+    const request = {
+      method: incoming.method!,
+      path: incoming.url!,
+      body: body ? JSON.parse(body) : null,
+    };
+    requests.push(request);
+    const interceptor = matchesRoute(request, rule.routePrefix)
+      ? rule.interceptor
+      : forwardUnchanged;
+    return interceptor(() => forwardTo(targetUrl, incoming, body), request);
+  }
+
+  const server = createServer(async (incoming, outgoing) => {
+    // The request rejects when the client cancels it.
+    const exchange = handleRequest(incoming).catch(() => null);
+    activeExchanges.add(exchange);
+    const response = await exchange;
+    activeExchanges.delete(exchange);
+    if (response) {
+      outgoing
+        .writeHead(response.status, { connection: 'close' })
+        .end(response.body);
+    } else {
+      outgoing.destroy();
+    }
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    /** `routePrefix` has the form `PUT /walks`. */
+    getRequests: (routePrefix = '') =>
+      requests.filter(request => matchesRoute(request, routePrefix)),
+    clearRequests() {
+      requests.length = 0;
+    },
+    setInterceptor(routePrefix: string, interceptor: Interceptor) {
+      rule = { routePrefix, interceptor };
+    },
+    clearInterceptor() {
+      rule = { routePrefix: '', interceptor: forwardUnchanged };
+    },
+    waitForIdle: () => Promise.all(activeExchanges),
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
+function matchesRoute({ method, path }: ProxiedRequest, routePrefix: string) {
+  return `${method} ${path}`.startsWith(routePrefix);
+}
+
+export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;

@@ -1,0 +1,175 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { Router } from 'express';
+import { z } from 'zod';
+import {
+  zLoginRequest,
+  zPasswordChange,
+  zPasswordResetConfirmation,
+  zPasswordResetRequest,
+  zProfileUpdate,
+  zRegisterRequest,
+} from '../../src/api/generated/zod.gen';
+import { formatTimestamp } from '../../src/api/walkConversion';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_DISPLAY_NAME_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '../../src/config/limits';
+import type { CapturedMail } from '../backend/types';
+import {
+  authenticateUser,
+  getBearerToken,
+  revokeSessions,
+  serializeProfile,
+  startSession,
+  type MockDatabase,
+  type MockUser,
+} from './database';
+import { createError } from './errors';
+import { limitLength } from './validation';
+import { WalkTable } from './WalkTable';
+
+const email = z.string().trim().toLowerCase();
+const password = limitLength(
+  z.string(),
+  MIN_PASSWORD_LENGTH,
+  MAX_PASSWORD_LENGTH,
+);
+const displayName = limitLength(
+  z.string().trim(),
+  MIN_DISPLAY_NAME_LENGTH,
+  MAX_DISPLAY_NAME_LENGTH,
+).refine(
+  name => name.toLowerCase() !== 'anonymous walker',
+  'must not be "Anonymous walker"',
+);
+
+const registrationSchema = zRegisterRequest.extend({
+  email: email.pipe(z.email({ pattern: z.regexes.unicodeEmail })),
+  password,
+  display_name: displayName,
+  accepted_terms: z.literal(true),
+});
+const loginSchema = zLoginRequest.extend({ email });
+const resetRequestSchema = zPasswordResetRequest.extend({ email });
+const resetConfirmationSchema = zPasswordResetConfirmation.extend({
+  email,
+  new_password: password,
+});
+const passwordChangeSchema = zPasswordChange.extend({ new_password: password });
+const profileUpdateSchema = zProfileUpdate.extend({
+  display_name: displayName.optional(),
+});
+
+export function createAccountRoutes(
+  database: MockDatabase,
+  getTimeMs: () => number,
+  onMail?: (mail: CapturedMail) => void,
+): Router {
+  const router = Router();
+
+  router.post('/auth/register', (request, response) => {
+    const body = registrationSchema.parse(request.body);
+    if (database.usersByEmail.has(body.email)) {
+      throw createError('email_taken', 'email is already registered', 'email');
+    }
+    const user: MockUser = {
+      profile: {
+        id: randomUUID(),
+        email: body.email,
+        display_name: body.display_name,
+        route_visibility: 'private',
+        trim_ends: true,
+        created_at: formatTimestamp(getTimeMs()),
+      },
+      password: body.password,
+      resetCode: null,
+      walks: new WalkTable(),
+    };
+    database.usersByEmail.set(body.email, user);
+    response.status(201).json(startSession(database, user));
+  });
+
+  router.post('/auth/login', (request, response) => {
+    const body = loginSchema.parse(request.body);
+    const user = database.usersByEmail.get(body.email);
+    if (user?.password !== body.password) {
+      throw createError(
+        'invalid_credentials',
+        'email or password is incorrect',
+      );
+    }
+    response.json(startSession(database, user));
+  });
+
+  router.post('/auth/logout', (request, response) => {
+    authenticateUser(database, request);
+    database.usersByToken.delete(getBearerToken(request));
+    response.sendStatus(204);
+  });
+
+  router.post('/auth/password-reset', (request, response) => {
+    const body = resetRequestSchema.parse(request.body);
+    const user = database.usersByEmail.get(body.email);
+    if (user) {
+      user.resetCode = String(randomInt(100_000, 1_000_000));
+      onMail?.({
+        to: body.email,
+        subject: 'Your Turas password reset code',
+        text: `Your code is ${user.resetCode}.`,
+      });
+    }
+    response.sendStatus(204);
+  });
+
+  router.post('/auth/password-reset/confirm', (request, response) => {
+    const body = resetConfirmationSchema.parse(request.body);
+    const user = database.usersByEmail.get(body.email);
+    if (user?.resetCode !== body.code) {
+      throw createError(
+        'invalid_reset_code',
+        'code is incorrect or already used',
+        'code',
+      );
+    }
+    user.password = body.new_password;
+    user.resetCode = null;
+    revokeSessions(database, user);
+    response.json(startSession(database, user));
+  });
+
+  router.get('/me', (request, response) => {
+    response.json(serializeProfile(authenticateUser(database, request)));
+  });
+
+  router.patch('/me', (request, response) => {
+    const user = authenticateUser(database, request);
+    Object.assign(user.profile, profileUpdateSchema.parse(request.body));
+    response.json(serializeProfile(user));
+  });
+
+  router.delete('/me', (request, response) => {
+    const user = authenticateUser(database, request);
+    revokeSessions(database, user);
+    database.usersByEmail.delete(user.profile.email);
+    response.sendStatus(204);
+  });
+
+  router.post('/me/password', (request, response) => {
+    const user = authenticateUser(database, request);
+    const body = passwordChangeSchema.parse(request.body);
+    if (body.current_password !== user.password) {
+      throw createError(
+        'wrong_password',
+        'current_password is incorrect',
+        'current_password',
+      );
+    }
+    user.password = body.new_password;
+    revokeSessions(database, user, getBearerToken(request));
+    response.sendStatus(204);
+  });
+
+  return router;
+}

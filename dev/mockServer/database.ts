@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+import type { AuthResponse, Profile } from '../../src/api/generated';
+import { createError } from './errors';
+import type { WalkTable } from './WalkTable';
+
+export interface MockUser {
+  profile: Omit<Profile, 'total_points'>;
+  password: string;
+  resetCode: string | null;
+  walks: WalkTable;
+}
+
+export interface MockDatabase {
+  usersByEmail: Map<string, MockUser>;
+  usersByToken: Map<string, MockUser>;
+}
+
+export function getBearerToken(request: IncomingMessage): string {
+  return request.headers.authorization?.replace('Bearer ', '') ?? '';
+}
+
+export function authenticateUser(
+  database: MockDatabase,
+  request: IncomingMessage,
+): MockUser {
+  const user = database.usersByToken.get(getBearerToken(request));
+  if (!user) {
+    throw createError('unauthorized', 'the Bearer token is missing or invalid');
+  }
+  return user;
+}
+
+export function serializeProfile({ profile, walks }: MockUser): Profile {
+  const totalPoints = walks
+    .listWalks()
+    .reduce((sum, walk) => sum + walk.points, 0);
+  return { ...profile, total_points: totalPoints };
+}
+
+export function startSession(
+  database: MockDatabase,
+  user: MockUser,
+): AuthResponse {
+  const token = randomUUID();
+  database.usersByToken.set(token, user);
+  return { token, profile: serializeProfile(user) };
+}
+
+export function revokeSessions(
+  database: MockDatabase,
+  user: MockUser,
+  retainedToken?: string,
+): void {
+  for (const [token, owner] of database.usersByToken) {
+    if (owner === user && token !== retainedToken) {
+      database.usersByToken.delete(token);
+    }
+  }
+}
