@@ -1,10 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import type { Session } from '../account/types';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
 import { COMMUNITY_QUERY_KEY } from './queries';
+import type { ReadableSession } from './types';
 
 /** A stored cache with another version is discarded. Increment it when a response changes shape. */
 const FORMAT_VERSION = '1';
@@ -12,7 +12,7 @@ const FORMAT_VERSION = '1';
 interface CacheDependencies {
   queryClient: QueryClient;
   storage: KeyValueStorage;
-  session: Session;
+  session: ReadableSession;
 }
 
 function logStorageError(error: unknown): void {

@@ -1,5 +1,4 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Session } from '../account/types';
 import type { ApiClient } from '../api/createApiClient';
 import { getProfile } from '../api/generated';
 import type { PreferenceStore } from '../preferences/preferences';
@@ -14,6 +13,7 @@ import {
   type NotificationSettings,
 } from './notificationSettings';
 import { createSocketPushGateway } from './socketPushGateway';
+import type { ReadableSession } from './types';
 
 export interface CommunityServices {
   /** Holds the server data of the current account only. */
@@ -23,7 +23,7 @@ export interface CommunityServices {
 
 interface CommunityDependencies {
   services: Services;
-  session: Session;
+  session: ReadableSession;
   api: ApiClient;
   preferences: PreferenceStore;
 }

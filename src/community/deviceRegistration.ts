@@ -1,15 +1,15 @@
 import pLimit from 'p-limit';
-import type { Session } from '../account/types';
 import type { ApiClient } from '../api/createApiClient';
 import { registerDevice } from '../api/generated';
 import type { Services } from '../services';
 import type { PushGateway } from '../services/push';
 import type { LiveConnection } from './liveConnection';
 import type { NotificationSettings } from './notificationSettings';
+import type { ReadableSession } from './types';
 
 interface RegistrationDependencies {
   services: Services;
-  session: Session;
+  session: ReadableSession;
   api: ApiClient;
   connection: LiveConnection;
   gateway: PushGateway;

@@ -1,4 +1,3 @@
-import type { Session } from '../account/types';
 import type { LiveClientMessage, LiveMessage } from '../api/generated';
 import { zLiveMessage } from '../api/generated/zod.gen';
 import type { Services } from '../services';
@@ -6,6 +5,7 @@ import type { Socket } from '../services/socket';
 import { parseStoredJson } from '../utils/parseStoredJson';
 import type { Unsubscribe } from '../utils/store';
 import { openReconnectingSocket } from './reconnectingSocket';
+import type { ReadableSession } from './types';
 
 export const SESSION_REVOKED_CLOSE_CODE = 4401;
 
@@ -22,7 +22,7 @@ export interface LiveConnection {
 /** Stays connected while the user is signed in, online and in the foreground. */
 export function createLiveConnection(
   { apiBaseUrl, isForeground, isOnline, openSocket }: Services,
-  session: Session,
+  session: ReadableSession,
 ): LiveConnection {
   const listeners = new Set<(event: LiveEvent) => void>();
   let deviceToken: string | null = null;

@@ -20,20 +20,17 @@ const MIN_VIEW_RADIUS_M = 800;
 const TOWN_ZOOM = 13;
 
 /** Frames `latestRoute`, or Ireland when it is empty. */
-export function createDefaultCamera(
+export function calculateDefaultBounds(
   latestRoute: readonly Coordinate[],
-): MapCamera {
+): Bounds {
   if (latestRoute.length === 0) {
-    return { type: 'bounds', bounds: IRELAND_BOUNDS };
+    return IRELAND_BOUNDS;
   }
   const center = getBoundsCenter(calculateBounds(latestRoute));
   const corners = [-MIN_VIEW_RADIUS_M, MIN_VIEW_RADIUS_M].map(offsetM =>
     applyOffset(center, { x: offsetM, y: offsetM }),
   );
-  return {
-    type: 'bounds',
-    bounds: calculateBounds([...latestRoute, ...corners]),
-  };
+  return calculateBounds([...latestRoute, ...corners]);
 }
 
 export function createTownCamera(center: Coordinate): MapCamera {

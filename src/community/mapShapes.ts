@@ -14,7 +14,7 @@ type EncodedShape<Shape> = Omit<Shape, 'coordinates'> & { polyline: string };
 export interface ShapeBuilder {
   buildLines(
     routes: readonly CommunityRoute[],
-    selectedRouteId: string | undefined,
+    selectedRouteId?: string,
   ): MapLine[];
   buildAreas(cells: readonly CoverageCell[]): MapArea[];
 }
@@ -43,21 +43,44 @@ export function getRouteId(lineId: string): string {
   return lineId.split('/')[0];
 }
 
+/** Above the limit, the last polylines of split routes are dropped before any whole route. */
+function listRouteLines(
+  routes: readonly CommunityRoute[],
+  selectedRouteId?: string,
+): EncodedShape<MapLine>[] {
+  return routes
+    .flatMap(({ route_id: routeId, polylines }) =>
+      polylines.map((polyline, index) => ({ routeId, polyline, index })),
+    )
+    .sort((first, second) => first.index - second.index)
+    .slice(0, MAX_MAP_LINES)
+    .map(({ routeId, polyline, index }) => ({
+      id: `${routeId}/${index}`,
+      variant: routeId === selectedRouteId ? 'selected' : 'community',
+      polyline,
+    }));
+}
+
+/** Halos double the line count, so a busy map has none. */
+function addHalos(lines: EncodedShape<MapLine>[]): EncodedShape<MapLine>[] {
+  if (2 * lines.length > MAX_MAP_LINES) {
+    return lines;
+  }
+  const halos = lines.map<EncodedShape<MapLine>>(({ id, polyline }) => ({
+    id: `${id}/halo`,
+    variant: 'halo',
+    polyline,
+  }));
+  return [...halos, ...lines];
+}
+
 export function createShapeBuilder(): ShapeBuilder {
   const decodeLines = createShapeDecoder<EncodedShape<MapLine>>();
   const decodeAreas = createShapeDecoder<EncodedShape<MapArea>>();
 
   return {
-    buildLines(routes, selectedRouteId) {
-      const lines = routes.flatMap(({ route_id: routeId, polylines }) =>
-        polylines.map<EncodedShape<MapLine>>((polyline, index) => ({
-          id: `${routeId}/${index}`,
-          variant: routeId === selectedRouteId ? 'selected' : 'community',
-          polyline,
-        })),
-      );
-      return decodeLines(lines.slice(0, MAX_MAP_LINES));
-    },
+    buildLines: (routes, selectedRouteId) =>
+      decodeLines(addHalos(listRouteLines(routes, selectedRouteId))),
     buildAreas: cells =>
       decodeAreas(
         cells.slice(0, MAX_MAP_AREAS).map(({ outline, intensity }) => ({

@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
-import type { Session } from '../account/types';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { Services } from '../services';
 import { parseStoredJson } from '../utils/parseStoredJson';
 import { createStore, type ReadableStore } from '../utils/store';
+import type { ReadableSession } from './types';
 
 const storedSettingsSchema = z.object({
   formatVersion: z.literal(1),
@@ -34,7 +34,7 @@ const INITIAL_STATE: NotificationSettingsState = {
 /** Holds the community notification switch of the current account. */
 export function createNotificationSettings(
   { isForeground, permissions, storage }: Services,
-  session: Session,
+  session: ReadableSession,
 ): NotificationSettings {
   const store = createStore(INITIAL_STATE);
   const enqueueTask = pLimit(1);

@@ -2,8 +2,8 @@ import type { OpenSocket, Socket, SocketOptions } from '../services/socket';
 
 /** The server sends a heartbeat every 25 s, so this allows one to be lost. */
 export const HEARTBEAT_TIMEOUT_MS = 60_000;
-export const INITIAL_RECONNECT_DELAY_MS = 2000;
-export const MAX_RECONNECT_DELAY_MS = 60_000;
+const INITIAL_RECONNECT_DELAY_MS = 2000;
+const MAX_RECONNECT_DELAY_MS = 60_000;
 
 /** The jitter spreads out the reconnections that follow a server restart. */
 function calculateReconnectDelayMs(failureCount: number): number {

@@ -1,6 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { createDefaultCamera, createTownCamera } from '../community/mapCamera';
+import {
+  calculateDefaultBounds,
+  createTownCamera,
+} from '../community/mapCamera';
 import { findCachedRoutes } from '../community/routeCache';
 import { useRuntime } from '../context/RuntimeContext';
 import { decodePolyline } from '../domain/polyline';
@@ -25,8 +28,13 @@ export function useCommunityCamera(
     walkHistory,
     ({ walks }) => walks.find(walk => walk.outline.length > 0)?.outline,
   );
-  const defaultCamera = useMemo(
-    () => createDefaultCamera(latestOutline?.flatMap(decodePolyline) ?? []),
+  const defaultCamera = useMemo<MapCamera>(
+    () => ({
+      type: 'bounds',
+      bounds: calculateDefaultBounds(
+        latestOutline?.flatMap(decodePolyline) ?? [],
+      ),
+    }),
     [latestOutline],
   );
   const [fixedCamera, setFixedCamera] = useState<MapCamera | null>(() => {

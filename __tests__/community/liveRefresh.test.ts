@@ -1,0 +1,73 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { MIN_REFRESH_INTERVAL_MS } from '../../src/community/liveRefresh';
+import { TOWNS_QUERY } from '../../src/community/queries';
+import {
+  createSignedInCommunity,
+  flushPromises,
+} from '../support/testCommunity';
+
+beforeEach(() => jest.useFakeTimers());
+
+async function observeQuery() {
+  const community = await createSignedInCommunity();
+  const queryFn = jest.fn(async () => 'towns');
+  const observer = new QueryObserver(community.queryClient, {
+    queryKey: TOWNS_QUERY.queryKey,
+    queryFn,
+  });
+  const unsubscribe = observer.subscribe(() => {});
+  await flushPromises();
+  queryFn.mockClear();
+  return { ...community, observer, queryFn, unsubscribe };
+}
+
+test('refetches an observed query on a refresh message', async () => {
+  const { emitMessage, queryFn } = await observeQuery();
+
+  await emitMessage({ type: 'refresh' });
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+test('refetches an observed query when the socket connects', async () => {
+  const { getSocket, queryFn } = await observeQuery();
+
+  getSocket().emitOpen();
+  await flushPromises();
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+test('defers the refetch of a query until it is observed again', async () => {
+  const { emitMessage, observer, queryFn, unsubscribe } = await observeQuery();
+  unsubscribe();
+
+  await emitMessage({ type: 'refresh' });
+  expect(queryFn).not.toHaveBeenCalled();
+
+  observer.subscribe(() => {});
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+test('merges a burst of messages into one immediate and one delayed refetch', async () => {
+  const { emitMessage, queryFn } = await observeQuery();
+
+  for (let index = 0; index < 20; index++) {
+    await emitMessage({ type: 'refresh' });
+  }
+  expect(queryFn).toHaveBeenCalledTimes(1);
+
+  await jest.advanceTimersByTimeAsync(4 * MIN_REFRESH_INTERVAL_MS);
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
+test('does not restart a refetch that is slower than the interval', async () => {
+  const { emitMessage, queryFn } = await observeQuery();
+  queryFn.mockReturnValue(new Promise(() => {}));
+
+  await emitMessage({ type: 'refresh' });
+  await emitMessage({ type: 'refresh' });
+  await jest.advanceTimersByTimeAsync(2 * MIN_REFRESH_INTERVAL_MS);
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});

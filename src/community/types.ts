@@ -1,0 +1,6 @@
+import type { Session } from '../account/types';
+
+export type ReadableSession = Pick<
+  Session,
+  'getState' | 'subscribe' | 'getToken'
+>;
