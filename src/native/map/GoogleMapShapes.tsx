@@ -7,7 +7,7 @@ import {
 } from '../../components/map/mapShapeStyles';
 import { useTheme } from '../../context/ThemeContext';
 import type { MapArea, MapLine, MapPin } from '../../services/map';
-import { LINE_ORDER } from './lineOrder';
+import { LINE_Z_INDEXES } from './lineOrder';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -44,7 +44,7 @@ export const GoogleLine = memo(({ line, onPress }: GoogleLineProps) => {
       coordinates={line.coordinates}
       strokeColor={color}
       strokeWidth={width}
-      zIndex={1 + LINE_ORDER.indexOf(line.variant)}
+      zIndex={LINE_Z_INDEXES[line.variant]}
       tappable
       onPress={event => {
         // On Android this event has no `action`, so the map would take it for its own.

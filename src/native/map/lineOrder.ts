@@ -1,9 +1,12 @@
 import type { MapLine } from '../../services/map';
 
-/** From bottom to top. */
-export const LINE_ORDER: readonly MapLine['variant'][] = [
-  'community',
-  'hidden',
-  'route',
-  'selected',
-];
+/** In ascending order. Areas are at 0. */
+export const LINE_Z_INDEXES: Record<MapLine['variant'], number> = {
+  halo: 1,
+  community: 2,
+  hidden: 3,
+  route: 4,
+  selected: 5,
+};
+
+export const LINE_ORDER = Object.keys(LINE_Z_INDEXES) as MapLine['variant'][];
