@@ -4,11 +4,18 @@ import type {
   LeaderboardRow,
   Town,
 } from '../../src/api/generated';
+import { applyOffset } from '../../src/domain/geometry';
 import { encodePolyline } from '../../src/domain/polyline';
 import { BELFAST, CORK, DUBLIN, GALWAY } from '../streets/cities';
-import { createStreetRoute } from '../streets/createStreetRoute';
 
-export const SAMPLE_ROUTE_LENGTH_M = 2500;
+export const SAMPLE_COVERED_AREA_M2 = 1_200_000;
+
+const ROUTE_OFFSETS_M = [
+  { x: 0, y: 0 },
+  { x: 0, y: 600 },
+  { x: -700, y: 600 },
+  { x: -700, y: -600 },
+];
 
 const SAMPLE_WALKERS = [
   { name: 'Lagan Pilgrim', town: 'Belfast', county: 'Antrim', start: BELFAST },
@@ -17,23 +24,17 @@ const SAMPLE_WALKERS = [
   { name: 'Lee Pilgrim', town: 'Cork', county: 'Cork', start: CORK },
 ].map(walker => ({ ...walker, handle: walker.name && randomUUID() }));
 
-export function createSampleRoutes(): CommunityRoute[] {
-  return SAMPLE_WALKERS.map(({ name, handle, start, town }) => ({
+export const SAMPLE_ROUTES: CommunityRoute[] = SAMPLE_WALKERS.map(
+  ({ name, handle, start }) => ({
     route_id: randomUUID(),
     display_name: name,
     walker_handle: handle,
     is_current_user: false,
     polylines: [
-      encodePolyline(
-        createStreetRoute({
-          start,
-          distanceM: SAMPLE_ROUTE_LENGTH_M,
-          seed: town,
-        }),
-      ),
+      encodePolyline(ROUTE_OFFSETS_M.map(offset => applyOffset(start, offset))),
     ],
-  }));
-}
+  }),
+);
 
 export const SAMPLE_ROWS: Omit<LeaderboardRow, 'rank'>[] = SAMPLE_WALKERS.map(
   ({ name, handle }, index) => {

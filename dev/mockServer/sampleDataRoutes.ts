@@ -14,13 +14,11 @@ import {
   type MockUser,
 } from './database';
 import {
-  createSampleRoutes,
-  SAMPLE_ROUTE_LENGTH_M,
+  SAMPLE_COVERED_AREA_M2,
+  SAMPLE_ROUTES,
   SAMPLE_ROWS,
   SAMPLE_TOWNS,
 } from './sampleData';
-
-const COVERAGE_WIDTH_M = 120;
 
 function createLeaderboard(user: MockUser): Leaderboard {
   const walks = user.walks.listWalks();
@@ -66,7 +64,6 @@ function createPublicRoute(
 /** The community, device and export routes. They store nothing. */
 export function createSampleDataRoutes(database: MockDatabase): Router {
   const router = Router();
-  const routes = createSampleRoutes();
 
   const sendNoContent: RequestHandler = (_request, response) => {
     response.sendStatus(204);
@@ -88,9 +85,9 @@ export function createSampleDataRoutes(database: MockDatabase): Router {
   });
   router.get('/community/routes', (_request, response) => {
     response.json({
-      routes,
-      route_count: routes.length,
-      covered_area_m2: routes.length * SAMPLE_ROUTE_LENGTH_M * COVERAGE_WIDTH_M,
+      routes: SAMPLE_ROUTES,
+      route_count: SAMPLE_ROUTES.length,
+      covered_area_m2: SAMPLE_COVERED_AREA_M2,
       coverage_cells: [],
     } satisfies CommunityRoutes);
   });
@@ -108,13 +105,11 @@ export function createSampleDataRoutes(database: MockDatabase): Router {
     } satisfies DataExport);
   });
   router.post('/me/export', (_request, response) => {
-    response
-      .status(202)
-      .json({
-        status: 'pending',
-        download_url: null,
-        expires_at: null,
-      } satisfies DataExport);
+    response.status(202).json({
+      status: 'pending',
+      download_url: null,
+      expires_at: null,
+    } satisfies DataExport);
   });
   router.put('/community/blocks/:walker_handle', sendNoContent);
   router.delete('/community/blocks/:walker_handle', sendNoContent);
