@@ -61,7 +61,7 @@ BEGIN
 END $$;
 
 CREATE TRIGGER advance_change_sequence BEFORE UPDATE ON walks
-    FOR EACH ROW WHEN (OLD IS DISTINCT FROM NEW) EXECUTE FUNCTION advance_change_sequence();
+    FOR EACH ROW EXECUTE FUNCTION advance_change_sequence();
 
 CREATE TABLE segments (
     walk_id uuid NOT NULL REFERENCES walks ON DELETE CASCADE,

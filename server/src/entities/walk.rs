@@ -28,7 +28,7 @@ pub struct Model {
     pub has_daily_bonus: bool,
     pub newly_covered_towns: Vec<String>,
     pub updated_at: DateTimeUtc,
-    /// The position in the change feed. A trigger advances it whenever the row changes.
+    /// The position in the change feed. A trigger advances it on every update.
     pub change_sequence: i64,
 }
 

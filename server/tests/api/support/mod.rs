@@ -1,0 +1,53 @@
+mod app;
+mod database;
+mod mail_server;
+mod storage_server;
+mod tcp_proxy;
+mod user;
+mod walk_builder;
+
+use std::time::Duration;
+
+use axum::http::StatusCode;
+use axum_test::TestResponse;
+use tokio::net::TcpListener;
+use turas_server::error::{ErrorBody, ErrorCode};
+
+pub use self::app::{START_TIME, TestApp};
+pub use self::user::TestUser;
+pub use self::walk_builder::WalkBuilder;
+
+/// Generous, because it is reached only when a test fails.
+const WAIT_TIMEOUT: Duration = Duration::from_mins(1);
+const POLL_INTERVAL: Duration = Duration::from_millis(25);
+
+/// Polls `condition` until it holds.
+pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> bool) {
+    let polling = async {
+        while !condition().await {
+            tokio::time::sleep(POLL_INTERVAL).await;
+        }
+    };
+    let result = tokio::time::timeout(WAIT_TIMEOUT, polling).await;
+    assert!(result.is_ok(), "timed out waiting until {description}");
+}
+
+#[track_caller]
+pub fn assert_error(response: &TestResponse, status: StatusCode, code: ErrorCode) {
+    response.assert_status(status);
+    assert_eq!(response.json::<ErrorBody>().code, code);
+}
+
+#[track_caller]
+pub fn assert_invalid_value(response: &TestResponse, field: &str) {
+    assert_error(
+        response,
+        StatusCode::UNPROCESSABLE_ENTITY,
+        ErrorCode::InvalidValue,
+    );
+    assert_eq!(response.json::<ErrorBody>().field.as_deref(), Some(field));
+}
+
+async fn bind_loopback() -> TcpListener {
+    TcpListener::bind("127.0.0.1:0").await.unwrap()
+}

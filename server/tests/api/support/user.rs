@@ -1,0 +1,101 @@
+use std::sync::Arc;
+
+use axum::http::Method;
+use axum_test::{TestRequest, TestResponse, TestServer};
+use serde_json::Value;
+use turas_server::schemas::account::{AuthResponse, Profile};
+use turas_server::schemas::walk::{Walk, WalkChanges};
+use uuid::Uuid;
+
+use super::{TestApp, WalkBuilder};
+
+pub const PASSWORD: &str = "original password";
+
+/// One session of a user.
+pub struct TestUser {
+    pub id: Uuid,
+    pub email: String,
+    pub token: String,
+    server: Arc<TestServer>,
+}
+
+impl TestUser {
+    pub fn new(app: &TestApp, auth_response: &TestResponse) -> Self {
+        let AuthResponse { token, profile } = auth_response.json();
+        Self {
+            id: profile.id,
+            email: profile.email,
+            token,
+            server: app.server.clone(),
+        }
+    }
+
+    pub fn request(&self, method: Method, path: &str) -> TestRequest {
+        self.server
+            .method(method, path)
+            .authorization_bearer(&self.token)
+    }
+
+    pub fn get(&self, path: &str) -> TestRequest {
+        self.request(Method::GET, path)
+    }
+
+    pub fn post(&self, path: &str) -> TestRequest {
+        self.request(Method::POST, path)
+    }
+
+    pub fn put(&self, path: &str) -> TestRequest {
+        self.request(Method::PUT, path)
+    }
+
+    pub fn patch(&self, path: &str) -> TestRequest {
+        self.request(Method::PATCH, path)
+    }
+
+    pub fn delete(&self, path: &str) -> TestRequest {
+        self.request(Method::DELETE, path)
+    }
+
+    pub async fn get_profile(&self) -> Profile {
+        self.get("/me").expect_success().await.json()
+    }
+
+    pub async fn update_profile(&self, update: Value) -> Profile {
+        self.patch("/me")
+            .json(&update)
+            .expect_success()
+            .await
+            .json()
+    }
+
+    pub async fn put_walk(&self, walk: WalkBuilder) -> TestResponse {
+        self.put(&format!("/walks/{}", walk.local_id))
+            .json(&walk.build())
+            .await
+    }
+
+    /// Like `put_walk`, but requires success.
+    pub async fn upload_walk(&self, walk: WalkBuilder) -> Walk {
+        let response = self.put_walk(walk).await;
+        response.assert_status_ok();
+        response.json()
+    }
+
+    pub async fn get_walk(&self, local_id: Uuid) -> Walk {
+        self.get(&format!("/walks/{local_id}"))
+            .expect_success()
+            .await
+            .json()
+    }
+
+    pub async fn delete_walk(&self, id: Uuid) -> TestResponse {
+        self.delete(&format!("/walks/{id}")).await
+    }
+
+    pub async fn list_walk_changes(&self, cursor: &str) -> WalkChanges {
+        self.get(&format!("/walks?cursor={cursor}"))
+            .expect_success()
+            .await
+            .json()
+    }
+}
