@@ -1,0 +1,143 @@
+import { runBeforeResponse } from '../support/faultProxy';
+import type { SyncClient } from '../support/SyncClient';
+import { readEntries, setUpSyncFixture } from '../support/syncFixture';
+import { buildMarker } from '../support/walkBuilders';
+
+const fixture = setUpSyncFixture();
+let client: SyncClient;
+let offlineClient: SyncClient;
+let localId: string;
+
+beforeEach(async () => {
+  client = await fixture.startRegisteredClient();
+  ({ localId } = await client.saveWalk());
+  await client.waitForSync();
+  offlineClient = await fixture.startSignedInClient();
+  await offlineClient.goOffline();
+});
+
+async function editNote(editor: SyncClient, note: string) {
+  fixture.advanceMinutes(1);
+  await editor.walkHistory.editWalk(localId, { note });
+  await editor.waitForSync();
+}
+
+async function syncBothClients() {
+  await offlineClient.goOnline();
+  await client.flushSyncQueue();
+  expect(offlineClient.walks).toEqual(client.walks);
+}
+
+test('takes the newer version from the server after a 409', async () => {
+  await editNote(offlineClient, 'Earlier');
+  await editNote(client, 'Later');
+
+  await syncBothClients();
+
+  expect(client.walks).toMatchObject([{ note: 'Later', syncState: 'synced' }]);
+});
+
+test('applies the later edit of a phone that was offline', async () => {
+  await editNote(client, 'Earlier');
+  await editNote(offlineClient, 'Later');
+
+  await syncBothClients();
+
+  expect(client.walks[0].note).toBe('Later');
+});
+
+test('keeps the note when a stale phone later changes the markers', async () => {
+  const markers = [buildMarker({ text: 'For the school', isAnswered: true })];
+  await editNote(client, 'A quiet morning');
+  fixture.advanceMinutes(1);
+  await offlineClient.walkHistory.editWalk(localId, { markers });
+
+  await syncBothClients();
+
+  expect(client.walks).toMatchObject([{ note: 'A quiet morning', markers }]);
+});
+
+test('accepts an edit from a phone with a slow clock', async () => {
+  offlineClient.clock.advanceMinutes(-600);
+  await editNote(offlineClient, 'Edited');
+
+  await syncBothClients();
+
+  expect(client.walks[0].note).toBe('Edited');
+});
+
+test('accepts an edit that follows one from a phone with a fast clock', async () => {
+  client.clock.advanceMinutes(600);
+  await editNote(client, 'Earlier');
+  await editNote(offlineClient, 'Later');
+
+  await syncBothClients();
+
+  expect(client.walks[0].note).toBe('Later');
+});
+
+test('keeps an edit made during an upload', async () => {
+  client.proxy.setInterceptor(
+    'PUT',
+    runBeforeResponse(() =>
+      client.walkHistory.editWalk(localId, { note: 'Second' }),
+    ),
+  );
+  await editNote(client, 'First');
+
+  await syncBothClients();
+
+  expect(client.walks).toMatchObject([{ note: 'Second', syncState: 'synced' }]);
+});
+
+test('keeps a deletion made during an upload', async () => {
+  client.proxy.setInterceptor(
+    'PUT',
+    runBeforeResponse(() => client.walkHistory.deleteWalk(localId)),
+  );
+  await editNote(client, 'Edited');
+
+  await syncBothClients();
+
+  expect(client.walks).toEqual([]);
+});
+
+test('keeps an edit made during a download of the same walk', async () => {
+  await editNote(client, 'Earlier');
+  fixture.advanceMinutes(1);
+  offlineClient.proxy.setInterceptor(
+    'GET /walks?',
+    runBeforeResponse(() =>
+      offlineClient.walkHistory.editWalk(localId, { note: 'Later' }),
+    ),
+  );
+
+  await syncBothClients();
+
+  expect(client.walks[0].note).toBe('Later');
+});
+
+test('removes an edited walk that another phone deleted', async () => {
+  await client.walkHistory.deleteWalk(localId);
+  await client.waitForSync();
+  await editNote(offlineClient, 'Edited');
+
+  await syncBothClients();
+
+  expect(client.walks).toEqual([]);
+  expect(await readEntries(offlineClient, localId)).toEqual({});
+});
+
+test('removes a walk whose upload is answered with 410', async () => {
+  await editNote(offlineClient, 'Edited');
+  offlineClient.proxy.setInterceptor('PUT', async forwardRequest => {
+    await client.walkHistory.deleteWalk(localId);
+    await client.waitForSync();
+    return forwardRequest();
+  });
+
+  await syncBothClients();
+
+  expect(offlineClient.walks).toEqual([]);
+  expect(offlineClient.syncQueue.getState().pendingCount).toBe(0);
+});
