@@ -1,5 +1,4 @@
 import { spawnSync } from 'node:child_process';
-import { startMockServer } from '../mockServer/startMockServer';
 import type { CleanupStack } from './cleanupStack';
 import { createDatabaseIfMissing } from './database';
 import { startS3StandIn } from './s3StandIn';
@@ -43,6 +42,7 @@ export async function startRustBackend(
     healthUrl: `http://${listenAddress}/health`,
     environment: {
       DATABASE_URL: databaseUrl.href,
+      DATABASE_POOL_SIZE: '8',
       LISTEN_ADDRESS: listenAddress,
       JWT_SECRET: 'development-secret-for-a-loopback-server',
       SMTP_URL: smtpServer.url,
@@ -66,6 +66,7 @@ export async function startMockBackend(
   cleanupStack: CleanupStack,
   options: BackendOptions,
 ): Promise<string> {
+  const { startMockServer } = await import('../mockServer/startMockServer');
   const server = await startMockServer(options);
   cleanupStack.addCleanup(server.close);
   return server.url;
