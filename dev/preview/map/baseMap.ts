@@ -54,7 +54,7 @@ function getVisibleDistricts(map: L.Map): District[] {
 
 /** Draws Ireland's coast and the generated streets. Away from Ireland, everything is land. */
 export function addBaseMap(map: L.Map, colors: Colors): Unsubscribe {
-  const renderer = L.canvas({ pane: 'tilePane', padding: 0.3 });
+  const renderer = L.svg({ pane: 'tilePane', padding: 0.3 });
   const options = { renderer, interactive: false, smoothFactor: 0.8 };
   const createArea = (fillColor: string): L.Polygon =>
     L.polygon([], { ...options, fillColor, fillOpacity: 1, stroke: false });
