@@ -1,0 +1,46 @@
+import { act, screen } from '@testing-library/react-native';
+import { applyOffset } from '../../src/domain/geometry';
+import { encodePolyline } from '../../src/domain/polyline';
+import {
+  buildFinishedWalk,
+  buildSegment,
+  GALWAY,
+} from '../support/walkBuilders';
+import { pressButton, renderHistory } from '../support/walkScreens';
+
+jest.useFakeTimers();
+
+test('draws every corner of a route at street level', async () => {
+  const zigzagPath = Array.from({ length: 100 }, (_, index) =>
+    applyOffset(GALWAY, { x: (index % 2) * 15, y: index * 15 }),
+  );
+  const segments = [
+    { ...buildSegment(), polylines: [encodePolyline(zigzagPath)] },
+  ];
+  const { getMapProps } = await renderHistory([
+    buildFinishedWalk({ segments }),
+  ]);
+
+  await pressButton('My map');
+
+  expect(getMapProps().lines![0].coordinates).toHaveLength(100);
+});
+
+test('closes the card of a route when the map is tapped', async () => {
+  const { getMapProps } = await renderHistory([buildFinishedWalk()]);
+  await pressButton('My map');
+  act(() => getMapProps().onLinePress!(getMapProps().lines![0].id));
+  expect(screen.getByText('Morning walk')).toBeOnTheScreen();
+
+  act(() => getMapProps().onMapPress!());
+
+  expect(screen.queryByText('Morning walk')).toBeNull();
+});
+
+test('shows the empty state when no walk has a route', async () => {
+  await renderHistory([buildFinishedWalk({ distanceM: 0 })]);
+
+  await pressButton('My map');
+
+  expect(screen.getByText('Your map is waiting')).toBeOnTheScreen();
+});

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTimers,
+  enterText,
+  pressButton,
+  renderActiveWalk,
+  replayFixes,
+  restartApp,
+} from '../support/walkScreens';
+
+jest.useFakeTimers();
+
+async function finishWalk() {
+  await pressButton('Finish');
+  await pressButton('Finish walk');
+}
+
+async function renderSummary() {
+  const app = await renderActiveWalk();
+  await replayFixes(app.services, { durationSeconds: 1200, speedMps: 2 });
+  await finishWalk();
+  return app;
+}
+
+test('counts the points up to the score', async () => {
+  await renderSummary();
+
+  await advanceTimers(1000);
+
+  expect(screen.getByText('25 points')).toBeOnTheScreen();
+});
+
+test('saves the note with the walk', async () => {
+  const { runtime } = await renderSummary();
+
+  await enterText('Note', ' A still morning ');
+  await pressButton('Save walk');
+
+  expect(runtime.walkHistory.getState().walks).toMatchObject([
+    { note: 'A still morning' },
+  ]);
+});
+
+test('reopens with the typed note after a process kill', async () => {
+  const { services } = await renderSummary();
+  await enterText('Note', 'A still morning');
+
+  await restartApp(services);
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('A still morning');
+});
+
+test('does not save a note over 500 characters', async () => {
+  const { runtime } = await renderSummary();
+
+  await enterText('Note', 'a'.repeat(501));
+  await pressButton('Save walk');
+
+  expect(
+    screen.getByText('Please use 500 characters or fewer.'),
+  ).toBeOnTheScreen();
+  expect(runtime.recorder.getState().status).toBe('finished');
+});
+
+test('keeps the walk and says so when saving fails', async () => {
+  const { services } = await renderSummary();
+  services.storage.setWriteError(new Error('storage is full'));
+
+  await pressButton('Save walk');
+
+  expect(screen.getByText(/couldn’t save that/)).toBeOnTheScreen();
+  expect(screen.getByText('Thank you for praying')).toBeOnTheScreen();
+});
+
+test('discards the walk after confirmation', async () => {
+  const { runtime } = await renderSummary();
+
+  await pressButton('Discard');
+  await pressButton('Discard walk');
+
+  expect(screen.getByText('Start prayer walk')).toBeOnTheScreen();
+  expect(runtime.walkHistory.getState().walks).toEqual([]);
+});
+
+test('explains sharing to a guest instead of showing a switch', async () => {
+  await renderSummary();
+
+  expect(screen.getByText('Kept on this phone only')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('shows Route unavailable and battery advice after one fix and 20 silent minutes', async () => {
+  const { services } = await renderActiveWalk();
+  await replayFixes(services, { durationSeconds: 0 });
+  services.clock.advanceMinutes(20);
+
+  await finishWalk();
+
+  expect(screen.getByText('Route unavailable')).toBeOnTheScreen();
+  expect(screen.getByText('Open battery settings')).toBeOnTheScreen();
+});
+
+test('says why a walk ended when the app opens the next day', async () => {
+  const { services } = await renderActiveWalk();
+  await replayFixes(services, { durationSeconds: 200 });
+  services.clock.advanceMinutes(24 * 60);
+
+  await restartApp(services);
+
+  expect(screen.getByText(/ends where recording stopped/)).toBeOnTheScreen();
+});

@@ -1,0 +1,125 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildFinishedWalk, buildMarker } from '../support/walkBuilders';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderHistory,
+  setForeground,
+} from '../support/walkScreens';
+
+jest.useFakeTimers();
+
+const walk = buildFinishedWalk({
+  focus: 'The quays',
+  markers: [buildMarker({ text: 'Aoife' })],
+});
+
+async function renderDetail() {
+  const { runtime, services } = await renderHistory([walk]);
+  await pressButton(/^The quays/);
+  const { walkHistory } = runtime;
+  return {
+    services,
+    walkHistory,
+    getSavedWalk: () => walkHistory.getState().walks[0],
+  };
+}
+
+test('shows an edited focus in History', async () => {
+  await renderDetail();
+
+  await enterText('Prayer focus', 'The harbour ');
+  await pressButton('Save changes');
+  await pressButton('Back');
+
+  expect(
+    screen.getByRole('button', { name: /^The harbour,/ }),
+  ).toBeOnTheScreen();
+});
+
+test('offers Save changes only while there are changes', async () => {
+  await renderDetail();
+  await enterText('Note', 'High tide ');
+
+  await pressButton('Save changes');
+
+  expect(screen.queryByText('Save changes')).toBeNull();
+});
+
+test('saves a typed note when the app leaves the foreground', async () => {
+  const { services, getSavedWalk } = await renderDetail();
+  await enterText('Note', 'High tide');
+
+  await setForeground(services, false);
+
+  expect(getSavedWalk().note).toBe('High tide');
+});
+
+test('saves a typed note when another tab opens', async () => {
+  const { getSavedWalk } = await renderDetail();
+  await enterText('Note', 'High tide');
+
+  await pressControl('tab', 'Walk');
+
+  expect(getSavedWalk().note).toBe('High tide');
+});
+
+test('keeps a typed note when an edit arrives from another phone', async () => {
+  const { walkHistory } = await renderDetail();
+  await enterText('Note', 'High tide');
+
+  await act(() =>
+    walkHistory.editWalk(walk.localId, {
+      focus: 'The harbour',
+      note: 'Low tide',
+    }),
+  );
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('High tide');
+  expect(screen.getByLabelText('Prayer focus')).toHaveDisplayValue(
+    'The harbour',
+  );
+  expect(screen.getByText('Save changes')).toBeOnTheScreen();
+});
+
+test('asks before leaving with a note that could not be stored', async () => {
+  const { services } = await renderDetail();
+  services.storage.setWriteError(new Error('storage is full'));
+  await enterText('Note', 'High tide');
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('High tide');
+});
+
+test('leaves without a note that is too long after confirmation', async () => {
+  const { getSavedWalk } = await renderDetail();
+  await enterText('Note', 'a'.repeat(501));
+
+  await pressButton('Back');
+  await pressButton('Discard changes');
+
+  expect(screen.getByText('My map')).toBeOnTheScreen();
+  expect(getSavedWalk().note).toBeNull();
+});
+
+test('removes a marker after confirmation', async () => {
+  const { getSavedWalk } = await renderDetail();
+
+  await pressButton(/^Aoife/);
+  await pressButton('Remove marker');
+  await pressButton('Remove marker');
+
+  expect(getSavedWalk().markers).toEqual([]);
+});
+
+test('returns to History when the walk is deleted during an edit', async () => {
+  const { walkHistory } = await renderDetail();
+  await enterText('Note', 'High tide');
+
+  await act(() => walkHistory.deleteWalk(walk.localId));
+
+  expect(screen.getByText(/^No walks yet/)).toBeOnTheScreen();
+});
