@@ -6,7 +6,7 @@ use axum::http::StatusCode;
 use axum_test::{TestResponse, TestServer};
 use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use sea_orm::{ConnectionTrait, DatabaseConnection, DbBackend, Statement, TryGetable};
-use serde_json::json;
+use serde_json::{Value, json};
 use turas_server::clients::database::migrate_database;
 use turas_server::config::Config;
 use turas_server::jobs::run_job;
@@ -113,14 +113,27 @@ impl TestApp {
         TestUser::new(self, &response)
     }
 
-    pub async fn post_registration(&self, email: &str) -> TestResponse {
-        let body = json!({
+    pub fn create_registration(email: &str) -> Value {
+        json!({
             "email": email,
             "password": PASSWORD,
             "display_name": "Lagan Pilgrim",
             "accepted_terms": true,
-        });
-        self.server.post("/auth/register").json(&body).await
+        })
+    }
+
+    pub async fn post_registration(&self, email: &str) -> TestResponse {
+        self.server
+            .post("/auth/register")
+            .json(&Self::create_registration(email))
+            .await
+    }
+
+    pub async fn request_password_reset(&self, email: &str) -> TestResponse {
+        self.server
+            .post("/auth/password-reset")
+            .json(&json!({ "email": email }))
+            .await
     }
 
     pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
@@ -141,6 +154,25 @@ impl TestApp {
         {
             run_job(&self.state, job_id).await.unwrap();
         }
+    }
+
+    /// Advances the clock from retry to retry until no job is left.
+    pub async fn drain_jobs(&self) {
+        let sql = "SELECT run_at FROM outbox_jobs ORDER BY run_at LIMIT 1";
+        while let Some(run_at) = self.query_column(sql).await.pop() {
+            // The clock has whole milliseconds, and a trigger writes microseconds.
+            self.set_time(self.now().max(run_at) + TimeDelta::milliseconds(1));
+            self.run_due_jobs().await;
+        }
+    }
+
+    /// Requests an export, runs its job, and returns the download URL.
+    pub async fn create_export(&self, user: &TestUser) -> String {
+        user.post("/me/export")
+            .await
+            .assert_status(StatusCode::ACCEPTED);
+        self.run_due_jobs().await;
+        user.get_data_export().await.download_url.unwrap()
     }
 
     pub async fn execute_sql(&self, sql: &str) {

@@ -1,6 +1,7 @@
 mod app;
 mod database;
 mod mail_server;
+mod server_process;
 mod storage_server;
 mod tcp_proxy;
 mod user;
@@ -14,7 +15,10 @@ use tokio::net::TcpListener;
 use turas_server::error::{ErrorBody, ErrorCode};
 
 pub use self::app::{START_TIME, TestApp};
-pub use self::user::TestUser;
+pub use self::database::TestDatabase;
+pub use self::server_process::ServerProcess;
+pub use self::tcp_proxy::TcpProxy;
+pub use self::user::{PASSWORD, TestUser};
 pub use self::walk_builder::WalkBuilder;
 
 /// Generous, because it is reached only when a test fails.
@@ -48,6 +52,15 @@ pub fn assert_invalid_value(response: &TestResponse, field: &str) {
     assert_eq!(response.json::<ErrorBody>().field.as_deref(), Some(field));
 }
 
+pub async fn download_file(url: &str) -> reqwest::Response {
+    create_http_client().get(url).send().await.unwrap()
+}
+
 async fn bind_loopback() -> TcpListener {
     TcpListener::bind("127.0.0.1:0").await.unwrap()
+}
+
+/// Returns a client that ignores the environment's proxy settings.
+fn create_http_client() -> reqwest::Client {
+    reqwest::Client::builder().no_proxy().build().unwrap()
 }

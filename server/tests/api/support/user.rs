@@ -3,7 +3,7 @@ use std::sync::Arc;
 use axum::http::Method;
 use axum_test::{TestRequest, TestResponse, TestServer};
 use serde_json::Value;
-use turas_server::schemas::account::{AuthResponse, Profile};
+use turas_server::schemas::account::{AuthResponse, DataExport, Profile};
 use turas_server::schemas::walk::{Walk, WalkChanges};
 use uuid::Uuid;
 
@@ -66,6 +66,10 @@ impl TestUser {
             .expect_success()
             .await
             .json()
+    }
+
+    pub async fn get_data_export(&self) -> DataExport {
+        self.get("/me/export").expect_success().await.json()
     }
 
     pub async fn put_walk(&self, walk: WalkBuilder) -> TestResponse {
