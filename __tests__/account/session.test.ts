@@ -14,7 +14,6 @@ import {
   CREDENTIALS,
   OTHER_CREDENTIALS,
   readEntries,
-  registerAccount,
   setUpSyncFixture,
 } from '../support/syncFixture';
 

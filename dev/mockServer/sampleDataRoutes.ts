@@ -1,4 +1,5 @@
-import { Router, type RequestHandler } from 'express';
+import { millisecondsInDay } from 'date-fns/constants';
+import { Router, type Request, type RequestHandler } from 'express';
 import type {
   BlockedWalkers,
   CommunityRoutes,
@@ -7,6 +8,7 @@ import type {
   PublicRoute,
   TownCoverage,
 } from '../../src/api/generated';
+import { formatTimestamp } from '../../src/api/walkConversion';
 import {
   authenticateUser,
   serializeProfile,
@@ -61,9 +63,24 @@ function createPublicRoute(
   return { status: polylines.length > 0 ? 'visible' : 'no_route', polylines };
 }
 
-/** The community, device and export routes. They store nothing. */
-export function createSampleDataRoutes(database: MockDatabase): Router {
+/** The community, device and export routes, which answer with sample data. */
+export function createSampleDataRoutes(
+  database: MockDatabase,
+  getTimeMs: () => number,
+): Router {
   const router = Router();
+  const exportingUsers = new WeakSet<MockUser>();
+
+  function createDataExport(request: Request): DataExport {
+    if (!exportingUsers.has(authenticateUser(database, request))) {
+      return { status: 'none', download_url: null, expires_at: null };
+    }
+    return {
+      status: 'ready',
+      download_url: `http://127.0.0.1:${request.socket.localPort}/sample-export`,
+      expires_at: formatTimestamp(getTimeMs() + millisecondsInDay),
+    };
+  }
 
   const sendNoContent: RequestHandler = (_request, response) => {
     response.sendStatus(204);
@@ -97,19 +114,12 @@ export function createSampleDataRoutes(database: MockDatabase): Router {
   router.get('/community/blocks', (_request, response) => {
     response.json({ walkers: [] } satisfies BlockedWalkers);
   });
-  router.get('/me/export', (_request, response) => {
-    response.json({
-      status: 'none',
-      download_url: null,
-      expires_at: null,
-    } satisfies DataExport);
+  router.get('/me/export', (request, response) => {
+    response.json(createDataExport(request));
   });
-  router.post('/me/export', (_request, response) => {
-    response.status(202).json({
-      status: 'pending',
-      download_url: null,
-      expires_at: null,
-    } satisfies DataExport);
+  router.post('/me/export', (request, response) => {
+    exportingUsers.add(authenticateUser(database, request));
+    response.status(202).json(createDataExport(request));
   });
   router.put('/community/blocks/:walker_handle', sendNoContent);
   router.delete('/community/blocks/:walker_handle', sendNoContent);
@@ -119,10 +129,10 @@ export function createSampleDataRoutes(database: MockDatabase): Router {
     response.end();
   });
   router.get(
-    ['/privacy', '/terms', '/account-deletion'],
+    ['/privacy', '/terms', '/account-deletion', '/sample-export'],
     (_request, response) => {
       response.send(
-        '<h1>Sample page</h1><p>The Rust server has the real text.</p>',
+        '<h1>Sample page</h1><p>The Rust server has the real content.</p>',
       );
     },
   );

@@ -36,7 +36,7 @@ export async function startMockServer({
     .use(express.json({ limit: '1mb' }))
     .use(createAccountRoutes(database, getTimeMs, onMail))
     .use(createWalkRoutes(database, getTimeMs))
-    .use(createSampleDataRoutes(database))
+    .use(createSampleDataRoutes(database, getTimeMs))
     .use(request => {
       throw createError(
         'not_found',
