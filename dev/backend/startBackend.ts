@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { startMockServer } from '../mockServer/startMockServer';
 import type { CleanupStack } from './cleanupStack';
 import { createDatabaseIfMissing } from './database';
 import { startS3StandIn } from './s3StandIn';
@@ -66,7 +67,6 @@ export async function startMockBackend(
   cleanupStack: CleanupStack,
   options: BackendOptions,
 ): Promise<string> {
-  const { startMockServer } = await import('../mockServer/startMockServer');
   const server = await startMockServer(options);
   cleanupStack.addCleanup(server.close);
   return server.url;

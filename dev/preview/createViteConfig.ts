@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import react from '@vitejs/plugin-react';
+import react, { type BabelOptions } from '@vitejs/plugin-react';
 import type { InlineConfig, ProxyOptions } from 'vite';
 import {
   API_PATH,
@@ -33,6 +34,14 @@ function createApiProxy(apiUrl: string): ProxyOptions {
   };
 }
 
+/** Babel is slow, so it runs only on the files that can contain worklets. */
+function getBabelOptions(filePath: string): BabelOptions {
+  const mayHaveWorklets = /reanimated|worklet/.test(
+    readFileSync(filePath, 'utf8'),
+  );
+  return { plugins: mayHaveWorklets ? ['react-native-worklets/plugin'] : [] };
+}
+
 /** `port` 0 selects a free port. */
 export function createViteConfig(apiUrl: string, port: number): InlineConfig {
   const serverOptions = {
@@ -46,7 +55,7 @@ export function createViteConfig(apiUrl: string, port: number): InlineConfig {
     root: __dirname,
     cacheDir: path.join(__dirname, '../../node_modules/.vite'),
     logLevel: 'error',
-    plugins: [react({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+    plugins: [react({ babel: getBabelOptions })],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env': '{}' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -57,6 +66,13 @@ export function createViteConfig(apiUrl: string, port: number): InlineConfig {
         resolveExtensions: EXTENSIONS,
         loader: { '.js': 'jsx' },
       },
+    },
+    // The build is served on loopback, so its duration matters and its size does not.
+    build: {
+      target: 'esnext',
+      minify: false,
+      reportCompressedSize: false,
+      rollupOptions: { treeshake: false },
     },
     server: serverOptions,
     preview: serverOptions,

@@ -69,7 +69,7 @@ export function createCommunityWalkers(): SampleWalker[] {
   const cityWalkers = CITIES.flatMap(({ center, areas }) =>
     areas
       .split(' ')
-      .map(area => ({ area, startPoints: [center], startRadiusM: 1800 })),
+      .map(area => ({ area, startPoints: [center], startRadiusM: 2800 })),
   );
   const countyWalkers = [...readTownsByCounty()].map(([area, startPoints]) => ({
     area,

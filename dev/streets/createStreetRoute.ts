@@ -2,8 +2,14 @@ import alea from 'alea';
 import { calculateDistanceM } from '../../src/domain/geometry';
 import type { Coordinate } from '../../src/types/geo';
 import { isInIreland } from './coastline';
-import { getDistricts } from './districts';
-import { getEdgeAngle, getEdgeLength, type Edge, type Point } from './plane';
+import { getDistricts, type District } from './districts';
+import {
+  getDistance,
+  getEdgeAngle,
+  getEdgeLength,
+  type Edge,
+  type Point,
+} from './plane';
 import {
   convertToCoordinate,
   convertToPath,
@@ -18,7 +24,8 @@ const TOTAL_TURN_ANGLE = 1.5 * Math.PI;
 export interface StreetRouteOptions {
   start: Coordinate;
   distanceM: number;
-  seed: string;
+  /** Selects one of the routes from `start`. */
+  seed?: string;
 }
 
 interface RouteStep {
@@ -28,46 +35,44 @@ interface RouteStep {
   distanceM: number;
 }
 
-function getNearbyStreets(point: Point): Edge[] {
-  return getDistricts([point]).flatMap(district =>
-    district.mainRoads.concat(district.streets),
-  );
-}
-
+/** The vectors from `point` to the two ends must be collinear and opposed. */
 function containsPoint(street: Edge, point: Point): boolean {
-  const detourM =
-    getEdgeLength([street[0], point]) +
-    getEdgeLength([point, street[1]]) -
-    getEdgeLength(street);
-  return detourM < TOLERANCE_M ** 2;
+  const startX = street[0][0] - point[0];
+  const startY = street[0][1] - point[1];
+  const endX = street[1][0] - point[0];
+  const endY = street[1][1] - point[1];
+  return (
+    startX * endX + startY * endY <= 0 &&
+    Math.abs(startX * endY - startY * endX) < TOLERANCE_M ** 2
+  );
 }
 
 function findNearestPoint(origin: Point, points: Point[]): Point {
   return points.reduce((nearest, point) =>
-    getEdgeLength([origin, point]) < getEdgeLength([origin, nearest])
-      ? point
-      : nearest,
+    getDistance(origin, point) < getDistance(origin, nearest) ? point : nearest,
   );
 }
 
-function findAdjacentJunctions(junction: Point): Point[] {
-  const streets = getNearbyStreets(junction);
-  const isDistinct = (point: Point): boolean =>
-    getEdgeLength([junction, point]) > TOLERANCE_M;
-  const otherJunctions = streets.flat().filter(isDistinct);
+function getStreets(district: District): Edge[] {
+  return district.mainRoads.concat(district.streets);
+}
 
-  return streets
-    .filter(street => containsPoint(street, junction))
-    .flat()
-    .filter(isDistinct)
-    .map(streetEnd =>
-      findNearestPoint(
-        junction,
-        otherJunctions.filter(point =>
-          containsPoint([junction, streetEnd], point),
-        ),
-      ),
-    );
+function findAdjacentJunctions(junction: Point): Point[] {
+  const streetsByDistrict = getDistricts([junction]).map(getStreets);
+  const findStreetEnds = (predicate: (street: Edge) => boolean): Point[] =>
+    streetsByDistrict
+      .flatMap(streets => streets.filter(predicate).flat())
+      .filter(point => getDistance(junction, point) > TOLERANCE_M);
+
+  return findStreetEnds(street => containsPoint(street, junction)).map(
+    streetEnd => {
+      const section: Edge = [junction, streetEnd];
+      const isOnSection = (point: Point): boolean =>
+        containsPoint(section, point);
+      const junctions = findStreetEnds(street => street.some(isOnSection));
+      return findNearestPoint(junction, junctions.filter(isOnSection));
+    },
+  );
 }
 
 function createStep(previousStep: RouteStep, point: Point): RouteStep {
@@ -86,13 +91,16 @@ function createStep(previousStep: RouteStep, point: Point): RouteStep {
 export function createStreetRoute({
   start,
   distanceM,
-  seed,
+  seed = '1',
 }: StreetRouteOptions): Coordinate[] {
   const getRandom = alea(seed);
   const initialHeading = getRandom() * 2 * Math.PI;
   const turnAngle = getRandom() < 0.5 ? TOTAL_TURN_ANGLE : -TOTAL_TURN_ANGLE;
   const origin = convertToPoint(start);
-  const point = findNearestPoint(origin, getNearbyStreets(origin).flat());
+  const point = findNearestPoint(
+    origin,
+    getDistricts([origin]).flatMap(getStreets).flat(),
+  );
   const coordinate = convertToCoordinate(point);
   const steps = [{ point, coordinate, heading: initialHeading, distanceM: 0 }];
   const visitedPoints = new Set<string>();
@@ -103,8 +111,7 @@ export function createStreetRoute({
     return (
       Math.cos(next.heading - preferredHeading) +
       0.2 * Math.cos(next.heading - current.heading) +
-      1.1 * getRandom() +
-      (isInIreland(next.coordinate) ? 10 : 0)
+      1.1 * getRandom()
     );
   }
 
@@ -114,11 +121,14 @@ export function createStreetRoute({
       return truncatePath(path, distanceM);
     }
     visitedPoints.add(String(current.point));
-    const [bestCandidate] = findAdjacentJunctions(current.point)
+    const candidates = findAdjacentJunctions(current.point)
       .filter(junction => !visitedPoints.has(String(junction)))
       .map(junction => createStep(current, junction))
       .map(step => ({ step, score: scoreStep(current, step) }))
       .sort((first, second) => second.score - first.score);
+    const bestCandidate =
+      candidates.find(({ step }) => isInIreland(step.coordinate)) ??
+      candidates.at(0);
     if (bestCandidate) {
       steps.push(bestCandidate.step);
     } else {

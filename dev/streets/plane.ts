@@ -9,8 +9,12 @@ export function interpolatePoint([start, end]: Edge, fraction: number): Point {
   ];
 }
 
-export function getEdgeLength([start, end]: Edge): number {
+export function getDistance(start: Point, end: Point): number {
   return Math.sqrt((end[0] - start[0]) ** 2 + (end[1] - start[1]) ** 2);
+}
+
+export function getEdgeLength(edge: Edge): number {
+  return getDistance(edge[0], edge[1]);
 }
 
 export function getEdgeAngle([start, end]: Edge): number {

@@ -21,7 +21,7 @@ import type { Coordinate } from '../../src/types/geo';
 import { TestMap } from './TestMap';
 import { resolveWalkOptions, type TestWalkOptions } from './testWalks';
 
-const ROUTE_SECTION_M = 2600;
+const ROUTE_SECTION_M = 2450;
 
 /** Drives the preview's stand-ins. Tests use `page` for what the user sees and taps. */
 export class TestPhone {
@@ -93,9 +93,8 @@ export class TestPhone {
     this.replayedDistanceM += options.distanceM;
     while (calculatePathLengthM(this.route) <= this.replayedDistanceM) {
       const start = this.route.at(-1) ?? BELFAST;
-      const seed = String(this.route.length);
       this.route.push(
-        ...createStreetRoute({ start, distanceM: ROUTE_SECTION_M, seed }),
+        ...createStreetRoute({ start, distanceM: ROUTE_SECTION_M }),
       );
     }
     await this.replayFixes(createTrack(this.route, { ...options, offsetM }));

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import getPort from 'get-port';
-import { build, preview } from 'vite';
+import { build, mergeConfig, preview } from 'vite';
 import {
   createCleanupStack,
   type CleanupStack,
@@ -52,10 +52,9 @@ async function startServers(cleanupStack: CleanupStack): Promise<void> {
     onMail: mail => appendFileSync(mailLogPath, `${JSON.stringify(mail)}\n`),
   });
 
-  const viteConfig = {
-    ...createViteConfig(apiUrl, 0),
-    build: { outDir: path.join(directory, 'preview'), minify: false },
-  };
+  const viteConfig = mergeConfig(createViteConfig(apiUrl, 0), {
+    build: { outDir: path.join(directory, 'preview') },
+  });
   await build(viteConfig);
   const previewServer = await preview(viteConfig);
   cleanupStack.addCleanup(previewServer.close);

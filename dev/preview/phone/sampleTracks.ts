@@ -46,6 +46,6 @@ export function createTrack(
 
 export function createSampleTrack(id: SampleTrackId): LocationFix[] {
   const { start, distanceM } = SAMPLE_TRACKS[id];
-  const path = createStreetRoute({ start, distanceM, seed: id });
+  const path = createStreetRoute({ start, distanceM });
   return createTrack(path, { distanceM });
 }
