@@ -9,13 +9,14 @@ export const numberCellSchema = z
   })
   .transform(Number);
 
-/** Parses comma-separated `text` with a header row. Errors name the line, column and value. */
+/** Parses `text`, which starts with a header row. Errors name the line, column and value. */
 export function parseCsv<Schema extends z.ZodObject>(
   text: string,
   rowSchema: Schema,
 ): z.output<Schema>[] {
   return parse<z.output<Schema>, Record<string, string>>(text, {
     bom: true,
+    delimiter: [',', ';', '\t'],
     trim: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
@@ -27,7 +28,7 @@ export function parseCsv<Schema extends z.ZodObject>(
       );
       if (missingColumns.length > 0) {
         throw new Error(
-          `the header must contain the comma-separated columns ${missingColumns.join(',')}, got "${header.join(',')}"`,
+          `the header must contain the columns ${missingColumns.join(',')}, got "${header.join(',')}"`,
         );
       }
       return columns;

@@ -8,11 +8,20 @@ function createDegreesSchema(limit: number): z.ZodType<number> {
   });
 }
 
+// RFC 3339 allows a space in place of the T.
+const timeCellSchema = z
+  .string()
+  .transform(cell => cell.replace(' ', 'T'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'must be an RFC 3339 time such as 2027-01-07T08:00:00Z',
+    }),
+  )
+  .transform(Date.parse);
+
 const trackRowSchema = z.object({
-  t: z.iso.datetime({
-    offset: true,
-    error: 'must be an RFC 3339 time such as 2027-01-07T08:00:00Z',
-  }),
+  t: timeCellSchema,
   lat: createDegreesSchema(90),
   lng: createDegreesSchema(180),
   accuracy_m: numberCellSchema,
@@ -25,8 +34,13 @@ export function parseTrackCsv(text: string): LocationFix[] {
   if (rows.length === 0) {
     throw new Error('the track must contain at least 1 fix, got 0');
   }
+  if (rows[rows.length - 1].t < rows[0].t) {
+    throw new Error(
+      'rows must be in ascending order of t, but the last is earlier than the first',
+    );
+  }
   return rows.map(row => ({
-    timeMs: Date.parse(row.t),
+    timeMs: row.t,
     latitude: row.lat,
     longitude: row.lng,
     accuracyM: row.accuracy_m,
