@@ -1,20 +1,16 @@
 import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
-import {
-  MAX_FOCUS_LENGTH,
-  MAX_MARKER_COUNT,
-  MAX_MARKER_TEXT_LENGTH,
-  MAX_NOTE_LENGTH,
-} from '../config/limits';
+import { MAX_FOCUS_LENGTH, MAX_NOTE_LENGTH } from '../config/limits';
 import type { Services } from '../services';
 import type { LocationFix } from '../services/location';
-import type { FinishedWalk, PrayerMarker } from '../types/walk';
+import type { FinishedWalk } from '../types/walk';
 import { createStore } from '../utils/store';
 import { createDraftHeader, type DraftHeader } from './draftFormat';
 import { createDraftStorage } from './draftStorage';
 import { LocationWatch } from './locationWatch';
+import { createMarkerCommands } from './markerCommands';
 import { sanitizeText } from './sanitizeText';
-import type { MarkerChanges, Recorder, RecorderState } from './types';
+import type { Recorder, RecorderState } from './types';
 import { WalkRecording } from './walkRecording';
 
 const CHECKPOINT_INTERVAL_MS = 5000;
@@ -29,17 +25,6 @@ interface RecorderOptions {
   >;
   /** Must be idempotent by `walk.localId`: a process kill can repeat it. */
   onSaveWalk(walk: FinishedWalk, options: { isShared: boolean }): Promise<void>;
-}
-
-function applyMarkerChanges(
-  marker: PrayerMarker,
-  { text = marker.text, isAnswered = marker.isAnswered }: MarkerChanges,
-): PrayerMarker {
-  return {
-    ...marker,
-    text: sanitizeText(text, MAX_MARKER_TEXT_LENGTH),
-    isAnswered,
-  };
 }
 
 export function createRecorder({
@@ -81,7 +66,20 @@ export function createRecorder({
     store.setState(createState());
   }
 
-  /** Applies the recording's status to the watcher and timer, then publishes and stores it. */
+  async function writeCheckpoint(walkRecording: WalkRecording): Promise<void> {
+    let hasFailed = false;
+    try {
+      await draftStorage.writeChanges(walkRecording.collectChanges());
+    } catch {
+      hasFailed = true;
+    }
+    if (hasFailed !== hasStorageError) {
+      hasStorageError = hasFailed;
+      publishState();
+    }
+  }
+
+  /** Applies the recording's status to the watcher and timer, then stores and publishes it. */
   async function commitChanges(): Promise<void> {
     clearTimeout(checkpointTimer);
     checkpointTimeMs = clock.getTimeMs();
@@ -90,20 +88,9 @@ export function createRecorder({
     } else if (!recording?.isInProgress()) {
       locationWatch.stopWatching();
     }
+    const pendingWrite = recording && writeCheckpoint(recording);
     publishState();
-    if (!recording) {
-      return;
-    }
-    const hasFailed = await draftStorage
-      .writeChanges(recording.collectChanges())
-      .then(
-        () => false,
-        () => true,
-      );
-    if (hasFailed !== hasStorageError) {
-      hasStorageError = hasFailed;
-      publishState();
-    }
+    await pendingWrite;
   }
 
   async function checkDeadlines(): Promise<void> {
@@ -145,10 +132,6 @@ export function createRecorder({
   async function updateHeader(changes: Partial<DraftHeader>): Promise<void> {
     recording?.updateHeader(changes);
     await commitChanges();
-  }
-
-  function getMarkers(): PrayerMarker[] {
-    return recording?.getHeader().markers ?? [];
   }
 
   async function removeRecording(): Promise<void> {
@@ -202,6 +185,7 @@ export function createRecorder({
         };
         const draft = { localId: createUuid(), header, chunks: [] };
         recording = new WalkRecording(clock, draft, 'new');
+        hasStorageError = false;
         locationWatch.ensureWatching(access);
         await commitChanges();
       }),
@@ -244,36 +228,9 @@ export function createRecorder({
     setNote: note =>
       updateHeader({ note: sanitizeText(note, MAX_NOTE_LENGTH) }),
 
-    async addMarker() {
-      const position = recording?.getProgress().position;
-      if (
-        !recording?.isInProgress() ||
-        !position ||
-        getMarkers().length >= MAX_MARKER_COUNT
-      ) {
-        return null;
-      }
-      const marker = {
-        id: createUuid(),
-        ...position,
-        createdAtMs: recording.getTimeMs(),
-        text: null,
-        isAnswered: false,
-      };
-      await updateHeader({ markers: [...getMarkers(), marker] });
-      return marker;
-    },
-
-    updateMarker: (markerId, changes) =>
-      updateHeader({
-        markers: getMarkers().map(marker =>
-          marker.id === markerId ? applyMarkerChanges(marker, changes) : marker,
-        ),
-      }),
-
-    removeMarker: markerId =>
-      updateHeader({
-        markers: getMarkers().filter(marker => marker.id !== markerId),
-      }),
+    ...createMarkerCommands({
+      getRecording: () => recording,
+      storeMarkers: markers => updateHeader({ markers }),
+    }),
   };
 }

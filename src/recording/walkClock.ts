@@ -18,19 +18,24 @@ export class WalkClock {
   private unconfirmedStepMs = 0;
 
   /**
-   * @param minTimeMs The latest walk time that is already recorded.
+   * @param recordedTimeMs The latest walk time that is already recorded.
    * @param offsetMs Phone time minus walk time.
    */
   constructor(
     private readonly phoneClock: Clock,
-    minTimeMs: number,
+    recordedTimeMs: number,
     private offsetMs: number,
   ) {
-    this.latestPhoneTimeMs = minTimeMs + offsetMs;
+    this.latestPhoneTimeMs = recordedTimeMs + offsetMs;
   }
 
   getTimeMs(): number {
     return this.readPhoneTimeMs() - this.offsetMs;
+  }
+
+  /** As `getTimeMs`, assuming that the next fix confirms a suspected step. */
+  getMinTimeMs(): number {
+    return this.getTimeMs() - this.unconfirmedStepMs;
   }
 
   getOffsetMs(): number {
@@ -39,8 +44,8 @@ export class WalkClock {
 
   /**
    * Detects a forward step: phone time advances much further than GPS time
-   * between two fixes. A late delivery looks the same, so the step is undone
-   * unless both advance equally up to the next fix.
+   * between two fixes. A late delivery looks the same, so the step counts only
+   * if both advance equally up to the next fix.
    */
   observeGpsTime(gpsTimeMs: number): void {
     const phoneTimeMs = this.readPhoneTimeMs();
@@ -48,12 +53,11 @@ export class WalkClock {
       const gpsElapsedMs = gpsTimeMs - this.previousSample.gpsTimeMs;
       const stepMs =
         phoneTimeMs - this.previousSample.phoneTimeMs - gpsElapsedMs;
-      if (Math.abs(stepMs) >= gpsElapsedMs / 2) {
-        this.offsetMs -= this.unconfirmedStepMs;
+      if (Math.abs(stepMs) < gpsElapsedMs / 2) {
+        this.offsetMs += this.unconfirmedStepMs;
       }
       this.unconfirmedStepMs =
-        gpsElapsedMs > 0 && stepMs >= MIN_FORWARD_STEP_MS ? stepMs : 0;
-      this.offsetMs += this.unconfirmedStepMs;
+        gpsElapsedMs >= 0 && stepMs >= MIN_FORWARD_STEP_MS ? stepMs : 0;
     }
     this.previousSample = { phoneTimeMs, gpsTimeMs };
   }

@@ -112,6 +112,7 @@ export function connectWalkNotification({
       updateNotification();
     } else {
       shownNotification = null;
+      updateTimeMs = 0;
       enqueueCall(() => notifications.hideWalkNotification());
     }
     updateFinishPrompt(state);

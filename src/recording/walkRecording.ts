@@ -92,7 +92,7 @@ export class WalkRecording {
   }
 
   hasReachedTimeLimit(): boolean {
-    return this.clock.getTimeMs() >= this.getDeadlineMs();
+    return this.clock.getMinTimeMs() >= this.getDeadlineMs();
   }
 
   getMovingSeconds(): number {
@@ -117,10 +117,10 @@ export class WalkRecording {
     if (!this.filter) {
       return;
     }
+    this.clock.clearGpsTime();
     this.detectLocationGap();
     this.filter.getPendingLegs().forEach(leg => this.track.addLeg(leg));
     this.track.setEndMs(this.getEndMs());
-    this.clock.clearGpsTime();
     this.filter = null;
   }
 
@@ -151,7 +151,7 @@ export class WalkRecording {
     this.track.setEndMs(endMs);
 
     const chunks: TrackChunk[] = [];
-    if (endMs - this.chunkStartedAtMs >= CHUNK_DURATION_MS) {
+    if (Math.abs(endMs - this.chunkStartedAtMs) >= CHUNK_DURATION_MS) {
       chunks.push(this.createChunk([]));
       this.track.closeChunk();
       this.chunkIndex++;
@@ -224,7 +224,7 @@ export class WalkRecording {
   }
 
   private detectLocationGap(): void {
-    const timeMs = this.clock.getTimeMs();
+    const timeMs = this.clock.getMinTimeMs();
     if (timeMs - this.lastFixAtMs >= MIN_LOCATION_GAP_MS) {
       this.updateHeader({ hadLocationGap: true });
     }

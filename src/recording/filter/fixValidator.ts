@@ -52,10 +52,11 @@ export class FixValidator {
     return fixClass;
   }
 
-  private isLate(fix: LocationFix): boolean {
-    const latestFix = this.outliers.at(-1) ?? this.previousFix;
-    const delayMs = (latestFix?.timeMs ?? -Infinity) - fix.timeMs;
-    return delayMs >= 0 && delayMs <= MAX_FIX_DELAY_MS;
+  private isLate({ timeMs }: LocationFix): boolean {
+    return [this.previousFix, ...this.outliers].some(
+      fix =>
+        fix && timeMs <= fix.timeMs && timeMs >= fix.timeMs - MAX_FIX_DELAY_MS,
+    );
   }
 
   private compareWithPreviousFix(

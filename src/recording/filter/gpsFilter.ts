@@ -1,3 +1,4 @@
+import { calculateDistanceM } from '../../domain/geometry';
 import { roundCoordinate } from '../../domain/polyline';
 import type { LocationFix } from '../../services/location';
 import type { Coordinate } from '../../types/geo';
@@ -9,13 +10,22 @@ import { RideGuard } from './rideGuard';
 import { calculateElapsedSeconds } from './timedPoint';
 import { VehicleDetector } from './vehicleDetector';
 
-/** While a ride is suspected, a longer gap between fixes is taken for a tunnel. */
-const MAX_RIDE_GAP_SECONDS = 30;
+const MIN_GAP_SECONDS = 20;
+const BRISK_WALK_SPEED_MPS = 2;
 
 /** The stages that restart after a jump. */
 interface MotionEstimate {
   smoother: PositionSmoother;
   vehicleDetector: VehicleDetector;
+}
+
+/** After a ride, such a signal gap is more likely a tunnel than a run. */
+function isFastGap(start: LocationFix, end: LocationFix): boolean {
+  const seconds = calculateElapsedSeconds(start, end);
+  return (
+    seconds > MIN_GAP_SECONDS &&
+    calculateDistanceM(start, end) > BRISK_WALK_SPEED_MPS * seconds
+  );
 }
 
 /** Turns the fixes of one segment into route legs. docs/recording.md describes the stages. */
@@ -44,10 +54,8 @@ export class GpsFilter {
     }
 
     const { smoother, vehicleDetector } = this.motion;
-    const elapsedSeconds = calculateElapsedSeconds(
-      smoother.getLatestFix(),
-      fix,
-    );
+    const previousFix = smoother.getLatestFix();
+    const elapsedSeconds = calculateElapsedSeconds(previousFix, fix);
     if (fixClass === 'jump') {
       const finalLegs = this.getPendingLegs();
       this.restartMotion(fix);
@@ -62,7 +70,7 @@ export class GpsFilter {
       smoother.getPosition(),
     );
     const isRideGap =
-      this.rideGuard.isRideSuspected() && elapsedSeconds > MAX_RIDE_GAP_SECONDS;
+      this.rideGuard.isRideSuspected() && isFastGap(previousFix, fix);
     if (isVehicle || isRideGap) {
       this.recordRide(fix, elapsedSeconds);
     }

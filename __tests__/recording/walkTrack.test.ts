@@ -1,0 +1,61 @@
+import { decodeRoute } from '../../src/domain/segments';
+import {
+  MAX_POLYLINE_COUNT,
+  MAX_ROUTE_POINT_COUNT,
+} from '../../src/domain/walkLimits';
+import { WalkTrack } from '../../src/recording/walkTrack';
+import { MAX_MAP_LINES } from '../../src/services/map';
+
+function createCoordinate(index) {
+  return { latitude: index / 10_000, longitude: 0 };
+}
+
+/** With a `stride` of 2, each leg is a separate polyline. */
+function createTrack({ legCount, stride = 1 }) {
+  const track = new WalkTrack(0, []);
+  for (let index = 0; index < legCount * stride; index += stride) {
+    track.addLeg({
+      start: createCoordinate(index),
+      end: createCoordinate(index + 1),
+    });
+  }
+  return track;
+}
+
+test('stays within the point limit', () => {
+  const track = createTrack({ legCount: MAX_ROUTE_POINT_COUNT + 10 });
+
+  expect(decodeRoute(track.encodeSegments()).flat().length).toBeLessThanOrEqual(
+    MAX_ROUTE_POINT_COUNT,
+  );
+});
+
+test('stays within the polyline limit', () => {
+  const track = createTrack({ legCount: MAX_POLYLINE_COUNT + 10, stride: 2 });
+
+  expect(track.encodeSegments()[0].polylines).toHaveLength(MAX_POLYLINE_COUNT);
+});
+
+test('stays within the map line limit', () => {
+  const track = createTrack({ legCount: MAX_MAP_LINES + 10, stride: 2 });
+
+  expect(track.getRouteLines()).toHaveLength(MAX_MAP_LINES);
+});
+
+test('starts each map line at the end of the previous one', () => {
+  const [firstLine, secondLine] = createTrack({
+    legCount: 200,
+  }).getRouteLines();
+
+  expect(secondLine.coordinates[0]).toEqual(firstLine.coordinates.at(-1));
+});
+
+test('replaces only the last map line for a new leg', () => {
+  const track = createTrack({ legCount: 200 });
+  const previousLines = track.getRouteLines();
+
+  track.addLeg({ start: createCoordinate(200), end: createCoordinate(201) });
+
+  expect(track.getRouteLines()[0]).toBe(previousLines[0]);
+  expect(track.getRouteLines()[1]).not.toBe(previousLines[1]);
+});
