@@ -42,7 +42,7 @@ CREATE TABLE walks (
     focus text,
     note text,
     shared boolean NOT NULL DEFAULT false,
-    share_requested_at timestamptz,
+    share_request_times timestamptz[] NOT NULL DEFAULT '{}',
     points integer NOT NULL DEFAULT 0,
     qualifying boolean NOT NULL,
     has_daily_bonus boolean NOT NULL DEFAULT false,

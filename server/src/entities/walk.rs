@@ -21,8 +21,8 @@ pub struct Model {
     pub focus: Option<String>,
     pub note: Option<String>,
     pub shared: bool,
-    /// The unclamped `updated_at` of the last upload that shared the walk; identifies its retries.
-    pub share_requested_at: Option<DateTimeUtc>,
+    /// The unclamped `updated_at` of each upload that shared the walk, newest first.
+    pub share_request_times: Vec<DateTimeUtc>,
     pub points: i32,
     pub qualifying: bool,
     pub has_daily_bonus: bool,

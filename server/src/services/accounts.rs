@@ -8,7 +8,7 @@ use sea_orm::{DatabaseTransaction, IntoActiveModel, QuerySelect, Set, SqlErr, Tr
 
 use super::community::publishing::apply_privacy_settings;
 use super::outbox::enqueue_job;
-use super::rate_limits::{REGISTRATION_BY_ADDRESS, REGISTRATION_BY_EMAIL};
+use super::rate_limits::{PROFILE_UPDATE_BY_USER, REGISTRATION_BY_ADDRESS, REGISTRATION_BY_EMAIL};
 use super::sessions::create_session;
 use crate::domain::account::{check_password, parse_display_name, parse_email};
 use crate::entities::outbox_job::Job;
@@ -78,6 +78,10 @@ pub async fn update_profile(
         .as_deref()
         .map(parse_display_name)
         .transpose()?;
+    // Other changes can rebuild all of the user's public routes. Hiding them must always work.
+    if update.route_visibility != Some(RouteVisibility::Private) {
+        PROFILE_UPDATE_BY_USER.count_request(state, user_id).await?;
+    }
 
     let transaction = state.database.begin().await?;
     let previous_user = lock_user(&transaction, user_id).await?;

@@ -27,6 +27,8 @@ pub const RESET_CONFIRMATION_BY_EMAIL: RateLimit =
     RateLimit::new("reset_confirmation_email", 20, TimeDelta::days(1));
 pub const PASSWORD_CHANGE_BY_USER: RateLimit =
     RateLimit::new("password_change_user", 10, TimeDelta::minutes(15));
+pub const PROFILE_UPDATE_BY_USER: RateLimit =
+    RateLimit::new("profile_update_user", 120, TimeDelta::hours(1));
 pub const EXPORT_BY_USER: RateLimit = RateLimit::new("export_user", 10, TimeDelta::hours(1));
 /// Admits the first sync of a history of several years.
 pub const WALK_WRITE_BY_USER: RateLimit =

@@ -16,6 +16,8 @@ use crate::error::{ApiError, ApiResult};
 use crate::schemas::walk::{PrayerMarker, Walk, WalkSegment, WalkUpload};
 use crate::state::AppState;
 
+const MAX_SHARE_REQUEST_TIMES: usize = 50;
+
 pub async fn upsert_walk(
     state: &AppState,
     user_id: Uuid,
@@ -76,7 +78,7 @@ async fn insert_walk(
         focus: Set(upload.focus),
         note: Set(upload.note),
         shared: Set(shared),
-        share_requested_at: Set(shared.then_some(upload.updated_at)),
+        share_request_times: Set(Vec::from_iter(shared.then_some(upload.updated_at))),
         qualifying: Set(is_qualifying(
             statistics.distance_m,
             statistics.moving_seconds,
@@ -105,13 +107,15 @@ async fn update_walk(
             .await?;
         insert_markers(transaction, walk.id, markers).await?;
     }
-    // Another phone may have withdrawn the route between a share request and its retry.
-    let is_share_retry = walk.share_requested_at == Some(upload.updated_at);
+    let mut share_request_times = walk.share_request_times.clone();
     let mut changes = walk.into_active_model();
     match upload.shared {
-        Some(true) if !is_share_retry => {
+        // A retry is ignored, because another phone may have withdrawn the route in between.
+        Some(true) if !share_request_times.contains(&upload.updated_at) => {
+            share_request_times.insert(0, upload.updated_at);
+            share_request_times.truncate(MAX_SHARE_REQUEST_TIMES);
             changes.shared = Set(true);
-            changes.share_requested_at = Set(Some(upload.updated_at));
+            changes.share_request_times = Set(share_request_times);
         }
         Some(false) => changes.shared = Set(false),
         _ => {}

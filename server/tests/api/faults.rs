@@ -13,6 +13,7 @@ use rand::{RngExt, SeedableRng};
 use reqwest::Url;
 use sea_orm::{DatabaseTransaction, TransactionTrait};
 use serde_json::json;
+use tokio_tungstenite::tungstenite::Message;
 use turas_server::schemas::walk::Walk;
 use turas_server::services::accounts::lock_user;
 
@@ -165,6 +166,25 @@ async fn job_workers_recover_from_a_database_restart() {
 
     wait_until("the mail is sent", async || {
         app.mail_server.mails().len() == 1
+    })
+    .await;
+}
+
+#[tokio::test]
+async fn live_updates_recover_from_a_database_restart() {
+    let (app, user) = create_app_and_user().await;
+    let (server, proxy) = start_behind_database_proxy(&app).await;
+    server.wait_for_log("job succeeded").await;
+    proxy.begin_outage();
+    server.wait_for_log("the live event listener failed").await;
+    proxy.end_outage();
+    retry_upload(&server, &user, &WalkBuilder::new()).await;
+    let mut socket = server.open_live_updates(&user).await;
+
+    user.upload_walk(WalkBuilder::new()).await;
+
+    wait_until("a refresh arrives", async || {
+        socket.next().await.unwrap().unwrap() == Message::text(r#"{"type":"refresh"}"#)
     })
     .await;
 }

@@ -145,9 +145,11 @@ async fn a_retried_share_from_a_fast_clock_does_not_republish() {
         .shared(true)
         .updated_at(app.now() + TimeDelta::days(1));
     user.upload_walk(share.clone()).await;
-    app.advance_time(TimeDelta::minutes(1));
-    user.upload_walk(share.clone().shared(false).updated_at(app.now()))
-        .await;
+    for shared in [true, false] {
+        app.advance_time(TimeDelta::minutes(1));
+        user.upload_walk(share.clone().shared(shared).updated_at(app.now()))
+            .await;
+    }
 
     assert!(!user.upload_walk(share).await.shared);
 }

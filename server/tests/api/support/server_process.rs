@@ -4,7 +4,10 @@ use std::sync::{Arc, Mutex};
 use axum::http::Method;
 use reqwest::{RequestBuilder, Response};
 use tokio::io::{AsyncBufReadExt, BufReader};
+use tokio::net::TcpStream;
 use tokio::process::{Child, Command};
+use tokio_tungstenite::tungstenite::ClientRequestBuilder;
+use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
 use super::{TestApp, TestUser, WalkBuilder, create_http_client, wait_until};
 
@@ -80,6 +83,23 @@ impl ServerProcess {
             .json(&walk.build())
             .send()
             .await
+    }
+
+    /// Retries like the app, because a pooled database connection may be dead after an outage.
+    pub async fn open_live_updates(
+        &self,
+        user: &TestUser,
+    ) -> WebSocketStream<MaybeTlsStream<TcpStream>> {
+        let url = format!("ws://{}/community/live", self.address);
+        let request = ClientRequestBuilder::new(url.parse().unwrap())
+            .with_header("authorization", format!("Bearer {}", user.token));
+        let mut connection = None;
+        wait_until("the WebSocket opens", async || {
+            connection = connect_async(request.clone()).await.ok();
+            connection.is_some()
+        })
+        .await;
+        connection.unwrap().0
     }
 
     pub async fn send_sigterm(&self) {
