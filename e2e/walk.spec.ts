@@ -1,0 +1,149 @@
+import { FRESH_INSTALL_PERMISSIONS } from '../dev/standIns';
+import { getProfile, listWalkChanges } from '../src/api/generated';
+import { expect, test } from './support/fixtures';
+import {
+  finishWalk,
+  getButton,
+  getVisibleText,
+  startWalk,
+} from './support/walkSteps';
+
+test('acceptance check 1: with location denied, Start shows the primer and creates no walk', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsGuest();
+  await phone.setPermissions({
+    ...FRESH_INSTALL_PERMISSIONS,
+    locationAnswer: 'denied',
+  });
+
+  await getButton(page, 'Start prayer walk').click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Open settings').click();
+
+  expect((await phone.getPermissions()).openedSettings).toEqual(['app']);
+  expect(await phone.isWatchingLocation()).toBe(false);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Start prayer walk')).toBeVisible();
+});
+
+test('acceptance check 3: a 5-minute pause adds no moving time and splits the route', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsGuest();
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 400, minutes: 5 });
+
+  await getButton(page, 'Pause').click();
+  await phone.replayDistance({ distanceM: 300, minutes: 5 });
+  await getButton(page, 'Resume').click();
+  await phone.replayDistance({ distanceM: 400, minutes: 5 });
+  await finishWalk(page);
+
+  await expect(getVisibleText(page, '10:00')).toBeVisible();
+  await expect(phone.map.getLines('route')).toHaveCount(2);
+});
+
+test('acceptance check 5: the first 2.4 km, 20-minute walk of the day earns 25 points', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await phone.openAsAccount(account);
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 2400, minutes: 20 });
+
+  await finishWalk(page);
+
+  await expect(getVisibleText(page, '25 points')).toBeVisible();
+  await expect(getVisibleText(page, 'Qualifying')).toBeVisible();
+  await getButton(page, 'Save walk').click();
+  await expect(getButton(page, /25 points, Synced/)).toBeVisible();
+  const { data: profile } = await getProfile({ client: account.api });
+  expect(profile.total_points).toBe(25);
+});
+
+test('acceptance check 6: a 0.8 km walk earns 0 points and says "Under 1 km"', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await phone.openAsAccount(await createAccount());
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 800, minutes: 16 });
+
+  await finishWalk(page);
+
+  await expect(getVisibleText(page, '0 points')).toBeVisible();
+  await expect(getVisibleText(page, 'Under 1 km')).toBeVisible();
+  await getButton(page, 'Save walk').click();
+  await expect(getButton(page, /, 0 points, Synced/)).toBeVisible();
+});
+
+test('acceptance check 7: a walk saved in airplane mode is queued, then syncs', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await phone.openAsAccount(await createAccount());
+  await phone.setOnline(false);
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 1200 });
+  await finishWalk(page);
+  await getButton(page, 'Save walk').click();
+  await expect(getVisibleText(page, 'Queued')).toBeVisible();
+
+  await phone.setOnline(true);
+
+  await expect(getVisibleText(page, 'Synced')).toBeVisible();
+});
+
+test('syncs a marker that was written during the walk', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await phone.openAsAccount(account);
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 300 });
+
+  await getButton(page, 'Prayed here').click();
+  await getButton(page, 'Add a few words').click();
+  await page.getByLabel('Who or what did you pray for?').fill('Seán’s exams');
+  await getButton(page, 'Done').click();
+  await finishWalk(page);
+
+  await expect(phone.map.getPins('prayer')).toHaveCount(1);
+  await getButton(page, 'Save walk').click();
+  await expect(getVisibleText(page, 'Synced')).toBeVisible();
+  const { data } = await listWalkChanges({ client: account.api });
+  expect(data.walks[0].markers).toMatchObject([
+    { text: 'Seán’s exams', answered: false },
+  ]);
+});
+
+test('keeps Finish readable and reachable at 200% text on a 320-wide phone', async ({
+  page,
+  phone,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.openAsGuest();
+  await phone.setFontScale(2);
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 300, accuracyM: 40 });
+
+  await expect(getButton(page, 'Finish')).toBeInViewport({ ratio: 1 });
+  const labelLineCount = await getVisibleText(page, 'Finish').evaluate(
+    label => {
+      const range = document.createRange();
+      range.selectNodeContents(label);
+      return range.getClientRects().length;
+    },
+  );
+  expect(labelLineCount).toBe(1);
+  await finishWalk(page);
+});
