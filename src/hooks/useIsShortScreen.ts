@@ -1,7 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const SHORT_SCREEN_HEIGHT = 660;
+const MIN_REGULAR_HEIGHT = 700;
 
+/** Returns whether decoration must give way, at the user's text size. */
 export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
 }

@@ -12,6 +12,7 @@ import {
 } from '../components/profile/VisibilityRow';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAction } from '../hooks/useAction';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import type { RootScreenProps } from '../navigation/types';
 
 export function VisibilitySetupScreen({
@@ -19,6 +20,7 @@ export function VisibilitySetupScreen({
 }: RootScreenProps<'VisibilitySetup'>): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const isShortScreen = useIsShortScreen();
   const [selectedVisibility, setSelectedVisibility] =
     useState<RouteVisibility>('private');
 
@@ -34,7 +36,7 @@ export function VisibilitySetupScreen({
       }
     >
       <StatusMessage
-        icon="shield-home-outline"
+        icon={isShortScreen ? undefined : 'shield-home-outline'}
         title={t('account.visibilitySetup.title')}
         message={t('account.visibilitySetup.intro')}
       />

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { BrandPanel } from '../common/BrandPanel';
 import { IconButton } from '../common/IconButton';
 import { Logo } from '../common/Logo';
-
-const MIN_TALL_WINDOW_HEIGHT = 740;
 
 interface BrandHeroProps {
   message: string;
@@ -16,12 +15,12 @@ interface BrandHeroProps {
 
 export function BrandHero({ message, onBack }: BrandHeroProps): ReactElement {
   const { t } = useTranslation();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isCompact = useIsShortScreen();
 
   return (
     <BrandPanel
-      hillHeight={isTall ? 84 : 36}
-      style={[styles.hero, isTall && styles.tallHero]}
+      hillHeight={isCompact ? 36 : 84}
+      style={[styles.hero, isCompact && styles.compactHero]}
     >
       {onBack && (
         <IconButton
@@ -32,15 +31,17 @@ export function BrandHero({ message, onBack }: BrandHeroProps): ReactElement {
           style={styles.back}
         />
       )}
-      <Logo size={isTall ? 76 : 44} />
-      <AppText
-        role="heading"
-        variant="title"
-        color="onBrandSurface"
-        style={isTall && styles.largeName}
-      >
-        {t('common.appName')}
-      </AppText>
+      <View style={[styles.wordmark, isCompact && styles.compactWordmark]}>
+        <Logo size={isCompact ? 36 : 76} />
+        <AppText
+          role="heading"
+          variant="title"
+          color="onBrandSurface"
+          style={!isCompact && styles.largeName}
+        >
+          {t('common.appName')}
+        </AppText>
+      </View>
       <AppText
         color="onBrandSurfaceMuted"
         align="center"
@@ -56,11 +57,13 @@ const styles = StyleSheet.create({
   hero: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
+    paddingTop: spacing.xl,
+    paddingBottom: 88,
     borderRadius: 0,
   },
-  tallHero: { paddingTop: spacing.xl, paddingBottom: 88 },
+  compactHero: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  wordmark: { alignItems: 'center', gap: spacing.sm },
+  compactWordmark: { flexDirection: 'row' },
   back: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   largeName: { fontSize: 40, lineHeight: 50 },
   message: { maxWidth: 280 },

@@ -54,5 +54,5 @@ export function StatGroup({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   unit: { fontSize: 14, fontWeight: '500' },
-  stat: { flexGrow: 1, maxWidth: '100%' },
+  stat: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between' },
 });

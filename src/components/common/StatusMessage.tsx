@@ -7,7 +7,7 @@ import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
 
 interface StatusMessageProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message?: string;
   action?: { label: string; onPress(): void };
@@ -22,7 +22,7 @@ export function StatusMessage({
 }: StatusMessageProps): ReactElement {
   return (
     <View style={styles.container}>
-      <Illustration icon={icon} />
+      {icon && <Illustration icon={icon} />}
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Profile } from '../../api/generated';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useWalkHistory } from '../../hooks/useWalkHistory';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -17,6 +18,8 @@ export function ProfileHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const firstWalkTimeMs =
+    useWalkHistory().walks.at(-1)?.startedAtMs ?? Infinity;
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -29,7 +32,10 @@ export function ProfileHeader({
         <AppText variant="caption" color="textMuted">
           {profile
             ? t('profile.walkingSince', {
-                month: format(profile.created_at, 'MMMM yyyy'),
+                month: format(
+                  Math.min(Date.parse(profile.created_at), firstWalkTimeMs),
+                  'MMMM yyyy',
+                ),
               })
             : t('profile.guestSubtitle')}
         </AppText>
