@@ -1,0 +1,133 @@
+import type { Page } from '@playwright/test';
+import { TEST_LOGINS } from '../../dev/seed/testLogins';
+import { pressButton } from '../support/accountSteps';
+import { test } from '../support/fixtures';
+
+function scrollToHeading(page: Page, name: string) {
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate(heading => heading.scrollIntoView());
+}
+
+test('guest profile', async ({ phone, captureScreen }) => {
+  await phone.openAsGuest();
+  await phone.openTab('Profile');
+  await captureScreen('profile-guest');
+});
+
+test('longest name, expired session and queued change', async ({
+  page,
+  phone,
+  createAccount,
+  captureScreen,
+}) => {
+  await phone.openAsAccount(
+    await createAccount({ displayName: 'Newtownmountkennedy Wayfarers!' }),
+  );
+  await page.route('**/api/**', route =>
+    route.fulfill({
+      status: 401,
+      json: { code: 'unauthorized', message: 'session revoked' },
+    }),
+  );
+  await phone.openTab('Profile');
+  await page.getByRole('radio', { name: 'Public anonymous' }).click();
+  await page.getByText('Your change is waiting').waitFor();
+  await captureScreen('profile-expired');
+});
+
+test.describe('signed in', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.openAsAccount(TEST_LOGINS.belfast);
+    await phone.openTab('Profile');
+  });
+
+  test('sections', async ({ page, captureScreen }) => {
+    await captureScreen('profile', { includeLargeText: true });
+    await page.getByRole('switch', { name: 'Reminders' }).click();
+    for (const heading of ['Notifications', 'Settings', 'Account']) {
+      await captureScreen(`profile-${heading.toLowerCase()}`, {
+        includeLargeText: true,
+        beforeCapture: () => scrollToHeading(page, heading),
+      });
+    }
+  });
+
+  test('blocked notifications', async ({ page, phone, captureScreen }) => {
+    await page.getByRole('switch', { name: 'Reminders' }).click();
+    await phone.setPermissions({ notificationAccess: 'blocked' });
+    await page.getByText('Blocked in device settings').waitFor();
+    await captureScreen('profile-notifications-blocked', {
+      beforeCapture: () => scrollToHeading(page, 'Notifications'),
+    });
+  });
+
+  test('sheets', async ({ page, captureScreen }) => {
+    const openers = {
+      'edit-name': page.getByRole('button', { name: 'Edit display name' }),
+      'show-name': page.getByRole('radio', { name: 'Public with name' }),
+      'whole-routes': page.getByRole('switch', { name: 'Hide start and end' }),
+      'sign-out': page.getByRole('button', { name: 'Sign out' }),
+      'delete-account': page.getByRole('button', { name: 'Delete account' }),
+    };
+    for (const [name, opener] of Object.entries(openers)) {
+      await opener.click();
+      await captureScreen(`profile-sheet-${name}`);
+      await pressButton(page, 'Cancel');
+    }
+  });
+
+  test('change password', async ({ page, captureScreen }) => {
+    await pressButton(page, 'Change password');
+    await captureScreen('change-password');
+  });
+
+  test('data export', async ({ page, captureScreen }) => {
+    await pressButton(page, 'Download my data');
+    await page.getByText('A copy of everything').waitFor();
+    await captureScreen('export');
+
+    await pressButton(page, 'Prepare my copy');
+    await page.getByText('Your copy is ready').waitFor();
+    await captureScreen('export-ready');
+  });
+
+  for (const status of ['pending', 'failed']) {
+    test(`${status} data export`, async ({ page, captureScreen }) => {
+      await page.route('**/api/me/export', route =>
+        route.fulfill({
+          json: { status, download_url: null, expires_at: null },
+        }),
+      );
+      await pressButton(page, 'Download my data');
+      await page.getByText('Prepare my copy').waitFor();
+      await captureScreen(`export-${status}`);
+    });
+  }
+
+  test('data export offline', async ({ page, phone, captureScreen }) => {
+    await phone.setOnline(false);
+    await pressButton(page, 'Download my data');
+    await page.getByText('Retry').waitFor();
+    await captureScreen('export-offline');
+  });
+
+  test('about and the in-app browser', async ({
+    page,
+    phone,
+    captureScreen,
+  }) => {
+    await pressButton(page, 'About Turas');
+    await captureScreen('about');
+
+    await pressButton(page, 'Privacy policy');
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    await captureScreen('browser');
+
+    await pressButton(page, 'Back');
+    await phone.setOnline(false);
+    await pressButton(page, 'Terms of use');
+    await page.getByText('Retry').waitFor();
+    await captureScreen('browser-error');
+  });
+});
