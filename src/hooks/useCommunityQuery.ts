@@ -7,7 +7,6 @@ import { useStore } from './useStore';
 
 export interface QueryFailure {
   isOffline: boolean;
-  error?: Error;
   /** Absent without a network, where the request resumes on reconnection. */
   retryRequest?(): void;
 }
@@ -39,7 +38,6 @@ export function useCommunityQuery<Data>(
   const error = query.failureReason;
   const requestFailure = error && {
     isOffline: hasErrorCode(error, 'offline'),
-    error,
     retryRequest: query.refetch,
   };
 

@@ -30,7 +30,8 @@ export function CountyScreen({
 
   return (
     <TownsLayout
-      title={county}
+      // A zero-width space lets "Derry/Londonderry" wrap at its slash.
+      title={county.replace('/', '/\u200b')}
       hero={<CountySummary towns={towns} />}
       result={result}
     >

@@ -22,7 +22,6 @@ import { AcrossIrelandLink } from './AcrossIrelandLink';
 
 /** Below this window height, the full card would cover most of the map. */
 const MIN_FULL_CARD_WINDOW_HEIGHT = 700;
-const UNKNOWN_VALUE = '–';
 
 interface CoverageCardProps extends Pick<ViewProps, 'onLayout'> {
   result: CommunityRoutesResult;
@@ -40,16 +39,14 @@ function CoverageStats({
   const isLargeText = useIsLargeText();
   const data = snapshot?.data;
 
-  if (!data && !failure) {
+  if (!data) {
     const height =
       typography[variant].lineHeight + typography.caption.lineHeight;
     return <Skeleton heights={[height]} />;
   }
-  const area = data
-    ? formatArea(data.covered_area_m2, distanceUnit)
-    : UNKNOWN_VALUE;
-  const count = data?.route_count ?? 0;
-  const formattedCount = data ? formatInteger(count) : UNKNOWN_VALUE;
+  const area = formatArea(data.covered_area_m2, distanceUnit);
+  const count = data.route_count;
+  const formattedCount = formatInteger(count);
 
   if (isLargeText) {
     return (
@@ -64,7 +61,7 @@ function CoverageStats({
         variant={variant}
         value={area}
         label={
-          data && failure && !matchesViewport
+          failure && !matchesViewport
             ? t('community.map.coveredInLastView')
             : t('community.map.covered')
         }
@@ -85,16 +82,21 @@ export function CoverageCard({
   const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
   const isCompact = isLargeText || height < MIN_FULL_CARD_WINDOW_HEIGHT;
+  const hasStats = result.snapshot !== undefined || result.failure === null;
 
   return (
     <Card isFloating onLayout={onLayout} style={styles.card}>
-      <View style={styles.stats}>
-        <CoverageStats
-          result={result}
-          variant={isCompact ? 'figureSmall' : 'figure'}
-        />
-      </View>
-      <Divider />
+      {hasStats && (
+        <>
+          <View style={styles.stats}>
+            <CoverageStats
+              result={result}
+              variant={isCompact ? 'figureSmall' : 'figure'}
+            />
+          </View>
+          <Divider />
+        </>
+      )}
       <AcrossIrelandLink isCompact={isCompact} />
     </Card>
   );

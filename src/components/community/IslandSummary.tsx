@@ -25,6 +25,12 @@ export function IslandSummary({
   const reachedCount = counties.filter(
     county => county.coveredCount > 0,
   ).length;
+  const reachText = t(
+    reachedCount === counties.length
+      ? 'community.ireland.fullReach'
+      : 'community.ireland.reach',
+    { reachedCount, countyCount: counties.length, days: ROUTE_WINDOW_DAYS },
+  );
 
   return (
     <View style={styles.summary}>
@@ -39,13 +45,7 @@ export function IslandSummary({
         <TownTotal
           towns={towns}
           caption={
-            reachedCount === 0
-              ? t('community.ireland.empty')
-              : t('community.ireland.reach', {
-                  reachedCount,
-                  countyCount: counties.length,
-                  days: ROUTE_WINDOW_DAYS,
-                })
+            reachedCount === 0 ? t('community.ireland.empty') : reachText
           }
         />
       )}

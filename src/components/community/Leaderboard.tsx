@@ -70,7 +70,7 @@ export function Leaderboard(): ReactElement {
             <StatusMessage
               icon="shoe-print"
               title={t(`community.leaderboard.emptyTitle.${period}`)}
-              message={t('community.leaderboard.emptyMessage')}
+              message={t('community.status.emptyMessage')}
               action={{
                 label: t('community.leaderboard.emptyAction'),
                 onPress: () =>

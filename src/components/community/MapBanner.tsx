@@ -21,7 +21,8 @@ export function MapBanner({
       <Banner
         icon="shoe-print"
         tone="primary"
-        message={t('community.map.empty')}
+        title={t('community.map.emptyTitle')}
+        message={t('community.status.emptyMessage')}
         style={floatingShadow}
       />
     );

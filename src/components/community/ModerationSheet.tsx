@@ -5,10 +5,10 @@ import type { CommunityRoute, ReportReason } from '../../api/generated';
 import { isNamedWalker, type NamedWalker } from '../../community/namedWalker';
 import { useModeration } from '../../hooks/useModeration';
 import { BottomSheet } from '../common/BottomSheet';
-import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Divider } from '../common/Divider';
 import { LinkRow } from '../common/LinkRow';
-import { ReportSheet } from './ReportSheet';
+import { ModerationForm } from './ModerationForm';
+import { ReportForm } from './ReportForm';
 
 const ROUTE_REASONS: ReportReason[] = ['reveals_home', 'not_a_walk', 'other'];
 const WALKER_REASONS: ReportReason[] = [
@@ -27,7 +27,7 @@ interface ModerationSheetProps {
   onChange(request: ModerationRequest | null): void;
 }
 
-export function ModerationSheet({
+function ModerationStep({
   request,
   onChange,
 }: ModerationSheetProps): ReactElement {
@@ -41,27 +41,24 @@ export function ModerationSheet({
   switch (request.kind) {
     case 'walkerMenu':
       return (
-        <BottomSheet title={request.walker.display_name} onClose={closeSheet}>
-          <View>
-            <LinkRow
-              icon="message-alert-outline"
-              title={t('community.moderation.reportWalker')}
-              onPress={() => onChange({ ...request, kind: 'reportWalker' })}
-            />
-            <Divider />
-            <LinkRow
-              isDestructive
-              icon="account-cancel-outline"
-              title={t('community.moderation.blockWalker')}
-              onPress={() => onChange({ ...request, kind: 'blockWalker' })}
-            />
-          </View>
-        </BottomSheet>
+        <View>
+          <LinkRow
+            icon="message-alert-outline"
+            title={t('community.moderation.reportWalker')}
+            onPress={() => onChange({ ...request, kind: 'reportWalker' })}
+          />
+          <Divider />
+          <LinkRow
+            isDestructive
+            icon="account-cancel-outline"
+            title={t('community.moderation.blockWalker')}
+            onPress={() => onChange({ ...request, kind: 'blockWalker' })}
+          />
+        </View>
       );
     case 'reportWalker':
       return (
-        <ReportSheet
-          title={t('community.moderation.reportWalker')}
+        <ReportForm
           target={{ walker_handle: request.walker.walker_handle }}
           reasons={WALKER_REASONS}
           onClose={closeSheet}
@@ -69,8 +66,7 @@ export function ModerationSheet({
       );
     case 'reportRoute':
       return (
-        <ReportSheet
-          title={t('community.moderation.reportRoute')}
+        <ReportForm
           target={{ route_id: request.route.route_id }}
           reasons={
             isNamedWalker(request.route)
@@ -82,26 +78,38 @@ export function ModerationSheet({
       );
     case 'blockWalker':
       return (
-        <ConfirmSheet
-          isDestructive
-          title={t('community.moderation.blockTitle', {
-            name: request.walker.display_name,
-          })}
-          message={t('community.moderation.blockMessage')}
-          confirmLabel={t('community.moderation.blockConfirm')}
-          onConfirm={() => blockWalker(request.walker)}
+        <ModerationForm
+          action="block"
+          onSubmit={() => blockWalker(request.walker)}
           onClose={closeSheet}
         />
       );
     case 'hideRoute':
       return (
-        <ConfirmSheet
-          title={t('community.moderation.hideTitle')}
-          message={t('community.moderation.hideMessage')}
-          confirmLabel={t('community.moderation.hideConfirm')}
-          onConfirm={() => hideRoute(request.route.route_id)}
+        <ModerationForm
+          action="hide"
+          onSubmit={() => hideRoute(request.route.route_id)}
           onClose={closeSheet}
         />
       );
   }
+}
+
+/** All steps share one sheet, because iOS presents one modal at a time. */
+export function ModerationSheet({
+  request,
+  onChange,
+}: ModerationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { display_name: name } =
+    'walker' in request ? request.walker : request.route;
+
+  return (
+    <BottomSheet
+      title={t(`community.moderation.titles.${request.kind}`, { name })}
+      onClose={() => onChange(null)}
+    >
+      <ModerationStep request={request} onChange={onChange} />
+    </BottomSheet>
+  );
 }

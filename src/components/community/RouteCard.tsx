@@ -32,7 +32,11 @@ export function RouteCard({
       <View style={styles.header}>
         {!isLargeText && <Avatar name={route.display_name} tone="highlight" />}
         <View style={styles.text}>
-          <AppText role="heading" variant="subheading">
+          <AppText
+            role="heading"
+            variant="subheading"
+            maxFontSizeMultiplier={1.5}
+          >
             {route.display_name ?? t('common.anonymousWalker')}
           </AppText>
           {(route.is_current_user || !isLargeText) && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Town } from '../../api/generated';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -19,6 +20,8 @@ export function TownGroup({
   towns,
   onTownPress,
 }: TownGroupProps): ReactElement | null {
+  const isLargeText = useIsLargeText();
+
   if (towns.length === 0) {
     return null;
   }
@@ -34,11 +37,15 @@ export function TownGroup({
           onPress={() => onTownPress(town)}
           style={styles.row}
         >
-          <Icon
-            name={town.covered ? 'check-circle' : 'map-marker-outline'}
-            color={town.covered ? 'highlight' : 'primary'}
-          />
-          <AppText style={styles.name}>{town.name}</AppText>
+          {!isLargeText && (
+            <Icon
+              name={town.covered ? 'check-circle' : 'map-marker-outline'}
+              color={town.covered ? 'highlight' : 'primary'}
+            />
+          )}
+          <View style={styles.name}>
+            <AppText>{town.name}</AppText>
+          </View>
           <Icon name="chevron-right" color="textMuted" />
         </Touchable>
       ))}

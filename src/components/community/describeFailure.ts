@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { QueryFailure } from '../../hooks/useCommunityQuery';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import type { IconName } from '../common/Icon';
 
 interface FailureDescription {
@@ -11,7 +10,7 @@ interface FailureDescription {
 }
 
 export function describeFailure(
-  { isOffline, error, retryRequest }: QueryFailure,
+  { isOffline, retryRequest }: QueryFailure,
   t: TFunction,
 ): FailureDescription {
   const action = retryRequest && {
@@ -28,7 +27,7 @@ export function describeFailure(
     : {
         icon: 'cloud-alert-outline',
         title: t('community.status.errorTitle'),
-        message: getErrorMessage(error),
+        message: t('community.status.errorMessage'),
         action,
       };
 }
