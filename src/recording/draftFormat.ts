@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { z } from 'zod';
+import { markerSchema } from '../domain/markerSchema';
 import { formatLocalDate } from '../utils/format';
 
 export const DRAFT_FORMAT_VERSION = 1;
@@ -13,16 +14,7 @@ export const draftHeaderSchema = z.object({
   startedAtMs: z.number(),
   focus: z.string().nullable(),
   note: z.string().nullable(),
-  markers: z.array(
-    z.object({
-      id: z.string(),
-      latitude: z.number(),
-      longitude: z.number(),
-      createdAtMs: z.number(),
-      text: z.string().nullable(),
-      isAnswered: z.boolean(),
-    }),
-  ),
+  markers: z.array(markerSchema),
   hadLocationGap: z.boolean(),
   finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
 });

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import type { PrayerMarker } from '../types/walk';
+
+/** A marker as the phone stores it. */
+export const markerSchema = z.object({
+  id: z.string(),
+  latitude: z.number(),
+  longitude: z.number(),
+  createdAtMs: z.number(),
+  text: z.string().nullable(),
+  isAnswered: z.boolean(),
+}) satisfies z.ZodType<PrayerMarker>;
