@@ -25,7 +25,7 @@ export function getLineStyle(
     case 'hidden':
       return { color: colors.controlBorder, width: 3 };
     case 'halo':
-      return { color: addAlpha(colors.brandTeal, 0.18), width: 14 };
+      return { color: addAlpha(colors.brandTeal, 0.08), width: 12 };
     case 'community':
       // Translucent, so that streets walked often look stronger.
       return { color: addAlpha(colors.primary, 0.6), width: 3 };
