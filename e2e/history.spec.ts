@@ -197,3 +197,30 @@ test('deletes a walk from the phone and the server', async ({
     )
     .toEqual([]);
 });
+
+test('shows why a walk failed to sync, and syncs it on Retry', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await phone.openAsAccount(await createAccount());
+  await page.route(
+    '**/api/walks/*',
+    route =>
+      route.fulfill({
+        status: 422,
+        json: { code: 'walk_too_fast', message: 'speed exceeds 4.5 m/s' },
+      }),
+    { times: 1 },
+  );
+  await phone.addWalks([{}]);
+  await phone.openTab('History');
+  await getButton(page, /Not synced/).click();
+  await expect(
+    getVisibleText(page, /faster than anyone can walk/),
+  ).toBeVisible();
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getVisibleText(page, 'Synced')).toBeVisible();
+});

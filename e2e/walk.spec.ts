@@ -1,12 +1,22 @@
+import type { Page } from '@playwright/test';
 import { FRESH_INSTALL_PERMISSIONS } from '../dev/standIns';
 import { getProfile, listWalkChanges } from '../src/api/generated';
 import { expect, test } from './support/fixtures';
+import type { TestAccount } from './support/testAccount';
+import type { TestPhone } from './support/TestPhone';
 import {
   finishWalk,
   getButton,
   getVisibleText,
   startWalk,
 } from './support/walkSteps';
+
+async function saveAndFetchWalk(page: Page, account: TestAccount) {
+  await getButton(page, 'Save walk').click();
+  await expect(getVisibleText(page, 'Synced')).toBeVisible();
+  const { data } = await listWalkChanges({ client: account.api });
+  return data.walks[0];
+}
 
 test('acceptance check 1: with location denied, Start shows the primer and creates no walk', async ({
   page,
@@ -118,12 +128,8 @@ test('syncs a marker that was written during the walk', async ({
   await finishWalk(page);
 
   await expect(phone.map.getPins('prayer')).toHaveCount(1);
-  await getButton(page, 'Save walk').click();
-  await expect(getVisibleText(page, 'Synced')).toBeVisible();
-  const { data } = await listWalkChanges({ client: account.api });
-  expect(data.walks[0].markers).toMatchObject([
-    { text: 'Seán’s exams', answered: false },
-  ]);
+  const { markers } = await saveAndFetchWalk(page, account);
+  expect(markers).toMatchObject([{ text: 'Seán’s exams', answered: false }]);
 });
 
 test('keeps Finish readable and reachable at 200% text on a 320-wide phone', async ({
@@ -146,4 +152,62 @@ test('keeps Finish readable and reachable at 200% text on a 320-wide phone', asy
   );
   expect(labelLineCount).toBe(1);
   await finishWalk(page);
+});
+
+test.describe('sharing on Summary', () => {
+  async function recordWalk(phone: TestPhone, account: TestAccount) {
+    await phone.openAsAccount(account);
+    await startWalk(phone.page);
+    await phone.replayDistance({ distanceM: 300 });
+    await finishWalk(phone.page);
+  }
+
+  test('shares by default for a public profile', async ({
+    page,
+    phone,
+    createAccount,
+  }) => {
+    const account = await createAccount({
+      routeVisibility: 'public_anonymous',
+    });
+    await recordWalk(phone, account);
+
+    await expect(
+      getVisibleText(page, 'As “Anonymous walker”, ends hidden'),
+    ).toBeVisible();
+    expect(await saveAndFetchWalk(page, account)).toMatchObject({
+      shared: true,
+    });
+  });
+
+  test('explains and does not share for a Private profile', async ({
+    page,
+    phone,
+    createAccount,
+  }) => {
+    const account = await createAccount();
+    await recordWalk(phone, account);
+
+    await expect(getButton(page, /Your routes are Private/)).toBeVisible();
+    expect(await saveAndFetchWalk(page, account)).toMatchObject({
+      shared: false,
+    });
+  });
+
+  test('keeps the walk, unshared, after a kill between Finish and Save', async ({
+    page,
+    phone,
+    createAccount,
+  }) => {
+    const account = await createAccount({
+      routeVisibility: 'public_anonymous',
+    });
+    await recordWalk(phone, account);
+
+    await phone.restartApp();
+
+    expect(await saveAndFetchWalk(page, account)).toMatchObject({
+      shared: false,
+    });
+  });
 });

@@ -204,7 +204,7 @@ describe('controls', () => {
 
     await pressButton('Minimise walk');
 
-    expect(screen.getByText('Your walk is being recorded.')).toBeOnTheScreen();
+    expect(screen.getByText('Your walk so far')).toBeOnTheScreen();
     expect(runtime.recorder.getState().status).toBe('active');
   });
 

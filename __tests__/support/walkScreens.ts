@@ -51,7 +51,7 @@ export async function replayFixes(
   });
 }
 
-function createMapSpy() {
+export function createMapSpy() {
   const MapView = jest.fn((_props: MapViewProps) => null);
   return { MapView, getMapProps: () => MapView.mock.lastCall![0] };
 }

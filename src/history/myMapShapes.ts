@@ -16,6 +16,9 @@ const MAX_OUTLINE_LINES = 256;
 /** More pins than this would hide the routes. */
 const MAX_MARKER_PINS = 64;
 const LOCAL_AREA_RADIUS_M = 4000;
+const MAX_THICK_LINE_COUNT = 12;
+/** About 50 km. In a taller viewport a route is a dot, which a thin line would not show. */
+const MAX_THIN_LINE_LATITUDE_SPAN = 0.45;
 
 /** Lines keyed by the `localId` of their walk. */
 export type LinesByWalk = ReadonlyMap<string, readonly MapLine[]>;
@@ -26,6 +29,10 @@ const getOutlineLines = memoizeByIdentity((walk: SavedWalk) =>
 const getLineBounds = memoizeByIdentity((line: MapLine) =>
   calculateBounds(line.coordinates),
 );
+const getThinLine = memoizeByIdentity((line: MapLine): MapLine => ({
+  ...line,
+  variant: 'community',
+}));
 const getMarkerPin = memoizeByIdentity(createMarkerPin);
 
 export function getLineWalkId(lineId: string): string {
@@ -102,17 +109,21 @@ export function mergeFullRoutes(
   });
 }
 
-/** Moves the lines of the walk `localId` to the top, in the `selected` variant. */
-export function highlightWalk(
+/** Thins crowded lines, so that unwalked streets show between them, and highlights one walk. */
+export function styleLines(
   lines: readonly MapLine[],
-  localId: string | undefined,
+  viewport: Bounds,
+  selectedWalkId: string | undefined,
 ): MapLine[] {
-  return [
-    ...lines.filter(line => getLineWalkId(line.id) !== localId),
-    ...lines
-      .filter(line => getLineWalkId(line.id) === localId)
-      .map((line): MapLine => ({ ...line, variant: 'selected' })),
-  ];
+  const isCrowded =
+    lines.length > MAX_THICK_LINE_COUNT &&
+    viewport.north - viewport.south <= MAX_THIN_LINE_LATITUDE_SPAN;
+  return lines.map(line => {
+    if (getLineWalkId(line.id) === selectedWalkId) {
+      return { ...line, variant: 'selected' };
+    }
+    return isCrowded ? getThinLine(line) : line;
+  });
 }
 
 export function selectMarkerPins(

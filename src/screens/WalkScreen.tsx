@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
-import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
+import { CurrentWalkCard } from '../components/walk/CurrentWalkCard';
 import { DailyPrayerCard } from '../components/walk/DailyPrayerCard';
 import { FocusPicker } from '../components/walk/FocusPicker';
 import { Greeting } from '../components/walk/Greeting';
@@ -15,6 +15,7 @@ import { TodayCard } from '../components/walk/TodayCard';
 import { calculateStreak, listWeekDays } from '../history/streak';
 import { calculateTotals } from '../history/totals';
 import { useAction } from '../hooks/useAction';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { usePreferences } from '../hooks/usePreferences';
 import { useRecorderStatus } from '../hooks/useRecorderStatus';
 import { useStartWalk } from '../hooks/useStartWalk';
@@ -25,7 +26,8 @@ import { trimToNull } from '../utils/text';
 
 export function WalkScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   const { showsPrayerPrompts } = usePreferences();
   const { walks } = useWalkHistory();
   const status = useRecorderStatus();
@@ -62,38 +64,25 @@ export function WalkScreen(): ReactElement {
   return (
     <Screen
       footer={
-        status === 'idle' ? (
+        status === 'idle' && (
           <Button
-            isLarge
-            icon="play"
+            isLarge={!isLargeText}
+            icon={isLargeText ? undefined : 'play'}
             label={t('walk.start')}
             onPress={startAction.run}
-          />
-        ) : (
-          <Button
-            variant="secondary"
-            label={t('walk.inProgress.return')}
-            onPress={() => navigation.navigate('CurrentWalk')}
           />
         )
       }
     >
       <Greeting today={today} streakDayCount={streakDayCount} />
       <SessionExpiredBanner />
+      {status !== 'idle' && isFocused && <CurrentWalkCard />}
       {showsPrayerPrompts && <DailyPrayerCard today={today} />}
       <TodayCard
         totals={calculateTotals(walks.filter(walk => walk.localDate === today))}
         weekDays={listWeekDays(walkDates, today)}
       />
-      {status === 'idle' ? (
-        <FocusPicker control={control} walks={walks} />
-      ) : (
-        <Banner
-          icon="walk"
-          tone="primary"
-          message={t(`walk.inProgress.${status}`)}
-        />
-      )}
+      {status === 'idle' && <FocusPicker control={control} walks={walks} />}
     </Screen>
   );
 }

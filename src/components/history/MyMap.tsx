@@ -6,8 +6,8 @@ import {
   calculateHistoryBounds,
   calculateLocalBounds,
   getLineWalkId,
-  highlightWalk,
   selectMarkerPins,
+  styleLines,
 } from '../../history/myMapShapes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMyMapLines } from '../../hooks/useMyMapLines';
@@ -42,6 +42,7 @@ export function MyMap({
     top: 0,
     bottom: isLargeText ? 0 : ESTIMATED_CARD_HEIGHT,
   });
+  const [showsMarkers, setShowsMarkers] = useState(true);
   // The id of a walk or of a marker.
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
@@ -53,8 +54,8 @@ export function MyMap({
   const selectedMarker = selectedWalk?.markers.find(isSelectedMarker);
   const routeLines = useMyMapLines(walks, viewport);
   const lines = useMemo(
-    () => highlightWalk(routeLines, selectedWalk?.localId),
-    [routeLines, selectedWalk],
+    () => styleLines(routeLines, viewport, selectedWalk?.localId),
+    [routeLines, viewport, selectedWalk],
   );
   const pins = useMemo(
     () => selectMarkerPins(walks, viewport),
@@ -74,22 +75,36 @@ export function MyMap({
         accessibilityLabel={t('history.myMap.mapLabel')}
         camera={camera}
         lines={lines}
-        pins={pins}
+        pins={showsMarkers ? pins : undefined}
         padding={padding}
         onBoundsChange={setViewport}
         onLinePress={lineId => setSelectedId(getLineWalkId(lineId))}
         onPinPress={setSelectedId}
         onMapPress={() => setSelectedId(null)}
       />
-      <IconButton
-        isFloating
-        icon="fit-to-screen-outline"
-        accessibilityLabel={t('history.myMap.showAll')}
-        onPress={() =>
-          setCamera({ type: 'bounds', bounds: calculateHistoryBounds(walks) })
-        }
-        style={styles.showAllButton}
-      />
+      <View style={styles.buttons}>
+        <IconButton
+          isFloating
+          icon="fit-to-screen-outline"
+          accessibilityLabel={t('history.myMap.showAll')}
+          onPress={() =>
+            setCamera({ type: 'bounds', bounds: calculateHistoryBounds(walks) })
+          }
+        />
+        {pins.length > 0 && (
+          <IconButton
+            isFloating
+            icon={showsMarkers ? 'map-marker' : 'map-marker-off-outline'}
+            color={showsMarkers ? 'highlight' : 'text'}
+            accessibilityLabel={t(
+              showsMarkers
+                ? 'history.myMap.hideMarkers'
+                : 'history.myMap.showMarkers',
+            )}
+            onPress={() => setShowsMarkers(!showsMarkers)}
+          />
+        )}
+      </View>
       <View
         onLayout={event =>
           setPadding({ top: 0, bottom: event.nativeEvent.layout.height })
@@ -114,7 +129,12 @@ export function MyMap({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  showAllButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+  buttons: {
+    position: 'absolute',
+    gap: spacing.sm,
+    top: spacing.md,
+    right: spacing.md,
+  },
   card: {
     position: 'absolute',
     left: 0,

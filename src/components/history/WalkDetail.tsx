@@ -83,10 +83,10 @@ export function WalkDetail({
           {publicRoute && <PublicRouteNote publicRoute={publicRoute} />}
         </RowGroup>
       )}
-      <PointsCard walk={walk} score={walk} syncState={walk.syncState} />
       <FocusField control={control} name="focus" />
       <NoteField control={control} name="note" />
       <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
+      <PointsCard walk={walk} score={walk} syncState={walk.syncState} />
       <Button
         variant="dangerText"
         icon="trash-can-outline"

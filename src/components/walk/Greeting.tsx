@@ -2,13 +2,16 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { getDayPeriod } from '../../history/walkTitle';
 import { usePolledValue } from '../../hooks/usePolledValue';
 import { CALENDAR_POLL_INTERVAL_MS } from '../../hooks/useToday';
 import { Badge } from '../common/Badge';
 import { ScreenTitle } from '../common/ScreenTitle';
+
+/** Below this width, only the number fits beside the greeting. */
+const MIN_FULL_BADGE_SCREEN_WIDTH = 375;
 
 interface GreetingProps {
   today: string;
@@ -21,6 +24,7 @@ export function Greeting({
 }: GreetingProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useRuntime().services;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_BADGE_SCREEN_WIDTH;
   const dayPeriod = usePolledValue(
     () => getDayPeriod(new Date(clock.getTimeMs()).getHours()),
     CALENDAR_POLL_INTERVAL_MS,
@@ -39,7 +43,11 @@ export function Greeting({
           <Badge
             icon="fire"
             tone={streakDayCount > 0 ? 'highlight' : 'neutral'}
-            label={t('walk.streak', { count: streakDayCount })}
+            label={
+              isNarrow
+                ? String(streakDayCount)
+                : t('walk.streak', { count: streakDayCount })
+            }
           />
         </View>
       }

@@ -1,6 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IRELAND_BOUNDS } from '../../community/mapCamera';
 import { useRuntime } from '../../context/RuntimeContext';
 import { createMarkerPin } from '../../history/walkShapes';
 import type { RecordingState } from '../../recording/types';
@@ -10,12 +11,7 @@ import type { Coordinate } from '../../types/geo';
 import { IconButton } from '../common/IconButton';
 import { AddMarkerButton } from './AddMarkerButton';
 
-const FOLLOW_ZOOM = 15.5;
-/** The island of Ireland, shown until the first position is known. */
-const OVERVIEW_CAMERA: MapCamera = {
-  type: 'bounds',
-  bounds: { west: -10.5, south: 51.4, east: -5.4, north: 55.4 },
-};
+const FOLLOW_ZOOM = 15;
 
 interface LiveMapProps extends Pick<
   RecordingState,
@@ -54,7 +50,7 @@ export const LiveMap = memo(
         frozenCamera ??
         (lastPosition
           ? { type: 'center', center: lastPosition, zoom: FOLLOW_ZOOM }
-          : { ...OVERVIEW_CAMERA }),
+          : { type: 'bounds', bounds: IRELAND_BOUNDS }),
       [frozenCamera, lastPosition],
     );
 

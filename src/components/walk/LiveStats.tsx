@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRuntime } from '../../context/RuntimeContext';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { usePolledValue } from '../../hooks/usePolledValue';
+import { useMovingSeconds } from '../../hooks/useMovingSeconds';
 import { usePreferences } from '../../hooks/usePreferences';
 import {
   formatDistanceValue,
@@ -14,18 +13,11 @@ import { AppText } from '../common/AppText';
 import { Stat, StatGroup } from '../common/Stat';
 import { WalkStats } from './WalkStats';
 
-/** Shorter than a second, so that timer drift never skips a displayed second. */
-const TICK_INTERVAL_MS = 250;
-
 /** Owns the clock's tick, so that a tick renders nothing else. */
 export function LiveStats({ distanceM }: { distanceM: number }): ReactElement {
   const { t } = useTranslation();
-  const { recorder } = useRuntime();
   const { distanceUnit } = usePreferences();
-  const movingSeconds = usePolledValue(
-    recorder.getMovingSeconds,
-    TICK_INTERVAL_MS,
-  );
+  const movingSeconds = useMovingSeconds();
   const isShortScreen = useIsShortScreen();
   const unit = t(`common.units.${distanceUnit}`);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { useWalkNotice } from '../../hooks/useWalkNotice';
+import { useWalkNotice, type WalkNotice } from '../../hooks/useWalkNotice';
 import type { RecordingState } from '../../recording/types';
 import { radii, spacing } from '../../styles/theme';
 import { Card } from '../common/Card';
@@ -13,6 +13,9 @@ import { LiveStats } from './LiveStats';
 import { PromptCard } from './PromptCard';
 import { WalkControls } from './WalkControls';
 import { WalkNoticeBanner } from './WalkNoticeBanner';
+
+/** These leave room for the prompt on a short screen. */
+const SHORT_NOTICES: WalkNotice[] = ['searching', 'weak', 'paused'];
 
 export interface WalkLayoutProps {
   state: RecordingState;
@@ -33,6 +36,8 @@ export function OverlayWalkLayout({
   const insets = useSafeAreaInsets();
   const notice = useWalkNotice(state);
   const isShortScreen = useIsShortScreen();
+  const showsPrompt =
+    !isShortScreen || notice === null || SHORT_NOTICES.includes(notice);
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
 
@@ -57,7 +62,7 @@ export function OverlayWalkLayout({
           onPress={onMinimize}
         />
         <View style={styles.cards}>
-          {!(notice && isShortScreen) && (
+          {showsPrompt && (
             <PromptCard focus={state.focus} startedAtMs={state.startedAtMs} />
           )}
           {notice && <WalkNoticeBanner isFloating notice={notice} />}
@@ -65,12 +70,15 @@ export function OverlayWalkLayout({
       </View>
       <View
         onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
-        style={[
-          styles.bottom,
-          { paddingBottom: Math.max(insets.bottom, spacing.md) },
-        ]}
+        style={styles.bottom}
       >
-        <Card isFloating style={styles.statsCard}>
+        <Card
+          isFloating
+          style={[
+            styles.statsCard,
+            { marginBottom: Math.max(insets.bottom, spacing.md) },
+          ]}
+        >
           <LiveStats distanceM={state.distanceM} />
           <WalkControls
             isPaused={state.status === 'paused'}

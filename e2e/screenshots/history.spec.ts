@@ -1,0 +1,134 @@
+import { TEST_LOGINS } from '../../dev/seed/testLogins';
+import { getTownCoverage } from '../../src/api/generated';
+import { expect, test } from '../support/fixtures';
+import { getButton, getVisibleText } from '../support/walkSteps';
+
+const LONGEST_FOCUS =
+  'The families of Ballynafeigh, Rosetta and the Ormeau Road, and all who work here';
+
+test('history, search and my map', async ({ page, phone, captureScreen }) => {
+  await phone.openAsAccount(TEST_LOGINS.belfast);
+  await phone.openTab('History');
+  await captureScreen('history', { includeLargeText: true });
+
+  await getButton(page, 'Search walks').click();
+  await page.getByLabel('Search your walks').fill('family');
+  await captureScreen('history-search', { includeLargeText: true });
+  await page.getByLabel('Search your walks').fill('zebra');
+  await captureScreen('history-search-empty');
+  await getButton(page, 'Close search').click();
+
+  await getButton(page, 'My map').click();
+  await captureScreen('my-map', { includeLargeText: true });
+  await phone.map.getPins('prayer').first().dispatchEvent('click');
+  await captureScreen('my-map-selected', { includeLargeText: true });
+});
+
+test('empty history and map', async ({ page, phone, captureScreen }) => {
+  await phone.openAsGuest();
+  await phone.openTab('History');
+  await captureScreen('history-empty', { includeLargeText: true });
+  await getButton(page, 'My map').click();
+  await captureScreen('my-map-empty');
+});
+
+test('history during a download', async ({
+  page,
+  phone,
+  createAccount,
+  captureScreen,
+}) => {
+  const account = await createAccount();
+  await phone.openAsAccount(account);
+  await account.uploadWalk();
+  // Every page after the first stays pending.
+  await page.route('**/api/walks?*', () => {});
+  await page.route(
+    '**/api/walks?*',
+    async route => {
+      const changes = await (await route.fetch()).json();
+      await route.fulfill({
+        json: { ...changes, has_more: true, remaining_count: 4 },
+      });
+    },
+    { times: 1 },
+  );
+  await phone.setOnline(false);
+  await phone.setOnline(true);
+  await phone.openTab('History');
+  await expect(getVisibleText(page, /Bringing back your walks/)).toBeVisible();
+  await captureScreen('history-downloading');
+});
+
+test('walk detail', async ({ page, phone, createAccount, captureScreen }) => {
+  await phone.openAsAccount(
+    await createAccount({ routeVisibility: 'public_anonymous' }),
+  );
+  await phone.addWalks([
+    {
+      focus: 'The university',
+      note: 'Quiet around the library. Prayed for the first years.',
+      markers: [{ text: 'Seán’s exams', isAnswered: true }, { text: null }],
+      isShared: true,
+    },
+  ]);
+  await phone.openTab('History');
+  await getButton(page, /The university.*Synced/).click();
+  await expect(getVisibleText(page, 'Others see')).toBeVisible();
+  await captureScreen('walk-detail', { includeLargeText: true });
+
+  await getButton(page, 'Enlarge map').click();
+  await captureScreen('walk-detail-large-map');
+
+  const deleteButton = getButton(page, 'Delete walk');
+  await page.getByLabel('Note').fill('Met a neighbour on the way home.');
+  await captureScreen('walk-detail-editing', {
+    includeLargeText: true,
+    beforeCapture: () => deleteButton.scrollIntoViewIfNeeded(),
+  });
+
+  await page.getByLabel('Note').fill('Lord, have mercy. '.repeat(30));
+  await getButton(page, 'Back').click();
+  await captureScreen('walk-detail-unsaved');
+  await getButton(page, 'Keep editing').click();
+  await deleteButton.click();
+  await captureScreen('walk-detail-delete');
+});
+
+test('sync states and a newly covered town', async ({
+  page,
+  phone,
+  createAccount,
+  captureScreen,
+}) => {
+  const account = await createAccount({ routeVisibility: 'public_named' });
+  const { data } = await getTownCoverage({ client: account.api });
+  const town = data.towns.find(({ covered }) => !covered)!;
+  const start = { latitude: town.lat, longitude: town.lng };
+  await phone.openAsAccount(account);
+  await phone.openTab('History');
+  await phone.addWalks([
+    { focus: 'The main street', start, isShared: true, daysAgo: 2 },
+  ]);
+  await expect(getButton(page, /Newly covered/)).toBeVisible();
+
+  await page.route('**/api/walks/*', route =>
+    route.fulfill({
+      status: 422,
+      json: { code: 'walk_too_fast', message: 'speed exceeds 4.5 m/s' },
+    }),
+  );
+  await phone.addWalks([
+    { focus: LONGEST_FOCUS, distanceM: 21_300, isShared: true, daysAgo: 1 },
+  ]);
+  await expect(getButton(page, /Not synced/)).toBeVisible();
+  await phone.setOnline(false);
+  await phone.addWalks([{ distanceM: 0, minutes: 20 }]);
+  await captureScreen('history-sync-states');
+
+  await getButton(page, /Not synced/).click();
+  await captureScreen('walk-detail-failed-sync', { includeLargeText: true });
+  await getButton(page, 'Back').click();
+  await getButton(page, /Newly covered/).click();
+  await captureScreen('walk-detail-new-town-offline');
+});
