@@ -7,6 +7,7 @@ use crate::clients::database::begin_snapshot;
 use crate::entities::data_export::{self, Status};
 use crate::entities::walk;
 use crate::services::accounts::{get_user, load_profile};
+use crate::services::community::export::load_community_data;
 use crate::services::walks::load_walk_contents;
 use crate::state::AppState;
 
@@ -49,5 +50,6 @@ async fn load_account_data(state: &AppState, user_id: Uuid) -> anyhow::Result<Ac
     Ok(AccountData {
         profile: load_profile(&snapshot, user).await?,
         walks,
+        community: load_community_data(&snapshot, user_id).await?,
     })
 }

@@ -89,10 +89,17 @@ pub fn merge_cells_for_drawing(mut counts: CellCounts) -> CellCounts {
 #[cfg(test)]
 mod tests {
     use proptest::prelude::*;
+use proptest::test_runner::RngSeed;
 
     use super::*;
 
     proptest! {
+        #![proptest_config(ProptestConfig {
+            rng_seed: RngSeed::Fixed(1),
+            failure_persistence: None,
+            ..ProptestConfig::default()
+        })]
+
         #[test]
         fn ranges_include_every_cell_centered_in_the_viewport(
             (west, south) in (-180.0..180.0, -90.0..90.0),

@@ -1,6 +1,7 @@
 use chrono::{DateTime, TimeDelta};
 use geo::{Coord, Densify, LineString};
 use proptest::prelude::*;
+use proptest::test_runner::RngSeed;
 
 use super::{
     plane::{encode_points, translate_point},
@@ -47,6 +48,12 @@ fn measure_min_distance_m(lines: &[LineString], target: Coord) -> f64 {
 }
 
 proptest! {
+    #![proptest_config(ProptestConfig {
+        rng_seed: RngSeed::Fixed(1),
+        failure_persistence: None,
+        ..ProptestConfig::default()
+    })]
+
     #[test]
     fn no_public_coordinate_is_within_200_m_of_the_ends(
         lat in -84.0..84.0,

@@ -1,1 +1,13 @@
-//! Tests of the community map and leaderboard.
+mod console;
+mod consistency;
+mod leaderboard;
+mod live;
+mod map;
+mod moderation;
+mod notifications;
+mod privacy;
+mod public_route;
+mod recomputation;
+mod socket;
+mod support;
+mod towns;
