@@ -27,7 +27,10 @@ pub fn create_archive(data: &AccountData) -> anyhow::Result<Vec<u8>> {
     };
     add_file("profile.json", serde_json::to_vec_pretty(&data.profile)?)?;
     add_file("walks.json", serde_json::to_vec_pretty(&data.walks)?)?;
-    add_file("community.json", serde_json::to_vec_pretty(&data.community)?)?;
+    add_file(
+        "community.json",
+        serde_json::to_vec_pretty(&data.community)?,
+    )?;
     for walk in &data.walks {
         let name = format!("walks/{}-{}.gpx", walk.local_date, walk.local_id);
         add_file(&name, create_gpx(walk)?)?;

@@ -89,7 +89,7 @@ pub fn merge_cells_for_drawing(mut counts: CellCounts) -> CellCounts {
 #[cfg(test)]
 mod tests {
     use proptest::prelude::*;
-use proptest::test_runner::RngSeed;
+    use proptest::test_runner::RngSeed;
 
     use super::*;
 

@@ -1,11 +1,14 @@
 //! A user's own community data, for the data export.
 
-use sea_orm::{ConnectionTrait, raw_sql};
 use anyhow::Context;
+use sea_orm::{ConnectionTrait, raw_sql};
 use uuid::Uuid;
 
 /// Identifies other walkers only as the user has already seen them: by name or by route id.
-pub async fn load_community_data(database: &impl ConnectionTrait, user_id: Uuid) -> anyhow::Result<serde_json::Value> {
+pub async fn load_community_data(
+    database: &impl ConnectionTrait,
+    user_id: Uuid,
+) -> anyhow::Result<serde_json::Value> {
     let statement = raw_sql!(
         Postgres,
         "SELECT jsonb_build_object(
@@ -26,5 +29,7 @@ pub async fn load_community_data(database: &impl ConnectionTrait, user_id: Uuid)
          )"
     );
     let row = database.query_one_raw(statement).await?;
-    Ok(row.context("the export query returned no row")?.try_get_by_index(0)?)
+    Ok(row
+        .context("the export query returned no row")?
+        .try_get_by_index(0)?)
 }
