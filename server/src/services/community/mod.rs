@@ -9,5 +9,5 @@ pub mod moderation;
 pub mod notifications;
 pub mod public_route;
 pub mod publishing;
-mod shapes;
+pub mod shapes;
 pub mod towns;

@@ -94,7 +94,7 @@ fn is_public(user: &user::Model) -> bool {
 }
 
 /// Inserts the shapes of the routes that are not moderated. Returns the newly covered towns.
-async fn insert_shapes(
+pub async fn insert_shapes(
     transaction: &DatabaseTransaction,
     mut shapes_by_walk_id: HashMap<Uuid, route_shape::ActiveModel>,
     now: DateTime<Utc>,

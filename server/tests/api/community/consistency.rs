@@ -5,7 +5,6 @@ use proptest::sample::{Index, select};
 use proptest::test_runner::RngSeed;
 use turas_server::domain::community::plane::translate_point;
 use turas_server::jobs::community::run_hourly_tasks;
-use uuid::Uuid;
 
 use super::recomputation::assert_aggregates_match_walks;
 use super::support::{HOME, HOME_BBOX, create_line, create_past_walk, create_walk_from};
@@ -15,7 +14,10 @@ const USER_COUNT: usize = 3;
 
 #[derive(Clone, Debug)]
 enum Operation {
-    UploadWalk { offsets_m: Vec<(i32, i32)>, age_hours: i64 },
+    UploadWalk {
+        offsets_m: Vec<(i32, i32)>,
+        age_hours: i64,
+    },
     SetShared(Index, bool),
     DeleteWalk(Index),
     SetVisibility(&'static str),
@@ -53,14 +55,20 @@ struct Account {
 
 impl Account {
     async fn register(app: &TestApp) -> Self {
-        Self { user: app.register_named_user().await, walks: Vec::new() }
+        Self {
+            user: app.register_named_user().await,
+            walks: Vec::new(),
+        }
     }
 
     async fn apply_operation(&mut self, app: &TestApp, operation: Operation) {
         let Self { user, walks } = self;
         app.advance_time(TimeDelta::seconds(1));
         match operation {
-            Operation::UploadWalk { offsets_m, age_hours } => {
+            Operation::UploadWalk {
+                offsets_m,
+                age_hours,
+            } => {
                 let walk = create_walk_from(HOME)
                     .route(create_line(HOME, &offsets_m))
                     .duration(TimeDelta::hours(1))
@@ -71,11 +79,14 @@ impl Account {
             Operation::SetShared(..) | Operation::DeleteWalk(_) if walks.is_empty() => {}
             Operation::SetShared(index, shared) => {
                 let walk = index.get(walks).clone();
-                user.upload_walk(walk.shared(shared).note("edited").updated_at(app.now())).await;
+                user.upload_walk(walk.shared(shared).note("edited").updated_at(app.now()))
+                    .await;
             }
             Operation::DeleteWalk(index) => {
                 let walk = walks.remove(index.index(walks.len()));
-                user.delete_walk(walk.local_id).await.assert_status_success();
+                user.delete_walk(walk.local_id)
+                    .await
+                    .assert_status_success();
             }
             Operation::SetVisibility(visibility) => user.set_visibility(visibility).await,
             Operation::SetTrimEnds(trim_ends) => user.set_trim_ends(trim_ends).await,
@@ -136,7 +147,9 @@ async fn concurrent_writes_over_the_same_ground_keep_aggregates_correct() {
         let mut line = create_line(HOME, &[(0, 0), (0, 1500), (1000, 1500)]);
         for age_days in 1..=4 {
             line.0.reverse();
-            let walk = user.upload_walk(create_past_walk(HOME, age_days).route(line.clone())).await;
+            let walk = user
+                .upload_walk(create_past_walk(HOME, age_days).route(line.clone()))
+                .await;
             if age_days == 2 {
                 user.delete_walk(walk.id).await.assert_status_success();
             }

@@ -78,7 +78,10 @@ async fn silent_client_is_disconnected_after_a_heartbeat() {
 
     tokio::time::pause();
 
-    assert_eq!(socket.0.receive_json::<LiveMessage>().await, LiveMessage::Heartbeat);
+    assert_eq!(
+        socket.0.receive_json::<LiveMessage>().await,
+        LiveMessage::Heartbeat
+    );
     tokio::time::advance(std::time::Duration::from_secs(60)).await;
     tokio::time::resume();
     assert_eq!(socket.receive_close_code().await, 1000);
@@ -90,5 +93,9 @@ async fn request_without_an_upgrade_is_invalid() {
 
     let response = app.register_user().await.get("/community/live").await;
 
-    assert_error(&response, StatusCode::BAD_REQUEST, ErrorCode::InvalidRequest);
+    assert_error(
+        &response,
+        StatusCode::BAD_REQUEST,
+        ErrorCode::InvalidRequest,
+    );
 }

@@ -1,5 +1,5 @@
-mod console;
 mod consistency;
+mod console;
 mod leaderboard;
 mod live;
 mod map;

@@ -1,4 +1,6 @@
-use turas_server::schemas::community::PublicRouteStatus::{Expired, FullyTrimmed, NoRoute, NotShared, Private, Visible};
+use turas_server::schemas::community::PublicRouteStatus::{
+    Expired, FullyTrimmed, NoRoute, NotShared, Private, Visible,
+};
 
 use super::support::{HOME, HOME_BBOX, create_past_walk, create_walk_from};
 use crate::support::TestApp;
@@ -12,7 +14,10 @@ async fn owner_sees_the_polylines_that_other_users_see() {
     let route = owner.get_public_route(walk.local_id).await;
 
     assert_eq!(route.status, Visible);
-    assert_eq!(route.polylines, viewer.get_map(HOME_BBOX).await.routes[0].polylines);
+    assert_eq!(
+        route.polylines,
+        viewer.get_map(HOME_BBOX).await.routes[0].polylines
+    );
 }
 
 #[tokio::test]
@@ -22,10 +27,22 @@ async fn status_gives_the_reason_why_a_route_is_not_public() {
 
     for (owner, upload, expected_status) in [
         (&private_user, create_walk_from(HOME), Private),
-        (&public_user, create_walk_from(HOME).shared(false), NotShared),
-        (&public_user, create_walk_from(HOME).polylines(Vec::new()), NoRoute),
+        (
+            &public_user,
+            create_walk_from(HOME).shared(false),
+            NotShared,
+        ),
+        (
+            &public_user,
+            create_walk_from(HOME).polylines(Vec::new()),
+            NoRoute,
+        ),
         (&public_user, create_walk_from(HOME).route([HOME]), NoRoute),
-        (&public_user, create_walk_from(HOME).distance_m(390), FullyTrimmed),
+        (
+            &public_user,
+            create_walk_from(HOME).distance_m(390),
+            FullyTrimmed,
+        ),
         (&public_user, create_past_walk(HOME, 91), Expired),
     ] {
         let walk = owner.upload_walk(upload).await;

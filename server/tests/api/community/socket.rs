@@ -16,7 +16,9 @@ impl TestApp {
     pub async fn start_event_listener(&self) {
         let mut subscription = self.state.live_updates.subscribe().unwrap();
         tokio::spawn(listen_for_events(self.state.clone()));
-        timeout(RECEIVE_TIMEOUT, subscription.receive_event()).await.unwrap();
+        timeout(RECEIVE_TIMEOUT, subscription.receive_event())
+            .await
+            .unwrap();
     }
 }
 
@@ -35,7 +37,9 @@ impl LiveSocket {
     }
 
     async fn receive_frame(&mut self) -> WsMessage {
-        timeout(RECEIVE_TIMEOUT, self.0.receive_message()).await.unwrap()
+        timeout(RECEIVE_TIMEOUT, self.0.receive_message())
+            .await
+            .unwrap()
     }
 
     pub async fn receive_message(&mut self) -> LiveMessage {
@@ -74,7 +78,9 @@ impl LiveSocket {
         self.0.send_message(WsMessage::Ping("".into())).await;
         let mut notifications = Vec::new();
         while let WsMessage::Text(text) = self.receive_frame().await {
-            if let LiveMessage::Notification { notification, .. } = serde_json::from_str(&text).unwrap() {
+            if let LiveMessage::Notification { notification, .. } =
+                serde_json::from_str(&text).unwrap()
+            {
                 notifications.push(notification);
             }
         }

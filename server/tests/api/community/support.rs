@@ -3,24 +3,34 @@ use geo::{Coord, LineString};
 use serde_json::json;
 use turas_server::domain::community::plane::translate_point;
 use turas_server::domain::geometry::decode_polyline;
-use turas_server::schemas::community::{CommunityRoutes, Leaderboard, PublicRoute, Town, TownCoverage};
+use turas_server::schemas::community::{
+    CommunityRoutes, Leaderboard, PublicRoute, Town, TownCoverage,
+};
 use uuid::Uuid;
 
 use crate::support::{START_TIME, TestApp, TestUser, WalkBuilder};
 
 /// The position of the town of Athenry, which has no other town within 5 km.
-pub const HOME: Coord = Coord { x: -8.74306, y: 53.29639 };
+pub const HOME: Coord = Coord {
+    x: -8.74306,
+    y: 53.29639,
+};
 pub const HOME_BBOX: &str = "-8.78,53.275,-8.69,53.325";
 pub const ISLAND_BBOX: &str = "-11,51,-5,56";
 
 /// Returns points at (east, north) offsets from `origin`.
 pub fn create_line(origin: Coord, offsets_m: &[(i32, i32)]) -> LineString {
-    offsets_m.iter().map(|&(east, north)| translate_point(origin, east.into(), north.into())).collect()
+    offsets_m
+        .iter()
+        .map(|&(east, north)| translate_point(origin, east.into(), north.into()))
+        .collect()
 }
 
 /// A shared walk of about 2,400 m north from `origin`.
 pub fn create_walk_from(origin: Coord) -> WalkBuilder {
-    WalkBuilder::new().shared(true).route(create_line(origin, &[(0, 0), (0, 2400)]))
+    WalkBuilder::new()
+        .shared(true)
+        .route(create_line(origin, &[(0, 0), (0, 2400)]))
 }
 
 pub fn create_past_walk(origin: Coord, age_days: i64) -> WalkBuilder {
@@ -28,7 +38,10 @@ pub fn create_past_walk(origin: Coord, age_days: i64) -> WalkBuilder {
 }
 
 pub fn decode_lines(polylines: &[String]) -> Vec<LineString> {
-    polylines.iter().map(|polyline| decode_polyline(polyline).unwrap()).collect()
+    polylines
+        .iter()
+        .map(|polyline| decode_polyline(polyline).unwrap())
+        .collect()
 }
 
 impl TestApp {
@@ -48,7 +61,8 @@ impl TestApp {
 
 impl TestUser {
     pub async fn set_visibility(&self, visibility: &str) {
-        self.update_profile(json!({ "route_visibility": visibility })).await;
+        self.update_profile(json!({ "route_visibility": visibility }))
+            .await;
     }
 
     pub async fn set_trim_ends(&self, trim_ends: bool) {
@@ -56,7 +70,10 @@ impl TestUser {
     }
 
     pub async fn get_map(&self, bbox: &str) -> CommunityRoutes {
-        self.get(&format!("/community/routes?bbox={bbox}")).expect_success().await.json()
+        self.get(&format!("/community/routes?bbox={bbox}"))
+            .expect_success()
+            .await
+            .json()
     }
 
     pub async fn get_recent_map(&self, bbox: &str, days: u32) -> CommunityRoutes {
@@ -64,27 +81,43 @@ impl TestUser {
     }
 
     pub async fn get_public_route(&self, local_id: Uuid) -> PublicRoute {
-        self.get(&format!("/walks/{local_id}/public-route")).expect_success().await.json()
+        self.get(&format!("/walks/{local_id}/public-route"))
+            .expect_success()
+            .await
+            .json()
     }
 
     pub async fn get_leaderboard(&self, period: &str) -> Leaderboard {
-        self.get(&format!("/leaderboard?period={period}")).expect_success().await.json()
+        self.get(&format!("/leaderboard?period={period}"))
+            .expect_success()
+            .await
+            .json()
     }
 
     pub async fn list_towns(&self) -> Vec<Town> {
-        self.get("/community/towns").expect_success().await.json::<TownCoverage>().towns
+        self.get("/community/towns")
+            .expect_success()
+            .await
+            .json::<TownCoverage>()
+            .towns
     }
 
     pub async fn list_covered_towns(&self) -> Vec<String> {
         let towns = self.list_towns().await.into_iter();
-        towns.filter(|town| town.covered).map(|town| town.name).collect()
+        towns
+            .filter(|town| town.covered)
+            .map(|town| town.name)
+            .collect()
     }
 
     /// Asserts that this user sees no route, covered area or covered town.
     pub async fn assert_empty_map(&self) {
         for bbox in [HOME_BBOX, ISLAND_BBOX] {
             let map = self.get_map(bbox).await;
-            assert_eq!((map.routes.len(), map.route_count, map.covered_area_m2), (0, 0, 0.0));
+            assert_eq!(
+                (map.routes.len(), map.route_count, map.covered_area_m2),
+                (0, 0, 0.0)
+            );
         }
         assert!(self.list_covered_towns().await.is_empty());
     }
