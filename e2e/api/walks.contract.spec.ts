@@ -135,6 +135,7 @@ describeForEachServer(() => {
       updated_at: FUTURE_TIMESTAMP,
     };
     const { local_id, updated_at } = await uploadWalk(client, shareRequest);
+    await uploadWalk(client, { local_id, updated_at, shared: true });
     await uploadWalk(client, { local_id, updated_at, shared: false });
 
     expect((await uploadWalk(client, shareRequest)).shared).toBe(false);

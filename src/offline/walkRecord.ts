@@ -9,6 +9,7 @@ import {
 } from '../api/walkConversion';
 import { createOutline } from '../domain/segments';
 import type { FinishedWalk, WalkSegment } from '../types/walk';
+import { storedMarkerSchema } from './storedMarkerSchema';
 import type { WalkEdit } from './types';
 
 const CONTENT_FIELDS = ['focus', 'note', 'markers'] as const;
@@ -34,16 +35,7 @@ export const walkRecordSchema = z.object({
     distanceM: z.number(),
     focus: z.string().nullable(),
     note: z.string().nullable(),
-    markers: z.array(
-      z.object({
-        id: z.string(),
-        latitude: z.number(),
-        longitude: z.number(),
-        createdAtMs: z.number(),
-        text: z.string().nullable(),
-        isAnswered: z.boolean(),
-      }),
-    ),
+    markers: z.array(storedMarkerSchema),
     isShared: z.boolean(),
     outline: z.array(z.string()),
     newlyCoveredTowns: z.array(z.string()),
