@@ -7,9 +7,9 @@ import {
   serializeMarker,
   serializeSegment,
 } from '../api/walkConversion';
+import { markerSchema } from '../domain/markerSchema';
 import { createOutline } from '../domain/segments';
 import type { FinishedWalk, WalkSegment } from '../types/walk';
-import { storedMarkerSchema } from './storedMarkerSchema';
 import type { WalkEdit } from './types';
 
 const CONTENT_FIELDS = ['focus', 'note', 'markers'] as const;
@@ -35,7 +35,7 @@ export const walkRecordSchema = z.object({
     distanceM: z.number(),
     focus: z.string().nullable(),
     note: z.string().nullable(),
-    markers: z.array(storedMarkerSchema),
+    markers: z.array(markerSchema),
     isShared: z.boolean(),
     outline: z.array(z.string()),
     newlyCoveredTowns: z.array(z.string()),
