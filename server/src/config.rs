@@ -7,9 +7,9 @@ use std::num::NonZeroU32;
 use std::str::FromStr;
 
 use anyhow::{Context, anyhow, ensure};
-use axum::http::Uri;
 use lettre::Address;
 use lettre::message::Mailbox;
+use url::Url;
 
 const MIN_SECRET_BYTES: usize = 32;
 /// Two connections are held by `LISTEN`; requests and jobs share the others.
@@ -18,13 +18,13 @@ const MIN_POOL_SIZE: u32 = 4;
 /// Does not implement `Debug`, so that its secrets cannot be logged.
 #[derive(Clone)]
 pub struct Config {
-    pub database_url: String,
+    pub database_url: Url,
     pub database_pool_size: u32,
     pub listen_address: SocketAddr,
     pub jwt_secret: String,
     pub smtp_url: String,
     pub mail_from: Mailbox,
-    pub s3_endpoint: Uri,
+    pub s3_endpoint: Url,
     pub s3_region: String,
     pub s3_bucket: String,
     pub s3_access_key_id: String,
@@ -57,6 +57,12 @@ impl Config {
             rate_limit_multiplier: variables.parse("RATE_LIMIT_MULTIPLIER")?,
             trusted_proxy_count: variables.parse("TRUSTED_PROXY_COUNT")?,
         };
+        // Checked here because SeaORM's own error message quotes the URL with its password.
+        ensure!(
+            matches!(config.database_url.scheme(), "postgres" | "postgresql"),
+            "DATABASE_URL must have the scheme postgres, got {}",
+            config.database_url.scheme()
+        );
         ensure!(
             config.jwt_secret.len() >= MIN_SECRET_BYTES,
             "JWT_SECRET must have at least {MIN_SECRET_BYTES} bytes, got {}",
@@ -68,7 +74,7 @@ impl Config {
             config.database_pool_size
         );
         ensure!(
-            matches!(config.s3_endpoint.scheme_str(), Some("http" | "https")),
+            matches!(config.s3_endpoint.scheme(), "http" | "https"),
             "S3_ENDPOINT must be an http or https URL, got {}",
             config.s3_endpoint
         );

@@ -2,11 +2,16 @@ use std::io::{IsTerminal, stdout};
 use std::process::ExitCode;
 
 use anyhow::bail;
+use mimalloc::MiMalloc;
 use tracing_subscriber::EnvFilter;
 use turas_server::config::Config;
 use turas_server::{routes, server};
 
 const DEFAULT_LOG_FILTER: &str = "warn,turas_server=info";
+
+/// glibc's allocator retains Argon2's freed buffers, so a burst of sign-ins would exhaust memory.
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 #[tokio::main]
 async fn main() -> ExitCode {

@@ -1,6 +1,6 @@
 use std::time::Duration;
 
-use anyhow::{Context, anyhow};
+use anyhow::anyhow;
 use apalis_postgres::PostgresStorage;
 use migration::{Migrator, MigratorTrait};
 use sea_orm::{
@@ -15,12 +15,7 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
 const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
 
 pub async fn connect_database(config: &Config) -> anyhow::Result<DatabaseConnection> {
-    // Checked here because SeaORM's own error message quotes the URL with its password.
-    config
-        .database_url
-        .parse::<sqlx::postgres::PgConnectOptions>()
-        .context("DATABASE_URL is invalid")?;
-    let mut options = ConnectOptions::new(&config.database_url);
+    let mut options = ConnectOptions::new(config.database_url.as_str());
     options
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)

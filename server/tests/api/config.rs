@@ -8,6 +8,7 @@ async fn a_configuration_error_names_the_variable() {
 
     for (name, value) in [
         ("DATABASE_URL", ""),
+        ("DATABASE_URL", "mysql://localhost/turas"),
         ("DATABASE_POOL_SIZE", "3"),
         ("JWT_SECRET", ""),
         ("JWT_SECRET", "short"),

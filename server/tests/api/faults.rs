@@ -10,7 +10,6 @@ use futures_util::stream::FuturesUnordered;
 use rand::rngs::StdRng;
 use rand::seq::SliceRandom;
 use rand::{RngExt, SeedableRng};
-use reqwest::Url;
 use sea_orm::{DatabaseTransaction, TransactionTrait};
 use serde_json::json;
 use tokio_tungstenite::tungstenite::Message;
@@ -31,7 +30,7 @@ async fn create_app_and_user() -> (TestApp, TestUser) {
 }
 
 async fn start_behind_database_proxy(app: &TestApp) -> (ServerProcess, TcpProxy) {
-    let mut url = Url::parse(&app.state.config.database_url).unwrap();
+    let mut url = app.state.config.database_url.clone();
     let proxy = TcpProxy::start(format!(
         "{}:{}",
         url.host().unwrap(),

@@ -1,5 +1,5 @@
-use reqwest::Url;
 use sea_orm::sqlx::{AssertSqlSafe, Connection, Executor, PgConnection};
+use url::Url;
 use uuid::Uuid;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/turas";
