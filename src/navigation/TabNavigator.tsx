@@ -12,6 +12,7 @@ import { CommunityScreen } from '../screens/CommunityScreen';
 import { CountyScreen } from '../screens/CountyScreen';
 import { DataExportScreen } from '../screens/DataExportScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
+import { HistorySearchScreen } from '../screens/HistorySearchScreen';
 import { MyMapScreen } from '../screens/MyMapScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { WalkDetailScreen } from '../screens/WalkDetailScreen';
@@ -35,6 +36,10 @@ function HistoryNavigator(): ReactElement {
   return (
     <HistoryStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <HistoryStack.Screen name="History" component={HistoryScreen} />
+      <HistoryStack.Screen
+        name="HistorySearch"
+        component={HistorySearchScreen}
+      />
       <HistoryStack.Screen name="WalkDetail" component={WalkDetailScreen} />
       <HistoryStack.Screen name="MyMap" component={MyMapScreen} />
     </HistoryStack.Navigator>

@@ -7,6 +7,7 @@ import type { Coordinate } from '../types/geo';
 
 export type HistoryStackParams = {
   History: undefined;
+  HistorySearch: undefined;
   WalkDetail: { localId: string };
   MyMap: undefined;
 };
