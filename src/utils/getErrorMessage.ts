@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { ApiError } from '../api/ApiError';
 import { i18n } from '../locales/i18n';
 
@@ -14,6 +15,10 @@ function getInvalidValueMessage(field: ApiError['field']): string {
 
 /** Returns the text for a failed action. Actions fail in the API or in storage. */
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof z.ZodError) {
+    // The response does not match the API's schema.
+    return i18n.t('common.errors.server');
+  }
   if (!(error instanceof ApiError)) {
     return i18n.t('common.errors.storage');
   }
