@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 import type { LeaderboardPeriod } from '../../api/generated';
 import { createLeaderboardQuery } from '../../community/queries';
 import { useRuntime } from '../../context/RuntimeContext';
@@ -35,6 +35,11 @@ export function Leaderboard(): ReactElement {
   const isOwnRowVisible = visibleIndices.includes(
     rows.findIndex(row => row.is_current_user),
   );
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+      setVisibleIndices(viewableItems.map(({ index }) => index)),
+    [],
+  );
 
   return (
     <View style={styles.container}>
@@ -49,9 +54,7 @@ export function Leaderboard(): ReactElement {
           />
         )}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleIndices(viewableItems.map(({ index }) => index))
-        }
+        onViewableItemsChanged={handleViewableItemsChanged}
         contentContainerStyle={[
           styles.content,
           rows.length > 0 && { paddingBottom: pinnedHeight + spacing.xl },
