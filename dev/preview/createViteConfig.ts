@@ -1,7 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import react, { type BabelOptions } from '@vitejs/plugin-react';
-import type { InlineConfig, ProxyOptions } from 'vite';
+import {
+  createLogger,
+  type InlineConfig,
+  type Logger,
+  type ProxyOptions,
+} from 'vite';
 import {
   API_PATH,
   OFFLINE_COOKIE,
@@ -34,6 +39,19 @@ function createApiProxy(apiUrl: string): ProxyOptions {
   };
 }
 
+/** Omits the socket errors that each page reload causes. */
+function createErrorLogger(): Logger {
+  const logger = createLogger('error');
+  return {
+    ...logger,
+    error(message, options) {
+      if (!message.includes('ws proxy')) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 /** Babel is slow, so it runs only on the files that can contain worklets. */
 function getBabelOptions(filePath: string): BabelOptions {
   const mayHaveWorklets = /reanimated|worklet/.test(
@@ -55,6 +73,7 @@ export function createViteConfig(apiUrl: string, port: number): InlineConfig {
     root: __dirname,
     cacheDir: path.join(__dirname, '../../node_modules/.vite'),
     logLevel: 'error',
+    customLogger: createErrorLogger(),
     plugins: [react({ babel: getBabelOptions })],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env': '{}' },
     resolve: {

@@ -41,6 +41,6 @@ body {
 
 #panel-container {
   display: flex;
-  width: 300px;
-  align-items: center;
+  width: 320px;
+  align-items: start;
 }

@@ -53,6 +53,11 @@
   color: #fff;
   cursor: pointer;
   font: inherit;
+  text-overflow: ellipsis;
+}
+
+.panel input {
+  font: inherit;
 }
 
 /* The track list shows the file's name. */

@@ -18,23 +18,19 @@ export function SystemBars({ phone }: { phone: Phone }): ReactElement {
     format(phone.clock.getTimeMs(), 'H:mm'),
   );
 
+  // CSS draws these attributes, so that text searches in tests do not match them.
+  const symbols = {
+    'data-time': time,
+    'data-icons': String.fromCodePoint(
+      isOnline ? glyphMap.wifi : glyphMap.airplane,
+      glyphMap.battery,
+    ),
+  };
+
   return (
     <div aria-hidden>
-      <div className="status-bar">
-        <svg width="100%" height="100%">
-          <clipPath id="status-bar-symbols">
-            <text x={26} y={16}>
-              {time}
-            </text>
-            <text className="status-icons" x="100%" dx={-58} y={17}>
-              {String.fromCodePoint(
-                isOnline ? glyphMap.wifi : glyphMap.airplane,
-                glyphMap.battery,
-              )}
-            </text>
-          </clipPath>
-        </svg>
-      </div>
+      <div className="status-bar" {...symbols} />
+      <div className="status-bar desaturation" {...symbols} />
       <div className="home-indicator" />
     </div>
   );

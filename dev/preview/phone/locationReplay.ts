@@ -12,6 +12,7 @@ import type { DevClock } from './devClock';
 import type { PhoneSettings } from './phoneSettings';
 import { createSampleTrack } from './sampleTracks';
 
+const TICK_INTERVAL_MS = 200;
 const DEFAULT_FIX_INTERVAL_MS = 1000;
 const WEAK_ACCURACY_M = 40;
 
@@ -48,55 +49,56 @@ export function createLocationReplay({
     fixes: createSampleTrack(settings.getState().sampleTrackId),
   });
   track.subscribe(() => settings.updateState({ nextFixIndex: 0 }));
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let previousFixTimeMs = 0;
+
+  function getNextFixTimeMs(): number {
+    const { nextFixIndex } = settings.getState();
+    const { fixes } = track.getState();
+    const intervalMs =
+      nextFixIndex > 0 && nextFixIndex < fixes.length
+        ? fixes[nextFixIndex].timeMs - fixes[nextFixIndex - 1].timeMs
+        : DEFAULT_FIX_INTERVAL_MS;
+    return previousFixTimeMs + intervalMs;
+  }
 
   /** After the last fix, the walker stands still. */
   function emitNextFix(): void {
     const { nextFixIndex, gpsSignal } = settings.getState();
     const { fixes } = track.getState();
     const fix = fixes[nextFixIndex] ?? { ...fixes.at(-1), speedMps: 0 };
+    const timeMs = getNextFixTimeMs();
+    previousFixTimeMs = timeMs;
+    clock.advanceToTime(timeMs);
     settings.updateState({ nextFixIndex: nextFixIndex + 1 });
     if (gpsSignal !== 'none') {
-      location.emitFix({
-        ...fix,
-        timeMs: clock.getTimeMs(),
-        accuracyM: gpsSignal === 'weak' ? WEAK_ACCURACY_M : fix.accuracyM,
-      });
+      const accuracyM = gpsSignal === 'weak' ? WEAK_ACCURACY_M : fix.accuracyM;
+      location.emitFix({ ...fix, timeMs, accuracyM });
     }
   }
 
-  function scheduleNextFix(): void {
+  function advanceReplay(): void {
     const { nextFixIndex, replaySpeed } = settings.getState();
     if (replaySpeed === 'manual') {
-      clock.setStopped(true);
       return;
     }
-    const { fixes } = track.getState();
-    const isWithinTrack = nextFixIndex > 0 && nextFixIndex < fixes.length;
-    const intervalMs = isWithinTrack
-      ? fixes[nextFixIndex].timeMs - fixes[nextFixIndex - 1].timeMs
-      : DEFAULT_FIX_INTERVAL_MS;
-    const speed = isWithinTrack && !isWalkPaused() ? replaySpeed : 1;
-    const dueTimeMs = clock.getTimeMs() + intervalMs;
-
-    timer = setTimeout(
-      () => {
-        clock.advanceToTime(dueTimeMs);
-        emitNextFix();
-        if (location.isWatching()) {
-          scheduleNextFix();
-        }
-      },
-      Math.max(intervalMs / speed, dueTimeMs - Date.now()),
-    );
+    const isWalking =
+      nextFixIndex < track.getState().fixes.length && !isWalkPaused();
+    const skippedMs = isWalking ? (replaySpeed - 1) * TICK_INTERVAL_MS : 0;
+    const targetTimeMs = Math.min(clock.getTimeMs() + skippedMs, Date.now());
+    while (location.isWatching() && getNextFixTimeMs() <= targetTimeMs) {
+      emitNextFix();
+    }
+    clock.advanceToTime(targetTimeMs);
   }
 
   const watchLocation: LocationService['watchLocation'] = listener => {
     const unsubscribe = location.watchLocation(listener);
-    scheduleNextFix();
+    const timer = setInterval(advanceReplay, TICK_INTERVAL_MS);
+    clock.setStopped(settings.getState().replaySpeed === 'manual');
+    previousFixTimeMs = clock.getTimeMs();
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      clearInterval(timer);
       clock.setStopped(false);
       settings.updateState({ nextFixIndex: 0 });
     };

@@ -31,25 +31,36 @@ div[style*='safe-area-inset'] {
   scrollbar-width: none;
 }
 
-/* Clipped to the symbols, and black or white by the content behind them. */
+/* Blending inverts the content behind the symbols, so they show on any screen. */
 .status-bar,
 .home-indicator {
   position: fixed;
   z-index: 10000;
-  backdrop-filter: grayscale(1) invert(1) contrast(20);
+  mix-blend-mode: difference;
   pointer-events: none;
 }
 
 .status-bar {
-  top: calc(var(--inset-top) / 2 - 10px);
-  width: 100%;
-  height: 22px;
-  clip-path: url('#status-bar-symbols');
+  display: flex;
+  inset: 2px 26px auto;
+  height: var(--inset-top);
+  align-items: center;
+  justify-content: space-between;
+  color: white;
+}
+
+.status-bar.desaturation {
+  mix-blend-mode: saturation;
+}
+
+.status-bar::before {
+  content: attr(data-time);
   font-size: 14px;
   font-weight: 700;
 }
 
-.status-icons {
+.status-bar::after {
+  content: attr(data-icons);
   font: 16px MaterialDesignIcons;
   letter-spacing: 2px;
 }
@@ -60,4 +71,5 @@ div[style*='safe-area-inset'] {
   width: 120px;
   height: 4px;
   border-radius: 2px;
+  background: white;
 }

@@ -1,6 +1,8 @@
+import axios from 'axios';
 import {
   useEffect,
   useEffectEvent,
+  useState,
   type CSSProperties,
   type ReactElement,
 } from 'react';
@@ -8,21 +10,39 @@ import { StatusMessage } from '../../../src/components/common/StatusMessage';
 import { useRuntime } from '../../../src/context/RuntimeContext';
 import type { WebPageProps } from '../../../src/services/views';
 
-/** Shows the server's own pages. Other sites may refuse to load in an iframe, so they get a link. */
-export function PreviewWebPage({
+/** The server forbids framing, so the page is fetched and shown as `srcDoc`. */
+function ServerPage({
   url,
   onLoad,
   onError,
-}: WebPageProps): ReactElement {
-  const { apiBaseUrl, isOnline } = useRuntime().services;
+}: WebPageProps): ReactElement | null {
+  const [html, setHtml] = useState<string | null>(null);
+  const reportError = useEffectEvent(onError);
+  useEffect(() => {
+    axios.get<string>(url).then(
+      response => setHtml(response.data),
+      () => reportError(),
+    );
+  }, [url]);
+
+  return html === null ? null : (
+    <iframe
+      title="Web page"
+      srcDoc={`${html}<base href="${url}" target="_blank">`}
+      onLoad={onLoad}
+      style={frameStyle}
+    />
+  );
+}
+
+/** The preview makes no requests to other sites, so it offers a link. */
+function ExternalPage({ url, onLoad, onError }: WebPageProps): ReactElement {
+  const { isOnline } = useRuntime().services;
   const reportResult = useEffectEvent(() =>
     isOnline.getState() ? onLoad() : onError(),
   );
   useEffect(() => reportResult(), [url]);
 
-  if (url.startsWith(apiBaseUrl)) {
-    return <iframe title="Web page" src={url} style={frameStyle} />;
-  }
   return (
     <StatusMessage
       icon="web"
@@ -36,4 +56,10 @@ export function PreviewWebPage({
   );
 }
 
-const frameStyle: CSSProperties = { flex: 1, border: 0, background: 'white' };
+export function PreviewWebPage(props: WebPageProps): ReactElement {
+  const { apiBaseUrl } = useRuntime().services;
+  const Page = props.url.startsWith(apiBaseUrl) ? ServerPage : ExternalPage;
+  return <Page {...props} />;
+}
+
+const frameStyle: CSSProperties = { flex: 1, border: 0 };
