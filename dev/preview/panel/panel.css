@@ -17,6 +17,7 @@
   bottom: 0;
   max-height: 80%;
   border-radius: 16px 16px 0 0;
+  box-shadow: 0 0 0 100vh rgb(0 0 0 / 40%);
 }
 
 .panel h2 {

@@ -1,4 +1,4 @@
-import { del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
+import { del, delMany, get, getMany, keys, setMany } from 'idb-keyval';
 import type {
   KeyValueStorage,
   TokenStorage,
@@ -6,10 +6,25 @@ import type {
 
 const TOKEN_KEY = 'token';
 
+let pendingWriteCount = 0;
+
+export function hasPendingWrites(): boolean {
+  return pendingWriteCount > 0;
+}
+
+async function writeEntries(entries: Record<string, string>): Promise<void> {
+  pendingWriteCount++;
+  try {
+    await setMany(Object.entries(entries));
+  } finally {
+    pendingWriteCount--;
+  }
+}
+
 /** Uses IndexedDB, because localStorage is too small for a long history. */
 export const browserStorage: KeyValueStorage = {
   getItem: async key => (await get<string>(key)) ?? null,
-  setItem: (key, value) => set(key, value),
+  setItem: (key, value) => writeEntries({ [key]: value }),
   removeItem: key => del(key),
   async getMany(requestedKeys) {
     const values = await getMany<string | undefined>(requestedKeys);
@@ -17,7 +32,7 @@ export const browserStorage: KeyValueStorage = {
       requestedKeys.map((key, index) => [key, values[index] ?? null]),
     );
   },
-  setMany: entries => setMany(Object.entries(entries)),
+  setMany: writeEntries,
   removeMany: removedKeys => delMany(removedKeys),
   getAllKeys: () => keys<string>(),
 };

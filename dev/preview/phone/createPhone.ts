@@ -16,7 +16,11 @@ import {
 import { PreviewMap } from '../map/PreviewMap';
 import { PreviewTimePicker } from '../views/PreviewTimePicker';
 import { PreviewWebPage } from '../views/PreviewWebPage';
-import { browserStorage, browserTokenStorage } from './browserStorage';
+import {
+  browserStorage,
+  browserTokenStorage,
+  hasPendingWrites,
+} from './browserStorage';
 import {
   createDevClock,
   INITIAL_CLOCK_LAG_MS,
@@ -80,8 +84,10 @@ export function createPhone(): Phone {
   const location = createLocationReplay({
     clock,
     settings,
-    isWalkPaused: () =>
-      notifications.getState().walkNotification?.isPaused ?? false,
+    // Replay must not outpace storage, or a restart would lose more than on a phone.
+    canFastForward: () =>
+      notifications.getState().walkNotification?.isPaused === false &&
+      !hasPendingWrites(),
   });
   const standIns = {
     clock,

@@ -30,7 +30,7 @@ export interface LocationReplay extends FakeLocationService {
 interface LocationReplayOptions {
   clock: DevClock;
   settings: ObjectStore<PhoneSettings>;
-  isWalkPaused(): boolean;
+  canFastForward(): boolean;
 }
 
 /**
@@ -41,7 +41,7 @@ interface LocationReplayOptions {
 export function createLocationReplay({
   clock,
   settings,
-  isWalkPaused,
+  canFastForward,
 }: LocationReplayOptions): LocationReplay {
   const location = createFakeLocationService();
   const track = createStore<Track>({
@@ -81,9 +81,11 @@ export function createLocationReplay({
     if (replaySpeed === 'manual') {
       return;
     }
-    const isWalking =
-      nextFixIndex < track.getState().fixes.length && !isWalkPaused();
-    const skippedMs = isWalking ? (replaySpeed - 1) * TICK_INTERVAL_MS : 0;
+    const isFastForwarding =
+      nextFixIndex < track.getState().fixes.length && canFastForward();
+    const skippedMs = isFastForwarding
+      ? (replaySpeed - 1) * TICK_INTERVAL_MS
+      : 0;
     const targetTimeMs = Math.min(clock.getTimeMs() + skippedMs, Date.now());
     while (location.isWatching() && getNextFixTimeMs() <= targetTimeMs) {
       emitNextFix();
