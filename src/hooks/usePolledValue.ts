@@ -1,24 +1,28 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useStore } from './useStore';
 
-/** Calls `readValue` every `intervalMs` in the foreground, and renders when its result changes. */
+/**
+ * In the foreground, calls `readValue` after each render and then every
+ * `intervalMs`. Renders only when the result changes.
+ */
 export function usePolledValue<Value extends string | number>(
   readValue: () => Value,
   intervalMs: number,
 ): Value {
   const isForeground = useStore(useRuntime().services.isForeground);
+  const [value, setValue] = useState(readValue);
 
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      if (!isForeground) {
-        return () => {};
-      }
-      const timer = setInterval(listener, intervalMs);
+  useEffect(() => {
+    function updateValue(): void {
+      setValue(readValue());
+    }
+    if (isForeground) {
+      updateValue();
+      const timer = setInterval(updateValue, intervalMs);
       return () => clearInterval(timer);
-    },
-    [isForeground, intervalMs],
-  );
+    }
+  });
 
-  return useSyncExternalStore(subscribe, readValue);
+  return value;
 }

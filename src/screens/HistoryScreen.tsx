@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../components/common/Chip';
@@ -8,7 +8,6 @@ import { ScreenTitle } from '../components/common/ScreenTitle';
 import { Skeleton } from '../components/common/Skeleton';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { HistoryNotices } from '../components/history/HistoryNotices';
-import { HistorySearch } from '../components/history/HistorySearch';
 import { WalkList } from '../components/history/WalkList';
 import { groupByMonth } from '../history/months';
 import { useWalkHistory } from '../hooks/useWalkHistory';
@@ -22,18 +21,11 @@ export function HistoryScreen({
 }: TabStackScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
   const { walks, isLoading } = useWalkHistory();
-  const [isSearching, setIsSearching] = useState(false);
   const items = useMemo(
     () => groupByMonth(walks).flatMap(month => [month, ...month.walks]),
     [walks],
   );
   const hasWalks = walks.length > 0;
-
-  if (isSearching && hasWalks) {
-    return (
-      <HistorySearch walks={walks} onClose={() => setIsSearching(false)} />
-    );
-  }
 
   const header = (
     <View style={styles.header}>
@@ -45,7 +37,7 @@ export function HistoryScreen({
               <IconButton
                 icon="magnify"
                 accessibilityLabel={t('history.search.open')}
-                onPress={() => setIsSearching(true)}
+                onPress={() => navigation.navigate('HistorySearch')}
               />
             )}
             <Chip
