@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { name as appName } from '../app.json';
 import {
   createFakePhone,
@@ -7,6 +8,9 @@ import {
 import { generateLineFixes } from './support/walkBuilders';
 
 let testingLibrary: typeof import('@testing-library/react-native');
+
+// Without this hook, react-native-get-random-values assumes a remote debugger.
+Object.assign(globalThis, { nativeCallSyncHook: jest.fn() });
 
 /** Removes what Node has and Hermes lacks, so that a missing polyfill fails here. */
 function removeNodeGlobals() {
@@ -22,7 +26,11 @@ async function launchApp(phone: FakePhone) {
   phone.startProcess();
   // Each process has its own module registry, so these cannot be imports.
   const { createElement } = require('react');
-  const { AppRegistry } = require('react-native');
+  const { AppRegistry, NativeModules } = require('react-native');
+  NativeModules.RNGetRandomValues = {
+    getRandomBase64: (byteCount: number) =>
+      randomBytes(byteCount).toString('base64'),
+  };
   testingLibrary = require('@testing-library/react-native/pure');
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 

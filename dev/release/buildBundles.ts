@@ -23,9 +23,10 @@ function buildBundle(platform: string): string[] {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
   ]);
   execFileSync(HERMESC_PATH, [
     '-emit-binary',
