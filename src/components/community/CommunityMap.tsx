@@ -44,6 +44,11 @@ export function CommunityMap({
     setSelectedRouteId(undefined);
   }
 
+  // A route that leaves the response must not reopen its card when it returns.
+  if (selectedRouteId !== undefined && !selectedRoute) {
+    clearSelection();
+  }
+
   return (
     <View aria-hidden={!isVisible} style={styles.container}>
       <MapView
