@@ -19,8 +19,11 @@ pub const SESSION_LIFETIME: TimeDelta = TimeDelta::days(730);
 const MAX_CONCURRENT_HASHES: usize = 2;
 
 #[derive(Serialize, Deserialize)]
-struct Claims {
-    sid: Uuid,
+pub struct Claims {
+    #[serde(rename = "sub")]
+    pub user_id: Uuid,
+    #[serde(rename = "sid")]
+    pub session_id: Uuid,
     exp: i64,
 }
 
@@ -41,10 +44,11 @@ impl Signer {
         })
     }
 
-    pub fn sign_token(&self, session_id: Uuid) -> anyhow::Result<String> {
+    pub fn sign_token(&self, user_id: Uuid, session_id: Uuid) -> anyhow::Result<String> {
         // jsonwebtoken checks `exp` against the system clock, so the injected clock is not used.
         let claims = Claims {
-            sid: session_id,
+            user_id,
+            session_id,
             exp: (Utc::now() + SESSION_LIFETIME).timestamp(),
         };
         Ok(jsonwebtoken::encode(
@@ -54,10 +58,10 @@ impl Signer {
         )?)
     }
 
-    /// Returns the session id of a valid `token`.
-    pub fn verify_token(&self, token: &str) -> Option<Uuid> {
+    /// Returns the claims of a valid `token`.
+    pub fn verify_token(&self, token: &str) -> Option<Claims> {
         let token = jsonwebtoken::decode::<Claims>(token, &self.decoding_key, &self.validation);
-        Some(token.ok()?.claims.sid)
+        Some(token.ok()?.claims)
     }
 
     /// Hashes a guessable `value` with the secret, so that a database dump does not reveal it.

@@ -20,6 +20,7 @@ pub enum ErrorCode {
     InvalidRequest,
     InvalidValue,
     Unauthorized,
+    AccountDeleted,
     InvalidCredentials,
     WrongPassword,
     EmailTaken,
@@ -59,6 +60,8 @@ pub enum ApiError {
     },
     #[error("the Bearer token is missing, invalid or revoked")]
     Unauthorized,
+    #[error("the Bearer token's account no longer exists")]
+    AccountDeleted,
     #[error("email and password do not match an account")]
     InvalidCredentials,
     #[error("current_password does not match the account's password")]
@@ -113,6 +116,7 @@ impl ApiError {
             }
             Self::InvalidResetCode => (UNPROCESSABLE, ErrorCode::InvalidResetCode),
             Self::Unauthorized => (StatusCode::UNAUTHORIZED, ErrorCode::Unauthorized),
+            Self::AccountDeleted => (StatusCode::UNAUTHORIZED, ErrorCode::AccountDeleted),
             Self::InvalidCredentials => (StatusCode::UNAUTHORIZED, ErrorCode::InvalidCredentials),
             Self::WrongPassword => (StatusCode::FORBIDDEN, ErrorCode::WrongPassword),
             Self::EmailTaken => (StatusCode::CONFLICT, ErrorCode::EmailTaken),

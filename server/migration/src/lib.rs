@@ -5,6 +5,7 @@ use sea_orm_migration::prelude::*;
 
 mod m20270109_000001_create_core_tables;
 mod m20270109_000002_create_community_tables;
+mod m20270109_000003_add_privacy_version;
 
 pub struct Migrator;
 
@@ -13,6 +14,7 @@ impl MigratorTrait for Migrator {
         vec![
             Box::new(m20270109_000001_create_core_tables::Migration),
             Box::new(m20270109_000002_create_community_tables::Migration),
+            Box::new(m20270109_000003_add_privacy_version::Migration),
         ]
     }
 }

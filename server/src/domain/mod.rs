@@ -3,6 +3,7 @@
 pub mod account;
 pub mod community;
 pub mod geometry;
+pub mod privacy_settings;
 pub mod scoring;
 pub mod validation;
 pub mod walk;

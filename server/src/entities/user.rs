@@ -26,6 +26,7 @@ pub struct Model {
     pub display_name: String,
     pub route_visibility: RouteVisibility,
     pub trim_ends: bool,
+    pub privacy_version: i32,
     pub created_at: DateTimeUtc,
 }
 

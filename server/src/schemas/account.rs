@@ -37,6 +37,8 @@ pub struct Profile {
     pub display_name: String,
     pub route_visibility: RouteVisibility,
     pub trim_ends: bool,
+    /// Incremented whenever `route_visibility` or `trim_ends` changes.
+    pub privacy_version: i32,
     pub total_points: i32,
     pub created_at: DateTime<Utc>,
 }
@@ -50,6 +52,10 @@ pub struct ProfileUpdate {
     pub route_visibility: Option<RouteVisibility>,
     #[schema(nullable = false)]
     pub trim_ends: Option<bool>,
+    /// The `privacy_version` that the user saw. If the stored one differs, values that would
+    /// reveal more are ignored.
+    #[schema(nullable = false)]
+    pub base_privacy_version: Option<i32>,
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -11,6 +11,7 @@ use super::outbox::enqueue_job;
 use super::rate_limits::{PROFILE_UPDATE_BY_USER, REGISTRATION_BY_ADDRESS, REGISTRATION_BY_EMAIL};
 use super::sessions::create_session;
 use crate::domain::account::{check_password, parse_display_name, parse_email};
+use crate::domain::privacy_settings::PrivacySettings;
 use crate::entities::outbox_job::Job;
 use crate::entities::user::{self, RouteVisibility};
 use crate::entities::walk;
@@ -48,6 +49,7 @@ pub async fn register_user(
         display_name: Set(display_name),
         route_visibility: Set(RouteVisibility::Private),
         trim_ends: Set(true),
+        privacy_version: Set(0),
         created_at: Set(state.now()),
     };
     let transaction = state.database.begin().await?;
@@ -89,11 +91,16 @@ pub async fn update_profile(
     if let Some(display_name) = display_name {
         changes.display_name = Set(display_name);
     }
-    if let Some(route_visibility) = update.route_visibility {
-        changes.route_visibility = Set(route_visibility);
-    }
-    if let Some(trim_ends) = update.trim_ends {
-        changes.trim_ends = Set(trim_ends);
+    let previous_settings = PrivacySettings {
+        route_visibility: previous_user.route_visibility,
+        trim_ends: previous_user.trim_ends,
+        version: previous_user.privacy_version,
+    };
+    let settings = previous_settings.apply_update(&update);
+    if settings != previous_settings {
+        changes.route_visibility = Set(settings.route_visibility);
+        changes.trim_ends = Set(settings.trim_ends);
+        changes.privacy_version = Set(settings.version);
     }
     let user = changes.update(&transaction).await?;
     apply_privacy_settings(&transaction, &previous_user, &user, state.now()).await?;
@@ -121,20 +128,20 @@ pub async fn delete_account(state: &AppState, user_id: Uuid) -> ApiResult<()> {
 /// Locks the user's row until the transaction ends.
 ///
 /// Every change to a user's walks or profile takes this lock first, which serialises scoring and
-/// the change feed for that user. Fails with `Unauthorized` if the account was just deleted.
+/// the change feed for that user. Fails with `AccountDeleted` if the account was just deleted.
 pub async fn lock_user(transaction: &DatabaseTransaction, user_id: Uuid) -> ApiResult<user::Model> {
     user::Entity::find_by_id(user_id)
         .lock(LockType::NoKeyUpdate)
         .one(transaction)
         .await?
-        .ok_or(ApiError::Unauthorized)
+        .ok_or(ApiError::AccountDeleted)
 }
 
 pub async fn get_user(database: &impl ConnectionTrait, user_id: Uuid) -> ApiResult<user::Model> {
     user::Entity::find_by_id(user_id)
         .one(database)
         .await?
-        .ok_or(ApiError::Unauthorized)
+        .ok_or(ApiError::AccountDeleted)
 }
 
 pub async fn find_user_by_email(
@@ -164,6 +171,7 @@ pub async fn load_profile(
         display_name: user.display_name,
         route_visibility: user.route_visibility,
         trim_ends: user.trim_ends,
+        privacy_version: user.privacy_version,
         total_points: total_points.flatten().unwrap_or(0) as i32,
         created_at: user.created_at,
     })

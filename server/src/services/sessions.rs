@@ -5,7 +5,7 @@ use std::net::IpAddr;
 use sea_orm::prelude::*;
 use sea_orm::{DatabaseTransaction, Set, TransactionTrait};
 
-use super::accounts::{find_user_by_email, load_profile, lock_user};
+use super::accounts::{find_user_by_email, get_user, load_profile, lock_user};
 use super::rate_limits::{LOGIN_BY_ADDRESS, LOGIN_BY_EMAIL};
 use crate::domain::account::parse_email;
 use crate::entities::{session, user};
@@ -59,20 +59,24 @@ pub async fn create_session(
     .insert(transaction)
     .await?;
     Ok(AuthResponse {
-        token: state.signer.sign_token(session.id)?,
+        token: state.signer.sign_token(user.id, session.id)?,
         profile: load_profile(transaction, user).await?,
     })
 }
 
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<session::Model> {
-    let session_id = state
+    let claims = state
         .signer
         .verify_token(token)
         .ok_or(ApiError::Unauthorized)?;
-    session::Entity::find_by_id(session_id)
+    let session = session::Entity::find_by_id(claims.session_id)
         .one(&state.database)
-        .await?
-        .ok_or(ApiError::Unauthorized)
+        .await?;
+    if session.is_none() {
+        // Fails with `AccountDeleted`, which confirms a deletion whose response was lost.
+        get_user(&state.database, claims.user_id).await?;
+    }
+    session.ok_or(ApiError::Unauthorized)
 }
 
 pub async fn revoke_session(state: &AppState, session_id: Uuid) -> ApiResult<()> {
