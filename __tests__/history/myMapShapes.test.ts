@@ -35,42 +35,42 @@ const scatteredWalks = Array.from({ length: 2000 }, (_, index) =>
   buildWalkAt((index % 50) * 1000, Math.floor(index / 50) * 1000),
 );
 
-test('draws every walk in the viewport and no other', () => {
+test('draws every walk in the viewport and no other', async () => {
   const walks = [buildWalkAt(0, 0), buildWalkAt(0, 0), buildWalkAt(9000, 0)];
 
-  const lines = selectOutlineLines(walks, createViewport(1000));
+  const lines = await selectOutlineLines(walks, createViewport(1000));
 
   expect([...lines.keys()]).toEqual([walks[0].localId, walks[1].localId]);
 });
 
-test('bounds the shapes of 2,000 walks', () => {
+test('bounds the shapes of 2,000 walks', async () => {
   const viewport = createViewport(50_000);
 
-  expect(selectOutlineLines(scatteredWalks, viewport).size).toBeLessThanOrEqual(
-    MAX_MAP_LINES,
-  );
+  const lines = await selectOutlineLines(scatteredWalks, viewport);
+
+  expect(lines.size).toBeLessThanOrEqual(MAX_MAP_LINES);
   expect(selectMarkerPins(scatteredWalks, viewport).length).toBeLessThanOrEqual(
     MAX_MAP_PINS,
   );
 });
 
-test('keeps the only walk of an area behind 2,000 newer walks', () => {
+test('keeps the only walk of an area behind 2,000 newer walks', async () => {
   const oldestWalk = buildWalkAt(-30_000, -30_000);
   const walks = [...scatteredWalks, oldestWalk];
   const viewport = createViewport(50_000);
 
-  expect(selectOutlineLines(walks, viewport).has(oldestWalk.localId)).toBe(
-    true,
-  );
+  const lines = await selectOutlineLines(walks, viewport);
+
+  expect(lines.has(oldestWalk.localId)).toBe(true);
   expect(selectMarkerPins(walks, viewport).map(pin => pin.id)).toContain(
     oldestWalk.markers[0].id,
   );
 });
 
-test('keeps a street walked once beside a street walked 2,000 times', () => {
+test('keeps a street walked once beside a street walked 2,000 times', async () => {
   const oldestWalk = buildWalkAt(60, 0);
 
-  const lines = selectOutlineLines(
+  const lines = await selectOutlineLines(
     [...repeatedWalks, oldestWalk],
     createViewport(1000),
   );
@@ -78,10 +78,10 @@ test('keeps a street walked once beside a street walked 2,000 times', () => {
   expect(lines.has(oldestWalk.localId)).toBe(true);
 });
 
-test('keeps a straight road whose ends are outside the viewport', () => {
+test('keeps a straight road whose ends are outside the viewport', async () => {
   const oldestWalk = buildWalkAt(100, -2000, 4000);
 
-  const lines = selectOutlineLines(
+  const lines = await selectOutlineLines(
     [...repeatedWalks, oldestWalk],
     createViewport(200),
   );
@@ -89,8 +89,11 @@ test('keeps a straight road whose ends are outside the viewport', () => {
   expect(lines.has(oldestWalk.localId)).toBe(true);
 });
 
-test('stays within the line limit when full routes have many breaks', () => {
-  const outlines = selectOutlineLines(scatteredWalks, createViewport(50_000));
+test('stays within the line limit when full routes have many breaks', async () => {
+  const outlines = await selectOutlineLines(
+    scatteredWalks,
+    createViewport(50_000),
+  );
   const fullRoutes = new Map(
     [...outlines].map(([localId, [line]]) => [localId, Array(5).fill(line)]),
   );

@@ -3,6 +3,7 @@ import { applyOffset } from '../../src/domain/geometry';
 import { encodePolyline } from '../../src/domain/polyline';
 import {
   buildFinishedWalk,
+  buildMarker,
   buildSegment,
   GALWAY,
 } from '../support/walkBuilders';
@@ -35,6 +36,17 @@ test('closes the card of a route when the map is tapped', async () => {
   act(() => getMapProps().onMapPress!());
 
   expect(screen.queryByText('Morning walk')).toBeNull();
+});
+
+test('hides the prayer markers on request', async () => {
+  const { getMapProps } = await renderHistory([
+    buildFinishedWalk({ markers: [buildMarker()] }),
+  ]);
+  await pressButton('My map');
+
+  await pressButton('Hide prayer markers');
+
+  expect(getMapProps().pins).toBeUndefined();
 });
 
 test('shows the empty state when no walk has a route', async () => {

@@ -6,15 +6,17 @@ import {
 import { decodePolyline } from '../domain/polyline';
 import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
 import type { Bounds, Coordinate } from '../types/geo';
-import type { SavedWalk } from '../types/walk';
+import type { PrayerMarker, SavedWalk } from '../types/walk';
+import { createCoverageSelector } from './coverageSelector';
 import { memoizeByIdentity } from './memoizeByIdentity';
-import { selectByCoverage } from './selectByCoverage';
 import { createMarkerPin, createRouteLines } from './walkShapes';
 
 /** Below `MAX_MAP_LINES`, because a full route can have more lines than its outline. */
 const MAX_OUTLINE_LINES = 256;
 /** More pins than this would hide the routes. */
 const MAX_MARKER_PINS = 64;
+const WALK_BATCH_SIZE = 200;
+const RECENT_WALK_COUNT = 30;
 const LOCAL_AREA_RADIUS_M = 4000;
 const MAX_THICK_LINE_COUNT = 12;
 /** About 50 km. In a taller viewport a route is a dot, which a thin line would not show. */
@@ -58,38 +60,55 @@ export function calculateHistoryBounds(walks: readonly SavedWalk[]): Bounds {
   return calculateBounds(walks.flatMap(listExtremePoints));
 }
 
-/** As `calculateHistoryBounds`, for the walks near `walks[0]`, so that streets are visible. */
+/** As `calculateHistoryBounds`, for the recent walks near `walks[0]`, so that streets are visible. */
 export function calculateLocalBounds(walks: readonly SavedWalk[]): Bounds {
   const [origin] = listExtremePoints(walks[0]);
   return calculateHistoryBounds(
-    walks.filter(
-      walk =>
-        calculateDistanceM(origin, listExtremePoints(walk)[0]) <=
-        LOCAL_AREA_RADIUS_M,
-    ),
+    walks
+      .slice(0, RECENT_WALK_COUNT)
+      .filter(
+        walk =>
+          calculateDistanceM(origin, listExtremePoints(walk)[0]) <=
+          LOCAL_AREA_RADIUS_M,
+      ),
   );
 }
 
-export function selectOutlineLines(
-  walks: readonly SavedWalk[],
-  viewport: Bounds,
-): LinesByWalk {
-  const visibleLines = walks
-    .flatMap(getOutlineLines)
-    .filter(line => doBoundsIntersect(getLineBounds(line), viewport));
-  const selectedLines = selectByCoverage(
-    visibleLines,
-    line => line.coordinates,
-    viewport,
-    MAX_OUTLINE_LINES,
-  );
-
+function groupByWalk(lines: readonly MapLine[]): LinesByWalk {
   const linesByWalk = new Map<string, MapLine[]>();
-  for (const line of selectedLines) {
+  for (const line of lines) {
     const localId = getLineWalkId(line.id);
     linesByWalk.set(localId, [...(linesByWalk.get(localId) ?? []), line]);
   }
   return linesByWalk;
+}
+
+/** Returns the lines of the first frame, at a cost that does not grow with the history. */
+export function listRecentOutlineLines(
+  walks: readonly SavedWalk[],
+): LinesByWalk {
+  const lines = walks.slice(0, RECENT_WALK_COUNT).flatMap(getOutlineLines);
+  return groupByWalk(lines.slice(0, MAX_OUTLINE_LINES));
+}
+
+/** Yields between batches, so that taps are handled meanwhile. Stops early once `signal` is aborted. */
+export async function selectOutlineLines(
+  walks: readonly SavedWalk[],
+  viewport: Bounds,
+  signal?: AbortSignal,
+): Promise<LinesByWalk> {
+  const selector = createCoverageSelector<MapLine>(viewport, MAX_OUTLINE_LINES);
+  for (let index = 0; index < walks.length && !signal?.aborted; index++) {
+    for (const line of getOutlineLines(walks[index])) {
+      if (doBoundsIntersect(getLineBounds(line), viewport)) {
+        selector.addShape(line, line.coordinates);
+      }
+    }
+    if ((index + 1) % WALK_BATCH_SIZE === 0) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+    }
+  }
+  return groupByWalk(selector.selectShapes());
 }
 
 /** Replaces each walk's outline with its full route, while the total fits `MAX_MAP_LINES`. */
@@ -130,18 +149,21 @@ export function selectMarkerPins(
   walks: readonly SavedWalk[],
   viewport: Bounds,
 ): MapPin[] {
-  const visibleMarkers = walks
-    .flatMap(walk => walk.markers)
-    .filter(({ latitude, longitude }) =>
-      doBoundsIntersect(
-        { west: longitude, south: latitude, east: longitude, north: latitude },
-        viewport,
-      ),
-    );
-  return selectByCoverage(
-    visibleMarkers,
-    marker => [marker],
+  const selector = createCoverageSelector<PrayerMarker>(
     viewport,
     MAX_MARKER_PINS,
-  ).map(getMarkerPin);
+  );
+  for (const marker of walks.flatMap(walk => walk.markers)) {
+    const { latitude, longitude } = marker;
+    const point = {
+      west: longitude,
+      south: latitude,
+      east: longitude,
+      north: latitude,
+    };
+    if (doBoundsIntersect(point, viewport)) {
+      selector.addShape(marker, [marker]);
+    }
+  }
+  return selector.selectShapes().map(getMarkerPin);
 }

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import {
+  listRecentOutlineLines,
   mergeFullRoutes,
   selectOutlineLines,
   type LinesByWalk,
@@ -22,12 +23,19 @@ export function useMyMapLines(
 ): MapLine[] {
   const { walkHistory } = useRuntime();
   const [fullRoutes, setFullRoutes] = useState<LinesByWalk>(new Map());
-  const outlines = useMemo(
-    () => selectOutlineLines(walks, viewport),
-    [walks, viewport],
-  );
+  const [outlines, setOutlines] = useState(() => listRecentOutlineLines(walks));
   const isStreetLevel =
     viewport.north - viewport.south <= MAX_STREET_LEVEL_LATITUDE_SPAN;
+
+  useEffect(() => {
+    const controller = new AbortController();
+    void selectOutlineLines(walks, viewport, controller.signal).then(lines => {
+      if (!controller.signal.aborted) {
+        setOutlines(lines);
+      }
+    });
+    return () => controller.abort();
+  }, [walks, viewport]);
 
   // Each stored batch runs this again, until no visible route is missing.
   useEffect(() => {
