@@ -13,7 +13,9 @@ test('shows the rank, name, points, distance and walks of a named walker', async
   await openLeaderboard(phone);
 
   await expect(page.getByLabel(walker.displayName)).toHaveAccessibleName(
-    new RegExp(`^Rank \\d+, ${walker.displayName}, 75 points, 7 km · 1 walk$`),
+    new RegExp(
+      `^Rank \\d+, ${walker.displayName}, 75 points, 7 km · 1\\swalk$`,
+    ),
   );
 });
 

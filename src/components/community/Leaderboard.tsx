@@ -25,7 +25,6 @@ export function Leaderboard(): ReactElement {
   const { clock } = useRuntime().services;
   const [period, setPeriod] = useState<LeaderboardPeriod>('week');
   const [visibleIndices, setVisibleIndices] = useState<(number | null)[]>([]);
-  const [pinnedHeight, setPinnedHeight] = useState(0);
   const [moderation, setModeration] = useState<ModerationRequest | null>(null);
   const result = useCommunityQuery(
     createLeaderboardQuery(period, clock.getTimeZone()),
@@ -55,10 +54,7 @@ export function Leaderboard(): ReactElement {
         )}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
-        contentContainerStyle={[
-          styles.content,
-          rows.length > 0 && { paddingBottom: pinnedHeight + spacing.xl },
-        ]}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
             <PeriodPicker period={period} onChange={setPeriod} />
@@ -89,10 +85,7 @@ export function Leaderboard(): ReactElement {
         }
       />
       {leaderboard && rows.length > 0 && !isOwnRowVisible && (
-        <PinnedRanking
-          row={leaderboard.current_user_row}
-          onLayout={event => setPinnedHeight(event.nativeEvent.layout.height)}
-        />
+        <PinnedRanking row={leaderboard.current_user_row} />
       )}
       {moderation && (
         <ModerationSheet request={moderation} onChange={setModeration} />
@@ -103,6 +96,6 @@ export function Leaderboard(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  header: { gap: spacing.sm, marginBottom: spacing.lg },
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: 0 },
+  header: { gap: spacing.md, marginBottom: spacing.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { LeaderboardPeriod } from '../../api/generated';
 import { spacing } from '../../styles/theme';
 import { Chip } from '../common/Chip';
@@ -18,10 +18,13 @@ export function PeriodPicker({
 }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
       role="radiogroup"
       aria-label={t('community.leaderboard.period')}
-      style={styles.group}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
     >
       {PERIODS.map(option => (
         <Chip
@@ -31,10 +34,11 @@ export function PeriodPicker({
           onPress={() => onChange(option)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  scrollView: { marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

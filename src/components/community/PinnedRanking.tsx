@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { LeaderboardRow } from '../../api/generated';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/theme';
 import { Card } from '../common/Card';
 import { RowContent } from '../common/RowContent';
 import { Ranking } from './Ranking';
 
-interface PinnedRankingProps extends Pick<ViewProps, 'onLayout'> {
+interface PinnedRankingProps {
   /** Null when the user has no walk in the period. */
   row: LeaderboardRow | null;
 }
 
-/** The user's own row, over the bottom of the list. */
-export function PinnedRanking({
-  row,
-  onLayout,
-}: PinnedRankingProps): ReactElement {
+/** The user's own row, fixed below the list. */
+export function PinnedRanking({ row }: PinnedRankingProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+
   return (
-    <Card onLayout={onLayout} style={useStyles().card}>
+    <Card style={useStyles().card}>
       {row ? (
-        <Ranking row={row} />
+        <Ranking row={row} isCompact={isLargeText} />
       ) : (
         <RowContent icon="walk" title={t('community.leaderboard.unranked')} />
       )}
@@ -33,10 +33,8 @@ export function PinnedRanking({
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     card: {
-      position: 'absolute',
-      left: spacing.md,
-      right: spacing.md,
-      bottom: spacing.md,
+      marginHorizontal: spacing.md,
+      marginVertical: spacing.sm,
       paddingVertical: 0,
       borderColor: colors.primary,
       backgroundColor: colors.primaryContainer,

@@ -21,15 +21,22 @@ const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 interface RankingProps {
   row: LeaderboardRow;
+  /** Omits the distance and the walk count, to fit on one line. */
+  isCompact?: boolean;
   onPress?(): void;
 }
 
 /** The content of a leaderboard row, which a screen reader announces as one element. */
-export function Ranking({ row, onPress }: RankingProps): ReactElement {
+export function Ranking({
+  row,
+  isCompact = false,
+  onPress,
+}: RankingProps): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit } = usePreferences();
   const isLargeText = useIsLargeText();
   const { width } = useWindowDimensions();
+  const isInline = isCompact || !isLargeText;
   const isTopRank = row.rank <= MAX_HIGHLIGHTED_RANK && row.points > 0;
   const rank = formatInteger(row.rank);
   const points = formatInteger(row.points);
@@ -65,14 +72,16 @@ export function Ranking({ row, onPress }: RankingProps): ReactElement {
       {!isLargeText && width >= MIN_AVATAR_WINDOW_WIDTH && (
         <Avatar name={name} tone={isTopRank ? 'highlight' : 'primary'} />
       )}
-      <View style={[styles.details, !isLargeText && styles.inlineDetails]}>
-        <View style={!isLargeText && styles.details}>
+      <View style={[styles.details, isInline && styles.inlineDetails]}>
+        <View style={isInline && styles.details}>
           <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {totals}
-          </AppText>
+          {!isCompact && (
+            <AppText variant="caption" color="textMuted">
+              {totals}
+            </AppText>
+          )}
         </View>
-        <AppText style={styles.points}>
+        <AppText variant="figureSmall" style={styles.points}>
           {points}{' '}
           <AppText variant="small" color="textMuted">
             {t('community.leaderboard.pointsUnit')}
@@ -113,5 +122,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  points: { fontSize: 18, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  points: { fontSize: 18 },
 });
