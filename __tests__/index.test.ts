@@ -7,6 +7,9 @@ import {
 } from './support/phone/createFakePhone';
 import { generateLineFixes } from './support/walkBuilders';
 
+// With a cold cache, the first test transforms the whole app.
+jest.setTimeout(300_000);
+
 let testingLibrary: typeof import('@testing-library/react-native');
 
 // Without this hook, react-native-get-random-values assumes a remote debugger.

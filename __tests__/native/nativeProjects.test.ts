@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+import { name as appName } from '../../app.json';
+import { typography } from '../../src/styles/theme';
+
+// Nothing here compiles the projects. These tests guard the settings that the adapters rely on.
+
+const ANDROID_DIRECTORY = 'android/app/src/main';
+const manifest = readFileSync(
+  `${ANDROID_DIRECTORY}/AndroidManifest.xml`,
+  'utf8',
+);
+const infoPlist = readFileSync('ios/Turas/Info.plist', 'utf8');
+
+test.each([
+  `${ANDROID_DIRECTORY}/java/ie/turas/app/MainActivity.kt`,
+  'ios/Turas/SceneDelegate.swift',
+])('%s starts the component that index.js registers', path => {
+  expect(readFileSync(path, 'utf8')).toContain(`"${appName}"`);
+});
+
+test('Android declares a foreground service of type location', () => {
+  expect(manifest).toContain('android:foregroundServiceType="location"');
+  expect(manifest).toContain('android.permission.FOREGROUND_SERVICE_LOCATION');
+});
+
+test('iOS declares the location background mode', () => {
+  expect(infoPlist).toMatch(
+    /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>location<\/string>/,
+  );
+});
+
+test('the geolocation patch is applied', () => {
+  const source = readFileSync(
+    'node_modules/@react-native-community/geolocation/ios/RNCGeolocation.mm',
+    'utf8',
+  );
+
+  expect(source).toContain('pausesLocationUpdatesAutomatically = NO');
+});
+
+test('both projects bundle the heading font', () => {
+  const fileName = `${typography.title.fontFamily}.ttf`;
+  const font = readFileSync(`src/assets/fonts/${fileName}`);
+  const androidFont = readFileSync(
+    `${ANDROID_DIRECTORY}/assets/fonts/${fileName}`,
+  );
+
+  expect(androidFont.equals(font)).toBe(true);
+  expect(infoPlist).toContain(`<string>${fileName}</string>`);
+});
