@@ -3,13 +3,7 @@ import { calculateDistanceM } from '../../src/domain/geometry';
 import type { Coordinate } from '../../src/types/geo';
 import { isInIreland } from './coastline';
 import { getDistricts, type District } from './districts';
-import {
-  getDistance,
-  getEdgeAngle,
-  getEdgeLength,
-  type Edge,
-  type Point,
-} from './plane';
+import { getDistance, getEdgeAngle, type Edge, type Point } from './plane';
 import {
   convertToCoordinate,
   convertToPath,
