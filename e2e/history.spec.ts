@@ -2,7 +2,17 @@ import { DUBLIN } from '../dev/streets/cities';
 import { getWalk, listWalkChanges } from '../src/api/generated';
 import { expect, test } from './support/fixtures';
 import type { TestAccount } from './support/testAccount';
+import type { TestPhone } from './support/TestPhone';
 import { getButton, getVisibleText } from './support/walkSteps';
+
+/** No other test walks here, so the town is uncovered. */
+const BELMULLET = { latitude: 54.225, longitude: -9.99083 };
+
+async function openWalkDetail(phone: TestPhone, account: TestAccount) {
+  await phone.openAsAccount(account);
+  await phone.openTab('History');
+  await getButton(phone.page, /^Morning walk/).click();
+}
 
 async function fetchWalk(account: TestAccount, localId: string) {
   const { data } = await getWalk({
@@ -105,9 +115,7 @@ test('syncs a prayer that is marked as answered later', async ({
   const walk = await account.uploadWalk({
     markers: [{ text: 'Work for Aoife' }],
   });
-  await phone.openAsAccount(account);
-  await phone.openTab('History');
-  await getButton(page, /^Morning walk/).click();
+  await openWalkDetail(phone, account);
 
   await getButton(page, /^Work for Aoife/).click();
   await page.getByRole('switch', { name: 'This prayer was answered' }).click();
@@ -126,9 +134,7 @@ test('saves and syncs a typed note when the user goes back', async ({
 }) => {
   const account = await createAccount();
   const walk = await account.uploadWalk();
-  await phone.openAsAccount(account);
-  await phone.openTab('History');
-  await getButton(page, /^Morning walk/).click();
+  await openWalkDetail(phone, account);
 
   await page.getByLabel('Note').fill('Met a neighbour');
   await getButton(page, 'Back').click();
@@ -146,9 +152,7 @@ test('draws the part that others see once a walk is shared', async ({
 }) => {
   const account = await createAccount({ routeVisibility: 'public_anonymous' });
   await account.uploadWalk({ start: DUBLIN });
-  await phone.openAsAccount(account);
-  await phone.openTab('History');
-  await getButton(page, /^Morning walk/).click();
+  await openWalkDetail(phone, account);
 
   await page
     .getByRole('switch', { name: /Share on the community map/ })
@@ -183,9 +187,7 @@ test('deletes a walk from the phone and the server', async ({
 }) => {
   const account = await createAccount();
   await account.uploadWalk();
-  await phone.openAsAccount(account);
-  await phone.openTab('History');
-  await getButton(page, /^Morning walk/).click();
+  await openWalkDetail(phone, account);
 
   await getButton(page, 'Delete walk').click();
   await getButton(page, 'Delete').click();
@@ -223,4 +225,42 @@ test('shows why a walk failed to sync, and syncs it on Retry', async ({
   await getButton(page, 'Retry').click();
 
   await expect(getVisibleText(page, 'Synced')).toBeVisible();
+});
+
+test('says that unsharing offline applies only after a sync', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const account = await createAccount({ routeVisibility: 'public_anonymous' });
+  await account.uploadWalk({ distanceM: 300, isShared: true });
+  await openWalkDetail(phone, account);
+  await phone.setOnline(false);
+
+  await page
+    .getByRole('switch', { name: /Share on the community map/ })
+    .click();
+
+  await expect(
+    getVisibleText(page, /applies once it has synced/),
+  ).toBeVisible();
+});
+
+test('names a newly covered town, and leads to Across Ireland', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await phone.openAsAccount(
+    await createAccount({ routeVisibility: 'public_anonymous' }),
+  );
+  await phone.addWalks([{ start: BELMULLET, isShared: true }]);
+  await phone.openTab('History');
+
+  await getButton(page, /Newly covered: Belmullet/).click();
+  await getButton(page, 'See Across Ireland').click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Across Ireland' }),
+  ).toBeVisible();
 });

@@ -203,6 +203,8 @@ test.describe('sharing on Summary', () => {
       routeVisibility: 'public_anonymous',
     });
     await recordWalk(phone, account);
+    // Summary shows before Finish is stored. Writes are ordered, so this one ends after it.
+    await page.evaluate(() => window.preview.runtime.recorder.setNote(null));
 
     await phone.restartApp();
 

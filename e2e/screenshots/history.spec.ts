@@ -1,10 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { getTownCoverage } from '../../src/api/generated';
 import { expect, test } from '../support/fixtures';
 import { getButton, getVisibleText } from '../support/walkSteps';
-
-const LONGEST_FOCUS =
-  'The families of Ballynafeigh, Rosetta and the Ormeau Road, and all who work here';
+import { LONGEST_FOCUS } from './longestFocus';
 
 test('history, search and my map', async ({ page, phone, captureScreen }) => {
   await phone.openAsAccount(TEST_LOGINS.belfast);
@@ -58,6 +57,26 @@ test('history during a download', async ({
   await phone.openTab('History');
   await expect(getVisibleText(page, /Bringing back your walks/)).toBeVisible();
   await captureScreen('history-downloading');
+});
+
+test('history with an unreadable walk', async ({
+  page,
+  phone,
+  captureScreen,
+}) => {
+  const localId = randomUUID();
+  await phone.openAsGuest();
+  await phone.addWalks([{}, { localId, daysAgo: 1 }]);
+  await page.evaluate(async corruptId => {
+    const { storage } = window.preview.phone.services;
+    const keys = await storage.getAllKeys();
+    for (const key of keys.filter(name => name.includes(corruptId))) {
+      await storage.setItem(key, '{');
+    }
+  }, localId);
+  await phone.restartApp();
+  await phone.openTab('History');
+  await captureScreen('history-unreadable-guest');
 });
 
 test('walk detail', async ({ page, phone, createAccount, captureScreen }) => {

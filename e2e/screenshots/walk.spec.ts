@@ -7,9 +7,7 @@ import {
   getVisibleText,
   startWalk,
 } from '../support/walkSteps';
-
-const LONGEST_FOCUS =
-  'The families of Ballynafeigh, Rosetta and the Ormeau Road, and all who work here';
+import { LONGEST_FOCUS } from './longestFocus';
 
 test('walk tab', async ({ page, phone, captureScreen }) => {
   await phone.openAsAccount(TEST_LOGINS.belfast);

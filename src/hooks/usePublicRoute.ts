@@ -48,9 +48,12 @@ export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
     [data],
   );
 
-  // An unshared walk stays public until the change reaches the server.
-  const mayBeShared = walk.isShared || (!isSynced && !canReachServer);
-  if (!isProfilePublic || !mayBeShared) {
+  // After unsharing or going Private, a route stays public until the change reaches the server.
+  const isChangeDelayed = !isSynced && !canReachServer;
+  const mayBePublic = isChangeDelayed
+    ? isProfilePublic || walk.isShared
+    : isProfilePublic && walk.isShared;
+  if (!mayBePublic) {
     return null;
   }
   if (!isSynced) {

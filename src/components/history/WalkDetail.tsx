@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    marginTop: -spacing.sm,
+    marginTop: -spacing.xs,
   },
 });

@@ -1,9 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WalkMonth } from '../../history/months';
 import { findExcerpt } from '../../history/search';
 import { useOpenWalk } from '../../hooks/useOpenWalk';
+import { useRecorderStatus } from '../../hooks/useRecorderStatus';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../styles/theme';
 import type { SavedWalk } from '../../types/walk';
@@ -33,9 +35,18 @@ export function WalkList({
 }: WalkListProps): ReactElement {
   const today = useToday();
   const openWalk = useOpenWalk();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const isRecorderIdle = useRecorderStatus() === 'idle';
+
+  useScrollToTop(listRef);
+  // A walk that was just saved, and the results of a new query, are at the top.
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [isRecorderIdle, query]);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => (isMonth(item) ? item.yearMonth : item.localId)}
       getItemType={item => (isMonth(item) ? 'month' : 'walk')}

@@ -79,6 +79,7 @@ export const WalkRow = memo(
               <AppText
                 variant="bodyStrong"
                 color={walk.points > 0 ? 'highlight' : 'textMuted'}
+                style={styles.points}
               >
                 {t('history.points', { count: walk.points })}
               </AppText>
@@ -116,6 +117,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   title: { flexShrink: 1 },
+  points: { flexShrink: 0 },
   figuresLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
