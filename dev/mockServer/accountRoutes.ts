@@ -58,9 +58,11 @@ const resetConfirmationSchema = zPasswordResetConfirmation.extend({
   new_password: password,
 });
 const passwordChangeSchema = zPasswordChange.extend({ new_password: password });
-const profileUpdateSchema = zProfileUpdate.extend({
-  display_name: displayName.optional(),
-});
+const profileUpdateSchema = zProfileUpdate
+  .omit({ base_privacy_version: true })
+  .extend({
+    display_name: displayName.optional(),
+  });
 
 export function createAccountRoutes(
   database: MockDatabase,
@@ -81,6 +83,7 @@ export function createAccountRoutes(
         display_name: body.display_name,
         route_visibility: 'private',
         trim_ends: true,
+        privacy_version: 0,
         created_at: formatTimestamp(getTimeMs()),
       },
       password: body.password,
@@ -151,7 +154,6 @@ export function createAccountRoutes(
 
   router.delete('/me', (request, response) => {
     const user = authenticateUser(database, request);
-    revokeSessions(database, user);
     database.usersByEmail.delete(user.profile.email);
     response.sendStatus(204);
   });

@@ -28,6 +28,9 @@ export function authenticateUser(
   if (!user) {
     throw createError('unauthorized', 'the Bearer token is missing or invalid');
   }
+  if (database.usersByEmail.get(user.profile.email) !== user) {
+    throw createError('account_deleted', "the token's account was deleted");
+  }
   return user;
 }
 

@@ -6,6 +6,7 @@ import type { ErrorCode } from '../../src/api/generated';
 const STATUS_BY_CODE: Record<ErrorCode, number> = {
   invalid_request: 400,
   unauthorized: 401,
+  account_deleted: 401,
   invalid_credentials: 401,
   wrong_password: 403,
   not_found: 404,

@@ -190,7 +190,10 @@ describeForEachServer(() => {
   }) => {
     await deleteAccount({ client });
 
-    await expect(getProfile({ client })).rejects.toMatchObject(UNAUTHORIZED);
+    await expect(getProfile({ client })).rejects.toMatchObject({
+      status: 401,
+      code: 'account_deleted',
+    });
     await expect(
       logIn({ client, body: { email, password } }),
     ).rejects.toMatchObject(INVALID_CREDENTIALS);

@@ -1,17 +1,32 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Profile } from '../api/generated';
-import { zProfile, zProfileUpdate } from '../api/generated/zod.gen';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
 import { parseStoredJson } from '../utils/parseStoredJson';
 import { createStore, type ReadableStore } from '../utils/store';
 import type { PrivacyUpdate } from './types';
 
+// The stored format is not the generated schema, which changes with the API.
+const privacySchema = z.object({
+  route_visibility: z.enum(['public_named', 'public_anonymous', 'private']),
+  trim_ends: z.boolean(),
+});
+
 const profileRecordSchema = z.object({
   formatVersion: z.literal(1),
-  serverProfile: zProfile,
-  queuedUpdate: zProfileUpdate.omit({ display_name: true }).nullable(),
+  serverProfile: privacySchema.extend({
+    id: z.string(),
+    email: z.string(),
+    display_name: z.string(),
+    privacy_version: z.number(),
+    total_points: z.number(),
+    created_at: z.string(),
+  }),
+  queuedUpdate: privacySchema
+    .partial()
+    .extend({ base_privacy_version: z.number() })
+    .nullable(),
 });
 
 type ProfileRecord = z.infer<typeof profileRecordSchema>;
@@ -31,14 +46,18 @@ function getProfileKey(accountId: string): string {
   return `${getAccountKeyPrefix(accountId)}profile`;
 }
 
+/** Returns the values that were queued during the request, based on the request's result. */
 function omitSentValues(
-  queuedUpdate: PrivacyUpdate | null,
-  sentUpdate: Record<string, unknown> = {},
-): PrivacyUpdate | null {
+  queuedUpdate: ProfileRecord['queuedUpdate'],
+  sentUpdate: Record<string, unknown>,
+  privacyVersion: number,
+): ProfileRecord['queuedUpdate'] {
   const entries = Object.entries(queuedUpdate ?? {}).filter(
     ([field, value]) => value !== sentUpdate[field],
   );
-  return entries.length > 0 ? Object.fromEntries(entries) : null;
+  return entries.length > 0
+    ? { ...Object.fromEntries(entries), base_privacy_version: privacyVersion }
+    : null;
 }
 
 export function createProfileRepository(
@@ -70,13 +89,23 @@ export function createProfileRepository(
       return { ...serverProfile, ...queuedUpdate };
     },
     queueUpdate: update =>
-      updateRecord(({ queuedUpdate }) => ({
-        queuedUpdate: { ...queuedUpdate, ...update },
+      updateRecord(({ serverProfile, queuedUpdate }) => ({
+        queuedUpdate: {
+          ...queuedUpdate,
+          ...update,
+          base_privacy_version: serverProfile.privacy_version,
+        },
       })),
     saveServerProfile: (serverProfile, sentUpdate) =>
       updateRecord(({ queuedUpdate }) => ({
         serverProfile,
-        queuedUpdate: omitSentValues(queuedUpdate, sentUpdate),
+        queuedUpdate: sentUpdate
+          ? omitSentValues(
+              queuedUpdate,
+              sentUpdate,
+              serverProfile.privacy_version,
+            )
+          : queuedUpdate,
       })),
   };
 }

@@ -1,15 +1,15 @@
 import pLimit from 'p-limit';
+import type { ApiError } from '../api/ApiError';
 import { createApiClient, type ApiClient } from '../api/createApiClient';
 import {
   confirmPasswordReset,
-  deleteAccount,
   logIn,
   registerUser,
   updateProfile,
   type AuthResponse,
 } from '../api/generated';
 import { setStateIfChanged } from '../offline/setStateIfChanged';
-import { getAccountKeyPrefix, removeKeys } from '../offline/storageKeys';
+import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { SyncQueue } from '../offline/types';
 import {
   createWalkRepository,
@@ -17,6 +17,7 @@ import {
 } from '../offline/walkRepository';
 import type { Services } from '../services';
 import { createStore, type Store } from '../utils/store';
+import { createAccountDeletion } from './accountDeletion';
 import {
   isConnected,
   type AccountData,
@@ -56,8 +57,17 @@ export function createSession({
     profile: null,
   });
   const enqueueTransition = pLimit(1);
-  const clientOptions = { baseUrl: apiBaseUrl, onUnauthorized: expireToken };
+  const clientOptions = {
+    baseUrl: apiBaseUrl,
+    onUnauthorized: handleRejectedToken,
+  };
   const api = createApiClient({ ...clientOptions, getToken });
+  const deletion = createAccountDeletion({
+    api,
+    storage,
+    tokens,
+    deactivateAccount: () => deactivateAccount('signedOut'),
+  });
 
   function getToken(): string | null {
     return activeAccount.getState()?.token ?? null;
@@ -124,9 +134,14 @@ export function createSession({
     await account?.walks.loadAllWalks();
   }
 
-  function expireToken(token: string): void {
+  function handleRejectedToken(token: string, error: ApiError): void {
     enqueueTransition(async () => {
-      if (token === getToken()) {
+      if (token !== getToken()) {
+        return;
+      }
+      if (await deletion.isDeletionConfirmed(error)) {
+        await deletion.removeAccount(requireAccount());
+      } else {
         activateAccount(requireAccount(), null);
         await tokens.removeToken(token);
       }
@@ -142,11 +157,6 @@ export function createSession({
     const walks = createWalkRepository(storage, getAccountKeyPrefix(id));
     await walks.loadNewestWalks();
     return { id, profile, walks };
-  }
-
-  async function removeAccountData(accountId: string): Promise<void> {
-    await removeKeys(storage, getAccountKeyPrefix(accountId));
-    await removeSessionRecord(storage);
   }
 
   function startSession({ token, profile }: AuthResponse): Promise<void> {
@@ -176,7 +186,7 @@ export function createSession({
       tokens.readSessionToken(),
     ]);
     if (record?.kind === 'deletedAccount') {
-      await removeAccountData(record.accountId);
+      await deletion.removeStoredData(record.accountId);
     }
     const profile =
       record?.kind === 'account' &&
@@ -264,18 +274,9 @@ export function createSession({
 
     deleteAccount: () =>
       enqueueTransition(async () => {
-        const { id: accountId, token } = requireAccount();
-        await deleteAccount({ client: api });
-        // The record only lets the removal resume after a kill, so full storage must not stop it.
-        await writeSessionRecord(storage, {
-          kind: 'deletedAccount',
-          accountId,
-        }).catch(() => {});
-        await deactivateAccount('signedOut');
-        await removeAccountData(accountId);
-        if (token) {
-          await tokens.removeToken(token);
-        }
+        const account = requireAccount();
+        await deletion.requestDeletion(account.id);
+        await deletion.removeAccount(account);
       }),
   };
 

@@ -6,7 +6,11 @@ const STORAGE_KEY = 'session';
 
 const sessionRecordSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('guest') }),
-  z.object({ kind: z.literal('account'), accountId: z.string() }),
+  z.object({
+    kind: z.literal('account'),
+    accountId: z.string(),
+    isDeletionRequested: z.boolean().optional(),
+  }),
   // The server has deleted the account, and its local data is being removed.
   z.object({ kind: z.literal('deletedAccount'), accountId: z.string() }),
 ]);
@@ -16,7 +20,7 @@ const storedValueSchema = z.object({
   session: sessionRecordSchema,
 });
 
-type SessionRecord = z.infer<typeof sessionRecordSchema>;
+export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 
 /** Returns null when the user is signed out. */
 export async function readSessionRecord(

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { hasErrorCode } from '../api/ApiError';
+import { isTokenRejected } from '../api/ApiError';
 import { createApiClient } from '../api/createApiClient';
 import { logOut } from '../api/generated';
 import type { Services } from '../services';
@@ -74,7 +74,7 @@ export function createTokenRepository({
     try {
       await logOut({ client, auth: token });
     } catch (error) {
-      if (!hasErrorCode(error, 'unauthorized')) {
+      if (!isTokenRejected(error)) {
         throw error;
       }
     }

@@ -1,4 +1,4 @@
-import type { Profile, ProfileUpdate } from '../api/generated';
+import type { Profile } from '../api/generated';
 import type { ReadableStore } from '../utils/store';
 
 /**
@@ -14,9 +14,8 @@ export type SessionState =
       hasQueuedProfileUpdate: boolean;
     };
 
-export type PrivacyUpdate = Pick<
-  ProfileUpdate,
-  'route_visibility' | 'trim_ends'
+export type PrivacyUpdate = Partial<
+  Pick<Profile, 'route_visibility' | 'trim_ends'>
 >;
 
 export interface Credentials {

@@ -29,3 +29,11 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Returns whether the server no longer accepts the request's token. */
+export function isTokenRejected(error: unknown): boolean {
+  return (
+    hasErrorCode(error, 'unauthorized') ||
+    hasErrorCode(error, 'account_deleted')
+  );
+}

@@ -1,5 +1,5 @@
 import { HttpStatusCode, type AxiosError } from 'axios';
-import { ApiError } from './ApiError';
+import { ApiError, isTokenRejected } from './ApiError';
 import type { ErrorCode } from './generated';
 import { createClient, type Client } from './generated/client';
 import { zErrorBody } from './generated/zod.gen';
@@ -18,7 +18,7 @@ interface ApiClientOptions {
   baseUrl: string;
   getToken?(): string | null;
   /** Receives the rejected token, which may no longer be the current one. */
-  onUnauthorized?(token: string): void;
+  onUnauthorized?(token: string, error: ApiError): void;
   /** Cancels the client's current and future requests. */
   signal?: AbortSignal;
 }
@@ -40,8 +40,8 @@ export function createApiClient({
   client.instance.interceptors.response.use(null, (axiosError: AxiosError) => {
     const error = convertToApiError(axiosError);
     const authorization = axiosError.config?.headers.get('Authorization');
-    if (error.code === 'unauthorized' && typeof authorization === 'string') {
-      onUnauthorized?.(authorization.replace('Bearer ', ''));
+    if (isTokenRejected(error) && typeof authorization === 'string') {
+      onUnauthorized?.(authorization.replace('Bearer ', ''), error);
     }
     throw error;
   });

@@ -5,6 +5,7 @@ import { ApiError, type ApiErrorCode } from '../api/ApiError';
 const BLOCKING_CODES: ApiErrorCode[] = [
   'offline',
   'unauthorized',
+  'account_deleted',
   'rate_limited',
   'unavailable',
 ];

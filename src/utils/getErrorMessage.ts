@@ -28,6 +28,7 @@ export function getErrorMessage(error: unknown): string {
     case 'rate_limited':
       return i18n.t('common.errors.rateLimited');
     case 'unauthorized':
+    case 'account_deleted':
       return i18n.t('common.errors.signInAgain');
     case 'invalid_credentials':
       return i18n.t('account.errors.invalidCredentials');
