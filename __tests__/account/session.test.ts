@@ -268,7 +268,7 @@ describe('deleteAccount', () => {
   test('finishes an interrupted removal at the next launch', async () => {
     await client.saveWalk();
     await client.waitForSync();
-    client.killAfterWrites(1);
+    client.killAfterWrites(2);
     await expect(client.session.deleteAccount()).rejects.toThrow('killed');
 
     await client.restartApp();
