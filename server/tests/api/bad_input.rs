@@ -89,6 +89,7 @@ fn create_valid_value(name: &str) -> Value {
     let walk = json!(WalkBuilder::new().shared(true).markers(&["School"]).build());
     match name {
         "accepted_terms" | "community_enabled" | "trim_ends" => json!(true),
+        "base_privacy_version" => json!(0),
         "bbox" => json!("-9.1,53.2,-9.0,53.3"),
         "code" | "cursor" => json!("123456"),
         "current_password" | "new_password" | "password" => json!(PASSWORD),
