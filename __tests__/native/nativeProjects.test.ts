@@ -38,6 +38,15 @@ test('the geolocation patch is applied', () => {
   expect(source).toContain('pausesLocationUpdatesAutomatically = NO');
 });
 
+test('the maps patch is applied', () => {
+  const source = readFileSync(
+    'node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapPolyline.java',
+    'utf8',
+  );
+
+  expect(source).toContain('addPolyline(createPolylineOptions())');
+});
+
 test('both projects bundle the heading font', () => {
   const fileName = `${typography.title.fontFamily}.ttf`;
   const font = readFileSync(`src/assets/fonts/${fileName}`);
