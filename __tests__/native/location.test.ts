@@ -45,11 +45,18 @@ test('rounds a fractional timestamp and reads a negative speed as unknown', () =
 test.each([
   [1, 'permissionDenied'],
   [2, 'unavailable'],
-  [3, 'unavailable'],
 ])('reports error code %d as %s', (code, expectedError) => {
   const { phone, listener } = startWatch();
 
   phone.emitEvent('geolocationError', { code });
 
   expect(listener.onError).toHaveBeenCalledWith(expectedError);
+});
+
+test('does not report a temporary loss of signal as an error', () => {
+  const { phone, listener } = startWatch();
+
+  phone.emitEvent('geolocationError', { code: 3 });
+
+  expect(listener.onError).not.toHaveBeenCalled();
 });

@@ -1,9 +1,17 @@
 import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
-import type { LocationFix, LocationService } from '../services/location';
+import type {
+  LocationError,
+  LocationFix,
+  LocationService,
+} from '../services/location';
 
-const PERMISSION_DENIED_CODE = 1;
+/** Omits code 3, which Android 9 and earlier report for a temporary loss of signal. */
+const ERRORS_BY_CODE: Partial<Record<number, LocationError>> = {
+  1: 'permissionDenied',
+  2: 'unavailable',
+};
 
 function convertPosition({
   coords,
@@ -32,12 +40,12 @@ export function createLocationService(): LocationService {
     watchLocation(listener) {
       const watchId = Geolocation.watchPosition(
         position => listener.onFix(convertPosition(position)),
-        ({ code }) =>
-          listener.onError(
-            code === PERMISSION_DENIED_CODE
-              ? 'permissionDenied'
-              : 'unavailable',
-          ),
+        ({ code }) => {
+          const error = ERRORS_BY_CODE[code];
+          if (error) {
+            listener.onError(error);
+          }
+        },
         // The default filter is 100 m, and iOS may suspend a filtered background watch.
         { enableHighAccuracy: true, distanceFilter: 0 },
       );
