@@ -138,6 +138,40 @@ test('applies a camera that changed before the map was ready', () => {
   expect(mockAnimateCamera.mock.calls).toEqual([[{ center, zoom: 16 }]]);
 });
 
+test('applies the camera again when Android recreates the map', () => {
+  const center = moveNorth(GALWAY, 100);
+  const { updateProps } = renderNativeMap();
+  fireEvent(getMap(), 'mapReady');
+  updateProps({ camera: { ...GALWAY_CAMERA, center } });
+  mockAnimateCamera.mockClear();
+
+  fireEvent(getMap(), 'mapReady');
+
+  expect(mockAnimateCamera.mock.calls).toEqual([[{ center, zoom: 16 }]]);
+});
+
+test('keeps a pan when Android recreates the map', () => {
+  renderNativeMap();
+  fireEvent(getMap(), 'mapReady');
+  fireEvent(getMap(), 'regionChangeStart', {}, { isGesture: true });
+  mockAnimateCamera.mockClear();
+
+  fireEvent(getMap(), 'mapReady');
+
+  expect(mockAnimateCamera).not.toHaveBeenCalled();
+});
+
+test('moves to a new camera after a pan', () => {
+  const { updateProps } = renderNativeMap();
+  fireEvent(getMap(), 'mapReady');
+  fireEvent(getMap(), 'regionChangeStart', {}, { isGesture: true });
+  mockAnimateCamera.mockClear();
+
+  updateProps({ camera: { ...GALWAY_CAMERA } });
+
+  expect(mockAnimateCamera).toHaveBeenCalledTimes(1);
+});
+
 test('zooms out to keep the bounds clear of a taller card', () => {
   const { updateProps } = renderNativeMap({ camera: BOUNDS_CAMERA });
   fireEvent(getMap(), 'mapReady');

@@ -7,7 +7,7 @@ import { wrapLongitude } from '../../domain/geometry';
 import type { Bounds } from '../../types/geo';
 import { GoogleArea, GoogleLine, GooglePin } from './GoogleMapShapes';
 import { buildGoogleMapStyle } from './googleMapStyle';
-import { calculateVisibleBounds } from './mapCamera';
+import { calculateVisibleBounds, type CameraPosition } from './mapCamera';
 import type { MapRendererProps } from './types';
 
 function convertRegion(region: Region): Bounds {
@@ -38,7 +38,9 @@ export function GoogleMap({
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  // Android creates the map again, with its previous camera, each time its screen returns.
+  const [readyEventCount, setReadyEventCount] = useState(0);
+  const pannedTargetRef = useRef<CameraPosition>(null);
   const [initialCamera] = useState({ ...target, heading: 0, pitch: 0 });
   const [initialBounds] = useState(() =>
     calculateVisibleBounds(target, visibleSize),
@@ -49,7 +51,7 @@ export function GoogleMap({
   }, [initialBounds, onBoundsChange]);
 
   useEffect(() => {
-    if (!isReady) {
+    if (readyEventCount === 0 || target === pannedTargetRef.current) {
       return;
     }
     if (isMotionReduced) {
@@ -57,7 +59,7 @@ export function GoogleMap({
     } else {
       mapRef.current?.animateCamera(target);
     }
-  }, [isReady, isMotionReduced, target]);
+  }, [readyEventCount, isMotionReduced, target]);
 
   return (
     <MapView
@@ -78,9 +80,10 @@ export function GoogleMap({
       showsBuildings={false}
       showsIndoors={false}
       showsMyLocationButton={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyEventCount(count => count + 1)}
       onRegionChangeStart={(_, { isGesture }) => {
         if (isGesture) {
+          pannedTargetRef.current = target;
           onUserPan();
         }
       }}
