@@ -9,7 +9,7 @@ export function useNotificationNavigation(
   navigation: NavigationContainerRef<RootStackParams>,
   isReady: boolean,
 ): void {
-  const { notificationTarget, recorder } = useRuntime();
+  const { notificationTarget, recorder, session } = useRuntime();
   const target = useStore(notificationTarget);
 
   useEffect(() => {
@@ -25,12 +25,12 @@ export function useNotificationNavigation(
         { isFinishRequested: target === 'finishWalk' },
         { pop: true },
       );
-    } else {
+    } else if (session.getState().status !== 'signedOut') {
       navigation.navigate(
         'Tabs',
         { screen: target === 'community' ? 'CommunityTab' : 'WalkTab' },
         { pop: true },
       );
     }
-  }, [isReady, target, navigation, notificationTarget, recorder]);
+  }, [isReady, target, navigation, notificationTarget, recorder, session]);
 }
