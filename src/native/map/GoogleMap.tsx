@@ -65,13 +65,14 @@ export function GoogleMap({
     <MapView
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
-      style={StyleSheet.absoluteFill}
+      // iOS fills missing tiles with the style's colour, provided that `loadingBackgroundColor` is set.
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapLand }]}
+      loadingBackgroundColor={colors.mapLand}
       initialCamera={initialCamera}
       // Also keeps Google's logo clear of the floating cards.
       mapPadding={{ ...padding, left: 0, right: 0 }}
       customMapStyle={buildGoogleMapStyle(colors)}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
-      loadingBackgroundColor={colors.mapLand}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
