@@ -37,7 +37,7 @@ const ANDROID_LOCATION_PERMISSIONS = [
 /** A key of `NSLocationTemporaryUsageDescriptionDictionary` in Info.plist. */
 const ACCURACY_PURPOSE_KEY = 'RecordWalk';
 
-function convertRefusal(status: PermissionStatus): LocationAccess {
+function convertDeniedStatus(status: PermissionStatus): LocationAccess {
   return status === 'denied' ? 'denied' : 'blocked';
 }
 
@@ -49,7 +49,7 @@ function convertAndroidStatuses(
   }
   return statuses[ACCESS_COARSE_LOCATION] === 'granted'
     ? 'approximate'
-    : convertRefusal(statuses[ACCESS_FINE_LOCATION]);
+    : convertDeniedStatus(statuses[ACCESS_FINE_LOCATION]);
 }
 
 /** `getAccuracy` rejects unless `status` is `granted`. */
@@ -58,7 +58,7 @@ async function convertIosStatus(
   getAccuracy: () => Promise<LocationAccuracy>,
 ): Promise<LocationAccess> {
   if (status !== 'granted') {
-    return convertRefusal(status);
+    return convertDeniedStatus(status);
   }
   return (await getAccuracy()) === 'full' ? 'granted' : 'approximate';
 }
