@@ -25,6 +25,12 @@ const NATIVE_IMPORTS = {
   message: 'Use the interface in src/services/; index.js passes the adapter.',
 };
 
+const ZOD_4_IMPORTS = {
+  regex: '^(zod|@hookform/resolvers/zod)$',
+  message:
+    'Use zod/v3 and standardSchemaResolver: Metro would bundle every zod 4 locale.',
+};
+
 module.exports = [
   {
     ignores: [
@@ -55,7 +61,7 @@ module.exports = [
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [DEV_IMPORTS, NATIVE_IMPORTS] },
+        { patterns: [DEV_IMPORTS, NATIVE_IMPORTS, ZOD_4_IMPORTS] },
       ],
       'no-restricted-properties': [
         'error',

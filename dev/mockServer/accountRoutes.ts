@@ -1,6 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { Router } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import {
+  displayNameSchema,
+  emailSchema,
+  newPasswordSchema,
+} from '../../src/account/fieldSchemas';
 import {
   zLoginRequest,
   zPasswordChange,
@@ -10,12 +15,6 @@ import {
   zRegisterRequest,
 } from '../../src/api/generated/zod.gen';
 import { formatTimestamp } from '../../src/api/walkConversion';
-import {
-  MAX_DISPLAY_NAME_LENGTH,
-  MAX_PASSWORD_LENGTH,
-  MIN_DISPLAY_NAME_LENGTH,
-  MIN_PASSWORD_LENGTH,
-} from '../../src/config/limits';
 import type { CapturedMail } from '../backend/types';
 import {
   authenticateUser,
@@ -27,41 +26,29 @@ import {
   type MockUser,
 } from './database';
 import { createError } from './errors';
-import { limitLength } from './validation';
 import { WalkTable } from './WalkTable';
 
 const email = z.string().trim().toLowerCase();
-const password = limitLength(
-  z.string(),
-  MIN_PASSWORD_LENGTH,
-  MAX_PASSWORD_LENGTH,
-);
-const displayName = limitLength(
-  z.string().trim(),
-  MIN_DISPLAY_NAME_LENGTH,
-  MAX_DISPLAY_NAME_LENGTH,
-).refine(
-  name => name.toLowerCase() !== 'anonymous walker',
-  'must not be "Anonymous walker"',
-);
 
 const registrationSchema = zRegisterRequest.extend({
-  email: email.pipe(z.email({ pattern: z.regexes.unicodeEmail })),
-  password,
-  display_name: displayName,
+  email: email.pipe(emailSchema),
+  password: newPasswordSchema,
+  display_name: displayNameSchema,
   accepted_terms: z.literal(true),
 });
 const loginSchema = zLoginRequest.extend({ email });
 const resetRequestSchema = zPasswordResetRequest.extend({ email });
 const resetConfirmationSchema = zPasswordResetConfirmation.extend({
   email,
-  new_password: password,
+  new_password: newPasswordSchema,
 });
-const passwordChangeSchema = zPasswordChange.extend({ new_password: password });
+const passwordChangeSchema = zPasswordChange.extend({
+  new_password: newPasswordSchema,
+});
 const profileUpdateSchema = zProfileUpdate
   .omit({ base_privacy_version: true })
   .extend({
-    display_name: displayName.optional(),
+    display_name: displayNameSchema.optional(),
   });
 
 export function createAccountRoutes(

@@ -1,5 +1,5 @@
 import type { ErrorRequestHandler } from 'express';
-import { ZodError } from 'zod';
+import { ZodError } from 'zod/v3';
 import { ApiError } from '../../src/api/ApiError';
 import type { ErrorCode } from '../../src/api/generated';
 

@@ -1,23 +1,11 @@
-import { z } from 'zod';
-import { countCodePoints } from '../../src/utils/text';
-
-export function limitLength(
-  schema: z.ZodString,
-  minLength: number,
-  maxLength: number,
-): z.ZodString {
-  return schema.refine(
-    text =>
-      countCodePoints(text) >= minLength && countCodePoints(text) <= maxLength,
-    `must have between ${minLength} and ${maxLength} characters`,
-  );
-}
+import type { z } from 'zod/v3';
+import { createTextSchema } from '../../src/utils/createTextSchema';
 
 /** Absent and blank text becomes null. */
 export function createFreeTextSchema(
   maxLength: number,
-): z.ZodType<string | null> {
-  return limitLength(z.string().trim(), 0, maxLength)
+): z.ZodType<string | null, z.ZodTypeDef, unknown> {
+  return createTextSchema(maxLength)
     .nullish()
     .transform(text => text || null);
 }

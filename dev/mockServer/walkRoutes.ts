@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Walk, WalkUpload } from '../../src/api/generated';
 import { zWalkUpload } from '../../src/api/generated/zod.gen';
 import {
@@ -20,7 +20,7 @@ import { createFreeTextSchema } from './validation';
 
 const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
-const pathSchema = z.object({ local_id: z.uuid() });
+const pathSchema = z.object({ local_id: z.string().uuid() });
 const querySchema = z.object({ cursor: z.coerce.number().int().default(0) });
 const uploadSchema = zWalkUpload.extend({
   focus: createFreeTextSchema(MAX_FOCUS_LENGTH),

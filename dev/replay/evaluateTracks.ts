@@ -1,13 +1,13 @@
 import path from 'node:path';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { numberCellSchema, parseCsv } from './parseCsv';
 import { parseFile, replayTrackFile } from './replayTrack';
 
 const manifestRowSchema = z.object({
   file: z.string(),
-  kind: z.enum(['walk', 'ride'], { error: 'must be walk or ride' }),
+  kind: z.enum(['walk', 'ride'], { message: 'must be walk or ride' }),
   route_length_m: numberCellSchema.refine(lengthM => lengthM > 0, {
-    error: 'must be positive',
+    message: 'must be positive',
   }),
 });
 

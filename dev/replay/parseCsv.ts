@@ -1,16 +1,16 @@
 // The browser build also runs in Node, so the preview and the commands share it.
 import { parse } from 'csv-parse/browser/esm/sync';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const numberCellSchema = z
   .string()
   .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, {
-    error: 'must be a number with a decimal point',
+    message: 'must be a number with a decimal point',
   })
   .transform(Number);
 
 /** Parses `text`, which starts with a header row. Errors name the line, column and value. */
-export function parseCsv<Schema extends z.ZodObject>(
+export function parseCsv<Schema extends z.AnyZodObject>(
   text: string,
   rowSchema: Schema,
 ): z.output<Schema>[] {

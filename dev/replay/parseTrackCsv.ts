@@ -1,10 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { LocationFix } from '../../src/services/location';
 import { numberCellSchema, parseCsv } from './parseCsv';
 
-function createDegreesSchema(limit: number): z.ZodType<number> {
+function createDegreesSchema(
+  limit: number,
+): z.ZodType<number, z.ZodTypeDef, string> {
   return numberCellSchema.refine(degrees => Math.abs(degrees) <= limit, {
-    error: `must be between -${limit} and ${limit}`,
+    message: `must be between -${limit} and ${limit}`,
   });
 }
 
@@ -13,9 +15,9 @@ const timeCellSchema = z
   .string()
   .transform(cell => cell.replace(' ', 'T'))
   .pipe(
-    z.iso.datetime({
+    z.string().datetime({
       offset: true,
-      error: 'must be an RFC 3339 time such as 2027-01-07T08:00:00Z',
+      message: 'must be an RFC 3339 time such as 2027-01-07T08:00:00Z',
     }),
   )
   .transform(Date.parse);

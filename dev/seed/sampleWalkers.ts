@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { RouteVisibility } from '../../src/api/generated';
 import type { Coordinate } from '../../src/types/geo';
 import { numberCellSchema, parseCsv } from '../replay/parseCsv';

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Profile } from '../api/generated';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';

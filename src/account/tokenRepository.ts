@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { isTokenRejected } from '../api/ApiError';
 import { createApiClient } from '../api/createApiClient';
 import { logOut } from '../api/generated';

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { Services } from '../services';
 import { parseStoredJson } from '../utils/parseStoredJson';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { PrayerMarker } from '../types/walk';
 
 /** A marker as the phone stores it. */

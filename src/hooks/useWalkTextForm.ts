@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   useNavigation,
   usePreventRemove,
@@ -33,7 +33,7 @@ export function useWalkTextForm(walk: SavedWalk): WalkTextForm {
     null,
   );
   const { control, formState, trigger, getValues, reset } = useForm({
-    resolver: zodResolver(walkTextSchema),
+    resolver: standardSchemaResolver(walkTextSchema),
     mode: 'onChange',
     values: { focus: walk.focus ?? '', note: walk.note ?? '' },
     // An edit from another phone must not replace text that is being typed.

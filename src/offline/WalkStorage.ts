@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { KeyValueStorage } from '../services/storage';
 import type { WalkSegment } from '../types/walk';
 import { parseStoredJson } from '../utils/parseStoredJson';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   MAX_FOCUS_LENGTH,
   MAX_MARKER_TEXT_LENGTH,

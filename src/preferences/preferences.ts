@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { KeyValueStorage } from '../services/storage';
 import { parseStoredJson } from '../utils/parseStoredJson';
 import { createStore, type ReadableStore } from '../utils/store';

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { markerSchema } from '../domain/markerSchema';
 import { formatLocalDate } from '../utils/format';
 

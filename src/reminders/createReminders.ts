@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { i18n } from '../locales/i18n';
 import type { Services } from '../services';
 import type { WeeklySchedule } from '../services/notifications';
@@ -12,7 +12,7 @@ const storedSettingsSchema = z.object({
   formatVersion: z.literal(1),
   settings: z.object({
     isEnabled: z.boolean(),
-    days: z.array(z.int().min(0).max(6)),
+    days: z.array(z.number().int().min(0).max(6)),
     time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   }),
 });

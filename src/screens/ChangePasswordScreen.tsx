@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { changePassword } from '../api/generated';
 import {
   existingPasswordSchema,
   newPasswordSchema,
-} from '../components/account/fieldSchemas';
+} from '../account/fieldSchemas';
 import { PasswordField } from '../components/account/PasswordField';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
@@ -31,7 +31,7 @@ export function ChangePasswordScreen({
   const { api } = useRuntime();
   const showToast = useToast();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { current_password: '', new_password: '' },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -59,7 +59,7 @@ export function SummaryScreen({
   const startText = formatWalkStart(walk, services.clock.getTimeMs());
 
   const { control, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(noteSchema),
+    resolver: standardSchemaResolver(noteSchema),
     mode: 'onChange',
     defaultValues: { note: walk.note ?? '' },
   });

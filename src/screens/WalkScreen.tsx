@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -42,7 +42,7 @@ export function WalkScreen(): ReactElement {
   );
 
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(focusSchema),
+    resolver: standardSchemaResolver(focusSchema),
     mode: 'onChange',
     defaultValues: { focus: '' },
   });

@@ -1,8 +1,8 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 /** Returns null when `json` is absent, malformed, or does not match `schema`. */
 export function parseStoredJson<Value>(
-  schema: z.ZodType<Value>,
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
   json: string | null,
 ): Value | null {
   if (json === null) {

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useEnterApp } from '../../hooks/useEnterApp';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -23,7 +23,7 @@ import {
   emailSchema,
   existingPasswordSchema,
   newPasswordSchema,
-} from './fieldSchemas';
+} from '../../account/fieldSchemas';
 import { PasswordField } from './PasswordField';
 
 const MODES: AuthMode[] = ['signIn', 'createAccount'];
@@ -57,7 +57,7 @@ export function AuthForm({
   const isNewAccount = mode === 'createAccount';
 
   const form = useForm({
-    resolver: zodResolver(SCHEMAS[mode]),
+    resolver: standardSchemaResolver(SCHEMAS[mode]),
     defaultValues: {
       displayName: '',
       email: session.getState().profile?.email ?? '',

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
 import { FormTextField } from '../common/FormTextField';
-import { newPasswordSchema, resetCodeSchema } from './fieldSchemas';
+import { newPasswordSchema, resetCodeSchema } from '../../account/fieldSchemas';
 import { PasswordField } from './PasswordField';
 
 const schema = z.object({ code: resetCodeSchema, password: newPasswordSchema });
@@ -31,7 +31,7 @@ export function ResetConfirmForm({
   const showToast = useToast();
   const enterApp = useEnterApp();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { code: '', password: '' },
   });
 

@@ -1,14 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
 import { EmailField } from './EmailField';
-import { emailSchema } from './fieldSchemas';
+import { emailSchema } from '../../account/fieldSchemas';
 
 const schema = z.object({ email: emailSchema });
 
@@ -23,7 +23,7 @@ export function ResetRequestForm({
 }: ResetRequestFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { email: initialEmail },
   });
   const submitForm = useFormSubmit(form, ({ email }) => onSendCode(email), {

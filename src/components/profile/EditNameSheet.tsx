@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { DisplayNameField } from '../account/DisplayNameField';
-import { displayNameSchema } from '../account/fieldSchemas';
+import { displayNameSchema } from '../../account/fieldSchemas';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
@@ -25,7 +25,7 @@ export function EditNameSheet({
   const { t } = useTranslation();
   const { session } = useRuntime();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { displayName },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,7 @@ export function MarkerSheet({
     handleSubmit,
     formState: { isDirty },
   } = useForm({
-    resolver: zodResolver(markerSchema),
+    resolver: standardSchemaResolver(markerSchema),
     mode: 'onChange',
     defaultValues: { text: marker.text ?? '', isAnswered: marker.isAnswered },
   });

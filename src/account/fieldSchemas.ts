@@ -1,12 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
   MIN_DISPLAY_NAME_LENGTH,
   MIN_PASSWORD_LENGTH,
-} from '../../config/limits';
-import { i18n } from '../../locales/i18n';
-import { countCodePoints, normalizeForSearch } from '../../utils/text';
+} from '../config/limits';
+import { i18n } from '../locales/i18n';
+import { countCodePoints, normalizeForSearch } from '../utils/text';
 
 const DISPLAY_NAME_RANGE = {
   minLength: MIN_DISPLAY_NAME_LENGTH,
@@ -27,7 +27,7 @@ function hasLengthInRange(
 
 export const displayNameSchema = z
   .string()
-  .overwrite(name => name.trim().replace(/\s+/g, ' ').normalize())
+  .transform(name => name.trim().replace(/\s+/g, ' ').normalize())
   .refine(
     name => hasLengthInRange(name, DISPLAY_NAME_RANGE),
     i18n.t('account.errors.displayNameLength', DISPLAY_NAME_RANGE),
@@ -58,5 +58,5 @@ export const newPasswordSchema = z
 
 export const resetCodeSchema = z
   .string()
-  .overwrite(code => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, i18n.t('account.errors.code'));
+  .transform(code => code.replace(/[\s-]/g, ''))
+  .refine(code => /^\d{6}$/.test(code), i18n.t('account.errors.code'));

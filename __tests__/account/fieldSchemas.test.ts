@@ -3,7 +3,7 @@ import {
   emailSchema,
   newPasswordSchema,
   resetCodeSchema,
-} from '../../../src/components/account/fieldSchemas';
+} from '../../src/account/fieldSchemas';
 
 test('collapses the spaces in a display name', () => {
   expect(displayNameSchema.parse('  Lagan   Pilgrim ')).toBe('Lagan Pilgrim');
