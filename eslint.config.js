@@ -43,8 +43,7 @@ module.exports = [
       'test-results/',
     ],
   },
-  // The Flow plugin does not run on ESLint 9, and the project has no Flow code.
-  ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
+  ...reactNativeConfig,
   { rules: { 'no-void': ['error', { allowAsStatement: true }] } },
   {
     files: ['{src,dev}/**/*.{ts,tsx}'],
