@@ -39,7 +39,7 @@ impl Mailer {
             .body(body)?;
         let result = tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
             .await
-            .context("the SMTP server timed out")?;
+            .with_context(|| format!("the SMTP server did not reply within {SEND_TIMEOUT:?}"))?;
         // The text of a rejection often quotes the recipient, which must not reach the logs.
         result.map(drop).map_err(|error| match error.status() {
             Some(status) => anyhow!("the SMTP server replied with status {status}"),

@@ -3,7 +3,7 @@
 use geo::{Coord, Distance, HaversineMeasure, Length, LineString, Point};
 use polyline::errors::PolylineError;
 
-/// The radius that the app uses. Both sides must reach the same metre.
+/// Must equal the app's radius, so that both calculate the same `distance_m`.
 pub const EARTH_RADIUS_M: f64 = 6_378_137.0;
 pub const EARTH: HaversineMeasure = HaversineMeasure::new(EARTH_RADIUS_M);
 const POLYLINE_PRECISION: u32 = 6;

@@ -4,7 +4,7 @@ use std::ops::RangeInclusive;
 
 use chrono::{DateTime, Datelike, Utc};
 
-/// Admits a phone whose clock was reset, and only years that RFC 3339 can represent.
+/// Includes a clock that was reset to the Unix epoch, and only years that RFC 3339 can represent.
 const TIMESTAMP_YEARS: RangeInclusive<i32> = 1969..=9998;
 
 #[derive(Debug, PartialEq, thiserror::Error)]

@@ -7,7 +7,7 @@ use serde::{Deserialize, Serialize};
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, FromJsonQueryResult)]
 #[serde(tag = "kind", rename_all = "snake_case")]
 pub enum Job {
-    /// `user_id` is `None` when no account has the requested address.
+    /// `user_id` is `None` when no account has the requested email.
     SendPasswordResetCode {
         user_id: Option<Uuid>,
     },

@@ -41,10 +41,10 @@ pub fn create_archive(data: &AccountData) -> anyhow::Result<Vec<u8>> {
 fn create_gpx(walk: &Walk) -> anyhow::Result<Vec<u8>> {
     let polylines = walk.segments.iter().flat_map(|segment| &segment.polylines);
     let track = Track {
-        name: Some(remove_invalid_xml(
+        name: Some(remove_non_xml_characters(
             walk.focus.as_deref().unwrap_or("Prayer walk"),
         )),
-        description: walk.note.as_deref().map(remove_invalid_xml),
+        description: walk.note.as_deref().map(remove_non_xml_characters),
         segments: polylines
             .map(|polyline| create_track_segment(polyline))
             .collect::<Result<_, _>>()?,
@@ -87,7 +87,7 @@ fn create_waypoint(marker: &PrayerMarker) -> anyhow::Result<Waypoint> {
     };
     let mut waypoint = Waypoint::new(Point::new(marker.lng, marker.lat));
     waypoint.name = Some(name.into());
-    waypoint.description = marker.text.as_deref().map(remove_invalid_xml);
+    waypoint.description = marker.text.as_deref().map(remove_non_xml_characters);
     waypoint.time = Some(convert_time(marker.created_at)?);
     Ok(waypoint)
 }
@@ -97,7 +97,7 @@ fn convert_time(timestamp: DateTime<Utc>) -> anyhow::Result<gpx::Time> {
 }
 
 /// Removes the characters that XML 1.0 cannot represent, even when escaped.
-fn remove_invalid_xml(text: &str) -> String {
+fn remove_non_xml_characters(text: &str) -> String {
     text.chars()
         .filter(
             |character| matches!(character, '\t' | '\n' | '\r' | ' '..='\u{FFFD}' | '\u{10000}'..),

@@ -6,8 +6,9 @@ use super::archive::{AccountData, create_archive};
 use crate::clients::database::begin_snapshot;
 use crate::entities::data_export::{self, Status};
 use crate::entities::walk;
-use crate::services::accounts::{get_user, load_profile};
 use crate::services::community::export::load_community_data;
+use crate::services::profiles::load_profile;
+use crate::services::users::get_user;
 use crate::services::walks::load_walk_contents;
 use crate::state::AppState;
 

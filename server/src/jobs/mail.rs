@@ -2,8 +2,8 @@ use askama::Template;
 use uuid::Uuid;
 
 use crate::config::Config;
-use crate::services::accounts::get_user;
-use crate::services::passwords::{RESET_CODE_LIFETIME, create_reset_code};
+use crate::services::password_resets::{RESET_CODE_LIFETIME, create_reset_code};
+use crate::services::users::get_user;
 use crate::state::AppState;
 
 #[derive(Template)]
@@ -20,7 +20,7 @@ struct AccountDeletedMail<'a> {
     config: &'a Config,
 }
 
-/// Creates the code here, so that no payload holds it and an outage does not use up its lifetime.
+/// Creates the code here, so that no payload contains it and it cannot expire during an outage.
 pub async fn send_password_reset_code(state: &AppState, user_id: Uuid) -> anyhow::Result<()> {
     let user = get_user(&state.database, user_id).await?;
     let mail = PasswordResetMail {

@@ -20,7 +20,7 @@ use crate::state::AppState;
 
 /// Shorter than the outbox's lease, so that two attempts never run together.
 const JOB_TIMEOUT: Duration = Duration::from_mins(4);
-const FIRST_RETRY_DELAY: TimeDelta = TimeDelta::seconds(5);
+const INITIAL_RETRY_DELAY: TimeDelta = TimeDelta::seconds(5);
 const MAX_RETRY_DELAY: TimeDelta = TimeDelta::minutes(10);
 
 /// Makes one attempt at the job, unless another worker has claimed it.
@@ -81,9 +81,9 @@ async fn handle_failure(
 
 fn get_max_attempts(job: &Job) -> i32 {
     match job {
-        // About 40 minutes. The user can ask again, and maintenance runs again within the hour.
+        // About 40 minutes. The user can repeat the request, and maintenance runs every hour.
         Job::SendPasswordResetCode { .. } | Job::BuildExport { .. } | Job::RunMaintenance => 11,
-        // About 3 days, which bounds how long a deleted user's address is kept.
+        // About 3 days, which bounds how long a deleted user's email is kept.
         Job::SendDeletionConfirmation { .. } => 400,
         // Personal data must not stay in storage, however long an outage lasts.
         Job::DeleteExport { .. } => i32::MAX,
@@ -92,5 +92,5 @@ fn get_max_attempts(job: &Job) -> i32 {
 
 fn calculate_retry_delay(attempt_count: i32) -> TimeDelta {
     let factor = 2_i32.saturating_pow(attempt_count.unsigned_abs() - 1);
-    MAX_RETRY_DELAY.min(FIRST_RETRY_DELAY * factor)
+    MAX_RETRY_DELAY.min(INITIAL_RETRY_DELAY * factor)
 }

@@ -8,7 +8,7 @@ use crate::extractors::{AuthenticatedUser, ClientAddress, Json};
 use crate::schemas::account::{
     AuthResponse, LoginRequest, PasswordResetConfirmation, PasswordResetRequest, RegisterRequest,
 };
-use crate::services::{accounts, passwords, sessions};
+use crate::services::{accounts, password_resets, sessions};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -76,7 +76,7 @@ async fn request_password_reset(
     ClientAddress(address): ClientAddress,
     Json(request): Json<PasswordResetRequest>,
 ) -> ApiResult<StatusCode> {
-    passwords::request_password_reset(&state, address, &request.email).await?;
+    password_resets::request_password_reset(&state, address, &request.email).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -94,7 +94,7 @@ async fn confirm_password_reset(
     ClientAddress(address): ClientAddress,
     Json(confirmation): Json<PasswordResetConfirmation>,
 ) -> ApiResult<Json<AuthResponse>> {
-    passwords::confirm_password_reset(&state, address, confirmation)
+    password_resets::confirm_password_reset(&state, address, confirmation)
         .await
         .map(Json)
 }

@@ -14,7 +14,7 @@ use tracing::Span;
 use crate::error::{ApiError, ApiResult};
 
 pub const MAX_BODY_BYTES: usize = 1024 * 1024;
-/// Includes receiving the body, which is slow for a long walk on a weak signal.
+/// Includes receiving the body, up to `MAX_BODY_BYTES` on a slow connection.
 const REQUEST_TIMEOUT: Duration = Duration::from_mins(2);
 const CONTENT_SECURITY_POLICY: &str =
     "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'";
@@ -26,9 +26,12 @@ pub fn apply_middleware(router: Router) -> Router {
         .layer(CatchPanicLayer::custom(|_| {
             ApiError::Internal(anyhow!("the handler panicked")).into_response()
         }))
-        .layer(set_header(header::CACHE_CONTROL, "no-store"))
-        .layer(set_header(header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
-        .layer(set_header(
+        .layer(create_header_layer(header::CACHE_CONTROL, "no-store"))
+        .layer(create_header_layer(
+            header::X_CONTENT_TYPE_OPTIONS,
+            "nosniff",
+        ))
+        .layer(create_header_layer(
             header::CONTENT_SECURITY_POLICY,
             CONTENT_SECURITY_POLICY,
         ))
@@ -40,7 +43,10 @@ pub fn apply_middleware(router: Router) -> Router {
         )
 }
 
-fn set_header(name: HeaderName, value: &'static str) -> SetResponseHeaderLayer<HeaderValue> {
+fn create_header_layer(
+    name: HeaderName,
+    value: &'static str,
+) -> SetResponseHeaderLayer<HeaderValue> {
     SetResponseHeaderLayer::if_not_present(name, HeaderValue::from_static(value))
 }
 

@@ -8,7 +8,7 @@ use crate::extractors::{AuthenticatedUser, Json};
 use crate::schemas::account::{
     DataExport, DataExportStatus, PasswordChange, Profile, ProfileUpdate,
 };
-use crate::services::{accounts, exports, passwords};
+use crate::services::{accounts, exports, passwords, profiles};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -27,7 +27,7 @@ async fn get_profile(
     State(state): State<AppState>,
     user: AuthenticatedUser,
 ) -> ApiResult<Json<Profile>> {
-    accounts::get_profile(&state, user.user_id).await.map(Json)
+    profiles::get_profile(&state, user.user_id).await.map(Json)
 }
 
 /// Change the display name or privacy settings
@@ -41,7 +41,7 @@ async fn update_profile(
     user: AuthenticatedUser,
     Json(update): Json<ProfileUpdate>,
 ) -> ApiResult<Json<Profile>> {
-    accounts::update_profile(&state, user.user_id, update)
+    profiles::update_profile(&state, user.user_id, update)
         .await
         .map(Json)
 }
@@ -87,7 +87,7 @@ async fn request_data_export(
     user: AuthenticatedUser,
 ) -> ApiResult<(StatusCode, Json<DataExport>)> {
     exports::request_data_export(&state, user.user_id).await?;
-    let export = DataExport::without_link(DataExportStatus::Pending);
+    let export = DataExport::without_download_url(DataExportStatus::Pending);
     Ok((StatusCode::ACCEPTED, Json(export)))
 }
 

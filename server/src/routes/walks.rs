@@ -9,7 +9,7 @@ use uuid::Uuid;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::extractors::{AuthenticatedUser, Json, Path, Query};
 use crate::schemas::walk::{Walk, WalkChanges, WalkUpload};
-use crate::services::{walk_changes, walk_uploads, walks};
+use crate::services::{walk_changes, walk_deletion, walk_uploads, walks};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -78,7 +78,7 @@ async fn delete_walk(
     user: AuthenticatedUser,
     Path(local_id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
-    walks::delete_walk(&state, user.user_id, local_id).await?;
+    walk_deletion::delete_walk(&state, user.user_id, local_id).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

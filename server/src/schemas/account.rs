@@ -97,7 +97,7 @@ pub struct DataExport {
 }
 
 impl DataExport {
-    pub fn without_link(status: DataExportStatus) -> Self {
+    pub fn without_download_url(status: DataExportStatus) -> Self {
         Self {
             status,
             download_url: None,

@@ -3,9 +3,9 @@
 use sea_orm::prelude::*;
 use sea_orm::{Set, TransactionTrait};
 
-use super::accounts::lock_user;
 use super::outbox::enqueue_job;
 use super::rate_limits::EXPORT_BY_USER;
+use super::users::lock_user;
 use crate::entities::data_export::{self, Status};
 use crate::entities::outbox_job::Job;
 use crate::error::ApiResult;
@@ -44,15 +44,15 @@ pub async fn request_data_export(state: &AppState, user_id: Uuid) -> ApiResult<(
 
 pub async fn get_data_export(state: &AppState, user_id: Uuid) -> ApiResult<DataExport> {
     let Some(export) = find_export(&state.database, user_id).await? else {
-        return Ok(DataExport::without_link(DataExportStatus::None));
+        return Ok(DataExport::without_download_url(DataExportStatus::None));
     };
     let remaining_lifetime = export
         .expires_at
         .and_then(|expires_at| (expires_at - state.now()).to_std().ok());
     Ok(match (export.status, remaining_lifetime) {
-        (Status::Pending, _) => DataExport::without_link(DataExportStatus::Pending),
-        (Status::Failed, _) => DataExport::without_link(DataExportStatus::Failed),
-        (Status::Ready, None) => DataExport::without_link(DataExportStatus::None),
+        (Status::Pending, _) => DataExport::without_download_url(DataExportStatus::Pending),
+        (Status::Failed, _) => DataExport::without_download_url(DataExportStatus::Failed),
+        (Status::Ready, None) => DataExport::without_download_url(DataExportStatus::None),
         (Status::Ready, Some(lifetime)) => DataExport {
             status: DataExportStatus::Ready,
             download_url: Some(

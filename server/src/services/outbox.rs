@@ -12,7 +12,7 @@ use crate::entities::outbox_job::{ActiveModel, Column, Entity, Job, Model};
 
 /// A dispatched job that no worker claimed in this time is dispatched again.
 const DISPATCH_TIMEOUT: TimeDelta = TimeDelta::seconds(15);
-/// A claimed job whose worker died runs again after this time.
+/// A claimed job whose worker crashed runs again after this time.
 pub const JOB_LEASE: TimeDelta = TimeDelta::minutes(5);
 
 pub async fn enqueue_job(

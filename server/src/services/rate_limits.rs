@@ -12,7 +12,7 @@ use crate::entities::rate_limit_counter::{ActiveModel, Column, Entity};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
-// A congregation shares one Wi-Fi address, so the limits by address admit hundreds of people.
+// Users on one Wi-Fi network share an IP address, so the limits by address allow hundreds of users.
 pub const LOGIN_BY_ADDRESS: RateLimit =
     RateLimit::new("login_address", 600, TimeDelta::minutes(15));
 pub const LOGIN_BY_EMAIL: RateLimit = RateLimit::new("login_email", 10, TimeDelta::minutes(15));
@@ -30,7 +30,7 @@ pub const PASSWORD_CHANGE_BY_USER: RateLimit =
 pub const PROFILE_UPDATE_BY_USER: RateLimit =
     RateLimit::new("profile_update_user", 120, TimeDelta::hours(1));
 pub const EXPORT_BY_USER: RateLimit = RateLimit::new("export_user", 10, TimeDelta::hours(1));
-/// Admits the first sync of a history of several years.
+/// Allows the first sync of a history of several years.
 pub const WALK_WRITE_BY_USER: RateLimit =
     RateLimit::new("walk_write_user", 3_000, TimeDelta::hours(1));
 
@@ -87,8 +87,8 @@ impl RateLimit {
         Ok(())
     }
 
-    /// Counts a request of `address`. One subscriber controls a whole IPv6 /64, so it counts as one.
-    pub async fn count_address(&self, state: &AppState, address: IpAddr) -> ApiResult<()> {
+    /// An IPv6 /64 counts as one `address`, because one subscriber controls all of it.
+    pub async fn count_address_request(&self, state: &AppState, address: IpAddr) -> ApiResult<()> {
         const PREFIX_MASK: Ipv6Addr = Ipv6Addr::from_bits(u128::MAX << 64);
 
         let network = match address.to_canonical() {

@@ -5,8 +5,9 @@ use std::net::IpAddr;
 use sea_orm::prelude::*;
 use sea_orm::{DatabaseTransaction, Set, TransactionTrait};
 
-use super::accounts::{find_user_by_email, get_user, load_profile, lock_user};
+use super::profiles::load_profile;
 use super::rate_limits::{LOGIN_BY_ADDRESS, LOGIN_BY_EMAIL};
+use super::users::{find_user_by_email, get_user, lock_user};
 use crate::domain::account::parse_email;
 use crate::entities::{session, user};
 use crate::error::{ApiError, ApiResult};
@@ -19,7 +20,9 @@ pub async fn log_in(
     request: LoginRequest,
 ) -> ApiResult<AuthResponse> {
     let email = parse_email(&request.email).map_err(|_| ApiError::InvalidCredentials)?;
-    LOGIN_BY_ADDRESS.count_address(state, address).await?;
+    LOGIN_BY_ADDRESS
+        .count_address_request(state, address)
+        .await?;
     LOGIN_BY_EMAIL.count_request(state, &email).await?;
 
     let hasher = &state.password_hasher;
@@ -37,7 +40,7 @@ pub async fn log_in(
     LOGIN_BY_EMAIL.reset_count(state, &email).await?;
 
     let transaction = state.database.begin().await?;
-    // A password reset during the verification must not be outlived by this session.
+    // The password may have been reset during the verification.
     if lock_user(&transaction, user.id).await?.password_hash != user.password_hash {
         return Err(ApiError::InvalidCredentials);
     }

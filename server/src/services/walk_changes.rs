@@ -11,7 +11,7 @@ use crate::schemas::walk::WalkChanges;
 use crate::state::AppState;
 
 const MAX_PAGE_CHANGES: usize = 100;
-/// A page ends with the walk that reaches this total, about 200 KB, so that it loads on a weak signal.
+/// A page ends with the walk that reaches this total, about 200 KB, to suit a slow connection.
 const TARGET_PAGE_COORDINATES: i32 = 50_000;
 
 enum Change {

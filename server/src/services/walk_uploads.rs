@@ -4,10 +4,10 @@ use chrono::{DateTime, Utc};
 use sea_orm::prelude::*;
 use sea_orm::{DatabaseTransaction, IntoActiveModel, Set, TransactionTrait};
 
-use super::accounts::lock_user;
 use super::community::publishing::apply_sharing;
 use super::rate_limits::WALK_WRITE_BY_USER;
 use super::scoring::rescore_walks;
+use super::users::lock_user;
 use super::walks::{find_walk, load_walk};
 use crate::domain::scoring::is_qualifying;
 use crate::domain::walk::{WalkStatistics, calculate_statistics, normalize_upload};
@@ -40,7 +40,7 @@ pub async fn upsert_walk(
     let walk = match stored_walk {
         None => insert_walk(&transaction, user.id, local_id, upload, statistics, now).await?,
         Some(walk) if !is_stale => update_walk(&transaction, walk, upload, now).await?,
-        // A stale phone or a slow clock must still be able to withdraw a route.
+        // `shared: false` applies despite an older `updated_at`, which a slow clock can cause.
         Some(walk) if upload.shared == Some(false) => unshare_walk(&transaction, walk).await?,
         Some(walk) => walk,
     };
@@ -110,7 +110,7 @@ async fn update_walk(
     let mut share_request_times = walk.share_request_times.clone();
     let mut changes = walk.into_active_model();
     match upload.shared {
-        // A retry is ignored, because another phone may have withdrawn the route in between.
+        // A retry is ignored, because another phone may have unshared the walk in between.
         Some(true) if !share_request_times.contains(&upload.updated_at) => {
             share_request_times.insert(0, upload.updated_at);
             share_request_times.truncate(MAX_SHARE_REQUEST_TIMES);

@@ -1,13 +1,8 @@
-//! Reading and deleting a user's walks.
+//! Reading a user's walks.
 
 use sea_orm::prelude::*;
-use sea_orm::{
-    DatabaseTransaction, ExprTrait, LoaderTrait, QueryOrder, SelectExt, Set, TransactionTrait,
-};
+use sea_orm::{DatabaseTransaction, LoaderTrait, QueryOrder, SelectExt};
 
-use super::accounts::lock_user;
-use super::rate_limits::WALK_WRITE_BY_USER;
-use super::scoring::rescore_walks;
 use crate::clients::database::begin_snapshot;
 use crate::entities::{marker, segment, walk, walk_tombstone};
 use crate::error::{ApiError, ApiResult};
@@ -62,61 +57,4 @@ pub async fn load_walk_contents(
         .zip(markers)
         .map(|((walk, segments), markers)| Ok(Walk::new(walk, segments, markers)?))
         .collect()
-}
-
-/// Deletes the walk whose `id` or `local_id` is `id`, and leaves a tombstone.
-pub async fn delete_walk(state: &AppState, user_id: Uuid, id: Uuid) -> ApiResult<()> {
-    WALK_WRITE_BY_USER.count_request(state, user_id).await?;
-
-    let transaction = state.database.begin().await?;
-    lock_user(&transaction, user_id).await?;
-    let matching_walks = walk::Entity::find()
-        .filter(walk::Column::Id.eq(id).or(walk::Column::LocalId.eq(id)))
-        .all(&transaction)
-        .await?;
-    if let Some(walk) = matching_walks.iter().find(|walk| walk.user_id == user_id) {
-        insert_tombstone(&transaction, user_id, walk.local_id, Some(walk.id)).await?;
-        walk::Entity::delete_by_id(walk.id)
-            .exec(&transaction)
-            .await?;
-        rescore_walks(&transaction, user_id, walk.local_date).await?;
-    } else if !has_tombstone(&transaction, user_id, id).await? {
-        if !matching_walks.is_empty() {
-            return Err(ApiError::NotFound);
-        }
-        // The upload of this walk may still be in flight.
-        insert_tombstone(&transaction, user_id, id, None).await?;
-    }
-    Ok(transaction.commit().await?)
-}
-
-async fn has_tombstone(
-    transaction: &DatabaseTransaction,
-    user_id: Uuid,
-    id: Uuid,
-) -> Result<bool, DbErr> {
-    use walk_tombstone::Column;
-
-    walk_tombstone::Entity::find()
-        .filter(Column::UserId.eq(user_id))
-        .filter(Column::WalkId.eq(id).or(Column::LocalId.eq(id)))
-        .exists(transaction)
-        .await
-}
-
-async fn insert_tombstone(
-    transaction: &DatabaseTransaction,
-    user_id: Uuid,
-    local_id: Uuid,
-    walk_id: Option<Uuid>,
-) -> Result<(), DbErr> {
-    walk_tombstone::ActiveModel {
-        user_id: Set(user_id),
-        local_id: Set(local_id),
-        walk_id: Set(walk_id),
-        ..Default::default()
-    }
-    .insert(transaction)
-    .await?;
-    Ok(())
 }

@@ -14,7 +14,7 @@ use sea_orm::{DatabaseTransaction, TransactionTrait};
 use serde_json::json;
 use tokio_tungstenite::tungstenite::Message;
 use turas_server::schemas::walk::Walk;
-use turas_server::services::accounts::lock_user;
+use turas_server::services::users::lock_user;
 
 use crate::support::{
     PASSWORD, START_TIME, ServerProcess, TcpProxy, TestApp, TestDatabase, TestUser, WalkBuilder,

@@ -17,7 +17,11 @@ const PEER_ADDRESS: &str = "127.0.0.1";
 async fn exhaust_limit(app: &TestApp, limit: &RateLimit, address: &str) -> usize {
     let address: IpAddr = address.parse().unwrap();
     let mut request_count = 0;
-    while limit.count_address(&app.state, address).await.is_ok() {
+    while limit
+        .count_address_request(&app.state, address)
+        .await
+        .is_ok()
+    {
         request_count += 1;
     }
     request_count

@@ -1,21 +1,15 @@
-//! Validation of an uploaded walk, and the statistics derived from its segments.
+//! The statistics derived from a walk's segments, and their limits.
 
-use std::collections::HashSet;
-
-use chrono::{DateTime, NaiveDate, SubsecRound, TimeDelta, Utc};
+use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use chrono_tz::Tz;
 
-use super::geometry::{calculate_length_m, decode_polyline};
-use super::validation::{InvalidValue, check_timestamp, parse_free_text};
-use crate::schemas::walk::{PrayerMarker, WalkSegment, WalkUpload};
+use crate::domain::geometry::{calculate_length_m, decode_polyline};
+use crate::domain::validation::check_timestamp;
+use crate::schemas::walk::WalkSegment;
 
 const MAX_SEGMENTS: usize = 500;
 const MAX_POLYLINES: usize = 2_000;
 const MAX_COORDINATES: usize = 50_000;
-const MAX_MARKERS: usize = 200;
-const MAX_FOCUS_LENGTH: usize = 80;
-const MAX_NOTE_LENGTH: usize = 500;
-const MAX_MARKER_TEXT_LENGTH: usize = 200;
 
 const MAX_SPAN: TimeDelta = TimeDelta::hours(12);
 const SPAN_TOLERANCE: TimeDelta = TimeDelta::minutes(1);
@@ -52,55 +46,6 @@ pub struct WalkStatistics {
     pub moving_seconds: i32,
     pub distance_m: i32,
     pub coordinate_count: i32,
-}
-
-/// Validates every field of `upload` except `segments`, and returns them as they are stored.
-pub fn normalize_upload(upload: WalkUpload) -> Result<WalkUpload, InvalidValue> {
-    check_timestamp("updated_at", upload.updated_at)?;
-    Ok(WalkUpload {
-        focus: parse_free_text("focus", upload.focus, MAX_FOCUS_LENGTH)?,
-        note: parse_free_text("note", upload.note, MAX_NOTE_LENGTH)?,
-        markers: upload.markers.map(normalize_markers).transpose()?,
-        // A retry must compare equal to the stored value, and PostgreSQL keeps microseconds.
-        updated_at: upload.updated_at.trunc_subsecs(6),
-        ..upload
-    })
-}
-
-fn normalize_markers(markers: Vec<PrayerMarker>) -> Result<Vec<PrayerMarker>, InvalidValue> {
-    let marker_count = markers.len();
-    if marker_count > MAX_MARKERS {
-        let requirement = format!("must have at most {MAX_MARKERS} items, got {marker_count}");
-        return Err(InvalidValue::new("markers", requirement));
-    }
-    let ids: HashSet<_> = markers.iter().map(|marker| marker.id).collect();
-    if ids.len() < marker_count {
-        return Err(InvalidValue::new(
-            "markers.id",
-            "must be unique within the walk",
-        ));
-    }
-    markers.into_iter().map(normalize_marker).collect()
-}
-
-fn normalize_marker(marker: PrayerMarker) -> Result<PrayerMarker, InvalidValue> {
-    if marker.lat.abs() > 90.0 {
-        return Err(InvalidValue::new(
-            "markers.lat",
-            "must be between -90 and 90",
-        ));
-    }
-    if marker.lng.abs() > 180.0 {
-        return Err(InvalidValue::new(
-            "markers.lng",
-            "must be between -180 and 180",
-        ));
-    }
-    check_timestamp("markers.created_at", marker.created_at)?;
-    Ok(PrayerMarker {
-        text: parse_free_text("markers.text", marker.text, MAX_MARKER_TEXT_LENGTH)?,
-        ..marker
-    })
 }
 
 /// Derives the statistics of `segments`, or rejects them if no walk could have produced them.
@@ -168,7 +113,7 @@ fn find_time_range(
     Ok((started_at, ended_at))
 }
 
-/// Returns the distance in metres and the number of coordinates.
+/// Returns the distance in meters and the number of coordinates.
 fn measure_route(segments: &[WalkSegment]) -> Result<(f64, usize), InvalidWalk> {
     let polylines = segments.iter().flat_map(|segment| &segment.polylines);
     check_count("polylines", polylines.clone().count(), MAX_POLYLINES)?;

@@ -1,22 +1,11 @@
-//! Session tokens, keyed hashes and password hashes.
-
-use std::sync::Arc;
-
-use argon2::Argon2;
-use argon2::password_hash::phc::PasswordHash;
-use argon2::password_hash::{PasswordHasher as _, PasswordVerifier};
 use chrono::{TimeDelta, Utc};
 use hmac::{Hmac, KeyInit, Mac};
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use serde::{Deserialize, Serialize};
 use sha2::Sha256;
-use tokio::sync::Semaphore;
-use unicode_normalization::UnicodeNormalization;
 use uuid::Uuid;
 
 pub const SESSION_LIFETIME: TimeDelta = TimeDelta::days(730);
-/// Each Argon2 computation occupies a thread and 19 MiB.
-const MAX_CONCURRENT_HASHES: usize = 2;
 
 #[derive(Serialize, Deserialize)]
 pub struct Claims {
@@ -27,6 +16,7 @@ pub struct Claims {
     exp: i64,
 }
 
+/// Signs session tokens and computes keyed hashes with `JWT_SECRET`.
 pub struct Signer {
     encoding_key: EncodingKey,
     decoding_key: DecodingKey,
@@ -69,52 +59,4 @@ impl Signer {
         let mac = self.mac.clone().chain_update(format!("{purpose}:{value}"));
         mac.finalize().into_bytes().to_vec()
     }
-}
-
-#[derive(Clone)]
-pub struct PasswordHasher {
-    semaphore: Arc<Semaphore>,
-}
-
-impl Default for PasswordHasher {
-    fn default() -> Self {
-        Self {
-            semaphore: Arc::new(Semaphore::new(MAX_CONCURRENT_HASHES)),
-        }
-    }
-}
-
-impl PasswordHasher {
-    pub async fn hash_password(&self, password: &str) -> anyhow::Result<String> {
-        let password = normalize_password(password);
-        let hash = self
-            .run_blocking(move || Argon2::default().hash_password(&password))
-            .await??;
-        Ok(hash.to_string())
-    }
-
-    pub async fn verify_password(&self, password: &str, hash: &str) -> anyhow::Result<bool> {
-        let password = normalize_password(password);
-        let hash = PasswordHash::new(hash)?;
-        self.run_blocking(move || Argon2::default().verify_password(&password, &hash).is_ok())
-            .await
-    }
-
-    async fn run_blocking<T: Send + 'static>(
-        &self,
-        compute: impl FnOnce() -> T + Send + 'static,
-    ) -> anyhow::Result<T> {
-        // The task owns the permit because it keeps running when the request is cancelled.
-        let permit = self.semaphore.clone().acquire_owned().await?;
-        let task = tokio::task::spawn_blocking(move || {
-            let _permit = permit;
-            compute()
-        });
-        Ok(task.await?)
-    }
-}
-
-/// Keyboards differ in whether an accent is a separate code point.
-fn normalize_password(password: &str) -> Vec<u8> {
-    password.nfc().collect::<String>().into_bytes()
 }

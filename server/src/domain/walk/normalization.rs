@@ -1,0 +1,62 @@
+//! Validation and normalization of a walk's editable fields.
+
+use std::collections::HashSet;
+
+use chrono::SubsecRound;
+
+use crate::domain::validation::{InvalidValue, check_timestamp, parse_free_text};
+use crate::schemas::walk::{PrayerMarker, WalkUpload};
+
+const MAX_MARKERS: usize = 200;
+const MAX_FOCUS_LENGTH: usize = 80;
+const MAX_NOTE_LENGTH: usize = 500;
+const MAX_MARKER_TEXT_LENGTH: usize = 200;
+
+/// Validates every field of `upload` except `segments`, and returns them as they are stored.
+pub fn normalize_upload(upload: WalkUpload) -> Result<WalkUpload, InvalidValue> {
+    check_timestamp("updated_at", upload.updated_at)?;
+    Ok(WalkUpload {
+        focus: parse_free_text("focus", upload.focus, MAX_FOCUS_LENGTH)?,
+        note: parse_free_text("note", upload.note, MAX_NOTE_LENGTH)?,
+        markers: upload.markers.map(normalize_markers).transpose()?,
+        // A retry must compare equal to the stored value, and PostgreSQL keeps microseconds.
+        updated_at: upload.updated_at.trunc_subsecs(6),
+        ..upload
+    })
+}
+
+fn normalize_markers(markers: Vec<PrayerMarker>) -> Result<Vec<PrayerMarker>, InvalidValue> {
+    let marker_count = markers.len();
+    if marker_count > MAX_MARKERS {
+        let requirement = format!("must have at most {MAX_MARKERS} items, got {marker_count}");
+        return Err(InvalidValue::new("markers", requirement));
+    }
+    let ids: HashSet<_> = markers.iter().map(|marker| marker.id).collect();
+    if ids.len() < marker_count {
+        return Err(InvalidValue::new(
+            "markers.id",
+            "must be unique within the walk",
+        ));
+    }
+    markers.into_iter().map(normalize_marker).collect()
+}
+
+fn normalize_marker(marker: PrayerMarker) -> Result<PrayerMarker, InvalidValue> {
+    if marker.lat.abs() > 90.0 {
+        return Err(InvalidValue::new(
+            "markers.lat",
+            "must be between -90 and 90",
+        ));
+    }
+    if marker.lng.abs() > 180.0 {
+        return Err(InvalidValue::new(
+            "markers.lng",
+            "must be between -180 and 180",
+        ));
+    }
+    check_timestamp("markers.created_at", marker.created_at)?;
+    Ok(PrayerMarker {
+        text: parse_free_text("markers.text", marker.text, MAX_MARKER_TEXT_LENGTH)?,
+        ..marker
+    })
+}

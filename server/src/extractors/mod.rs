@@ -1,0 +1,9 @@
+//! Request extractors whose rejection type is `ApiError`.
+
+mod authenticated_user;
+mod client_address;
+mod input;
+
+pub use self::authenticated_user::AuthenticatedUser;
+pub use self::client_address::ClientAddress;
+pub use self::input::{Json, Path, Query};

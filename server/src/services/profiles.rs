@@ -1,0 +1,82 @@
+//! The display name, privacy settings and total points of a user.
+
+use sea_orm::prelude::*;
+use sea_orm::{IntoActiveModel, QuerySelect, Set, TransactionTrait};
+
+use super::community::publishing::apply_privacy_settings;
+use super::rate_limits::PROFILE_UPDATE_BY_USER;
+use super::users::{get_user, lock_user};
+use crate::domain::account::parse_display_name;
+use crate::domain::privacy_settings::PrivacySettings;
+use crate::entities::user::{self, RouteVisibility};
+use crate::entities::walk;
+use crate::error::ApiResult;
+use crate::schemas::account::{Profile, ProfileUpdate};
+use crate::state::AppState;
+
+pub async fn get_profile(state: &AppState, user_id: Uuid) -> ApiResult<Profile> {
+    let user = get_user(&state.database, user_id).await?;
+    Ok(load_profile(&state.database, user).await?)
+}
+
+pub async fn update_profile(
+    state: &AppState,
+    user_id: Uuid,
+    update: ProfileUpdate,
+) -> ApiResult<Profile> {
+    let display_name = update
+        .display_name
+        .as_deref()
+        .map(parse_display_name)
+        .transpose()?;
+    // An update can rebuild all of the user's public routes. A change to Private is never limited.
+    if update.route_visibility != Some(RouteVisibility::Private) {
+        PROFILE_UPDATE_BY_USER.count_request(state, user_id).await?;
+    }
+
+    let transaction = state.database.begin().await?;
+    let previous_user = lock_user(&transaction, user_id).await?;
+    let mut changes = previous_user.clone().into_active_model();
+    if let Some(display_name) = display_name {
+        changes.display_name = Set(display_name);
+    }
+    let previous_settings = PrivacySettings {
+        route_visibility: previous_user.route_visibility,
+        trim_ends: previous_user.trim_ends,
+        version: previous_user.privacy_version,
+    };
+    let settings = previous_settings.apply_update(&update);
+    if settings != previous_settings {
+        changes.route_visibility = Set(settings.route_visibility);
+        changes.trim_ends = Set(settings.trim_ends);
+        changes.privacy_version = Set(settings.version);
+    }
+    let user = changes.update(&transaction).await?;
+    apply_privacy_settings(&transaction, &previous_user, &user, state.now()).await?;
+    let profile = load_profile(&transaction, user).await?;
+    transaction.commit().await?;
+    Ok(profile)
+}
+
+pub async fn load_profile(
+    database: &impl ConnectionTrait,
+    user: user::Model,
+) -> Result<Profile, DbErr> {
+    let total_points = walk::Entity::find()
+        .select_only()
+        .expr(walk::Column::Points.sum())
+        .filter(walk::Column::UserId.eq(user.id))
+        .into_tuple::<Option<i64>>()
+        .one(database)
+        .await?;
+    Ok(Profile {
+        id: user.id,
+        email: user.email,
+        display_name: user.display_name,
+        route_visibility: user.route_visibility,
+        trim_ends: user.trim_ends,
+        privacy_version: user.privacy_version,
+        total_points: total_points.flatten().unwrap_or(0) as i32,
+        created_at: user.created_at,
+    })
+}
