@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildFinishedWalk, buildMarker } from '../support/walkBuilders';
 import {
+  advanceTimers,
   enterText,
   pressButton,
   pressControl,
@@ -61,6 +62,24 @@ test('saves a typed note when another tab opens', async () => {
   await enterText('Note', 'High tide');
 
   await pressControl('tab', 'Walk');
+
+  expect(getSavedWalk().note).toBe('High tide');
+});
+
+test('saves text that is typed during a slow write', async () => {
+  const { walkHistory, getSavedWalk } = await renderDetail();
+  const { editWalk } = walkHistory;
+  jest
+    .spyOn(walkHistory, 'editWalk')
+    .mockImplementationOnce(async (...args) => {
+      await new Promise<void>(resolve => setTimeout(resolve, 1000));
+      await editWalk(...args);
+    });
+  await enterText('Note', 'High');
+  await pressButton('Save changes');
+
+  await enterText('Note', 'High tide');
+  await advanceTimers(1000);
 
   expect(getSavedWalk().note).toBe('High tide');
 });

@@ -6,7 +6,7 @@ import { decodePolyline } from '../domain/polyline';
 import type { Coordinate } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
 import { useSession } from './useSession';
-import { useStore } from './useStore';
+import { useStore, useStoreSelector } from './useStore';
 
 export interface PublicRouteView {
   status: PublicRouteStatus | 'queued' | 'loading' | 'offline' | 'error';
@@ -17,9 +17,10 @@ export interface PublicRouteView {
 
 /** Returns the part of `walk` that the server publishes, or null when it cannot be public. */
 export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
-  const { api, services } = useRuntime();
+  const { api, services, syncQueue } = useRuntime();
   const session = useSession();
   const isOnline = useStore(services.isOnline);
+  const isSyncing = useStoreSelector(syncQueue, state => state.isSyncing);
   const isProfilePublic =
     session.profile !== null && session.profile.route_visibility !== 'private';
   const isSynced =
@@ -49,7 +50,7 @@ export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
   );
 
   // After unsharing or going Private, a route stays public until the change reaches the server.
-  const isChangeDelayed = !isSynced && !canReachServer;
+  const isChangeDelayed = !isSynced && !isSyncing;
   const mayBePublic = isChangeDelayed
     ? isProfilePublic || walk.isShared
     : isProfilePublic && walk.isShared;

@@ -55,6 +55,10 @@ export function useWalkTextForm(walk: SavedWalk): WalkTextForm {
       showToast(getErrorMessage(error));
       return false;
     }
+    // A write can wait behind a download, and text typed meanwhile must be saved too.
+    if (getValues('focus') !== focus || getValues('note') !== note) {
+      return saveText();
+    }
     reset({ focus, note }, { keepDirtyValues: false });
     showToast(t('history.detail.saved'));
     return true;

@@ -6,7 +6,7 @@ import type {
   RouteVisibility,
 } from '../../api/generated';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useAction } from '../../hooks/useAction';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSession } from '../../hooks/useSession';
 import { useStoreSelector } from '../../hooks/useStore';
 import { Banner } from '../common/Banner';
@@ -30,7 +30,7 @@ export function VisibilitySection({
   const { session, syncQueue } = useRuntime();
   const sessionState = useSession();
   const isSyncing = useStoreSelector(syncQueue, state => state.isSyncing);
-  const updateAction = useAction(session.updateProfile);
+  const showError = useErrorToast();
   const [confirmation, setConfirmation] = useState<
     keyof typeof REVEALING_UPDATES | null
   >(null);
@@ -46,13 +46,13 @@ export function VisibilitySection({
     ) {
       setConfirmation('confirmName');
     } else {
-      void updateAction.run({ route_visibility: visibility });
+      session.updateProfile({ route_visibility: visibility }).catch(showError);
     }
   }
 
   function setTrimming(isEnabled: boolean): void {
     if (isEnabled) {
-      void updateAction.run({ trim_ends: true });
+      session.updateProfile({ trim_ends: true }).catch(showError);
     } else {
       setConfirmation('confirmFullRoutes');
     }
