@@ -1,6 +1,7 @@
-import { createShapeBuilder, getRouteId } from '../../src/community/mapShapes';
+import { createShapeBuilder } from '../../src/community/mapShapes';
 import { encodePolyline } from '../../src/domain/polyline';
 import { MAX_MAP_AREAS, MAX_MAP_LINES } from '../../src/services/map';
+import { getRouteId } from '../../src/utils/lineId';
 import { GALWAY, moveNorth } from '../support/walkBuilders';
 
 function buildPolyline(lengthM: number) {

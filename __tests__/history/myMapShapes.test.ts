@@ -43,28 +43,37 @@ test('draws every walk in the viewport and no other', async () => {
   expect([...lines.keys()]).toEqual([walks[0].localId, walks[1].localId]);
 });
 
-test('bounds the shapes of 2,000 walks', async () => {
-  const viewport = createViewport(50_000);
-
-  const lines = await selectOutlineLines(scatteredWalks, viewport);
+test('limits the lines of 2,000 walks', async () => {
+  const lines = await selectOutlineLines(
+    scatteredWalks,
+    createViewport(50_000),
+  );
 
   expect(lines.size).toBeLessThanOrEqual(MAX_MAP_LINES);
-  expect(selectMarkerPins(scatteredWalks, viewport).length).toBeLessThanOrEqual(
-    MAX_MAP_PINS,
-  );
 });
 
-test('keeps the only walk of an area behind 2,000 newer walks', async () => {
+test('limits the pins of 2,000 walks', () => {
+  const pins = selectMarkerPins(scatteredWalks, createViewport(50_000));
+
+  expect(pins.length).toBeLessThanOrEqual(MAX_MAP_PINS);
+});
+
+describe('the only walk of an area, older than 2,000 others', () => {
   const oldestWalk = buildWalkAt(-30_000, -30_000);
   const walks = [...scatteredWalks, oldestWalk];
   const viewport = createViewport(50_000);
 
-  const lines = await selectOutlineLines(walks, viewport);
+  test('keeps its line', async () => {
+    const lines = await selectOutlineLines(walks, viewport);
 
-  expect(lines.has(oldestWalk.localId)).toBe(true);
-  expect(selectMarkerPins(walks, viewport).map(pin => pin.id)).toContain(
-    oldestWalk.markers[0].id,
-  );
+    expect(lines.has(oldestWalk.localId)).toBe(true);
+  });
+
+  test('keeps its pin', () => {
+    expect(selectMarkerPins(walks, viewport).map(pin => pin.id)).toContain(
+      oldestWalk.markers[0].id,
+    );
+  });
 });
 
 test('keeps a street walked once beside a street walked 2,000 times', async () => {

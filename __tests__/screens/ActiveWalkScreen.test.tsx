@@ -92,6 +92,38 @@ describe('camera', () => {
   });
 });
 
+describe('position pulse', () => {
+  test('shows while the camera follows an active walk', async () => {
+    await renderAfterOneMinute();
+
+    expect(screen.getByTestId('position-pulse')).toBeOnTheScreen();
+  });
+
+  test('stops while paused', async () => {
+    await renderAfterOneMinute();
+
+    await pressButton('Pause');
+
+    expect(screen.queryByTestId('position-pulse')).toBeNull();
+  });
+
+  test('stops in the background', async () => {
+    const { services } = await renderAfterOneMinute();
+
+    await setForeground(services, false);
+
+    expect(screen.queryByTestId('position-pulse')).toBeNull();
+  });
+
+  test('stops after a pan', async () => {
+    const { getMapProps } = await renderAfterOneMinute();
+
+    act(() => getMapProps().onUserPan!());
+
+    expect(screen.queryByTestId('position-pulse')).toBeNull();
+  });
+});
+
 describe('notices', () => {
   test('says that it is searching before the first fix', async () => {
     await renderActiveWalk();

@@ -1,4 +1,5 @@
 import { act, configure, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   startMockServer,
   type MockServer,
@@ -102,6 +103,17 @@ test('passes identical lines to the map when a pan returns the same routes', asy
   const lines = getMapProps().lines!;
   expect(lines).not.toHaveLength(0);
   expect(lines.filter(line => !previousLines.includes(line))).toEqual([]);
+});
+
+test('announces each route that the next-route button selects', async () => {
+  await renderCommunityMap();
+
+  await pressButton('Select the next route');
+  await pressButton('Select the next route');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/, route 2 of \d+$/),
+  );
 });
 
 test('centres on a town that is chosen in its county', async () => {

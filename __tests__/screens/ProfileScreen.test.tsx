@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 async function renderProfile() {
   const app = await renderApp();
   await app.user.press(screen.getByRole('tab', { name: 'Profile' }));
   return app;
 }
-
-beforeEach(() => {
-  jest.useFakeTimers();
-});
 
 test('shows totals in miles once miles are selected', async () => {
   const { user } = await renderProfile();

@@ -20,11 +20,22 @@ function renderAfterTodaysWalk() {
   });
 }
 
-test('shows today’s total and the streak', async () => {
+test('shows today’s total', async () => {
   await renderAfterTodaysWalk();
 
   expect(screen.getByText('2.4 km')).toBeOnTheScreen();
+});
+
+test('shows the streak', async () => {
+  await renderAfterTodaysWalk();
+
   expect(screen.getByLabelText('Current streak: 1 day')).toBeOnTheScreen();
+});
+
+test('shows no streak of 0 days', async () => {
+  await renderApp();
+
+  expect(screen.queryByLabelText(/Current streak/)).toBeNull();
 });
 
 test('starts a new day at midnight', async () => {

@@ -7,6 +7,7 @@ import {
   type MapLine,
 } from '../services/map';
 import type { Coordinate } from '../types/geo';
+import { createLineId } from '../utils/lineId';
 
 type EncodedShape<Shape> = Omit<Shape, 'coordinates'> & { polyline: string };
 
@@ -39,10 +40,6 @@ function createShapeDecoder<Encoded extends { polyline: string }>(): (
   };
 }
 
-export function getRouteId(lineId: string): string {
-  return lineId.split('/')[0];
-}
-
 /** Above the limit, the last polylines of split routes are dropped before any whole route. */
 function listRouteLines(
   routes: readonly CommunityRoute[],
@@ -55,7 +52,7 @@ function listRouteLines(
     .sort((first, second) => first.index - second.index)
     .slice(0, MAX_MAP_LINES)
     .map(({ routeId, polyline, index }) => ({
-      id: `${routeId}/${index}`,
+      id: createLineId(routeId, index),
       variant: routeId === selectedRouteId ? 'selected' : 'community',
       polyline,
     }));

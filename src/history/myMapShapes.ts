@@ -7,8 +7,9 @@ import { decodePolyline } from '../domain/polyline';
 import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
 import type { Bounds, Coordinate } from '../types/geo';
 import type { PrayerMarker, SavedWalk } from '../types/walk';
+import { getRouteId } from '../utils/lineId';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { createCoverageSelector } from './coverageSelector';
-import { memoizeByIdentity } from './memoizeByIdentity';
 import { createMarkerPin, createRouteLines } from './walkShapes';
 
 /** Below `MAX_MAP_LINES`, because a full route can have more lines than its outline. */
@@ -36,10 +37,6 @@ const getThinLine = memoizeByIdentity((line: MapLine): MapLine => ({
   variant: 'community',
 }));
 const getMarkerPin = memoizeByIdentity(createMarkerPin);
-
-export function getLineWalkId(lineId: string): string {
-  return lineId.split('/')[0];
-}
 
 export function hasMapShapes(walk: SavedWalk): boolean {
   return walk.outline.length > 0 || walk.markers.length > 0;
@@ -77,7 +74,7 @@ export function calculateLocalBounds(walks: readonly SavedWalk[]): Bounds {
 function groupByWalk(lines: readonly MapLine[]): LinesByWalk {
   const linesByWalk = new Map<string, MapLine[]>();
   for (const line of lines) {
-    const localId = getLineWalkId(line.id);
+    const localId = getRouteId(line.id);
     linesByWalk.set(localId, [...(linesByWalk.get(localId) ?? []), line]);
   }
   return linesByWalk;
@@ -138,7 +135,7 @@ export function styleLines(
     lines.length > MAX_THICK_LINE_COUNT &&
     viewport.north - viewport.south <= MAX_THIN_LINE_LATITUDE_SPAN;
   return lines.map(line => {
-    if (getLineWalkId(line.id) === selectedWalkId) {
+    if (getRouteId(line.id) === selectedWalkId) {
       return { ...line, variant: 'selected' };
     }
     return isCrowded ? getThinLine(line) : line;

@@ -1,6 +1,6 @@
 import type { SavedWalk } from '../types/walk';
 import { normalizeForSearch } from '../utils/text';
-import { memoizeByIdentity } from './memoizeByIdentity';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 
 const EXCERPT_LEADING_WORD_COUNT = 3;
 

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { formatLocalDate } from '../utils/format';
 
-export interface WeekDay {
+export interface WeekDayStatus {
   date: Date;
   hasWalk: boolean;
   isToday: boolean;
@@ -26,7 +26,7 @@ export function calculateStreak(
 export function listWeekDays(
   walkDates: ReadonlySet<string>,
   today: string,
-): WeekDay[] {
+): WeekDayStatus[] {
   const monday = startOfISOWeek(parseISO(today));
   return Array.from({ length: 7 }, (_, dayIndex) => {
     const date = addDays(monday, dayIndex);

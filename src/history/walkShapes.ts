@@ -3,6 +3,7 @@ import { decodeRoute } from '../domain/segments';
 import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
 import type { Coordinate } from '../types/geo';
 import type { PrayerMarker, WalkSegment } from '../types/walk';
+import { createLineId } from '../utils/lineId';
 
 const DISPLAY_TOLERANCE_M = 2;
 /** Walk detail draws two routes: the whole walk and its public part. */
@@ -19,13 +20,13 @@ export function decodeDisplayPaths(
 
 /** Beyond `MAX_ROUTE_LINES`, the paths with the fewest points are omitted. */
 export function createRouteLines(
-  idPrefix: string,
+  routeId: string,
   paths: readonly Coordinate[][],
   variant: MapLine['variant'] = 'route',
 ): MapLine[] {
   return paths
     .map((coordinates, index) => ({
-      id: `${idPrefix}/${index}`,
+      id: createLineId(routeId, index),
       coordinates,
       variant,
     }))

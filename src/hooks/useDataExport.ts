@@ -28,10 +28,8 @@ export function useDataExport(): DataExportResult {
     queryFn: async () => (await getDataExport({ client: api })).data,
     refetchInterval: ({ state }) =>
       state.data?.status === 'pending' && POLL_INTERVAL_MS,
-    // The link expires, so a cached copy is of no use.
-    gcTime: 0,
+    // Offline, the request must fail rather than pause behind the skeleton.
     networkMode: 'always',
-    retry: false,
   });
 
   return {

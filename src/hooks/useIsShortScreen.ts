@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 700;
 
-/** Returns whether decoration must give way, at the user's text size. */
+/** Returns whether the window is too short for decoration, at the user's font scale. */
 export function useIsShortScreen(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < MIN_REGULAR_HEIGHT;

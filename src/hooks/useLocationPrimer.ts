@@ -8,7 +8,7 @@ export type PrimerStep =
   'intro' | 'background' | 'ready' | Exclude<LocationAccess, 'granted'>;
 
 export interface LocationPrimer {
-  /** Null until the first permission check has answered. */
+  /** Null until the first permission check resolves. */
   step: PrimerStep | null;
   requestLocation(): Promise<void>;
   requestBackgroundLocation(): Promise<void>;

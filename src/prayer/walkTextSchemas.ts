@@ -15,7 +15,7 @@ export type WalkTextValues = z.infer<typeof walkTextSchema>;
 export const focusSchema = walkTextSchema.pick({ focus: true });
 export const noteSchema = walkTextSchema.pick({ note: true });
 
-export const markerSchema = z.object({
+export const markerFormSchema = z.object({
   text: createTextSchema(MAX_MARKER_TEXT_LENGTH),
   isAnswered: z.boolean(),
 });

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FinishSheet } from '../components/walk/FinishSheet';
 import { MarkerSheet } from '../components/walk/MarkerSheet';
 import { OverlayWalkLayout } from '../components/walk/OverlayWalkLayout';
 import { ScrollingWalkLayout } from '../components/walk/ScrollingWalkLayout';
 import { useRuntime } from '../context/RuntimeContext';
+import { useEditedMarker } from '../hooks/useEditedMarker';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { RecordingState } from '../recording/types';
 
@@ -23,10 +24,7 @@ export function ActiveWalkScreen({
 }: ActiveWalkScreenProps): ReactElement {
   const { recorder } = useRuntime();
   const Layout = useIsLargeText() ? ScrollingWalkLayout : OverlayWalkLayout;
-  const [editedMarkerId, setEditedMarkerId] = useState<string | null>(null);
-  const editedMarker = state.markers.find(
-    marker => marker.id === editedMarkerId,
-  );
+  const [editedMarker, setEditedMarkerId] = useEditedMarker(state.markers);
 
   return (
     <>

@@ -38,6 +38,7 @@ export function ForgotPasswordScreen({
         <ResetRequestForm
           initialEmail={route.params.email}
           onSendCode={sendCode}
+          onUseExistingCode={setRecipient}
         />
       ) : (
         <ResetConfirmForm email={recipient} onSendCode={sendCode} />

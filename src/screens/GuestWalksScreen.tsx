@@ -4,6 +4,7 @@ import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { useRuntime } from '../context/RuntimeContext';
+import { useToast } from '../context/ToastContext';
 import { useAction } from '../hooks/useAction';
 import type { RootScreenProps } from '../navigation/types';
 
@@ -13,9 +14,12 @@ export function GuestWalksScreen({
 }: RootScreenProps<'GuestWalks'>): ReactElement {
   const { t } = useTranslation();
   const { walkHistory } = useRuntime();
+  const showToast = useToast();
+  const { walkCount } = route.params;
 
   const importAction = useAction(async () => {
     await walkHistory.importGuestWalks();
+    showToast(t('account.guestWalks.added', { count: walkCount }));
     navigation.goBack();
   });
 
@@ -39,7 +43,7 @@ export function GuestWalksScreen({
     >
       <StatusMessage
         icon="cloud-upload-outline"
-        title={t('account.guestWalks.title', { count: route.params.walkCount })}
+        title={t('account.guestWalks.title', { count: walkCount })}
         message={t('account.guestWalks.message')}
       />
     </Screen>

@@ -68,7 +68,7 @@ export function HistoryScreen({
           icon="walk"
           title={t('history.empty')}
           action={{
-            label: t('history.emptyAction'),
+            label: t('common.goForWalk'),
             onPress: () => navigation.navigate('Tabs', { screen: 'WalkTab' }),
           }}
         />

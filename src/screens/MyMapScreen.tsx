@@ -38,7 +38,7 @@ export function MyMapScreen({
           title={t('history.myMap.emptyTitle')}
           message={t('history.myMap.emptyMessage')}
           action={{
-            label: t('history.emptyAction'),
+            label: t('common.goForWalk'),
             onPress: () => navigation.navigate('Tabs', { screen: 'WalkTab' }),
           }}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
 import { Screen } from '../components/common/Screen';
 import { AccountInvitation } from '../components/profile/AccountInvitation';
-import { AccountSection } from '../components/profile/AccountSection';
+import { AccountActions } from '../components/profile/AccountActions';
 import { LinkSection } from '../components/profile/LinkSection';
 import { NotificationSection } from '../components/profile/NotificationSection';
 import { ProfileHeader } from '../components/profile/ProfileHeader';
@@ -27,7 +27,7 @@ export function ProfileScreen(): ReactElement {
       <NotificationSection />
       <SettingsSection />
       <LinkSection />
-      {profile && <AccountSection email={profile.email} />}
+      {profile && <AccountActions email={profile.email} />}
     </Screen>
   );
 }

@@ -12,12 +12,13 @@ import { MarkerList } from '../components/walk/MarkerList';
 import { MarkerSheet } from '../components/walk/MarkerSheet';
 import { NoteField } from '../components/walk/NoteField';
 import { PointsCard } from '../components/walk/PointsCard';
-import { RouteCard } from '../components/walk/RouteCard';
+import { WalkMapCard } from '../components/walk/WalkMapCard';
 import { ShareRow } from '../components/walk/ShareRow';
 import { SummaryNotices } from '../components/walk/SummaryNotices';
 import { useRuntime } from '../context/RuntimeContext';
 import { decodeDisplayPaths } from '../history/walkShapes';
 import { useAction } from '../hooks/useAction';
+import { useEditedMarker } from '../hooks/useEditedMarker';
 import { useProvisionalScore } from '../hooks/useProvisionalScore';
 import { useSession } from '../hooks/useSession';
 import { noteSchema } from '../prayer/walkTextSchemas';
@@ -46,15 +47,15 @@ export function SummaryScreen({
   const { walk } = state;
   const score = useProvisionalScore(walk);
   const [paths] = useState(() => decodeDisplayPaths(walk.segments));
-  const [isShareSelected, setIsShareSelected] = useState(!isReopened);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [editedMarkerId, setEditedMarkerId] = useState<string | null>(null);
-
-  const editedMarker = walk.markers.find(
-    marker => marker.id === editedMarkerId,
-  );
   const isProfilePublic =
     profile !== null && profile.route_visibility !== 'private';
+  // A profile that becomes public while Summary is open must not switch sharing on.
+  const [isShareSelected, setIsShareSelected] = useState(
+    isProfilePublic && !isReopened,
+  );
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
+
   const isShared = isShareSelected && isProfilePublic && paths.length > 0;
   const startText = formatWalkStart(walk, services.clock.getTimeMs());
 
@@ -110,7 +111,7 @@ export function SummaryScreen({
         title={t('walk.summary.title')}
       />
       <SummaryNotices state={state} />
-      <RouteCard walk={walk} paths={paths} onEditMarker={setEditedMarkerId} />
+      <WalkMapCard walk={walk} paths={paths} onEditMarker={setEditedMarkerId} />
       <PointsCard
         isAnimated
         walk={walk}

@@ -5,6 +5,12 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod/v3';
+import {
+  displayNameSchema,
+  emailSchema,
+  existingPasswordSchema,
+  newPasswordSchema,
+} from '../../account/fieldSchemas';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useEnterApp } from '../../hooks/useEnterApp';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -18,12 +24,6 @@ import { TextLink } from '../common/TextLink';
 import { ConsentField } from './ConsentField';
 import { DisplayNameField } from './DisplayNameField';
 import { EmailField } from './EmailField';
-import {
-  displayNameSchema,
-  emailSchema,
-  existingPasswordSchema,
-  newPasswordSchema,
-} from '../../account/fieldSchemas';
 import { PasswordField } from './PasswordField';
 
 const MODES: AuthMode[] = ['signIn', 'createAccount'];

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
+import { newPasswordSchema, resetCodeSchema } from '../../account/fieldSchemas';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
@@ -12,7 +13,6 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
 import { FormTextField } from '../common/FormTextField';
-import { newPasswordSchema, resetCodeSchema } from '../../account/fieldSchemas';
 import { PasswordField } from './PasswordField';
 
 const schema = z.object({ code: resetCodeSchema, password: newPasswordSchema });

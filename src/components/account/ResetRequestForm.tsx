@@ -3,23 +3,26 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
+import { emailSchema } from '../../account/fieldSchemas';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
 import { EmailField } from './EmailField';
-import { emailSchema } from '../../account/fieldSchemas';
 
 const schema = z.object({ email: emailSchema });
 
 interface ResetRequestFormProps {
   initialEmail: string;
   onSendCode(email: string): Promise<void>;
+  /** The system may end the app while the user reads the mail. */
+  onUseExistingCode(email: string): void;
 }
 
 export function ResetRequestForm({
   initialEmail,
   onSendCode,
+  onUseExistingCode,
 }: ResetRequestFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
@@ -29,6 +32,9 @@ export function ResetRequestForm({
   const submitForm = useFormSubmit(form, ({ email }) => onSendCode(email), {
     email: 'email',
   });
+  const skipRequest = form.handleSubmit(({ email }) =>
+    onUseExistingCode(email),
+  );
 
   return (
     <>
@@ -46,6 +52,11 @@ export function ResetRequestForm({
         label={t('account.reset.sendCode')}
         isLoading={form.formState.isSubmitting}
         onPress={submitForm}
+      />
+      <Button
+        variant="text"
+        label={t('account.reset.useExistingCode')}
+        onPress={skipRequest}
       />
     </>
   );

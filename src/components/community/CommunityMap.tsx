@@ -1,18 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getRouteId } from '../../community/mapShapes';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useCommunityCamera } from '../../hooks/useCommunityCamera';
 import { useCommunityRoutes } from '../../hooks/useCommunityRoutes';
 import { useCommunityShapes } from '../../hooks/useCommunityShapes';
+import { useRouteSelection } from '../../hooks/useRouteSelection';
 import { spacing } from '../../styles/theme';
 import type { Bounds, Coordinate } from '../../types/geo';
+import { getRouteId } from '../../utils/lineId';
 import { IconButton } from '../common/IconButton';
 import { CoverageCard } from './CoverageCard';
 import { MapBanner } from './MapBanner';
 import { ModerationSheet, type ModerationRequest } from './ModerationSheet';
-import { RouteCard } from './RouteCard';
+import { SelectedRouteCard } from './SelectedRouteCard';
 
 interface CommunityMapProps {
   isVisible: boolean;
@@ -30,24 +31,14 @@ export function CommunityMap({
   const { MapView } = useRuntime().services;
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const [cardHeight, setCardHeight] = useState(0);
-  const [selectedRouteId, setSelectedRouteId] = useState<string>();
   const [moderation, setModeration] = useState<ModerationRequest | null>(null);
   const { camera, freezeCamera, resetCamera } = useCommunityCamera(mapCenter);
   const result = useCommunityRoutes(bounds, isVisible);
   const data = result.snapshot?.data;
-  const { lines, areas } = useCommunityShapes(data, selectedRouteId);
-  const selectedRoute = data?.routes.find(
-    route => route.route_id === selectedRouteId,
-  );
-
-  function clearSelection(): void {
-    setSelectedRouteId(undefined);
-  }
-
-  // A route that leaves the response must not reopen its card when it returns.
-  if (selectedRouteId !== undefined && !selectedRoute) {
-    clearSelection();
-  }
+  const routes = data?.routes ?? [];
+  const { selectedRoute, selectRoute, selectNextRoute, clearSelection } =
+    useRouteSelection(routes);
+  const { lines, areas } = useCommunityShapes(data, selectedRoute?.route_id);
 
   return (
     <View aria-hidden={!isVisible} style={styles.container}>
@@ -59,7 +50,7 @@ export function CommunityMap({
         padding={{ top: topInset, bottom: cardHeight + spacing.md }}
         onBoundsChange={setBounds}
         onUserPan={freezeCamera}
-        onLinePress={lineId => setSelectedRouteId(getRouteId(lineId))}
+        onLinePress={lineId => selectRoute(getRouteId(lineId))}
         onMapPress={clearSelection}
       />
       {isVisible && (
@@ -68,15 +59,24 @@ export function CommunityMap({
             <MapBanner result={result} />
           </View>
           <View style={styles.footer}>
-            <IconButton
-              isFloating
-              icon="crosshairs-gps"
-              accessibilityLabel={t('community.map.recentre')}
-              onPress={resetCamera}
-              style={styles.recenterButton}
-            />
+            <View style={styles.buttons}>
+              {routes.length > 0 && (
+                <IconButton
+                  isFloating
+                  icon="map-marker-path"
+                  accessibilityLabel={t('community.map.nextRoute')}
+                  onPress={selectNextRoute}
+                />
+              )}
+              <IconButton
+                isFloating
+                icon="crosshairs-gps"
+                accessibilityLabel={t('community.map.recenter')}
+                onPress={resetCamera}
+              />
+            </View>
             {selectedRoute ? (
-              <RouteCard
+              <SelectedRouteCard
                 route={selectedRoute}
                 onModerate={setModeration}
                 onClose={clearSelection}
@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
-  recenterButton: { alignSelf: 'flex-end' },
+  buttons: { flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { floatingShadow, sizes, spacing } from '../../styles/theme';
 import type { Coordinate } from '../../types/geo';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { CommunityMap } from './CommunityMap';
-import { Leaderboard } from './Leaderboard';
+import { LeaderboardView } from './LeaderboardView';
 
 type CommunityView = 'map' | 'leaderboard';
 
@@ -55,7 +55,7 @@ export function CommunityViews({
             { paddingTop: contentTop },
           ]}
         >
-          <Leaderboard />
+          <LeaderboardView />
         </View>
       )}
     </View>

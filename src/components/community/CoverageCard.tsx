@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { formatArea } from '../../community/formatArea';
 import { ROUTE_WINDOW_DAYS } from '../../community/queries';
 import type { CommunityRoutesResult } from '../../hooks/useCommunityRoutes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { usePreferences } from '../../hooks/usePreferences';
 import { spacing, typography } from '../../styles/theme';
 import { formatInteger } from '../../utils/format';
@@ -19,9 +15,6 @@ import { Divider } from '../common/Divider';
 import { Skeleton } from '../common/Skeleton';
 import { Stat, StatGroup } from '../common/Stat';
 import { AcrossIrelandLink } from './AcrossIrelandLink';
-
-/** Below this window height, the full card would cover most of the map. */
-const MIN_FULL_CARD_WINDOW_HEIGHT = 700;
 
 interface CoverageCardProps extends Pick<ViewProps, 'onLayout'> {
   result: CommunityRoutesResult;
@@ -80,8 +73,7 @@ export function CoverageCard({
   onLayout,
 }: CoverageCardProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const { height } = useWindowDimensions();
-  const isCompact = isLargeText || height < MIN_FULL_CARD_WINDOW_HEIGHT;
+  const isCompact = useIsShortScreen() || isLargeText;
   const hasStats = result.snapshot !== undefined || result.failure === null;
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useSession } from '../../hooks/useSession';
 import { useStore, useStoreSelector } from '../../hooks/useStore';
+import { useWalkHistory } from '../../hooks/useWalkHistory';
 import { spacing } from '../../styles/theme';
 import { formatInteger } from '../../utils/format';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
@@ -14,21 +15,27 @@ import { ProgressBar } from '../common/ProgressBar';
 
 export function HistoryNotices(): ReactElement | null {
   const { t } = useTranslation();
-  const { walkHistory, syncQueue, services } = useRuntime();
+  const { syncQueue, services } = useRuntime();
   const isExpired = useSession().status === 'expired';
   const isOnline = useStore(services.isOnline);
-  const unreadableCount = useStoreSelector(
-    walkHistory,
-    state => state.unreadableCount,
-  );
+  const { walks, unreadableCount } = useWalkHistory();
   const progress = useStoreSelector(syncQueue, state => state.downloadProgress);
+  const queuedCount = walks.filter(walk => walk.syncState === 'queued').length;
+  const isUploadDelayed = queuedCount > 0 && !isOnline && !isExpired;
 
-  if (!isExpired && unreadableCount === 0 && progress === null) {
+  if (!isExpired && !isUploadDelayed && unreadableCount === 0 && !progress) {
     return null;
   }
   return (
     <View style={styles.notices}>
       <SessionExpiredBanner />
+      {isUploadDelayed && (
+        <Banner
+          icon="cloud-off-outline"
+          tone="primary"
+          message={t('history.queuedOffline', { count: queuedCount })}
+        />
+      )}
       {unreadableCount > 0 && (
         <Banner
           icon="file-alert-outline"

@@ -36,7 +36,7 @@ export const MonthCard = memo(
             value={formatDuration(totals.movingSeconds)}
           />
           <Stat
-            label={t('walk.stats.walks')}
+            label={t('walk.stats.walks', { count: month.walks.length })}
             value={formatInteger(month.walks.length)}
           />
           <Stat

@@ -5,7 +5,6 @@ import { useRuntime } from '../../context/RuntimeContext';
 import {
   calculateHistoryBounds,
   calculateLocalBounds,
-  getLineWalkId,
   selectMarkerPins,
   styleLines,
 } from '../../history/myMapShapes';
@@ -15,6 +14,7 @@ import { useOpenWalk } from '../../hooks/useOpenWalk';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../styles/theme';
 import type { PrayerMarker, SavedWalk } from '../../types/walk';
+import { getRouteId } from '../../utils/lineId';
 import { IconButton } from '../common/IconButton';
 import { MyMapTotals } from './MyMapTotals';
 import { WalkRow } from './WalkRow';
@@ -78,7 +78,7 @@ export function MyMap({
         pins={showsMarkers ? pins : undefined}
         padding={padding}
         onBoundsChange={setViewport}
-        onLinePress={lineId => setSelectedId(getLineWalkId(lineId))}
+        onLinePress={lineId => setSelectedId(getRouteId(lineId))}
         onPinPress={setSelectedId}
         onMapPress={() => setSelectedId(null)}
       />

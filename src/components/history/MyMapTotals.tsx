@@ -29,11 +29,11 @@ export const MyMapTotals = memo(
             )}
           />
           <Stat
-            label={t('walk.stats.walks')}
+            label={t('walk.stats.walks', { count: walks.length })}
             value={formatInteger(walks.length)}
           />
           <Stat
-            label={t('history.myMap.prayers')}
+            label={t('history.myMap.prayers', { count: markerCount })}
             value={formatInteger(markerCount)}
             color="highlight"
           />

@@ -1,11 +1,12 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { createMarkerEditor } from '../../history/createMarkerEditor';
 import { getWalkTitle } from '../../history/walkTitle';
 import { useAction } from '../../hooks/useAction';
+import { useEditedMarker } from '../../hooks/useEditedMarker';
 import { usePublicRoute } from '../../hooks/usePublicRoute';
 import { useToday } from '../../hooks/useToday';
 import { useWalkPaths } from '../../hooks/useWalkPaths';
@@ -24,7 +25,7 @@ import { MarkerList } from '../walk/MarkerList';
 import { MarkerSheet } from '../walk/MarkerSheet';
 import { NoteField } from '../walk/NoteField';
 import { PointsCard } from '../walk/PointsCard';
-import { RouteCard } from '../walk/RouteCard';
+import { WalkMapCard } from '../walk/WalkMapCard';
 import { ShareRow } from '../walk/ShareRow';
 import { PublicRouteNote } from './PublicRouteNote';
 import { SyncStateLabel } from './SyncStateLabel';
@@ -47,10 +48,7 @@ export function WalkDetail({
   const paths = useWalkPaths(walk);
   const publicRoute = usePublicRoute(walk);
   const { control, isDirty, saveText, blockedExit } = useWalkTextForm(walk);
-  const [editedMarkerId, setEditedMarkerId] = useState<string | null>(null);
-  const editedMarker = walk.markers.find(
-    marker => marker.id === editedMarkerId,
-  );
+  const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
   const shareAction = useAction((isShared: boolean) =>
     walkHistory.editWalk(walk.localId, { isShared }),
   );
@@ -71,7 +69,7 @@ export function WalkDetail({
         <SyncStateLabel syncState={walk.syncState} />
       </View>
       <WalkDetailNotices walk={walk} />
-      <RouteCard
+      <WalkMapCard
         walk={walk}
         paths={paths}
         publicPaths={publicRoute?.paths}

@@ -35,5 +35,5 @@ export function getLineStyle(
 }
 
 export function getAreaColor(intensity: number, colors: Colors): string {
-  return addAlpha(colors.brandTeal, 0.2 + 0.4 * intensity);
+  return addAlpha(colors.primary, 0.06 + 0.4 * intensity);
 }

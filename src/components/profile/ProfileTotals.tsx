@@ -21,12 +21,15 @@ export function ProfileTotals(): ReactElement {
     <Card>
       <StatGroup>
         <Stat
-          label={t('profile.distance')}
+          label={t('walk.stats.distance')}
           value={formatDistance(totals.distanceM, distanceUnit, 1)}
         />
-        <Stat label={t('profile.walks')} value={formatInteger(walks.length)} />
         <Stat
-          label={t('profile.points')}
+          label={t('walk.stats.walks', { count: walks.length })}
+          value={formatInteger(walks.length)}
+        />
+        <Stat
+          label={t('walk.stats.points')}
           value={formatInteger(totals.points)}
           color="highlight"
         />

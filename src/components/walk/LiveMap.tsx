@@ -1,21 +1,24 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { IRELAND_BOUNDS } from '../../community/mapCamera';
 import { useRuntime } from '../../context/RuntimeContext';
 import { createMarkerPin } from '../../history/walkShapes';
+import { useStore } from '../../hooks/useStore';
 import type { RecordingState } from '../../recording/types';
 import type { MapCamera, MapPin } from '../../services/map';
 import { sizes, spacing } from '../../styles/theme';
 import type { Coordinate } from '../../types/geo';
 import { IconButton } from '../common/IconButton';
 import { AddMarkerButton } from './AddMarkerButton';
+import { PositionPulse } from './PositionPulse';
 
 const FOLLOW_ZOOM = 15;
 
 interface LiveMapProps extends Pick<
   RecordingState,
-  'position' | 'routeLines' | 'markers'
+  'status' | 'position' | 'routeLines' | 'markers'
 > {
   /** The heights that floating cards cover. */
   topInset?: number;
@@ -33,6 +36,7 @@ function usePin(variant: MapPin['variant'], coordinate?: Coordinate): MapPin[] {
 /** The camera follows the position until the user pans. */
 export const LiveMap = memo(
   ({
+    status,
     position,
     routeLines,
     markers,
@@ -41,7 +45,9 @@ export const LiveMap = memo(
     onEditMarker,
   }: LiveMapProps): ReactElement => {
     const { t } = useTranslation();
-    const { MapView } = useRuntime().services;
+    const { services } = useRuntime();
+    const isForeground = useStore(services.isForeground);
+    const isMotionReduced = useReducedMotion();
     const lastPosition = position ?? routeLines.at(-1)?.coordinates.at(-1);
     // The map moves only when the camera's identity changes.
     const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
@@ -53,6 +59,9 @@ export const LiveMap = memo(
           : { type: 'bounds', bounds: IRELAND_BOUNDS }),
       [frozenCamera, lastPosition],
     );
+    const isFollowing = position !== null && frozenCamera === null;
+    const showsPulse =
+      isFollowing && status === 'active' && isForeground && !isMotionReduced;
 
     const startPin = usePin('start', routeLines.at(0)?.coordinates[0]);
     const positionPin = usePin('position', lastPosition);
@@ -68,7 +77,7 @@ export const LiveMap = memo(
 
     return (
       <View style={StyleSheet.absoluteFill}>
-        <MapView
+        <services.MapView
           accessibilityLabel={t('walk.active.mapLabel')}
           camera={camera}
           lines={routeLines}
@@ -77,6 +86,7 @@ export const LiveMap = memo(
           onUserPan={() => setFrozenCamera(camera)}
           onPinPress={onEditMarker}
         />
+        {showsPulse && <PositionPulse padding={padding} />}
         <View style={[styles.buttons, { bottom: bottomInset }]}>
           <AddMarkerButton markers={markers} onEditMarker={onEditMarker} />
           <IconButton

@@ -13,7 +13,7 @@ import { AppText } from '../common/AppText';
 import { Stat, StatGroup } from '../common/Stat';
 import { WalkStats } from './WalkStats';
 
-/** Owns the clock's tick, so that a tick renders nothing else. */
+/** Polls the moving time here, so that its updates render no other component. */
 export function LiveStats({ distanceM }: { distanceM: number }): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit } = usePreferences();

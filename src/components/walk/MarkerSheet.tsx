@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_MARKER_TEXT_LENGTH } from '../../config/limits';
 import type { MarkerEditor } from '../../history/createMarkerEditor';
 import { useAction } from '../../hooks/useAction';
-import { markerSchema } from '../../prayer/walkTextSchemas';
+import { markerFormSchema } from '../../prayer/walkTextSchemas';
 import type { PrayerMarker } from '../../types/walk';
 import { trimToNull } from '../../utils/text';
 import { AppText } from '../common/AppText';
@@ -21,7 +21,7 @@ interface MarkerSheetProps {
   onClose(): void;
 }
 
-/** Dismissing the sheet saves its changes, so that a stray tap loses no text. */
+/** Dismissing the sheet saves its changes, so that an accidental tap loses no text. */
 export function MarkerSheet({
   marker,
   editor,
@@ -35,7 +35,7 @@ export function MarkerSheet({
     handleSubmit,
     formState: { isDirty },
   } = useForm({
-    resolver: standardSchemaResolver(markerSchema),
+    resolver: standardSchemaResolver(markerFormSchema),
     mode: 'onChange',
     defaultValues: { text: marker.text ?? '', isAnswered: marker.isAnswered },
   });

@@ -44,6 +44,7 @@ export function OverlayWalkLayout({
   return (
     <View style={styles.screen}>
       <LiveMap
+        status={state.status}
         position={state.position}
         routeLines={state.routeLines}
         markers={state.markers}

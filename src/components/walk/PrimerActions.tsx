@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 
 interface PrimerAction {
   label: string;
-  perform(): Promise<void>;
+  runAction(): Promise<void>;
 }
 
 export function PrimerActions({
@@ -15,35 +15,44 @@ export function PrimerActions({
   primer: LocationPrimer;
 }): ReactElement[] {
   const { t } = useTranslation();
-  const { run } = useAction((action: PrimerAction) => action.perform());
+  const { run } = useAction((action: PrimerAction) => action.runAction());
 
   function listActions(): PrimerAction[] {
     const openSettings = {
       label: t('common.openSettings'),
-      perform: primer.openSettings,
+      runAction: primer.openSettings,
     };
     switch (primer.step) {
       case null:
         return [];
       case 'intro':
         return [
-          { label: t('walk.primer.continue'), perform: primer.requestLocation },
+          {
+            label: t('walk.primer.continue'),
+            runAction: primer.requestLocation,
+          },
         ];
       case 'background':
         return [
           {
             label: t('walk.primer.continue'),
-            perform: primer.requestBackgroundLocation,
+            runAction: primer.requestBackgroundLocation,
           },
-          { label: t('walk.primer.skipBackground'), perform: primer.startWalk },
+          {
+            label: t('walk.primer.skipBackground'),
+            runAction: primer.startWalk,
+          },
         ];
       case 'ready':
-        return [{ label: t('walk.start'), perform: primer.startWalk }];
+        return [{ label: t('walk.start'), runAction: primer.startWalk }];
       case 'denied':
       case 'approximate':
         return [
           openSettings,
-          { label: t('walk.primer.askAgain'), perform: primer.requestLocation },
+          {
+            label: t('walk.primer.askAgain'),
+            runAction: primer.requestLocation,
+          },
         ];
       case 'blocked':
       case 'servicesOff':

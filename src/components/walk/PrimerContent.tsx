@@ -35,7 +35,7 @@ export function PrimerContent({ step }: { step: PrimerStep }): ReactElement {
 
   return (
     <View aria-live="polite" style={styles.content}>
-      {!(isShortScreen && step !== 'ready') && (
+      {(!isShortScreen || step === 'ready') && (
         <Illustration icon={STEP_ICONS[textKey]} />
       )}
       <View style={styles.text}>

@@ -51,6 +51,7 @@ export function ScrollingWalkLayout({
       </Card>
       <Card style={styles.map}>
         <LiveMap
+          status={state.status}
           position={state.position}
           routeLines={state.routeLines}
           markers={state.markers}

@@ -10,7 +10,7 @@ interface ShareRowProps {
   onChange(isShared: boolean): void;
 }
 
-/** Where sharing is not possible, the row says why and leads to the remedy. */
+/** Where sharing is not possible, the row states the reason and links to Welcome or Profile. */
 export function ShareRow({ isShared, onChange }: ShareRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WeekDay } from '../../history/streak';
+import type { WeekDayStatus } from '../../history/streak';
 import type { HistoryTotals } from '../../history/totals';
 import { usePreferences } from '../../hooks/usePreferences';
 import {
@@ -15,7 +15,7 @@ import { WeekRow } from './WeekRow';
 
 interface TodayCardProps {
   totals: HistoryTotals;
-  weekDays: readonly WeekDay[];
+  weekDays: readonly WeekDayStatus[];
 }
 
 export function TodayCard({ totals, weekDays }: TodayCardProps): ReactElement {

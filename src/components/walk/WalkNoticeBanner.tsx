@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { WalkNotice } from '../../hooks/useWalkNotice';
 import type { SettingsPage } from '../../services/permissions';
+import { floatingShadow } from '../../styles/theme';
 import { Banner } from '../common/Banner';
 import type { IconName } from '../common/Icon';
 import type { Tone } from '../common/tones';
-import { floatingShadow } from '../../styles/theme';
 
 const NOTICES: Record<
   WalkNotice,

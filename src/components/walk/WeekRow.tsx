@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../context/ThemeContext';
-import type { WeekDay } from '../../history/streak';
+import type { WeekDayStatus } from '../../history/streak';
 import { radii, spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-export function WeekRow({ days }: { days: readonly WeekDay[] }): ReactElement {
+export function WeekRow({
+  days,
+}: {
+  days: readonly WeekDayStatus[];
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dayNames = days

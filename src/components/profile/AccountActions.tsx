@@ -12,7 +12,7 @@ import { SignOutSheet } from './SignOutSheet';
 
 type Sheet = 'signOut' | 'deleteAccount';
 
-export function AccountSection({ email }: { email: string }): ReactElement {
+export function AccountActions({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const { recorder } = useRuntime();
   const navigation = useNavigation();

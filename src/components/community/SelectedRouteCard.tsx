@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CommunityRoute } from '../../api/generated';
 import { isNamedWalker } from '../../community/namedWalker';
-import { ROUTE_WINDOW_DAYS } from '../../community/queries';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -13,22 +12,22 @@ import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import type { ModerationRequest } from './ModerationSheet';
 
-interface RouteCardProps {
+interface SelectedRouteCardProps {
   route: CommunityRoute;
   onModerate(request: ModerationRequest): void;
   onClose(): void;
 }
 
-export function RouteCard({
+export function SelectedRouteCard({
   route,
   onModerate,
   onClose,
-}: RouteCardProps): ReactElement {
+}: SelectedRouteCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
 
   return (
-    <Card isFloating aria-live="polite" style={styles.card}>
+    <Card isFloating style={styles.card}>
       <View style={styles.header}>
         {!isLargeText && <Avatar name={route.display_name} tone="highlight" />}
         <View style={styles.text}>
@@ -43,7 +42,7 @@ export function RouteCard({
             <AppText variant="caption" color="textMuted">
               {route.is_current_user
                 ? t('community.map.ownRoute')
-                : t('community.map.routeDetail', { days: ROUTE_WINDOW_DAYS })}
+                : t('community.map.routeDetail')}
             </AppText>
           )}
         </View>

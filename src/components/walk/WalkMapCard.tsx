@@ -14,7 +14,7 @@ import { WalkStats } from './WalkStats';
 const COLLAPSED_MAP_HEIGHT = 184;
 const EXPANDED_MAP_SCREEN_FRACTION = 0.55;
 
-interface RouteCardProps extends Pick<
+interface WalkMapCardProps extends Pick<
   RouteMapProps,
   'paths' | 'publicPaths' | 'onEditMarker'
 > {
@@ -22,7 +22,10 @@ interface RouteCardProps extends Pick<
 }
 
 /** The map takes gestures only while enlarged, so that it does not capture scrolling. */
-export function RouteCard({ walk, ...mapProps }: RouteCardProps): ReactElement {
+export function WalkMapCard({
+  walk,
+  ...mapProps
+}: WalkMapCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -19,7 +19,7 @@ import { RankingListItem } from './RankingListItem';
 const SKELETON_HEIGHTS = [92, 64, 64, 64, 64, 64];
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 90 };
 
-export function Leaderboard(): ReactElement {
+export function LeaderboardView(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useRuntime().services;
@@ -71,7 +71,7 @@ export function Leaderboard(): ReactElement {
               title={t(`community.leaderboard.emptyTitle.${period}`)}
               message={t('community.status.emptyMessage')}
               action={{
-                label: t('community.leaderboard.emptyAction'),
+                label: t('common.goForWalk'),
                 onPress: () =>
                   navigation.navigate('Tabs', { screen: 'WalkTab' }),
               }}
