@@ -1,21 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
-import { getProfile } from '../src/api/generated';
-import { expect, test } from './support/fixtures';
+import { getProfile, requestPasswordReset } from '../src/api/generated';
 import {
-  pressButton,
+  submitNewPassword,
   submitRegistration,
   submitSignIn,
 } from './support/accountSteps';
-
-function getStartButton(page: Page) {
-  return page.getByRole('button', { name: 'Start prayer walk' });
-}
-
-function createEmail() {
-  return `${randomUUID()}@turas.test`;
-}
+import { openLeaderboard } from './support/community';
+import { getButton, pressButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { finishWalk, startWalk } from './support/walkSteps';
 
 test('signs in with an email typed in capitals and with spaces', async ({
   page,
@@ -27,7 +20,7 @@ test('signs in with an email typed in capitals and with spaces', async ({
 
   await submitSignIn(page, { email: ` ${email.toUpperCase()} `, password });
 
-  await expect(getStartButton(page)).toBeVisible();
+  await expect(getButton(page, 'Start prayer walk')).toBeVisible();
 });
 
 test('reports a wrong password inline', async ({
@@ -64,7 +57,7 @@ test('offers the visibility choices after registration, with Private selected', 
 }) => {
   await phone.openApp();
 
-  await submitRegistration(page, createEmail());
+  await submitRegistration(page);
 
   await expect(page.getByRole('radio', { name: 'Private' })).toBeChecked();
 });
@@ -77,7 +70,7 @@ test('adds the guest’s walks to a new account and syncs them', async ({
   await phone.addWalks([{ distanceM: 2400 }]);
   await phone.openTab('Profile');
   await pressButton(page, 'Create account');
-  await submitRegistration(page, createEmail());
+  await submitRegistration(page);
   await pressButton(page, 'Continue');
 
   await pressButton(page, 'Add to my account');
@@ -86,24 +79,58 @@ test('adds the guest’s walks to a new account and syncs them', async ({
   await expect(page.getByText('Synced')).toBeVisible();
 });
 
+test('returns to an unsaved walk, unshared, after signing in from Summary', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const account = await createAccount({ routeVisibility: 'public_named' });
+  await phone.openAsGuest();
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 300 });
+  await finishWalk(page);
+  await page.getByLabel('Note').fill('A still morning');
+  await pressButton(page, /^Kept on this phone only/);
+
+  await submitSignIn(page, account);
+
+  await expect(
+    page.getByRole('switch', { name: 'Share on the community map' }),
+  ).not.toBeChecked();
+  await expect(page.getByLabel('Note')).toHaveValue('A still morning');
+});
+
 test('resets a forgotten password with the emailed code', async ({
   page,
   phone,
   createAccount,
-  readMail,
 }) => {
   const { email } = await createAccount();
   await phone.openApp();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await pressButton(page, 'Forgot password?');
   await pressButton(page, 'Send code');
-  const [code] = (await readMail(email)).text.match(/\b\d{6}\b/)!;
 
-  await page.getByLabel('Six-digit code').fill(code);
-  await page.getByLabel('New password', { exact: true }).fill('a new password');
-  await pressButton(page, 'Set new password');
+  await submitNewPassword(page, email);
 
-  await expect(getStartButton(page)).toBeVisible();
+  await expect(getButton(page, 'Start prayer walk')).toBeVisible();
+});
+
+test('accepts a reset code that was requested before the app opened', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const { api, email } = await createAccount();
+  await requestPasswordReset({ client: api, body: { email } });
+  await phone.openApp();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await pressButton(page, 'Forgot password?');
+  await pressButton(page, 'I already have a code');
+
+  await submitNewPassword(page, email);
+
+  await expect(getButton(page, 'Start prayer walk')).toBeVisible();
 });
 
 test('asks another phone to sign in again after a password change', async ({
@@ -234,17 +261,11 @@ test('acceptance check 11: deleting the account returns to Welcome and leaves th
   secondPhone,
   createAccount,
 }) => {
-  const displayName = `Walker ${randomUUID().slice(0, 8)}`;
-  const account = await createAccount({
-    displayName,
-    routeVisibility: 'public_named',
-  });
+  const account = await createAccount({ routeVisibility: 'public_named' });
   await account.uploadWalk({ distanceM: 19_500, daysAgo: 2 });
   await secondPhone.openAsAccount(await createAccount());
-  await secondPhone.openTab('Community');
-  await secondPhone.page.getByRole('tab', { name: 'Leaderboard' }).click();
-  await secondPhone.page.getByRole('radio', { name: 'All time' }).click();
-  const leaderboardRow = secondPhone.page.getByText(displayName);
+  await openLeaderboard(secondPhone);
+  const leaderboardRow = secondPhone.page.getByText(account.displayName);
   await leaderboardRow.waitFor();
   await phone.openAsAccount(account);
   await phone.openTab('Profile');

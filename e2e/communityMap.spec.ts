@@ -14,6 +14,7 @@ import {
   pressFirstRoute,
   restartOffline,
 } from './support/community';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const EMPTY_MESSAGE = 'No shared walks here yet';
@@ -78,7 +79,7 @@ test('asks a guest to sign in', async ({ page, phone }) => {
   await phone.openAsGuest();
   await phone.openTab('Community');
 
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await pressButton(page, 'Sign in');
 
   await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
 });
@@ -154,7 +155,7 @@ test('returns to the latest walk on Recentre', async ({ page, phone }) => {
   }
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
 
-  await page.getByRole('button', { name: 'Recentre the map' }).click();
+  await pressButton(page, 'Recentre the map');
 
   await expect(phone.map.getLines('community').first()).toBeInViewport();
 });
@@ -184,7 +185,7 @@ test('loads the routes on Retry after a server error', async ({
   await page.route(ROUTES_URL, route => route.fulfill({ status: 503 }));
   await openMapAt(phone, start);
   await expect(page.getByText('Couldn’t load')).toBeVisible();
-  const retryButton = page.getByRole('button', { name: 'Retry' });
+  const retryButton = getButton(page, 'Retry');
   await retryButton.hover();
 
   await page.unroute(ROUTES_URL);

@@ -7,13 +7,10 @@ import {
   pressFirstRoute,
   restartOffline,
 } from './support/community';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createAccount, type TestAccount } from './support/testAccount';
 import type { TestPhone } from './support/TestPhone';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openRouteCard(
   phone: TestPhone,
@@ -51,6 +48,20 @@ test('reports a route', async ({ page, phone }) => {
     route_id: expect.any(String),
     reason: 'reveals_home',
   });
+});
+
+test('offers Report and Hide without a tap on the map', async ({
+  page,
+  phone,
+}) => {
+  const start = allocateLocation();
+  await createWalker(start, 'public_anonymous');
+  await openMapAt(phone, start);
+
+  await pressButton(page, 'Select the next route');
+
+  await expect(getButton(page, 'Report')).toBeVisible();
+  await expect(getButton(page, 'Hide')).toBeVisible();
 });
 
 test('reports a name from the leaderboard', async ({ page, phone }) => {

@@ -1,18 +1,14 @@
 import type { Page } from '@playwright/test';
 import { FRESH_INSTALL_PERMISSIONS } from '../dev/standIns';
 import { getProfile, listWalkChanges } from '../src/api/generated';
+import { getButton, getVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { TestAccount } from './support/testAccount';
 import type { TestPhone } from './support/TestPhone';
-import {
-  finishWalk,
-  getButton,
-  getVisibleText,
-  startWalk,
-} from './support/walkSteps';
+import { finishWalk, startWalk } from './support/walkSteps';
 
 async function saveAndFetchWalk(page: Page, account: TestAccount) {
-  await getButton(page, 'Save walk').click();
+  await pressButton(page, 'Save walk');
   await expect(getVisibleText(page, 'Synced')).toBeVisible();
   const { data } = await listWalkChanges({ client: account.api });
   return data.walks[0];
@@ -28,13 +24,13 @@ test('acceptance check 1: with location denied, Start shows the primer and creat
     locationAnswer: 'denied',
   });
 
-  await getButton(page, 'Start prayer walk').click();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Open settings').click();
+  await pressButton(page, 'Start prayer walk');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Open settings');
 
   expect((await phone.getPermissions()).openedSettings).toEqual(['app']);
   expect(await phone.isWatchingLocation()).toBe(false);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getButton(page, 'Start prayer walk')).toBeVisible();
 });
 
@@ -46,9 +42,9 @@ test('acceptance check 3: a 5-minute pause adds no moving time and splits the ro
   await startWalk(page);
   await phone.replayDistance({ distanceM: 400, minutes: 5 });
 
-  await getButton(page, 'Pause').click();
+  await pressButton(page, 'Pause');
   await phone.replayDistance({ distanceM: 300, minutes: 5 });
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
   await phone.replayDistance({ distanceM: 400, minutes: 5 });
   await finishWalk(page);
 
@@ -70,7 +66,7 @@ test('acceptance check 5: the first 2.4 km, 20-minute walk of the day earns 25 p
 
   await expect(getVisibleText(page, '25 points')).toBeVisible();
   await expect(getVisibleText(page, 'Qualifying')).toBeVisible();
-  await getButton(page, 'Save walk').click();
+  await pressButton(page, 'Save walk');
   await expect(getButton(page, /25 points, Synced/)).toBeVisible();
   const { data: profile } = await getProfile({ client: account.api });
   expect(profile.total_points).toBe(25);
@@ -89,7 +85,7 @@ test('acceptance check 6: a 0.8 km walk earns 0 points and says "Under 1 km"', a
 
   await expect(getVisibleText(page, '0 points')).toBeVisible();
   await expect(getVisibleText(page, 'Under 1 km')).toBeVisible();
-  await getButton(page, 'Save walk').click();
+  await pressButton(page, 'Save walk');
   await expect(getButton(page, /, 0 points, Synced/)).toBeVisible();
 });
 
@@ -103,7 +99,7 @@ test('acceptance check 7: a walk saved in airplane mode is queued, then syncs', 
   await startWalk(page);
   await phone.replayDistance({ distanceM: 1200 });
   await finishWalk(page);
-  await getButton(page, 'Save walk').click();
+  await pressButton(page, 'Save walk');
   await expect(getVisibleText(page, 'Queued')).toBeVisible();
 
   await phone.setOnline(true);
@@ -121,10 +117,10 @@ test('syncs a marker that was written during the walk', async ({
   await startWalk(page);
   await phone.replayDistance({ distanceM: 300 });
 
-  await getButton(page, 'Prayed here').click();
-  await getButton(page, 'Add a few words').click();
+  await pressButton(page, 'Prayed here');
+  await pressButton(page, 'Add a few words');
   await page.getByLabel('Who or what did you pray for?').fill('Seán’s exams');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await finishWalk(page);
 
   await expect(phone.map.getPins('prayer')).toHaveCount(1);

@@ -1,9 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import {
-  pressButton,
-  submitRegistration,
-  submitSignIn,
-} from '../support/accountSteps';
+import { submitRegistration, submitSignIn } from '../support/accountSteps';
+import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 
 test('welcome', async ({ page, phone, captureScreen }) => {
@@ -48,22 +44,10 @@ test('steps after registration', async ({ page, phone, captureScreen }) => {
   await phone.addWalks([{ daysAgo: 1 }, { daysAgo: 2 }]);
   await phone.openTab('Profile');
   await pressButton(page, 'Create account');
-  await submitRegistration(page, `${randomUUID()}@turas.test`);
+  await submitRegistration(page);
   await page.getByText('Who can see your routes?').waitFor();
   await captureScreen('setup-visibility', { includeLargeText: true });
 
   await pressButton(page, 'Continue');
   await captureScreen('setup-guest-walks');
-});
-
-test('rendering error', async ({ page, phone, captureScreen }) => {
-  await phone.openApp();
-  await page.evaluate(() => {
-    window.preview.runtime.services.WebPage = () => {
-      throw new Error('simulated rendering error');
-    };
-  });
-  await page.getByRole('tab', { name: 'Create account' }).click();
-  await pressButton(page, 'Privacy policy');
-  await captureScreen('rendering-error');
 });

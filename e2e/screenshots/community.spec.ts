@@ -3,12 +3,13 @@ import { changePassword } from '../../src/api/generated';
 import {
   allocateLocation,
   createWalker,
-  LONGEST_NAME,
   openMapAt,
   pressFirstRoute,
   restartOffline,
 } from '../support/community';
+import { getButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { LONGEST_NAME } from './longestTexts';
 
 const WITH_LARGE_TEXT = { includeLargeText: true };
 
@@ -57,7 +58,7 @@ test('map without data', async ({ page, phone, captureScreen }) => {
   await phone.openTab('Community');
   await captureScreen('community-map-error', {
     ...WITH_LARGE_TEXT,
-    beforeCapture: () => page.getByRole('button', { name: 'Retry' }).waitFor(),
+    beforeCapture: () => getButton(page, 'Retry').waitFor(),
   });
 });
 
@@ -82,11 +83,11 @@ test('anonymous route', async ({ page, phone, captureScreen }) => {
   await pressFirstRoute(phone);
   await captureScreen('community-route-anonymous', WITH_LARGE_TEXT);
 
-  await page.getByRole('button', { name: 'Hide' }).click();
+  await pressButton(page, 'Hide');
   await captureScreen('community-hide-sheet');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: 'Report' }).click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Report');
   await page.getByRole('radio', { name: 'It shows someone’s home' }).click();
   await captureScreen('community-report-sheet', WITH_LARGE_TEXT);
 });
@@ -102,12 +103,12 @@ test('blocking', async ({ page, phone, captureScreen, createAccount }) => {
   await pressFirstRoute(phone);
   await captureScreen('community-route-named', WITH_LARGE_TEXT);
 
-  await page.getByRole('button', { name: 'Block' }).click();
+  await pressButton(page, 'Block');
   await captureScreen('community-block-sheet');
 
-  await page.getByRole('button', { name: 'Block walker' }).click();
+  await pressButton(page, 'Block walker');
   await phone.openTab('Profile');
-  await page.getByRole('button', { name: 'Blocked walkers' }).click();
+  await pressButton(page, 'Blocked walkers');
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen('blocked-walkers', WITH_LARGE_TEXT);
 

@@ -1,23 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import type { Route } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { getTownCoverage } from '../../src/api/generated';
+import { submitSignIn } from '../support/accountSteps';
+import { getButton, getVisibleText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton, getVisibleText } from '../support/walkSteps';
-import { LONGEST_FOCUS } from './longestFocus';
+import { LONGEST_FOCUS } from './longestTexts';
 
 test('history, search and my map', async ({ page, phone, captureScreen }) => {
   await phone.openAsAccount(TEST_LOGINS.belfast);
   await phone.openTab('History');
   await captureScreen('history', { includeLargeText: true });
 
-  await getButton(page, 'Search walks').click();
+  await pressButton(page, 'Search walks');
   await page.getByLabel('Search your walks').fill('family');
   await captureScreen('history-search', { includeLargeText: true });
   await page.getByLabel('Search your walks').fill('zebra');
   await captureScreen('history-search-empty');
-  await getButton(page, 'Close search').click();
+  await pressButton(page, 'Close search');
 
-  await getButton(page, 'My map').click();
+  await pressButton(page, 'My map');
   await captureScreen('my-map', { includeLargeText: true });
   await phone.map.getPins('prayer').first().dispatchEvent('click');
   await captureScreen('my-map-selected', { includeLargeText: true });
@@ -27,8 +29,29 @@ test('empty history and map', async ({ page, phone, captureScreen }) => {
   await phone.openAsGuest();
   await phone.openTab('History');
   await captureScreen('history-empty', { includeLargeText: true });
-  await getButton(page, 'My map').click();
+  await pressButton(page, 'My map');
   await captureScreen('my-map-empty');
+});
+
+test('before the first download', async ({ page, phone, captureScreen }) => {
+  const pendingRoutes: Route[] = [];
+  await page.route('**/api/walks*', route => pendingRoutes.push(route));
+  await phone.openApp();
+  await submitSignIn(page, TEST_LOGINS.belfast);
+  await phone.openTab('Profile');
+  await captureScreen('profile-loading');
+  await phone.openTab('History');
+  await captureScreen('history-loading');
+  await pressButton(page, 'My map');
+  await captureScreen('my-map-loading');
+  await pressButton(page, 'Back');
+
+  await page.route('**/api/walks*', route => route.fulfill({ status: 503 }));
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen('history-download-error');
+  await phone.setOnline(false);
+  await captureScreen('history-download-offline');
 });
 
 test('history during a download', async ({
@@ -92,11 +115,11 @@ test('walk detail', async ({ page, phone, createAccount, captureScreen }) => {
     },
   ]);
   await phone.openTab('History');
-  await getButton(page, /The university.*Synced/).click();
+  await pressButton(page, /The university.*Synced/);
   await expect(getVisibleText(page, 'Others see')).toBeVisible();
   await captureScreen('walk-detail', { includeLargeText: true });
 
-  await getButton(page, 'Enlarge map').click();
+  await pressButton(page, 'Enlarge map');
   await captureScreen('walk-detail-large-map');
 
   const deleteButton = getButton(page, 'Delete walk');
@@ -107,9 +130,9 @@ test('walk detail', async ({ page, phone, createAccount, captureScreen }) => {
   });
 
   await page.getByLabel('Note').fill('Lord, have mercy. '.repeat(30));
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await captureScreen('walk-detail-unsaved');
-  await getButton(page, 'Keep editing').click();
+  await pressButton(page, 'Keep editing');
   await deleteButton.click();
   await captureScreen('walk-detail-delete');
 });
@@ -145,9 +168,9 @@ test('sync states and a newly covered town', async ({
   await phone.addWalks([{ distanceM: 0, minutes: 20 }]);
   await captureScreen('history-sync-states');
 
-  await getButton(page, /Not synced/).click();
+  await pressButton(page, /Not synced/);
   await captureScreen('walk-detail-failed-sync', { includeLargeText: true });
-  await getButton(page, 'Back').click();
-  await getButton(page, /Newly covered/).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, /Newly covered/);
   await captureScreen('walk-detail-new-town-offline');
 });

@@ -1,7 +1,9 @@
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import type { Leaderboard } from '../../src/api/generated';
-import { LONGEST_NAME, openLeaderboard } from '../support/community';
+import { openLeaderboard } from '../support/community';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { LONGEST_NAME } from './longestTexts';
 
 const LEADERBOARD_URL = '**/api/leaderboard*';
 
@@ -67,7 +69,7 @@ test('without rows', async ({ page, phone, captureScreen }) => {
 
   await page.route(LEADERBOARD_URL, route => route.fulfill({ status: 503 }));
   await page.getByRole('radio', { name: 'This month' }).click();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('leaderboard-error');
 
   const json: Leaderboard = {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
-import { pressButton } from '../support/accountSteps';
+import { getButton, pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 
 function scrollToHeading(page: Page, name: string) {
@@ -64,17 +64,30 @@ test.describe('signed in', () => {
 
   test('sheets', async ({ page, captureScreen }) => {
     const openers = {
-      'edit-name': page.getByRole('button', { name: 'Edit display name' }),
+      'edit-name': getButton(page, 'Edit display name'),
       'show-name': page.getByRole('radio', { name: 'Public with name' }),
       'whole-routes': page.getByRole('switch', { name: 'Hide start and end' }),
-      'sign-out': page.getByRole('button', { name: 'Sign out' }),
-      'delete-account': page.getByRole('button', { name: 'Delete account' }),
+      'sign-out': getButton(page, 'Sign out'),
+      'delete-account': getButton(page, 'Delete account'),
     };
     for (const [name, opener] of Object.entries(openers)) {
       await opener.click();
       await captureScreen(`profile-sheet-${name}`);
       await pressButton(page, 'Cancel');
     }
+  });
+
+  test('sign-out with an unsynced walk', async ({
+    page,
+    phone,
+    captureScreen,
+  }) => {
+    await phone.setOnline(false);
+    await phone.addWalks([{}]);
+    await pressButton(page, 'Sign out');
+    await captureScreen('profile-sheet-sign-out-unsynced', {
+      includeLargeText: true,
+    });
   });
 
   test('change password', async ({ page, captureScreen }) => {
@@ -123,6 +136,11 @@ test.describe('signed in', () => {
     await pressButton(page, 'Privacy policy');
     await page.getByRole('progressbar').waitFor({ state: 'hidden' });
     await captureScreen('browser');
+
+    await pressButton(page, 'Back');
+    await page.route('**/api/privacy', () => {});
+    await pressButton(page, 'Privacy policy');
+    await captureScreen('browser-loading');
 
     await pressButton(page, 'Back');
     await phone.setOnline(false);

@@ -1,20 +1,17 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { FRESH_INSTALL_PERMISSIONS } from '../../dev/standIns';
+import { getButton, getVisibleText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  finishWalk,
-  getButton,
-  getVisibleText,
-  startWalk,
-} from '../support/walkSteps';
-import { LONGEST_FOCUS } from './longestFocus';
+import { finishWalk, startWalk } from '../support/walkSteps';
+import { LONGEST_FOCUS } from './longestTexts';
 
 test('walk tab', async ({ page, phone, captureScreen }) => {
   await phone.openAsAccount(TEST_LOGINS.belfast);
   await captureScreen('walk', { includeLargeText: true });
 
   await startWalk(page);
-  await getButton(page, 'Minimise walk').click();
+  await pressButton(page, 'Minimise walk');
   await captureScreen('walk-in-progress');
 });
 
@@ -37,10 +34,10 @@ test('location primer', async ({ page, phone, captureScreen }) => {
     ...FRESH_INSTALL_PERMISSIONS,
     locationAnswer: 'denied',
   });
-  await getButton(page, 'Start prayer walk').click();
+  await pressButton(page, 'Start prayer walk');
   await captureScreen('primer', { includeLargeText: true });
 
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await captureScreen('primer-denied', { includeLargeText: true });
   await phone.setPermissions({ locationAccess: 'approximate' });
   await captureScreen('primer-approximate');
@@ -66,25 +63,25 @@ test('active walk and summary', async ({
   await captureScreen('active-searching');
 
   await phone.replayDistance({ distanceM: 1500 });
-  await getButton(page, 'Prayed here').click();
+  await pressButton(page, 'Prayed here');
   await phone.replayDistance({ distanceM: 200 });
   await captureScreen('active', { includeLargeText: true });
 
   await phone.map.getPins('prayer').click();
   await page.getByLabel('Who or what did you pray for?').fill('Seán’s exams');
   await captureScreen('marker-sheet', { includeLargeText: true });
-  await getButton(page, 'Remove marker').click();
+  await pressButton(page, 'Remove marker');
   await captureScreen('marker-remove');
-  await getButton(page, 'Keep marker').click();
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Keep marker');
+  await pressButton(page, 'Done');
 
   await phone.replayDistance({ distanceM: 800 });
-  await getButton(page, 'Finish').click();
+  await pressButton(page, 'Finish');
   await captureScreen('active-finish', { includeLargeText: true });
-  await getButton(page, 'Finish walk').click();
+  await pressButton(page, 'Finish walk');
   await expect(getVisibleText(page, '25 points')).toBeVisible();
   await captureScreen('summary', { includeLargeText: true });
-  await getButton(page, 'Discard').click();
+  await pressButton(page, 'Discard');
   await captureScreen('summary-discard');
 });
 
@@ -96,9 +93,9 @@ test('active walk notices', async ({ page, phone, captureScreen }) => {
   await phone.replayDistance({ distanceM: 60, accuracyM: 40 });
   await captureScreen('active-weak-gps', { includeLargeText: true });
 
-  await getButton(page, 'Pause').click();
+  await pressButton(page, 'Pause');
   await captureScreen('active-paused', { includeLargeText: true });
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
   await phone.replayDistance({ distanceM: 100 });
   await phone.restartApp();
   await captureScreen('active-restored');
@@ -109,7 +106,7 @@ test('active walk notices', async ({ page, phone, captureScreen }) => {
     window.preview.phone.services.storage.setMany = () =>
       Promise.reject(new Error('storage is full'));
   });
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
   await captureScreen('active-storage-full');
 
   await finishWalk(page);
@@ -123,4 +120,48 @@ test('summary without a route', async ({ page, phone, captureScreen }) => {
   await phone.advanceMinutes(20);
   await finishWalk(page);
   await captureScreen('summary-route-unavailable');
+});
+
+test('summary at the 12-hour limit', async ({
+  page,
+  phone,
+  createAccount,
+  captureScreen,
+}) => {
+  await phone.openAsAccount(await createAccount());
+  await page.getByLabel('Prayer focus').fill(LONGEST_FOCUS);
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 21_500 });
+  await phone.advanceMinutes(12 * 60);
+  await phone.setForeground(false);
+  await phone.setForeground(true);
+  await expect(getVisibleText(page, /reached 12 hours/)).toBeVisible();
+  await captureScreen('summary-time-limit', { includeLargeText: true });
+  await captureScreen('summary-capped-private', {
+    includeLargeText: true,
+    beforeCapture: () =>
+      getButton(page, /Your routes are Private/).scrollIntoViewIfNeeded(),
+  });
+});
+
+test('summary of an interrupted walk', async ({
+  page,
+  phone,
+  captureScreen,
+}) => {
+  await phone.openAsGuest();
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 1300 });
+  await pressButton(page, 'Prayed here');
+  await getButton(page, 'Add a few words').waitFor();
+  // The clock must advance after the process kill, or the recorder would apply its time limit.
+  await page.evaluate(durationMs => {
+    const { clock } = window.preview.phone;
+    window.addEventListener('pagehide', () =>
+      clock.advanceToTime(clock.getTimeMs() + durationMs),
+    );
+  }, millisecondsInDay);
+  await phone.restartApp();
+  await expect(getVisibleText(page, /where recording stopped/)).toBeVisible();
+  await captureScreen('summary-interrupted');
 });

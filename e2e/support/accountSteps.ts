@@ -1,9 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import type { Credentials } from '../../src/account/types';
-
-export async function pressButton(scope: Page | Locator, name: string) {
-  await scope.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './controls';
+import { readMail } from './readMail';
 
 async function fillCredentials(page: Page, { email, password }: Credentials) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -15,10 +14,21 @@ export async function submitSignIn(page: Page, credentials: Credentials) {
   await pressButton(page, 'Sign in');
 }
 
-export async function submitRegistration(page: Page, email: string) {
+export async function submitRegistration(
+  page: Page,
+  email = `${randomUUID()}@turas.test`,
+) {
   await page.getByRole('tab', { name: 'Create account' }).click();
   await page.getByLabel('Display name').fill('Foyle Pilgrim');
   await fillCredentials(page, { email, password: 'a long password' });
   await page.getByRole('checkbox', { name: 'I agree' }).click();
   await pressButton(page, 'Create account');
+}
+
+/** Uses the code in the latest mail to `email`. */
+export async function submitNewPassword(page: Page, email: string) {
+  const [code] = (await readMail(email)).text.match(/\b\d{6}\b/)!;
+  await page.getByLabel('Six-digit code').fill(code);
+  await page.getByLabel('New password', { exact: true }).fill('a new password');
+  await pressButton(page, 'Set new password');
 }

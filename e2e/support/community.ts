@@ -5,8 +5,6 @@ import { expect, test } from './fixtures';
 import { createAccount, type TestAccount } from './testAccount';
 import type { TestPhone } from './TestPhone';
 
-export const LONGEST_NAME = 'Ballaghaderreen Prayer Walkers';
-
 /** Tests share a database, so each gets its own location, in Australia. */
 export function allocateLocation(): Coordinate {
   const { testId, retry } = test.info();

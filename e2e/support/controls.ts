@@ -1,0 +1,20 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(
+  scope: Page | Locator,
+  name: string | RegExp,
+): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(
+  scope: Page | Locator,
+  name: string | RegExp,
+): Promise<void> {
+  return getButton(scope, name).click();
+}
+
+/** Screens lower in a stack stay in the page, hidden. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
