@@ -12,7 +12,7 @@ import { ToastProvider } from './context/ToastContext';
 import type { AppRuntime } from './createAppRuntime';
 import { useStore, useStoreSelector } from './hooks/useStore';
 import { i18n } from './locales/i18n';
-import { AppNavigator } from './navigation/AppNavigator';
+import { RootNavigator } from './navigation/RootNavigator';
 import { darkTheme, lightTheme } from './styles/theme';
 
 export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
@@ -42,7 +42,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
                 />
                 <ToastProvider>
                   <ErrorBoundary>
-                    {startupStatus === 'ready' && <AppNavigator />}
+                    {startupStatus === 'ready' && <RootNavigator />}
                     {startupStatus === 'failed' && (
                       <FatalError kind="startup" onRetry={runtime.startApp} />
                     )}

@@ -37,7 +37,7 @@ export type AuthMode = 'signIn' | 'createAccount';
 
 export type RootStackParams = {
   Welcome: { mode?: AuthMode } | undefined;
-  ForgotPassword: { email: string };
+  PasswordReset: { email: string };
   VisibilitySetup: undefined;
   GuestWalks: { walkCount: number };
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -6,6 +6,7 @@ import { StatusMessage } from '../components/common/StatusMessage';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 import { useAction } from '../hooks/useAction';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import type { RootScreenProps } from '../navigation/types';
 
 export function GuestWalksScreen({
@@ -15,6 +16,7 @@ export function GuestWalksScreen({
   const { t } = useTranslation();
   const { walkHistory } = useRuntime();
   const showToast = useToast();
+  const isShortScreen = useIsShortScreen();
   const { walkCount } = route.params;
 
   const importAction = useAction(async () => {
@@ -42,7 +44,7 @@ export function GuestWalksScreen({
       }
     >
       <StatusMessage
-        icon="cloud-upload-outline"
+        icon={isShortScreen ? undefined : 'cloud-upload-outline'}
         title={t('account.guestWalks.title', { count: walkCount })}
         message={t('account.guestWalks.message')}
       />

@@ -10,6 +10,7 @@ import { StatusMessage } from '../components/common/StatusMessage';
 import { HistoryNotices } from '../components/history/HistoryNotices';
 import { WalkList } from '../components/history/WalkList';
 import { groupByMonth } from '../history/months';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useWalkHistory } from '../hooks/useWalkHistory';
 import type { TabStackScreenProps } from '../navigation/types';
 import { spacing } from '../styles/theme';
@@ -20,12 +21,17 @@ export function HistoryScreen({
   navigation,
 }: TabStackScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { walks, isLoading } = useWalkHistory();
   const items = useMemo(
     () => groupByMonth(walks).flatMap(month => [month, ...month.walks]),
     [walks],
   );
   const hasWalks = walks.length > 0;
+
+  function openMyMap(): void {
+    navigation.navigate('MyMap');
+  }
 
   const header = (
     <View style={styles.header}>
@@ -40,11 +46,19 @@ export function HistoryScreen({
                 onPress={() => navigation.navigate('HistorySearch')}
               />
             )}
-            <Chip
-              icon="map-outline"
-              label={t('history.myMap.title')}
-              onPress={() => navigation.navigate('MyMap')}
-            />
+            {isLargeText ? (
+              <IconButton
+                icon="map-outline"
+                accessibilityLabel={t('history.myMap.title')}
+                onPress={openMyMap}
+              />
+            ) : (
+              <Chip
+                icon="map-outline"
+                label={t('history.myMap.title')}
+                onPress={openMyMap}
+              />
+            )}
           </View>
         }
       />

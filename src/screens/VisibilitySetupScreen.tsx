@@ -30,11 +30,7 @@ export function VisibilitySetupScreen({
   });
 
   return (
-    <Screen
-      footer={
-        <Button label={t('account.continue')} onPress={continueAction.run} />
-      }
-    >
+    <Screen>
       <StatusMessage
         icon={isShortScreen ? undefined : 'shield-home-outline'}
         title={t('account.visibilitySetup.title')}
@@ -55,6 +51,8 @@ export function VisibilitySetupScreen({
         icon="home-outline"
         message={t('account.visibilitySetup.trimNote')}
       />
+      {/* Not in the footer, so that the choices and their warning are seen first. */}
+      <Button label={t('account.continue')} onPress={continueAction.run} />
     </Screen>
   );
 }

@@ -135,7 +135,7 @@ export function AuthForm({
         <TextLink
           label={t('account.forgotPassword')}
           onPress={() =>
-            navigation.navigate('ForgotPassword', {
+            navigation.navigate('PasswordReset', {
               email: form.getValues('email'),
             })
           }

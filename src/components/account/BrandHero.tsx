@@ -19,7 +19,7 @@ export function BrandHero({ message, onBack }: BrandHeroProps): ReactElement {
 
   return (
     <BrandPanel
-      hillHeight={isCompact ? 36 : 84}
+      hillHeight={isCompact ? 36 : 60}
       style={[styles.hero, isCompact && styles.compactHero]}
     >
       {onBack && (
@@ -32,7 +32,7 @@ export function BrandHero({ message, onBack }: BrandHeroProps): ReactElement {
         />
       )}
       <View style={[styles.wordmark, isCompact && styles.compactWordmark]}>
-        <Logo size={isCompact ? 36 : 76} />
+        <Logo size={isCompact ? 36 : 72} />
         <AppText
           role="heading"
           variant="title"
@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
   hero: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingTop: spacing.xl,
-    paddingBottom: 88,
+    paddingTop: spacing.lg,
+    paddingBottom: 56,
     borderRadius: 0,
   },
   compactHero: { paddingTop: spacing.sm, paddingBottom: spacing.lg },

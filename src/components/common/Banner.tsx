@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONES[tone];
 
   return (
@@ -32,7 +34,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
-      <Icon name={icon} color={foreground} size={20} />
+      {!isLargeText && <Icon name={icon} color={foreground} size={20} />}
       <View style={styles.text}>
         {title !== undefined && <AppText variant="label">{title}</AppText>}
         <AppText variant="caption">{message}</AppText>

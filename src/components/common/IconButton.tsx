@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { createStylesHook } from '../../context/ThemeContext';
+import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import {
   floatingShadow,
   radii,
@@ -29,11 +29,17 @@ export function IconButton({
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const { isDark } = useTheme();
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
-      style={[styles.button, isFloating && styles.floating, style]}
+      style={[
+        styles.button,
+        isFloating && styles.floating,
+        isFloating && isDark && styles.outlined,
+        style,
+      ]}
     >
       <Icon name={icon} color={color} />
     </Touchable>
@@ -55,5 +61,7 @@ const useStyles = createStylesHook(colors =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    // A shadow is not visible on the dark map.
+    outlined: { borderColor: colors.controlBorder },
   }),
 );

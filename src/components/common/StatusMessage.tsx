@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -20,9 +21,10 @@ export function StatusMessage({
   message,
   action,
 }: StatusMessageProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
-      {icon && <Illustration icon={icon} />}
+    <View style={[styles.container, isLargeText && styles.fullWidth]}>
+      {icon && !isLargeText && <Illustration icon={icon} />}
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -45,6 +47,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.lg,
   },
+  fullWidth: { paddingHorizontal: 0 },
   text: { gap: spacing.sm },
   action: {
     alignSelf: 'center',

@@ -10,6 +10,7 @@ import { spacing } from '../../styles/theme';
 import type { Bounds, Coordinate } from '../../types/geo';
 import { getRouteId } from '../../utils/lineId';
 import { IconButton } from '../common/IconButton';
+import { StatusBarScrim } from '../map/StatusBarScrim';
 import { CoverageCard } from './CoverageCard';
 import { MapBanner } from './MapBanner';
 import { ModerationSheet, type ModerationRequest } from './ModerationSheet';
@@ -41,7 +42,8 @@ export function CommunityMap({
   const { lines, areas } = useCommunityShapes(data, selectedRoute?.route_id);
 
   return (
-    <View aria-hidden={!isVisible} style={styles.container}>
+    // View flattening would reparent the map when `aria-hidden` changes, and Android would recreate it.
+    <View collapsable={false} aria-hidden={!isVisible} style={styles.container}>
       <MapView
         accessibilityLabel={t('community.map.label')}
         camera={camera}
@@ -53,6 +55,7 @@ export function CommunityMap({
         onLinePress={lineId => selectRoute(getRouteId(lineId))}
         onMapPress={clearSelection}
       />
+      <StatusBarScrim />
       {isVisible && (
         <>
           <View style={[styles.banner, { top: topInset }]}>

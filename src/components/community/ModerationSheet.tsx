@@ -5,9 +5,9 @@ import type { CommunityRoute, ReportReason } from '../../api/generated';
 import { isNamedWalker, type NamedWalker } from '../../community/namedWalker';
 import { useModeration } from '../../hooks/useModeration';
 import { BottomSheet } from '../common/BottomSheet';
+import { ConfirmForm } from '../common/ConfirmForm';
 import { Divider } from '../common/Divider';
 import { LinkRow } from '../common/LinkRow';
-import { ModerationForm } from './ModerationForm';
 import { ReportForm } from './ReportForm';
 
 const ROUTE_REASONS: ReportReason[] = ['reveals_home', 'not_a_walk', 'other'];
@@ -78,17 +78,20 @@ function ModerationStep({
       );
     case 'blockWalker':
       return (
-        <ModerationForm
-          action="block"
-          onSubmit={() => blockWalker(request.walker)}
+        <ConfirmForm
+          isDestructive
+          message={t('community.moderation.blockMessage')}
+          confirmLabel={t('community.moderation.blockConfirm')}
+          onConfirm={() => blockWalker(request.walker)}
           onClose={closeSheet}
         />
       );
     case 'hideRoute':
       return (
-        <ModerationForm
-          action="hide"
-          onSubmit={() => hideRoute(request.route.route_id)}
+        <ConfirmForm
+          message={t('community.moderation.hideMessage')}
+          confirmLabel={t('community.moderation.hideConfirm')}
+          onConfirm={() => hideRoute(request.route.route_id)}
           onClose={closeSheet}
         />
       );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LeaderboardPeriod } from '../../api/generated';
 import { spacing } from '../../styles/theme';
 import { Chip } from '../common/Chip';
@@ -18,13 +18,10 @@ export function PeriodPicker({
 }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
+    <View
       role="radiogroup"
       aria-label={t('community.leaderboard.period')}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      style={styles.row}
     >
       {PERIODS.map(option => (
         <Chip
@@ -34,11 +31,10 @@ export function PeriodPicker({
           onPress={() => onChange(option)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -15,12 +15,19 @@ interface PinnedRankingProps {
 }
 
 /** The user's own row, fixed below the list. */
-export function PinnedRanking({ row }: PinnedRankingProps): ReactElement {
+export function PinnedRanking({
+  row,
+}: PinnedRankingProps): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isLargeText = useIsLargeText();
 
+  // With large text, the invitation would cover a third of the list.
+  if (row === null && isLargeText) {
+    return null;
+  }
   return (
-    <Card style={useStyles().card}>
+    <Card style={styles.card}>
       {row ? (
         <Ranking row={row} isCompact={isLargeText} />
       ) : (

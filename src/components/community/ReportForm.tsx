@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ReportReason, ReportRequest } from '../../api/generated';
 import { useModeration } from '../../hooks/useModeration';
+import { ConfirmForm } from '../common/ConfirmForm';
 import { RadioRow } from '../common/RadioRow';
-import { ModerationForm } from './ModerationForm';
 
 interface ReportFormProps {
   target: Omit<ReportRequest, 'reason'>;
@@ -22,9 +22,11 @@ export function ReportForm({
   const [reason, setReason] = useState<ReportReason>();
 
   return (
-    <ModerationForm
-      action="report"
-      onSubmit={reason && (() => sendReport({ ...target, reason }))}
+    <ConfirmForm
+      message={t('community.moderation.reportMessage')}
+      confirmLabel={t('community.moderation.reportConfirm')}
+      isConfirmDisabled={reason === undefined}
+      onConfirm={() => reason && sendReport({ ...target, reason })}
       onClose={onClose}
     >
       <View role="radiogroup" aria-label={t('community.moderation.reason')}>
@@ -37,6 +39,6 @@ export function ReportForm({
           />
         ))}
       </View>
-    </ModerationForm>
+    </ConfirmForm>
   );
 }

@@ -50,6 +50,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     header: { backgroundColor: colors.brandSurface },
     hero: {
+      marginBottom: spacing.sm,
       paddingHorizontal: spacing.lg,
       backgroundColor: colors.brandSurface,
     },

@@ -38,10 +38,7 @@ export function MyMap({
     bounds: calculateLocalBounds(walks),
   }));
   const [viewport, setViewport] = useState(camera.bounds);
-  const [padding, setPadding] = useState({
-    top: 0,
-    bottom: isLargeText ? 0 : ESTIMATED_CARD_HEIGHT,
-  });
+  const [totalsHeight, setTotalsHeight] = useState(ESTIMATED_CARD_HEIGHT);
   const [showsMarkers, setShowsMarkers] = useState(true);
   // The id of a walk or of a marker.
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -76,7 +73,8 @@ export function MyMap({
         camera={camera}
         lines={lines}
         pins={showsMarkers ? pins : undefined}
-        padding={padding}
+        // Ignores the card of a selected walk, because new padding moves the camera.
+        padding={{ top: 0, bottom: isLargeText ? 0 : totalsHeight }}
         onBoundsChange={setViewport}
         onLinePress={lineId => setSelectedId(getRouteId(lineId))}
         onPinPress={setSelectedId}
@@ -105,13 +103,8 @@ export function MyMap({
           />
         )}
       </View>
-      <View
-        onLayout={event =>
-          setPadding({ top: 0, bottom: event.nativeEvent.layout.height })
-        }
-        style={styles.card}
-      >
-        {selectedWalk ? (
+      {selectedWalk && (
+        <View style={styles.card}>
           <WalkRow
             isFloating
             walk={selectedWalk}
@@ -119,10 +112,16 @@ export function MyMap({
             excerpt={selectedMarker && describeMarker(selectedMarker)}
             onPress={openWalk}
           />
-        ) : (
-          !isLargeText && <MyMapTotals walks={walks} />
-        )}
-      </View>
+        </View>
+      )}
+      {!selectedWalk && !isLargeText && (
+        <View
+          onLayout={event => setTotalsHeight(event.nativeEvent.layout.height)}
+          style={styles.card}
+        >
+          <MyMapTotals walks={walks} />
+        </View>
+      )}
     </View>
   );
 }

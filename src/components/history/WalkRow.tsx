@@ -38,6 +38,8 @@ export const WalkRow = memo(
     const { t } = useTranslation();
     const { distanceUnit } = usePreferences();
     const isLargeText = useIsLargeText();
+    // With large text, the figures would make a floating card cover the map.
+    const showsFigures = !isFloating || !isLargeText;
 
     const title = getWalkTitle(walk);
     const start = formatWalkStart(walk, parseISO(today).getTime());
@@ -76,21 +78,25 @@ export const WalkRow = memo(
               >
                 {title}
               </AppText>
-              <AppText
-                variant="bodyStrong"
-                color={walk.points > 0 ? 'highlight' : 'textMuted'}
-                style={styles.points}
-              >
-                {t('history.points', { count: walk.points })}
-              </AppText>
+              {showsFigures && (
+                <AppText
+                  variant="bodyStrong"
+                  color={walk.points > 0 ? 'highlight' : 'textMuted'}
+                  style={styles.points}
+                >
+                  {t('history.points', { count: walk.points })}
+                </AppText>
+              )}
             </View>
             <AppText variant="caption" color="textMuted">
               {start}
             </AppText>
-            <View style={styles.figuresLine}>
-              <AppText variant="caption">{`${distance} · ${duration}`}</AppText>
-              <SyncStateLabel syncState={walk.syncState} />
-            </View>
+            {showsFigures && (
+              <View style={styles.figuresLine}>
+                <AppText variant="caption">{`${distance} · ${duration}`}</AppText>
+                <SyncStateLabel syncState={walk.syncState} />
+              </View>
+            )}
             {towns ? (
               <AppText variant="label" color="highlight">
                 {towns}

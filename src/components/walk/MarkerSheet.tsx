@@ -8,9 +8,9 @@ import { useAction } from '../../hooks/useAction';
 import { markerFormSchema } from '../../prayer/walkTextSchemas';
 import type { PrayerMarker } from '../../types/walk';
 import { trimToNull } from '../../utils/text';
-import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
+import { ConfirmForm } from '../common/ConfirmForm';
 import { ErrorText } from '../common/ErrorText';
 import { FormTextField } from '../common/FormTextField';
 import { SwitchRow } from '../common/SwitchRow';
@@ -56,10 +56,11 @@ export function MarkerSheet({
     }),
     setErrorMessage,
   );
-  const removeAction = useAction(async () => {
+
+  async function removeMarker(): Promise<void> {
     await editor.removeMarker(marker.id);
     onClose();
-  }, setErrorMessage);
+  }
 
   // Both steps share one BottomSheet, because iOS cannot swap modals in one render.
   if (isConfirmingRemoval) {
@@ -68,17 +69,13 @@ export function MarkerSheet({
         title={t('prayer.markers.removeTitle')}
         onClose={() => setIsConfirmingRemoval(false)}
       >
-        <AppText color="textMuted">{t('prayer.markers.removeMessage')}</AppText>
-        <ErrorText message={errorMessage} />
-        <Button
-          variant="danger"
-          label={t('prayer.markers.remove')}
-          onPress={removeAction.run}
-        />
-        <Button
-          variant="secondary"
-          label={t('prayer.markers.keep')}
-          onPress={() => setIsConfirmingRemoval(false)}
+        <ConfirmForm
+          isDestructive
+          message={t('prayer.markers.removeMessage')}
+          confirmLabel={t('prayer.markers.remove')}
+          cancelLabel={t('prayer.markers.keep')}
+          onConfirm={removeMarker}
+          onClose={() => setIsConfirmingRemoval(false)}
         />
       </BottomSheet>
     );

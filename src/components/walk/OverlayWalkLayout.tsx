@@ -8,6 +8,7 @@ import type { RecordingState } from '../../recording/types';
 import { radii, spacing } from '../../styles/theme';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
+import { StatusBarScrim } from '../map/StatusBarScrim';
 import { LiveMap } from './LiveMap';
 import { LiveStats } from './LiveStats';
 import { PromptCard } from './PromptCard';
@@ -52,6 +53,7 @@ export function OverlayWalkLayout({
         bottomInset={bottomHeight}
         onEditMarker={onEditMarker}
       />
+      <StatusBarScrim />
       <View
         onLayout={event => setTopHeight(event.nativeEvent.layout.height)}
         style={[styles.top, { paddingTop: insets.top + spacing.sm }]}

@@ -13,9 +13,9 @@ import type { AppRuntime } from '../createAppRuntime';
 import { useStoreSelector } from '../hooks/useStore';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { CurrentWalkScreen } from '../screens/CurrentWalkScreen';
-import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { GuestWalksScreen } from '../screens/GuestWalksScreen';
 import { LocationPrimerScreen } from '../screens/LocationPrimerScreen';
+import { PasswordResetScreen } from '../screens/PasswordResetScreen';
 import { VisibilitySetupScreen } from '../screens/VisibilitySetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { TabNavigator } from './TabNavigator';
@@ -32,7 +32,7 @@ function getInitialState({ session, recorder }: AppRuntime): InitialState {
   return { routes: [{ name: isSignedOut ? 'Welcome' : 'Tabs' }] };
 }
 
-export function AppNavigator(): ReactElement {
+export function RootNavigator(): ReactElement {
   const runtime = useRuntime();
   const { isDark, colors } = useTheme();
   const navigationRef = useNavigationContainerRef<RootStackParams>();
@@ -72,7 +72,7 @@ export function AppNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
         <Stack.Screen
           name="VisibilitySetup"
           component={VisibilitySetupScreen}

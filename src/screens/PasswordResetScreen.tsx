@@ -7,14 +7,16 @@ import { Illustration } from '../components/common/Illustration';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { useRuntime } from '../context/RuntimeContext';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import type { RootScreenProps } from '../navigation/types';
 
-export function ForgotPasswordScreen({
+export function PasswordResetScreen({
   navigation,
   route,
-}: RootScreenProps<'ForgotPassword'>): ReactElement {
+}: RootScreenProps<'PasswordReset'>): ReactElement {
   const { t } = useTranslation();
   const { api } = useRuntime();
+  const isShortScreen = useIsShortScreen();
   const [recipient, setRecipient] = useState<string | null>(null);
 
   async function sendCode(email: string): Promise<void> {
@@ -31,9 +33,11 @@ export function ForgotPasswordScreen({
         />
       }
     >
-      <Illustration
-        icon={recipient === null ? 'key-outline' : 'email-outline'}
-      />
+      {!isShortScreen && (
+        <Illustration
+          icon={recipient === null ? 'key-outline' : 'email-outline'}
+        />
+      )}
       {recipient === null ? (
         <ResetRequestForm
           initialEmail={route.params.email}
