@@ -4,6 +4,7 @@ import { decodeRoute } from '../../src/domain/segments';
 import {
   createNoiseSource,
   expectBetween,
+  relaunchRecorder,
   startTestWalk,
 } from '../support/testRecorder';
 import { GALWAY, moveNorth } from '../support/walkBuilders';
@@ -258,6 +259,27 @@ describe('rides', () => {
 
     expectBetween(walk.distanceM, 580, 600);
     expect(walk.segments).toMatchObject([{ polylines: { length: 2 } }]);
+  });
+
+  test('counts a minute of walking between a ride and Finish', async () => {
+    const walk = await recordMotions(drive, { seconds: 60 });
+
+    expectBetween(walk.distanceM, 45, 60);
+  });
+
+  test('keeps a minute of walking between a ride and a process kill', async () => {
+    const context = await startTestWalk();
+    [drive, { seconds: 60 }].forEach(context.simulateMotion);
+
+    const { finishWalk } = await relaunchRecorder(context);
+
+    expectBetween((await finishWalk()).distanceM, 45, 60);
+  });
+
+  test('counts nothing of slow traffic between a ride and Finish', async () => {
+    const walk = await recordMotions(drive, { seconds: 60, speedMps: 3 });
+
+    expect(walk.distanceM).toBe(0);
   });
 
   test('continues after a ride with only one fix a minute', async () => {

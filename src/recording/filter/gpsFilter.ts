@@ -1,4 +1,3 @@
-import { calculateDistanceM } from '../../domain/geometry';
 import { roundCoordinate } from '../../domain/polyline';
 import type { LocationFix } from '../../services/location';
 import type { Coordinate } from '../../types/geo';
@@ -10,22 +9,10 @@ import { RideGuard } from './rideGuard';
 import { calculateElapsedSeconds } from './timedPoint';
 import { VehicleDetector } from './vehicleDetector';
 
-const MIN_GAP_SECONDS = 20;
-const BRISK_WALK_SPEED_MPS = 2;
-
 /** The stages that restart after a jump. */
 interface MotionEstimate {
   smoother: PositionSmoother;
   vehicleDetector: VehicleDetector;
-}
-
-/** After a ride, such a signal gap is more likely a tunnel than a run. */
-function isFastGap(start: LocationFix, end: LocationFix): boolean {
-  const seconds = calculateElapsedSeconds(start, end);
-  return (
-    seconds > MIN_GAP_SECONDS &&
-    calculateDistanceM(start, end) > BRISK_WALK_SPEED_MPS * seconds
-  );
 }
 
 /** Turns the fixes of one segment into route legs. docs/recording.md describes the stages. */
@@ -69,8 +56,11 @@ export class GpsFilter {
       fix,
       smoother.getPosition(),
     );
-    const isRideGap =
-      this.rideGuard.isRideSuspected() && isFastGap(previousFix, fix);
+    const isRideGap = this.rideGuard.isRideGap({
+      start: previousFix,
+      end: fix,
+      durationSeconds: elapsedSeconds,
+    });
     if (isVehicle || isRideGap) {
       this.recordRide(fix, elapsedSeconds);
     }
@@ -81,13 +71,16 @@ export class GpsFilter {
 
   /** Returns the legs that complete the route if the segment ends now. */
   getPendingLegs(): RouteLeg[] {
-    if (!this.motion || this.rideGuard.isRideSuspected()) {
+    const withheldLegs = this.rideGuard.getFinalLegs();
+    const isWalking =
+      !this.rideGuard.isRideSuspected() || withheldLegs.length > 0;
+    if (!this.motion || !isWalking) {
       return [];
     }
     const leg = this.legBuilder?.getFinalLeg(
       this.motion.smoother.getLatestFix(),
     );
-    return leg ? [leg] : [];
+    return leg ? [...withheldLegs, leg] : withheldLegs;
   }
 
   private restartMotion(fix: LocationFix): void {

@@ -1,3 +1,4 @@
+import { calculateDistanceM } from '../../domain/geometry';
 import type { TimedLeg } from './legBuilder';
 
 const COOLDOWN_MS = 10_000;
@@ -6,6 +7,24 @@ const MAX_CONFIRMATION_SECONDS = 120;
 const CONFIRMATION_RATIO = 10;
 /** A leg that took longer includes waiting, which is no evidence of walking. */
 const MAX_LEG_EVIDENCE_SECONDS = 10;
+/** The evidence that suffices when the segment ends before walking is confirmed. */
+const MIN_FINAL_EVIDENCE_SECONDS = 30;
+/** After a ride, faster movement is more likely the same vehicle than a run. */
+const MAX_UNAMBIGUOUS_SPEED_MPS = 2;
+const MIN_GAP_SECONDS = 20;
+
+function hasAmbiguousSpeed({ start, end, durationSeconds }: TimedLeg): boolean {
+  return (
+    calculateDistanceM(start, end) > MAX_UNAMBIGUOUS_SPEED_MPS * durationSeconds
+  );
+}
+
+function calculateEvidenceSeconds(legs: readonly TimedLeg[]): number {
+  return legs.reduce(
+    (sum, leg) => sum + Math.min(leg.durationSeconds, MAX_LEG_EVIDENCE_SECONDS),
+    0,
+  );
+}
 
 /**
  * Withholds legs after a ride until walking is confirmed. A bus in traffic
@@ -15,7 +34,6 @@ export class RideGuard {
   private rideSeconds = 0;
   private cooldownEndMs = -Infinity;
   private withheldLegs: TimedLeg[] = [];
-  private walkingSeconds = 0;
 
   /** True from a ride until walking is confirmed. */
   isRideSuspected(): boolean {
@@ -26,26 +44,40 @@ export class RideGuard {
     return timeMs < this.cooldownEndMs;
   }
 
+  /** Returns whether `gap`, between two consecutive fixes, continues a ride, as in a tunnel. */
+  isRideGap(gap: TimedLeg): boolean {
+    return (
+      this.isRideSuspected() &&
+      gap.durationSeconds > MIN_GAP_SECONDS &&
+      hasAmbiguousSpeed(gap)
+    );
+  }
+
+  /** Returns the withheld legs that count if the segment ends now: the latest at walking pace. */
+  getFinalLegs(): TimedLeg[] {
+    const legs = this.withheldLegs.slice(
+      this.withheldLegs.map(hasAmbiguousSpeed).lastIndexOf(true) + 1,
+    );
+    return calculateEvidenceSeconds(legs) >= MIN_FINAL_EVIDENCE_SECONDS
+      ? legs
+      : [];
+  }
+
   /** Records that the `durationSeconds` up to `timeMs` were not walked, and drops withheld legs. */
   recordRide(timeMs: number, durationSeconds: number): void {
     this.rideSeconds += durationSeconds;
     this.cooldownEndMs = timeMs + COOLDOWN_MS;
     this.withheldLegs = [];
-    this.walkingSeconds = 0;
   }
 
   /** Returns the legs that are now confirmed: none, or all up to `leg`. */
   submitLeg(leg: TimedLeg): TimedLeg[] {
     this.withheldLegs.push(leg);
-    this.walkingSeconds += Math.min(
-      leg.durationSeconds,
-      MAX_LEG_EVIDENCE_SECONDS,
-    );
     const requiredSeconds = Math.min(
       CONFIRMATION_RATIO * this.rideSeconds,
       MAX_CONFIRMATION_SECONDS,
     );
-    if (this.walkingSeconds < requiredSeconds) {
+    if (calculateEvidenceSeconds(this.withheldLegs) < requiredSeconds) {
       return [];
     }
     this.rideSeconds = 0;
