@@ -1,4 +1,8 @@
-import { runBeforeResponse } from '../support/faultProxy';
+import {
+  dropResponse,
+  runBeforeRequest,
+  runBeforeResponse,
+} from '../support/faultProxy';
 import type { SyncClient } from '../support/SyncClient';
 import { readEntries, setUpSyncFixture } from '../support/syncFixture';
 import { buildMarker } from '../support/walkBuilders';
@@ -22,13 +26,19 @@ async function editNote(editor: SyncClient, note: string) {
   await editor.waitForSync();
 }
 
+async function editFocus(editor: SyncClient, focus: string) {
+  fixture.advanceMinutes(1);
+  await editor.walkHistory.editWalk(localId, { focus });
+  await editor.waitForSync();
+}
+
 async function syncBothClients() {
   await offlineClient.goOnline();
   await client.flushSyncQueue();
   expect(offlineClient.walks).toEqual(client.walks);
 }
 
-test('takes the newer version from the server after a 409', async () => {
+test("takes the server's later edit of the same field", async () => {
   await editNote(offlineClient, 'Earlier');
   await editNote(client, 'Later');
 
@@ -55,6 +65,60 @@ test('keeps the note when a stale phone later changes the markers', async () => 
   await syncBothClients();
 
   expect(client.walks).toMatchObject([{ note: 'A quiet morning', markers }]);
+});
+
+test('keeps an offline note when another phone later changes only the focus', async () => {
+  await editNote(offlineClient, 'A quiet morning');
+  await editFocus(client, 'Schools');
+
+  await syncBothClients();
+
+  expect(client.walks).toMatchObject([
+    { note: 'A quiet morning', focus: 'Schools', syncState: 'synced' },
+  ]);
+});
+
+test('takes the later note from the server after a 409', async () => {
+  await editNote(offlineClient, 'Earlier');
+  offlineClient.proxy.setInterceptor(
+    'PUT',
+    runBeforeRequest(() => editNote(client, 'Later')),
+  );
+
+  await syncBothClients();
+
+  expect(client.walks).toMatchObject([{ note: 'Later', syncState: 'synced' }]);
+});
+
+test('sends the note again after a 409 that a change of the focus caused', async () => {
+  await editNote(offlineClient, 'A quiet morning');
+  offlineClient.proxy.setInterceptor(
+    'PUT',
+    runBeforeRequest(() => editFocus(client, 'Schools')),
+  );
+
+  await syncBothClients();
+
+  expect(client.walks).toMatchObject([
+    { note: 'A quiet morning', focus: 'Schools', syncState: 'synced' },
+  ]);
+});
+
+test("keeps another phone's focus when a walk with an unconfirmed first upload is edited", async () => {
+  offlineClient.proxy.setInterceptor('PUT', dropResponse);
+  ({ localId } = await offlineClient.saveWalk());
+  await offlineClient.goOnline();
+  await offlineClient.goOffline();
+  offlineClient.proxy.clearInterceptor();
+  await client.flushSyncQueue();
+  await editFocus(client, 'Schools');
+  await editNote(offlineClient, 'A quiet morning');
+
+  await syncBothClients();
+
+  expect(client.walks).toContainEqual(
+    expect.objectContaining({ note: 'A quiet morning', focus: 'Schools' }),
+  );
 });
 
 test('accepts an edit from a phone with a slow clock', async () => {
@@ -130,11 +194,13 @@ test('removes an edited walk that another phone deleted', async () => {
 
 test('removes a walk whose upload is answered with 410', async () => {
   await editNote(offlineClient, 'Edited');
-  offlineClient.proxy.setInterceptor('PUT', async forwardRequest => {
-    await client.walkHistory.deleteWalk(localId);
-    await client.waitForSync();
-    return forwardRequest();
-  });
+  offlineClient.proxy.setInterceptor(
+    'PUT',
+    runBeforeRequest(async () => {
+      await client.walkHistory.deleteWalk(localId);
+      await client.waitForSync();
+    }),
+  );
 
   await syncBothClients();
 

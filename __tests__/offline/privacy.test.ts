@@ -91,6 +91,43 @@ describe('sharing', () => {
     ]);
   });
 
+  describe('a request that waited offline on a phone with a fast clock', () => {
+    let localId: string;
+    let offlineClient: SyncClient;
+
+    beforeEach(async () => {
+      ({ localId } = await client.saveWalk());
+      await client.waitForSync();
+      offlineClient = await fixture.startSignedInClient();
+      await offlineClient.goOffline();
+      offlineClient.clock.advanceMinutes(600);
+      await offlineClient.walkHistory.editWalk(localId, { note: 'Edited' });
+      await offlineClient.walkHistory.editWalk(localId, { isShared: true });
+    });
+
+    test('publishes a walk that no other phone has changed', async () => {
+      await offlineClient.goOnline();
+
+      expect(offlineClient.walks).toMatchObject([
+        { isShared: true, syncState: 'synced' },
+      ]);
+    });
+
+    test('does not republish a route that another phone has withdrawn', async () => {
+      for (const isShared of [true, false]) {
+        fixture.advanceMinutes(1);
+        await client.walkHistory.editWalk(localId, { isShared });
+        await client.waitForSync();
+      }
+
+      await offlineClient.goOnline();
+
+      expect(offlineClient.walks).toMatchObject([
+        { note: 'Edited', isShared: false, syncState: 'synced' },
+      ]);
+    });
+  });
+
   test('withdraws a route although the server has a newer edit', async () => {
     const localId = await uploadSharedWalk();
     const staleClient = await fixture.startSignedInClient();

@@ -46,6 +46,16 @@ export function respondWithError(
   return async () => ({ status, body });
 }
 
+/** Runs `action` after the client has sent the first request, before the server receives it. */
+export function runBeforeRequest(action: () => Promise<unknown>): Interceptor {
+  let completion: Promise<unknown> | undefined;
+  return async forwardRequest => {
+    completion ??= action();
+    await completion;
+    return forwardRequest();
+  };
+}
+
 /** Runs `action` after the server has answered the first request, before the client knows. */
 export function runBeforeResponse(action: () => Promise<unknown>): Interceptor {
   let hasRun = false;

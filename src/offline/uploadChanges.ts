@@ -14,12 +14,9 @@ import {
   TRANSFER_TIMEOUT_MS,
 } from './downloadChanges';
 import { isPermanentError } from './syncErrors';
-import {
-  acknowledgeUpload,
-  createWalkUpload,
-  mergeServerWalk,
-  setUploadError,
-} from './walkRecord';
+import { mergeServerWalk } from './walkMerge';
+import { listEditedFields, setUploadError } from './walkRecord';
+import { acknowledgeUpload, createWalkUpload } from './walkUpload';
 
 /** Resolves once no profile change is queued. */
 export async function sendProfileUpdate({
@@ -53,7 +50,7 @@ async function putWalk(
   account: ConnectedAccount,
   localId: string,
   body: WalkUpload,
-): Promise<Walk> {
+): Promise<{ serverWalk: Walk; isStale: boolean }> {
   try {
     const { data } = await upsertWalk({
       client: account.api,
@@ -61,10 +58,10 @@ async function putWalk(
       body,
       timeout: TRANSFER_TIMEOUT_MS,
     });
-    return data;
+    return { serverWalk: data, isStale: false };
   } catch (error) {
     if (hasErrorCode(error, 'stale_update')) {
-      return fetchWalk(account, localId);
+      return { serverWalk: await fetchWalk(account, localId), isStale: true };
     }
     throw error;
   }
@@ -75,11 +72,13 @@ async function uploadPendingChanges(
   localId: string,
 ): Promise<void> {
   const { profile, walks } = account;
-  // An upload carries every field, so a stale one would undo another phone's edit.
-  if (walks.findRecord(localId)?.serverScore) {
-    await refreshWalk(account, localId);
-  }
   let record = walks.findRecord(localId);
+  // An upload carries every field, so an edit of an old version would undo another
+  // phone's. After a lost response, the server has a walk that lacks `serverScore`.
+  if (record && (record.serverScore || listEditedFields(record).length > 0)) {
+    await refreshWalk(account, localId);
+    record = walks.findRecord(localId);
+  }
   while (record?.pendingUpload) {
     const sentRecord = record;
     const segments = await readOrDownloadTrack(account, localId);
@@ -88,9 +87,12 @@ async function uploadPendingChanges(
       return;
     }
     const body = createWalkUpload(sentRecord, segments);
-    const serverWalk = await putWalk(account, localId, body);
+    const { serverWalk, isStale } = await putWalk(account, localId, body);
     await walks.updateRecord(localId, currentRecord =>
-      mergeServerWalk(acknowledgeUpload(currentRecord, sentRecord), serverWalk),
+      mergeServerWalk(
+        acknowledgeUpload(currentRecord, sentRecord, { isStale }),
+        serverWalk,
+      ),
     );
     record = walks.findRecord(localId);
   }

@@ -1,21 +1,24 @@
 import { z } from 'zod/v3';
-import type { Walk, WalkUpload } from '../api/generated';
-import {
-  deserializeMarker,
-  deserializeSegment,
-  formatTimestamp,
-  serializeMarker,
-  serializeSegment,
-} from '../api/walkConversion';
 import { markerSchema } from '../domain/markerSchema';
 import { createOutline } from '../domain/segments';
-import type { FinishedWalk, WalkSegment } from '../types/walk';
+import type { FinishedWalk } from '../types/walk';
+import { isJsonEqual } from '../utils/isJsonEqual';
 import type { WalkEdit } from './types';
 
-const CONTENT_FIELDS = ['focus', 'note', 'markers'] as const;
+const contentSchema = z.object({
+  focus: z.string().nullable(),
+  note: z.string().nullable(),
+  markers: z.array(markerSchema),
+});
+const CONTENT_FIELDS = contentSchema.keyof().options;
+
+export type ContentField = (typeof CONTENT_FIELDS)[number];
 
 const pendingUploadSchema = z.object({
-  changedFields: z.array(z.enum(CONTENT_FIELDS)),
+  /** The edited fields, each with its value before the edit. */
+  baseValues: contentSchema.partial(),
+  /** The server's `updated_at` before the edit. Null if this phone's own upload may have changed it. */
+  baseUpdatedAtMs: z.number().nullable(),
   /** When the user set `isShared`. Null if the upload must leave it unchanged. */
   sharingChangedAtMs: z.number().nullable(),
   /** Set when the server rejected the upload permanently. */
@@ -24,7 +27,7 @@ const pendingUploadSchema = z.object({
 
 export const walkRecordSchema = z.object({
   formatVersion: z.literal(1),
-  walk: z.object({
+  walk: contentSchema.extend({
     localId: z.string(),
     timeZone: z.string(),
     localDate: z.string(),
@@ -33,9 +36,6 @@ export const walkRecordSchema = z.object({
     endedAtMs: z.number(),
     movingSeconds: z.number(),
     distanceM: z.number(),
-    focus: z.string().nullable(),
-    note: z.string().nullable(),
-    markers: z.array(markerSchema),
     isShared: z.boolean(),
     outline: z.array(z.string()),
     newlyCoveredTowns: z.array(z.string()),
@@ -55,11 +55,29 @@ export const walkRecordSchema = z.object({
 /** A walk without its track, and its entry in the sync queue. */
 export type WalkRecord = z.infer<typeof walkRecordSchema>;
 
-function pickFields(
+export function pickFields(
   source: WalkEdit,
   fields: readonly (keyof WalkEdit)[],
 ): WalkEdit {
   return Object.fromEntries(fields.map(field => [field, source[field]]));
+}
+
+export function listEditedFields({
+  pendingUpload,
+}: WalkRecord): ContentField[] {
+  return CONTENT_FIELDS.filter(
+    field => pendingUpload?.baseValues[field] !== undefined,
+  );
+}
+
+/** Returns null unless a request to share the walk is pending. */
+export function getShareRequestTimeMs({
+  walk,
+  pendingUpload,
+}: WalkRecord): number | null {
+  return walk.isShared && pendingUpload
+    ? pendingUpload.sharingChangedAtMs
+    : null;
 }
 
 export function createWalkRecord(
@@ -78,7 +96,8 @@ export function createWalkRecord(
     updatedAtMs: nowMs,
     serverScore: null,
     pendingUpload: {
-      changedFields: [...CONTENT_FIELDS],
+      baseValues: {},
+      baseUpdatedAtMs: null,
       sharingChangedAtMs: nowMs,
       errorCode: null,
     },
@@ -92,29 +111,30 @@ export function applyEdit(
   nowMs: number,
 ): WalkRecord {
   const { walk, pendingUpload } = record;
-  const editedFields = [...CONTENT_FIELDS, 'isShared' as const].filter(
+  const { isShared = walk.isShared } = edit;
+  const editedFields = CONTENT_FIELDS.filter(
     field =>
-      edit[field] !== undefined &&
-      JSON.stringify(edit[field]) !== JSON.stringify(walk[field]),
+      edit[field] !== undefined && !isJsonEqual(edit[field], walk[field]),
   );
-  if (editedFields.length === 0) {
+  if (editedFields.length === 0 && isShared === walk.isShared) {
     return record;
   }
   // An edit is newer than the version that it edits, even on a slow clock.
   const updatedAtMs = Math.max(nowMs, record.updatedAtMs + 1);
+  const { baseValues, baseUpdatedAtMs, sharingChangedAtMs } = pendingUpload ?? {
+    baseValues: {},
+    baseUpdatedAtMs: record.updatedAtMs,
+    sharingChangedAtMs: null,
+  };
   return {
     ...record,
-    walk: { ...walk, ...pickFields(edit, editedFields) },
+    walk: { ...walk, ...pickFields(edit, editedFields), isShared },
     updatedAtMs,
     pendingUpload: {
-      changedFields: CONTENT_FIELDS.filter(
-        field =>
-          editedFields.includes(field) ||
-          pendingUpload?.changedFields.includes(field),
-      ),
-      sharingChangedAtMs: editedFields.includes('isShared')
-        ? updatedAtMs
-        : (pendingUpload?.sharingChangedAtMs ?? null),
+      baseValues: { ...pickFields(walk, editedFields), ...baseValues },
+      baseUpdatedAtMs,
+      sharingChangedAtMs:
+        isShared === walk.isShared ? sharingChangedAtMs : updatedAtMs,
       errorCode: null,
     },
   };
@@ -127,101 +147,4 @@ export function setUploadError(
   return record.pendingUpload
     ? { ...record, pendingUpload: { ...record.pendingUpload, errorCode } }
     : record;
-}
-
-/**
- * A request to share keeps its own timestamp on every retry, by which the
- * server recognises a replay. Later edits follow in a second request.
- */
-function getUploadTimeMs(record: WalkRecord): number {
-  const sharedAtMs = record.walk.isShared
-    ? record.pendingUpload?.sharingChangedAtMs
-    : null;
-  return sharedAtMs ?? record.updatedAtMs;
-}
-
-export function createWalkUpload(
-  record: WalkRecord,
-  segments: readonly WalkSegment[],
-): WalkUpload {
-  const { walk, pendingUpload } = record;
-  const hasSharingChange =
-    pendingUpload !== null && pendingUpload.sharingChangedAtMs !== null;
-  return {
-    time_zone: walk.timeZone,
-    focus: walk.focus,
-    note: walk.note,
-    shared: hasSharingChange ? walk.isShared : undefined,
-    markers: walk.markers.map(serializeMarker),
-    updated_at: formatTimestamp(getUploadTimeMs(record)),
-    segments: segments.map(serializeSegment),
-  };
-}
-
-/** Clears the changes that the upload of `sentRecord` carried, and keeps later ones. */
-export function acknowledgeUpload(
-  record: WalkRecord,
-  sentRecord: WalkRecord,
-): WalkRecord {
-  const { pendingUpload } = record;
-  if (!pendingUpload || record.updatedAtMs === getUploadTimeMs(sentRecord)) {
-    return { ...record, pendingUpload: null };
-  }
-  const wasSharingSent =
-    pendingUpload.sharingChangedAtMs ===
-    sentRecord.pendingUpload?.sharingChangedAtMs;
-  return wasSharingSent
-    ? {
-        ...record,
-        pendingUpload: { ...pendingUpload, sharingChangedAtMs: null },
-      }
-    : record;
-}
-
-function getPendingEdit({ walk, pendingUpload }: WalkRecord): WalkEdit {
-  if (!pendingUpload) {
-    return {};
-  }
-  const edit = pickFields(walk, pendingUpload.changedFields);
-  return pendingUpload.sharingChangedAtMs === null
-    ? edit
-    : { ...edit, isShared: walk.isShared };
-}
-
-/** Returns `serverWalk` as a record, with the pending changes of `record` applied. */
-export function mergeServerWalk(
-  record: WalkRecord | undefined,
-  serverWalk: Walk,
-): WalkRecord {
-  return {
-    formatVersion: 1,
-    walk: {
-      localId: serverWalk.local_id,
-      timeZone: serverWalk.time_zone,
-      localDate: serverWalk.local_date,
-      localTime: serverWalk.local_time,
-      startedAtMs: Date.parse(serverWalk.started_at),
-      endedAtMs: Date.parse(serverWalk.ended_at),
-      movingSeconds: serverWalk.moving_seconds,
-      distanceM: serverWalk.distance_m,
-      focus: serverWalk.focus,
-      note: serverWalk.note,
-      markers: serverWalk.markers.map(deserializeMarker),
-      isShared: serverWalk.shared,
-      outline:
-        record?.walk.outline ??
-        createOutline(serverWalk.segments.map(deserializeSegment)),
-      newlyCoveredTowns: serverWalk.newly_covered_towns,
-      ...(record && getPendingEdit(record)),
-    },
-    updatedAtMs: record?.pendingUpload
-      ? record.updatedAtMs
-      : Date.parse(serverWalk.updated_at),
-    serverScore: {
-      points: serverWalk.points,
-      isQualifying: serverWalk.qualifying,
-      hasDailyBonus: serverWalk.has_daily_bonus,
-    },
-    pendingUpload: record?.pendingUpload ?? null,
-  };
 }

@@ -4,7 +4,8 @@ import { deserializeSegment } from '../api/walkConversion';
 import type { KeyValueStorage } from '../services/storage';
 import type { WalkSegment } from '../types/walk';
 import { createStore, type ReadableStore } from '../utils/store';
-import { mergeServerWalk, type WalkRecord } from './walkRecord';
+import { mergeServerWalk } from './walkMerge';
+import type { WalkRecord } from './walkRecord';
 import {
   WalkStorage,
   type FeedPosition,
