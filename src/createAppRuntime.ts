@@ -36,7 +36,10 @@ export interface AppRuntime extends AccountServices {
 
 export function createAppRuntime(services: Services): AppRuntime {
   const preferences = createPreferenceStore(services.storage);
-  const accountServices = createAccountServices(services);
+  const accountServices = createAccountServices(
+    services,
+    (): boolean => recorder.getState().status !== 'idle',
+  );
   const { api, session, walkHistory } = accountServices;
   const recorder = createRecorder({
     services,

@@ -142,13 +142,16 @@ export class SyncClient {
   }
 
   private createServices() {
-    return createAccountServices({
-      apiBaseUrl: this.proxy.url,
-      clock: this.clock,
-      isOnline: this.isOnline,
-      isForeground: this.isForeground,
-      storage: bindToProcess(this.storage, this.appProcess),
-      tokenStorage: bindToProcess(this.tokenStorage, this.appProcess),
-    });
+    return createAccountServices(
+      {
+        apiBaseUrl: this.proxy.url,
+        clock: this.clock,
+        isOnline: this.isOnline,
+        isForeground: this.isForeground,
+        storage: bindToProcess(this.storage, this.appProcess),
+        tokenStorage: bindToProcess(this.tokenStorage, this.appProcess),
+      },
+      () => false,
+    );
   }
 }

@@ -28,6 +28,7 @@ export function createAccountServices(
     | 'storage'
     | 'tokenStorage'
   >,
+  hasUnsavedWalk: () => boolean,
 ): AccountServices {
   const { clock, isForeground, isOnline, storage } = services;
   const activeAccount = createStore<ActiveAccount | null>(null);
@@ -46,6 +47,7 @@ export function createAccountServices(
     guestWalks,
     syncQueue,
     tokens,
+    hasUnsavedWalk,
   });
 
   function flushQueues(): void {

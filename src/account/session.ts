@@ -35,6 +35,7 @@ import {
 } from './sessionRecord';
 import type { TokenRepository } from './tokenRepository';
 import type { Session, SessionState } from './types';
+import { UnsavedWalkError } from './UnsavedWalkError';
 
 interface SessionDependencies {
   services: Pick<Services, 'apiBaseUrl' | 'storage'>;
@@ -42,6 +43,7 @@ interface SessionDependencies {
   guestWalks: WalkRepository;
   syncQueue: SyncQueue;
   tokens: TokenRepository;
+  hasUnsavedWalk(): boolean;
 }
 
 /** The returned `api` sends the token of whichever account is signed in. */
@@ -51,6 +53,7 @@ export function createSession({
   guestWalks,
   syncQueue,
   tokens,
+  hasUnsavedWalk,
 }: SessionDependencies): { api: ApiClient; session: Session } {
   const store = createStore<SessionState>({
     status: 'signedOut',
@@ -80,6 +83,15 @@ export function createSession({
       throw new Error(`expected an active account, got status ${status}`);
     }
     return account;
+  }
+
+  function assertCanSignIn(email: string): void {
+    const { profile } = store.getState();
+    const isOtherAccount =
+      profile !== null && profile.email !== email.trim().toLowerCase();
+    if (isOtherAccount && hasUnsavedWalk()) {
+      throw new UnsavedWalkError();
+    }
   }
 
   function publishAccountState(): void {
@@ -220,11 +232,13 @@ export function createSession({
       }),
 
     async signIn({ email, password }) {
+      assertCanSignIn(email);
       const { data } = await logIn({ client: api, body: { email, password } });
       await startSession(data);
     },
 
     async createAccount({ email, password, displayName }) {
+      assertCanSignIn(email);
       const { data } = await registerUser({
         client: api,
         body: {
@@ -238,6 +252,7 @@ export function createSession({
     },
 
     async resetPassword({ email, code, password }) {
+      assertCanSignIn(email);
       const { data } = await confirmPasswordReset({
         client: api,
         body: { email, code, new_password: password },

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { UnsavedWalkError } from '../account/UnsavedWalkError';
 import { ApiError } from '../api/ApiError';
 import { i18n } from '../locales/i18n';
 
@@ -13,8 +14,11 @@ function getInvalidValueMessage(field: ApiError['field']): string {
   }
 }
 
-/** Returns the text for a failed action. Actions fail in the API or in storage. */
+/** Returns the text for a failed action. An error of no known class comes from storage. */
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof UnsavedWalkError) {
+    return i18n.t('profile.account.finishWalkFirst');
+  }
   if (error instanceof z.ZodError) {
     // The response does not match the API's schema.
     return i18n.t('common.errors.server');
