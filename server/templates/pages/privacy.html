@@ -23,11 +23,11 @@
   <ul>
     <li>your email address, display name, settings and a scrambled form of your password;</li>
     <li>your saved walks: the route, times, time zone, points, prayer focus, note and markers;</li>
-    <li>the areas around your starts and finishes that we hide from other walkers;</li>
+    <li>the areas around your starts, finishes and long pauses that we hide from other walkers;</li>
     <li>reports you make, walkers you block and routes you hide;</li>
     <li>a random code for your phone, to deliver community notifications.</li>
   </ul>
-  <p>To prevent abuse, we also count sign-in attempts for about a day, under a scrambled form of your email and internet address.</p>
+  <p>To prevent abuse, we also count requests such as sign-in attempts, under a scrambled form of your account, email or internet address. We erase each count within about a day.</p>
 </section>
 <section>
   <h2>Your location</h2>
@@ -40,7 +40,7 @@
     <li><strong>Public anonymous:</strong> the routes you share, for 90 days, as “Anonymous walker”.</li>
     <li><strong>Public with name:</strong> the same routes, with your display name.</li>
   </ul>
-  <p>The leaderboard shows everyone’s points, whole kilometres and number of walks. It shows your name only if you choose Public with name.</p>
+  <p>The leaderboard shows your points, whole kilometres and number of walks, even if you choose Private. It shows your name only if you choose Public with name.</p>
   <p>Trimming hides at least the first and last 200 m of a shared route. It may not hide a house that stands on its own, so think before you share a walk from your door.</p>
 </section>
 <section>
@@ -50,7 +50,8 @@
 </section>
 <section>
   <h2>How long we keep it</h2>
-  <p>We keep a walk until you delete it or <a href="account-deletion">delete your account</a>. A download of your data is available for 24 hours, and is then erased.</p>
+  <p>We keep a walk until you delete it or <a href="account-deletion">delete your account</a>. The areas that we hide stay until you delete your account, so that every walk from one place is trimmed the same way. So does a random code for each deleted walk, which stops another phone from bringing it back.</p>
+  <p>A download of your data is available for 24 hours, and is then erased. Copies in our backups go when those backups expire.</p>
 </section>
 <section>
   <h2>Your rights</h2>
