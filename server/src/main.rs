@@ -27,7 +27,7 @@ async fn main() -> ExitCode {
 async fn run_command(command: Option<&str>) -> anyhow::Result<()> {
     match command {
         None | Some("serve") => {
-            let config = Config::from_variables(std::env::vars())?;
+            let config = Config::from_variables(read_environment())?;
             initialize_logging();
             server::serve(config).await
         }
@@ -37,6 +37,12 @@ async fn run_command(command: Option<&str>) -> anyhow::Result<()> {
         }
         Some(command) => bail!("the command must be serve or openapi, got {command}"),
     }
+}
+
+/// Skips the variables that are not UTF-8, on which `std::env::vars` panics.
+fn read_environment() -> impl Iterator<Item = (String, String)> {
+    std::env::vars_os()
+        .filter_map(|(name, value)| name.into_string().ok().zip(value.into_string().ok()))
 }
 
 fn initialize_logging() {

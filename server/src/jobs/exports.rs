@@ -1,6 +1,6 @@
 use chrono::TimeDelta;
 use sea_orm::prelude::*;
-use sea_orm::{QueryOrder, Set};
+use sea_orm::{QueryOrder, SelectExt, Set};
 
 use super::archive::{AccountData, create_archive};
 use crate::clients::database::begin_snapshot;
@@ -16,6 +16,12 @@ const EXPORT_LIFETIME: TimeDelta = TimeDelta::hours(24);
 const WALKS_PER_QUERY: u64 = 500;
 
 pub async fn build_export(state: &AppState, user_id: Uuid, export_id: Uuid) -> anyhow::Result<()> {
+    // A job can be repeated after its export was deleted, and nothing would delete that archive.
+    let pending_export = data_export::Entity::find_by_id(export_id)
+        .filter(data_export::Column::Status.eq(Status::Pending));
+    if !pending_export.exists(&state.database).await? {
+        return Ok(());
+    }
     let account_data = load_account_data(state, user_id).await?;
     let archive = tokio::task::spawn_blocking(move || create_archive(&account_data)).await??;
     state.storage.upload_archive(export_id, archive).await?;

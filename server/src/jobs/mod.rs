@@ -9,6 +9,7 @@ pub mod workers;
 
 use std::time::Duration;
 
+use anyhow::ensure;
 use chrono::TimeDelta;
 use sea_orm::DbErr;
 use uuid::Uuid;
@@ -29,14 +30,23 @@ pub async fn run_job(state: &AppState, job_id: Uuid) -> Result<(), DbErr> {
     let Some(job) = claim_job(&state.database, job_id, state.now()).await? else {
         return Ok(());
     };
-    let result = tokio::time::timeout(JOB_TIMEOUT, execute_job(state, &job.payload)).await;
-    match result.unwrap_or_else(|timeout| Err(timeout.into())) {
+    match attempt_job(state, &job).await {
         Ok(()) => {
             tracing::info!(kind = job.payload.kind(), "job succeeded");
             delete_job(&state.database, job.id).await
         }
         Err(error) => handle_failure(state, job, error).await,
     }
+}
+
+async fn attempt_job(state: &AppState, job: &outbox_job::Model) -> anyhow::Result<()> {
+    // A job that crashes the process never reaches `handle_failure`, and would be retried forever.
+    let max_attempts = get_max_attempts(&job.payload);
+    ensure!(
+        job.attempt_count <= max_attempts,
+        "the lease of attempt {max_attempts} expired"
+    );
+    tokio::time::timeout(JOB_TIMEOUT, execute_job(state, &job.payload)).await?
 }
 
 async fn execute_job(state: &AppState, job: &Job) -> anyhow::Result<()> {

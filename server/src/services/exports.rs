@@ -48,11 +48,12 @@ pub async fn get_data_export(state: &AppState, user_id: Uuid) -> ApiResult<DataE
     };
     let remaining_lifetime = export
         .expires_at
-        .and_then(|expires_at| (expires_at - state.now()).to_std().ok());
+        .and_then(|expires_at| (expires_at - state.now()).to_std().ok())
+        .filter(|lifetime| !lifetime.is_zero());
     Ok(match (export.status, remaining_lifetime) {
         (Status::Pending, _) => DataExport::without_download_url(DataExportStatus::Pending),
-        (Status::Failed, _) => DataExport::without_download_url(DataExportStatus::Failed),
-        (Status::Ready, None) => DataExport::without_download_url(DataExportStatus::None),
+        (_, None) => DataExport::without_download_url(DataExportStatus::None),
+        (Status::Failed, Some(_)) => DataExport::without_download_url(DataExportStatus::Failed),
         (Status::Ready, Some(lifetime)) => DataExport {
             status: DataExportStatus::Ready,
             download_url: Some(

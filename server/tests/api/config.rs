@@ -1,3 +1,7 @@
+use std::ffi::OsStr;
+use std::os::unix::ffi::OsStrExt;
+use std::process::Command;
+
 use turas_server::config::Config;
 
 use crate::support::TestApp;
@@ -25,4 +29,18 @@ async fn a_configuration_error_names_the_variable() {
 
         assert!(error.to_string().starts_with(name), "{error}");
     }
+}
+
+#[test]
+fn the_server_ignores_an_unrelated_variable_that_is_not_utf8() {
+    let output = Command::new(env!("CARGO_BIN_EXE_turas-server"))
+        .env_clear()
+        .env("UNRELATED", OsStr::from_bytes(b"\xff"))
+        .output()
+        .unwrap();
+
+    assert_eq!(
+        String::from_utf8_lossy(&output.stderr),
+        "turas-server: DATABASE_URL is not set\n"
+    );
 }

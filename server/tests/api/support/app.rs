@@ -2,16 +2,13 @@ use std::collections::HashMap;
 use std::net::SocketAddr;
 use std::sync::{Arc, Mutex};
 
-use axum::http::StatusCode;
-use axum_test::{TestResponse, TestServer};
+use axum_test::TestServer;
 use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use sea_orm::{ConnectionTrait, DatabaseConnection, DbBackend, Statement, TryGetable};
-use serde_json::{Value, json};
+use tokio::sync::{Semaphore, SemaphorePermit};
 use turas_server::clients::database::migrate_database;
 use turas_server::config::Config;
-use turas_server::jobs::run_job;
 use turas_server::routes::create_app;
-use turas_server::services::outbox::dispatch_due_jobs;
 use turas_server::state::AppState;
 use uuid::Uuid;
 
@@ -19,7 +16,6 @@ use super::bind_loopback;
 use super::database::TestDatabase;
 use super::mail_server::MailServer;
 use super::storage_server::StorageServer;
-use super::user::{PASSWORD, TestUser};
 
 /// A Wednesday. The clock of a `TestApp` stays here until the test changes it.
 pub const START_TIME: DateTime<Utc> = NaiveDate::from_ymd_opt(2026, 6, 17)
@@ -27,6 +23,10 @@ pub const START_TIME: DateTime<Utc> = NaiveDate::from_ymd_opt(2026, 6, 17)
     .and_hms_opt(18, 0, 0)
     .unwrap()
     .and_utc();
+
+/// A test opens up to 15 connections, and PostgreSQL's `max_connections` is 100 by default.
+const MAX_CONCURRENT_APPS: usize = 4;
+static APP_PERMITS: Semaphore = Semaphore::const_new(MAX_CONCURRENT_APPS);
 
 /// The API on a loopback port. It has no job workers: tests call `run_due_jobs`.
 pub struct TestApp {
@@ -39,6 +39,8 @@ pub struct TestApp {
     pub variables: HashMap<String, String>,
     time: Arc<Mutex<DateTime<Utc>>>,
     _database: TestDatabase,
+    /// Declared last, so that it is released after the database is dropped.
+    _permit: SemaphorePermit<'static>,
 }
 
 impl TestApp {
@@ -46,7 +48,15 @@ impl TestApp {
         Self::with_variables(&[]).await
     }
 
+    /// Starts the clock at the system time, which a `ServerProcess` on the same database uses.
+    pub async fn with_system_time() -> Self {
+        let app = Self::new().await;
+        app.set_time(Utc::now());
+        app
+    }
+
     pub async fn with_variables(overrides: &[(&'static str, &str)]) -> Self {
+        let permit = APP_PERMITS.acquire().await.unwrap();
         let database = TestDatabase::create().await;
         let mail_server = MailServer::start().await;
         let storage_server = StorageServer::start().await;
@@ -85,6 +95,7 @@ impl TestApp {
             variables,
             time,
             _database: database,
+            _permit: permit,
         }
     }
 
@@ -102,77 +113,6 @@ impl TestApp {
 
     pub fn advance_time(&self, duration: TimeDelta) {
         self.set_time(self.now() + duration);
-    }
-
-    /// Registers a user named "Lagan Pilgrim" with a unique email.
-    pub async fn register_user(&self) -> TestUser {
-        let response = self
-            .post_registration(&format!("{}@example.com", Uuid::new_v4()))
-            .await;
-        response.assert_status(StatusCode::CREATED);
-        TestUser::new(self, &response)
-    }
-
-    pub fn create_registration(email: &str) -> Value {
-        json!({
-            "email": email,
-            "password": PASSWORD,
-            "display_name": "Lagan Pilgrim",
-            "accepted_terms": true,
-        })
-    }
-
-    pub async fn post_registration(&self, email: &str) -> TestResponse {
-        self.server
-            .post("/auth/register")
-            .json(&Self::create_registration(email))
-            .await
-    }
-
-    pub async fn request_password_reset(&self, email: &str) -> TestResponse {
-        self.server
-            .post("/auth/password-reset")
-            .json(&json!({ "email": email }))
-            .await
-    }
-
-    pub async fn log_in(&self, email: &str, password: &str) -> TestResponse {
-        let body = json!({ "email": email, "password": password });
-        self.server.post("/auth/login").json(&body).await
-    }
-
-    /// Signs `user` in again, as a second phone would.
-    pub async fn create_session(&self, user: &TestUser) -> TestUser {
-        TestUser::new(self, &self.log_in(&user.email, PASSWORD).await)
-    }
-
-    /// Makes one attempt at each job that is due.
-    pub async fn run_due_jobs(&self) {
-        for job_id in dispatch_due_jobs(self.database(), self.now())
-            .await
-            .unwrap()
-        {
-            run_job(&self.state, job_id).await.unwrap();
-        }
-    }
-
-    /// Advances the clock from retry to retry until no job is left.
-    pub async fn drain_jobs(&self) {
-        let sql = "SELECT run_at FROM outbox_jobs ORDER BY run_at LIMIT 1";
-        while let Some(run_at) = self.query_column(sql).await.pop() {
-            // The clock has whole milliseconds, and a trigger writes microseconds.
-            self.set_time(self.now().max(run_at) + TimeDelta::milliseconds(1));
-            self.run_due_jobs().await;
-        }
-    }
-
-    /// Requests an export, runs its job, and returns the download URL.
-    pub async fn create_export(&self, user: &TestUser) -> String {
-        user.post("/me/export")
-            .await
-            .assert_status(StatusCode::ACCEPTED);
-        self.run_due_jobs().await;
-        user.get_data_export().await.download_url.unwrap()
     }
 
     pub async fn execute_sql(&self, sql: &str) {

@@ -1,6 +1,8 @@
-use sea_orm::sqlx::{AssertSqlSafe, Connection, Executor, PgConnection};
+use sea_orm::sqlx::{self, AssertSqlSafe, Connection, Executor, PgConnection};
 use url::Url;
 use uuid::Uuid;
+
+use super::wait_until;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/turas";
 
@@ -12,10 +14,11 @@ pub struct TestDatabase {
 impl TestDatabase {
     pub async fn create() -> Self {
         let name = format!("turas_test_{}", Uuid::new_v4().simple());
-        execute_on_server(format!(
+        execute_on_server(&format!(
             "CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"
         ))
-        .await;
+        .await
+        .expect("the role in DATABASE_URL must be able to create a database");
         Self { name }
     }
 
@@ -26,9 +29,14 @@ impl TestDatabase {
 
 impl Drop for TestDatabase {
     fn drop(&mut self) {
-        let query = execute_on_server(format!("DROP DATABASE {} WITH (FORCE)", self.name));
+        let sql = format!("DROP DATABASE {} WITH (FORCE)", self.name);
+        // Unless the role is a superuser, this fails while an autovacuum worker is connected.
+        let drop_database = async move || execute_on_server(&sql).await.is_ok();
         // `drop` cannot await, and the test's runtime cannot be entered a second time.
-        let thread = std::thread::spawn(|| tokio::runtime::Runtime::new().unwrap().block_on(query));
+        let thread = std::thread::spawn(|| {
+            let runtime = tokio::runtime::Runtime::new().unwrap();
+            runtime.block_on(wait_until("the database is dropped", drop_database));
+        });
         thread.join().unwrap();
     }
 }
@@ -40,10 +48,10 @@ fn create_database_url(name: &str) -> Url {
     url
 }
 
-async fn execute_on_server(sql: String) {
+async fn execute_on_server(sql: &str) -> sqlx::Result<()> {
     let mut connection = PgConnection::connect(create_database_url("postgres").as_str())
         .await
         .expect("PostgreSQL must be running at DATABASE_URL");
-    connection.execute(AssertSqlSafe(sql)).await.unwrap();
-    connection.close().await.unwrap();
+    connection.execute(AssertSqlSafe(sql)).await?;
+    connection.close().await
 }

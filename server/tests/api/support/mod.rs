@@ -1,10 +1,14 @@
+mod accounts;
 mod app;
 mod database;
+mod jobs;
 mod mail_server;
+mod operations;
 mod server_process;
 mod storage_server;
 mod tcp_proxy;
 mod user;
+mod user_lock;
 mod walk_builder;
 
 use std::time::Duration;
@@ -16,12 +20,14 @@ use turas_server::error::{ErrorBody, ErrorCode};
 
 pub use self::app::{START_TIME, TestApp};
 pub use self::database::TestDatabase;
+pub use self::operations::list_operations;
 pub use self::server_process::ServerProcess;
 pub use self::tcp_proxy::TcpProxy;
-pub use self::user::{PASSWORD, TestUser};
+pub use self::user::{NEW_PASSWORD, PASSWORD, TestUser};
+pub use self::user_lock::{block_uploads, wait_for_blocked_upload};
 pub use self::walk_builder::WalkBuilder;
 
-/// Generous, because it is reached only when a test fails.
+/// Only a failing test reaches this timeout, so it is long enough for a loaded machine.
 const WAIT_TIMEOUT: Duration = Duration::from_mins(1);
 const POLL_INTERVAL: Duration = Duration::from_millis(25);
 

@@ -85,7 +85,7 @@ impl ServerProcess {
             .await
     }
 
-    /// Retries like the app, because a pooled database connection may be dead after an outage.
+    /// Retries like the app, because a pooled database connection may be closed after an outage.
     pub async fn open_live_updates(
         &self,
         user: &TestUser,

@@ -9,7 +9,7 @@ use axum::http::{Method, StatusCode, Uri};
 use super::bind_loopback;
 use super::tcp_proxy::TcpProxy;
 
-type Objects = Arc<Mutex<HashMap<String, Bytes>>>;
+type ObjectStore = Arc<Mutex<HashMap<String, Bytes>>>;
 
 /// The S3 server at `TEST_S3_ENDPOINT`, or else an in-memory one that checks no signature.
 pub struct StorageServer {
@@ -55,13 +55,13 @@ async fn start_in_memory_server() -> String {
     let address = listener.local_addr().unwrap();
     let router = Router::new()
         .fallback(handle_object_request)
-        .with_state(Objects::default());
+        .with_state(ObjectStore::default());
     tokio::spawn(axum::serve(listener, router).into_future());
     address.to_string()
 }
 
 async fn handle_object_request(
-    State(objects): State<Objects>,
+    State(objects): State<ObjectStore>,
     method: Method,
     uri: Uri,
     body: Bytes,

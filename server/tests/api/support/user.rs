@@ -2,7 +2,7 @@ use std::sync::Arc;
 
 use axum::http::Method;
 use axum_test::{TestRequest, TestResponse, TestServer};
-use serde_json::Value;
+use serde_json::{Value, json};
 use turas_server::schemas::account::{AuthResponse, DataExport, Profile};
 use turas_server::schemas::walk::{Walk, WalkChanges};
 use uuid::Uuid;
@@ -10,6 +10,7 @@ use uuid::Uuid;
 use super::{TestApp, WalkBuilder};
 
 pub const PASSWORD: &str = "original password";
+pub const NEW_PASSWORD: &str = "replacement password";
 
 /// One session of a user.
 pub struct TestUser {
@@ -66,6 +67,15 @@ impl TestUser {
             .expect_success()
             .await
             .json()
+    }
+
+    pub async fn change_password(
+        &self,
+        current_password: &str,
+        new_password: &str,
+    ) -> TestResponse {
+        let body = json!({ "current_password": current_password, "new_password": new_password });
+        self.post("/me/password").json(&body).await
     }
 
     pub async fn get_data_export(&self) -> DataExport {
