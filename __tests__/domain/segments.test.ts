@@ -1,3 +1,4 @@
+import { deserializeSegment } from '../../src/api/walkConversion';
 import { applyOffset, calculatePathLengthM } from '../../src/domain/geometry';
 import { decodePolyline, encodePolyline } from '../../src/domain/polyline';
 import {
@@ -11,13 +12,7 @@ import { buildSegment, GALWAY } from '../support/walkBuilders';
 test.each(statisticsCases)(
   'measures as the server does: $name',
   ({ segments, expected }) => {
-    const totals = measureSegments(
-      segments.map(segment => ({
-        startedAtMs: Date.parse(segment.started_at),
-        endedAtMs: Date.parse(segment.ended_at),
-        polylines: segment.polylines,
-      })),
-    );
+    const totals = measureSegments(segments.map(deserializeSegment));
 
     expect(totals).toEqual({
       distanceM: expected.distance_m,

@@ -39,11 +39,17 @@ async function exhaustRetries() {
   }
 }
 
-test('uploads a saved walk and refreshes the total points', async () => {
+test('uploads a saved walk', async () => {
   await client.saveWalk();
   await client.waitForSync();
 
   expect(client.walks).toMatchObject([{ syncState: 'synced', points: 25 }]);
+});
+
+test('refreshes the total points after an upload', async () => {
+  await client.saveWalk();
+  await client.waitForSync();
+
   expect(client.session.getState().profile?.total_points).toBe(25);
 });
 

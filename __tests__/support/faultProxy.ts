@@ -4,8 +4,8 @@ import {
   request as sendRequest,
   type IncomingMessage,
 } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
+import { listenOnLoopback } from '../../dev/backend/listenOnLoopback';
 import type { ErrorCode } from '../../src/api/generated';
 
 export interface ProxiedRequest {
@@ -69,7 +69,7 @@ export function runBeforeResponse(action: () => Promise<unknown>): Interceptor {
   };
 }
 
-async function forwardTo(
+async function forwardToServer(
   targetUrl: string,
   { method, url, headers }: IncomingMessage,
   body: string,
@@ -99,7 +99,10 @@ export async function startFaultProxy(targetUrl: string) {
     const interceptor = matchesRoute(request, rule.routePrefix)
       ? rule.interceptor
       : forwardUnchanged;
-    return interceptor(() => forwardTo(targetUrl, incoming, body), request);
+    return interceptor(
+      () => forwardToServer(targetUrl, incoming, body),
+      request,
+    );
   }
 
   const server = createServer(async (incoming, outgoing) => {
@@ -112,11 +115,10 @@ export async function startFaultProxy(targetUrl: string) {
     } else {
       outgoing.destroy();
     }
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  });
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    ...(await listenOnLoopback(server)),
     /** `routePrefix` has the form `PUT /walks`. */
     getRequests: (routePrefix = '') =>
       requests.filter(request => matchesRoute(request, routePrefix)),
@@ -128,11 +130,6 @@ export async function startFaultProxy(targetUrl: string) {
     },
     clearInterceptor() {
       rule = { routePrefix: '', interceptor: forwardUnchanged };
-    },
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
     },
   };
 }

@@ -1,8 +1,5 @@
-import type { CapturedMail } from '../../dev/backend/types';
-import {
-  startMockServer,
-  type MockServer,
-} from '../../dev/mockServer/startMockServer';
+import type { CapturedMail, RunningServer } from '../../dev/backend/types';
+import { startMockServer } from '../../dev/mockServer/startMockServer';
 import { SyncClient } from './SyncClient';
 
 /** The time on the server and on each new client. */
@@ -20,7 +17,7 @@ export const OTHER_CREDENTIALS = {
 export function setUpSyncFixture() {
   const clients: SyncClient[] = [];
   const mails: CapturedMail[] = [];
-  let server: MockServer;
+  let server: RunningServer;
   let serverTimeMs: number;
 
   beforeEach(async () => {

@@ -1,13 +1,12 @@
+import alea from 'alea';
 import { createFakeServices } from '../../dev/standIns';
 import { applyOffset } from '../../src/domain/geometry';
 import { createRecorder } from '../../src/recording/createRecorder';
 import { GALWAY } from './walkBuilders';
 
-/** Returns a seeded source of standard normal values (Lehmer and Box-Muller). */
-export function createGaussianSource(seed) {
-  const modulus = 2 ** 31 - 1;
-  let state = seed;
-  const generateUniform = () => (state = (state * 48_271) % modulus) / modulus;
+/** Returns a seeded source of standard normal values (Box-Muller). */
+function createGaussianSource(seed) {
+  const generateUniform = alea(seed);
   return () =>
     Math.sqrt(-2 * Math.log(generateUniform())) *
     Math.cos(2 * Math.PI * generateUniform());
@@ -30,7 +29,7 @@ export function createNoiseSource({ seed = 1, driftM = 3, jitterM = 1 } = {}) {
 }
 
 /** Moves a simulated phone, advancing its clock and emitting its fixes. */
-export function createMotionSimulator({ clock, location }, start = GALWAY) {
+function createMotionSimulator({ clock, location }, start = GALWAY) {
   let position = start;
   let gpsOffsetMs = 0;
 

@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import type { IncomingHttpHeaders } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { createServer, type IncomingHttpHeaders } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import express from 'express';
+import { listenOnLoopback } from './listenOnLoopback';
 import type { RunningServer } from './types';
 
 const STORED_HEADERS = ['content-type', 'content-disposition'];
@@ -13,7 +12,7 @@ interface StoredObject {
 }
 
 /** Implements PutObject, GetObject and DeleteObject in memory. It checks no signature. */
-export async function startS3StandIn(): Promise<RunningServer> {
+export function startS3StandIn(): Promise<RunningServer> {
   const objects = new Map<string, StoredObject>();
   const app = express();
   app
@@ -43,14 +42,5 @@ export async function startS3StandIn(): Promise<RunningServer> {
       objects.delete(request.path);
       response.status(204).end();
     });
-  const listener = app.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-
-  return {
-    url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
-    async close() {
-      listener.close().closeAllConnections();
-      await once(listener, 'close');
-    },
-  };
+  return listenOnLoopback(createServer(app));
 }

@@ -28,18 +28,20 @@ import {
 import { createError } from './errors';
 import { WalkTable } from './WalkTable';
 
-const email = z.string().trim().toLowerCase();
+const normalizedEmailSchema = z.string().trim().toLowerCase();
 
 const registrationSchema = zRegisterRequest.extend({
-  email: email.pipe(emailSchema),
+  email: normalizedEmailSchema.pipe(emailSchema),
   password: newPasswordSchema,
   display_name: displayNameSchema,
   accepted_terms: z.literal(true),
 });
-const loginSchema = zLoginRequest.extend({ email });
-const resetRequestSchema = zPasswordResetRequest.extend({ email });
+const loginSchema = zLoginRequest.extend({ email: normalizedEmailSchema });
+const resetRequestSchema = zPasswordResetRequest.extend({
+  email: normalizedEmailSchema,
+});
 const resetConfirmationSchema = zPasswordResetConfirmation.extend({
-  email,
+  email: normalizedEmailSchema,
   new_password: newPasswordSchema,
 });
 const passwordChangeSchema = zPasswordChange.extend({

@@ -1,7 +1,7 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import express from 'express';
-import type { CapturedMail } from '../backend/types';
+import { listenOnLoopback } from '../backend/listenOnLoopback';
+import type { CapturedMail, RunningServer } from '../backend/types';
 import { createAccountRoutes } from './accountRoutes';
 import type { MockDatabase } from './database';
 import { createError, sendError } from './errors';
@@ -17,22 +17,17 @@ interface MockServerOptions {
   onMail?(mail: CapturedMail): void;
 }
 
-export interface MockServer {
-  url: string;
-  close(): Promise<void>;
-}
-
 /** Starts an in-memory API server on the loopback interface. */
 export async function startMockServer({
-  port = 0,
+  port,
   getTimeMs = Date.now,
   onMail,
-}: MockServerOptions = {}): Promise<MockServer> {
+}: MockServerOptions = {}): Promise<RunningServer> {
   const database: MockDatabase = {
     usersByEmail: new Map(),
     usersByToken: new Map(),
   };
-  const server = express()
+  const app = express()
     .use(express.json({ limit: '1mb' }))
     .use(createAccountRoutes(database, getTimeMs, onMail))
     .use(createWalkRoutes(database, getTimeMs))
@@ -43,18 +38,16 @@ export async function startMockServer({
         `no route matches ${request.method} ${request.path}`,
       );
     })
-    .use(sendError)
-    .listen(port, '127.0.0.1');
-  await once(server, 'listening');
+    .use(sendError);
+  const server = createServer(app);
+  const { url, close } = await listenOnLoopback(server, port);
   const socketServer = serveLiveUpdates(server);
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    async close() {
+    url,
+    close() {
       socketServer.clients.forEach(socket => socket.terminate());
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
+      return close();
     },
   };
 }

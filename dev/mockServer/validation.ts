@@ -1,4 +1,4 @@
-import type { z } from 'zod/v3';
+import { z } from 'zod/v3';
 import { createTextSchema } from '../../src/utils/createTextSchema';
 
 /** Absent and blank text becomes null. */
@@ -9,3 +9,16 @@ export function createFreeTextSchema(
     .nullish()
     .transform(text => text || null);
 }
+
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z
+  .string()
+  .refine(isKnownTimeZone, 'time_zone must be an IANA time zone');

@@ -14,45 +14,30 @@ import {
   MAX_WALK_DURATION_MS,
   MAX_WALK_SPEED_MPS,
 } from '../../src/domain/walkLimits';
+import { formatLocalStart } from '../seed/formatLocalStart';
 import { authenticateUser, type MockDatabase } from './database';
 import { createError } from './errors';
-import { createFreeTextSchema } from './validation';
+import { createFreeTextSchema, timeZoneSchema } from './validation';
 
 const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 const pathSchema = z.object({ local_id: z.string().uuid() });
 const querySchema = z.object({ cursor: z.coerce.number().int().default(0) });
 const uploadSchema = zWalkUpload.extend({
+  time_zone: timeZoneSchema,
   focus: createFreeTextSchema(MAX_FOCUS_LENGTH),
   note: createFreeTextSchema(MAX_NOTE_LENGTH),
   segments: zWalkUpload.shape.segments.min(1).max(MAX_SEGMENT_COUNT),
 });
 
-/** Returns `yyyy-MM-dd HH:mm`, which is the Swedish format. */
-function formatInTimeZone(timestamp: string, timeZone: string): string {
-  try {
-    return new Date(timestamp).toLocaleString('sv-SE', {
-      timeZone,
-      dateStyle: 'short',
-      timeStyle: 'short',
-    });
-  } catch {
-    throw createError(
-      'invalid_value',
-      `unknown time zone ${timeZone}`,
-      'time_zone',
-    );
-  }
-}
-
 /** Derives the immutable fields from `upload`. The others have their defaults. */
 function createWalk(localId: string, upload: WalkUpload): Walk {
   const { segments, time_zone, updated_at } = upload;
   const totals = measureSegments(segments.map(deserializeSegment));
-  const [localDate, localTime] = formatInTimeZone(
-    segments[0].started_at,
+  const { localDate, localTime } = formatLocalStart(
+    Date.parse(segments[0].started_at),
     time_zone,
-  ).split(' ');
+  );
   return {
     id: randomUUID(),
     local_id: localId,

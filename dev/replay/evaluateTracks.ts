@@ -1,7 +1,9 @@
 import path from 'node:path';
 import { z } from 'zod/v3';
 import { numberCellSchema, parseCsv } from './parseCsv';
-import { parseFile, replayTrackFile } from './replayTrack';
+import { parseFile } from './parseFile';
+import { replayTrackFile } from './replayTrack';
+import { calculateMedian, calculateSum } from './statistics';
 
 const manifestRowSchema = z.object({
   file: z.string(),
@@ -24,20 +26,6 @@ export interface Evaluation {
   median_signed_error_percent: number | null;
   ride_count: number;
   counted_ride_distance_percent: number | null;
-}
-
-function calculateSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-function calculateMedian(values: number[]): number {
-  const sortedValues = [...values].sort((first, second) => first - second);
-  const middleIndex = (values.length - 1) / 2;
-  return (
-    (sortedValues[Math.floor(middleIndex)] +
-      sortedValues[Math.ceil(middleIndex)]) /
-    2
-  );
 }
 
 function convertToPercent(ratio: number): number | null {

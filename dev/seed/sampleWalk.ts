@@ -13,18 +13,12 @@ import type { FinishedWalk } from '../../src/types/walk';
 import { BELFAST } from '../streets/cities';
 import { createStreetRoute } from '../streets/createStreetRoute';
 import { getCoordinateAtDistance } from '../streets/samplePath';
+import { formatLocalStart } from './formatLocalStart';
 
-export const SAMPLE_TIME_ZONE = 'Europe/Dublin';
+const SAMPLE_TIME_ZONE = 'Europe/Dublin';
 const METERS_PER_MINUTE = 75;
 /** Rounding the coordinates must not bring the measured distance below `distanceM`. */
 const ROUNDING_MARGIN_M = 0.5;
-
-/** Swedish dates have the form `yyyy-MM-dd HH:mm`. */
-const localTimeFormat = new Intl.DateTimeFormat('sv-SE', {
-  timeZone: SAMPLE_TIME_ZONE,
-  dateStyle: 'short',
-  timeStyle: 'short',
-});
 
 export interface SampleWalkOptions {
   startedAtMs: number;
@@ -62,14 +56,12 @@ export function createSampleWalk({
   });
   const polylines = distanceM > 0 ? [encodePolyline(path)] : [];
   const segments = [{ startedAtMs, endedAtMs, polylines }];
-  const [localDate, localTime] = localTimeFormat.format(startedAtMs).split(' ');
 
   return {
     ...measureSegments(segments),
     localId,
     timeZone: SAMPLE_TIME_ZONE,
-    localDate,
-    localTime,
+    ...formatLocalStart(startedAtMs, SAMPLE_TIME_ZONE),
     startedAtMs,
     endedAtMs,
     focus,

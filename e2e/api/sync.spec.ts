@@ -173,3 +173,45 @@ test('acceptance check 11: deleting the account clears the server and the phone'
     code: 'invalid_credentials',
   });
 });
+
+test('an offline note merges with a later focus from another phone', async ({
+  client,
+  otherClient,
+}) => {
+  const { localId } = await client.saveWalk(MORNING_WALK);
+  await client.goOnline();
+  await client.goOffline();
+  await client.walkHistory.editWalk(localId, { note: 'A quiet morning' });
+  await otherClient.goOnline();
+  otherClient.clock.advanceMinutes(1);
+  await otherClient.walkHistory.editWalk(localId, { focus: 'Schools' });
+  await otherClient.waitForSync();
+
+  await client.goOnline();
+
+  expect(client.walks).toMatchObject([
+    { note: 'A quiet morning', focus: 'Schools', syncState: 'synced' },
+  ]);
+});
+
+test('a share request from a fast clock does not republish a route that another phone withdrew', async ({
+  client,
+  otherClient,
+}) => {
+  const { localId } = await client.saveWalk(MORNING_WALK);
+  await client.goOnline();
+  await client.goOffline();
+  client.clock.advanceMinutes(600);
+  await client.walkHistory.editWalk(localId, { isShared: true });
+  await otherClient.goOnline();
+  for (const isShared of [true, false]) {
+    await otherClient.walkHistory.editWalk(localId, { isShared });
+    await otherClient.waitForSync();
+  }
+
+  await client.goOnline();
+
+  expect(client.walks).toMatchObject([
+    { isShared: false, syncState: 'synced' },
+  ]);
+});

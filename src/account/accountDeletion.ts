@@ -1,8 +1,9 @@
 import { hasErrorCode, type ApiError } from '../api/ApiError';
 import type { ApiClient } from '../api/createApiClient';
 import { deleteAccount } from '../api/generated';
-import { getAccountKeyPrefix, removeKeys } from '../offline/storageKeys';
+import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
+import { removeKeysByPrefix } from '../utils/prefixedKeys';
 import type { ActiveAccount } from './activeAccount';
 import {
   readSessionRecord,
@@ -41,7 +42,7 @@ export function createAccountDeletion({
   }
 
   async function removeStoredData(accountId: string): Promise<void> {
-    await removeKeys(storage, getAccountKeyPrefix(accountId));
+    await removeKeysByPrefix(storage, getAccountKeyPrefix(accountId));
     await removeSessionRecord(storage);
   }
 

@@ -1,14 +1,7 @@
 import pLimit from 'p-limit';
 import type { ApiError } from '../api/ApiError';
 import { createApiClient, type ApiClient } from '../api/createApiClient';
-import {
-  confirmPasswordReset,
-  logIn,
-  registerUser,
-  updateProfile,
-  type AuthResponse,
-} from '../api/generated';
-import { setStateIfChanged } from '../offline/setStateIfChanged';
+import { updateProfile, type AuthResponse } from '../api/generated';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { SyncQueue } from '../offline/types';
 import {
@@ -16,6 +9,7 @@ import {
   type WalkRepository,
 } from '../offline/walkRepository';
 import type { Services } from '../services';
+import { setStateIfChanged } from '../utils/setStateIfChanged';
 import { createStore, type Store } from '../utils/store';
 import { createAccountDeletion } from './accountDeletion';
 import {
@@ -33,9 +27,9 @@ import {
   removeSessionRecord,
   writeSessionRecord,
 } from './sessionRecord';
+import { createSignInCommands } from './signInCommands';
 import type { TokenRepository } from './tokenRepository';
 import type { Session, SessionState } from './types';
-import { UnsavedWalkError } from './UnsavedWalkError';
 
 interface SessionDependencies {
   services: Pick<Services, 'apiBaseUrl' | 'storage'>;
@@ -83,15 +77,6 @@ export function createSession({
       throw new Error(`expected an active account, got status ${status}`);
     }
     return account;
-  }
-
-  function assertCanSignIn(email: string): void {
-    const { profile } = store.getState();
-    const isOtherAccount =
-      profile !== null && profile.email !== email.trim().toLowerCase();
-    if (isOtherAccount && hasUnsavedWalk()) {
-      throw new UnsavedWalkError();
-    }
   }
 
   function publishAccountState(): void {
@@ -231,34 +216,12 @@ export function createSession({
         }
       }),
 
-    async signIn({ email, password }) {
-      assertCanSignIn(email);
-      const { data } = await logIn({ client: api, body: { email, password } });
-      await startSession(data);
-    },
-
-    async createAccount({ email, password, displayName }) {
-      assertCanSignIn(email);
-      const { data } = await registerUser({
-        client: api,
-        body: {
-          email,
-          password,
-          display_name: displayName,
-          accepted_terms: true,
-        },
-      });
-      await startSession(data);
-    },
-
-    async resetPassword({ email, code, password }) {
-      assertCanSignIn(email);
-      const { data } = await confirmPasswordReset({
-        client: api,
-        body: { email, code, new_password: password },
-      });
-      await startSession(data);
-    },
+    ...createSignInCommands({
+      api,
+      sessionState: store,
+      hasUnsavedWalk,
+      startSession,
+    }),
 
     updateProfile: update =>
       enqueueTransition(async () => {

@@ -23,7 +23,10 @@ export interface Credentials {
   password: string;
 }
 
-/** Methods that need the server reject with `ApiError`. */
+/**
+ * Methods that need the server reject with `ApiError`. Signing in to another
+ * account rejects with `UnsavedWalkError` while the current one has an unsaved walk.
+ */
 export interface Session extends ReadableStore<SessionState> {
   /** Loads the stored session and its newest walks, without the network. */
   restoreSession(): Promise<void>;

@@ -1,8 +1,8 @@
 import type { WalkDetails, WalkScore } from '../types/walk';
 import type { WalkTotals } from './segments';
 
-export const MIN_QUALIFYING_DISTANCE_M = 1000;
-export const MIN_QUALIFYING_SECONDS = 15 * 60;
+const MIN_QUALIFYING_DISTANCE_M = 1000;
+const MIN_QUALIFYING_SECONDS = 15 * 60;
 export const POINTS_PER_KM = 10;
 export const DAILY_BONUS_POINTS = 5;
 export const MAX_WALK_POINTS = 200;

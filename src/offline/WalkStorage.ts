@@ -1,12 +1,16 @@
 import { z } from 'zod/v3';
+import { storedSegmentSchema } from '../domain/storedSchemas';
 import type { KeyValueStorage } from '../services/storage';
 import type { WalkSegment } from '../types/walk';
 import { parseStoredJson } from '../utils/parseStoredJson';
-import { findKeys, splitIntoBatches } from './storageKeys';
+import { findKeysByPrefix } from '../utils/prefixedKeys';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { walkRecordSchema, type WalkRecord } from './walkRecord';
 
 /** Android cannot read a stored value above about 2 MB. */
 const TRACK_CHUNK_LENGTH = 64 * 1024;
+/** Parsing blocks the JavaScript thread, so a long history is read in batches. */
+const RECORD_BATCH_SIZE = 200;
 
 const versionedSchema = z.object({ formatVersion: z.literal(1) });
 const recordOrTombstoneSchema = z.union([
@@ -14,13 +18,7 @@ const recordOrTombstoneSchema = z.union([
   versionedSchema.extend({ isDeleted: z.literal(true) }),
 ]);
 const trackSchema = versionedSchema.extend({
-  segments: z.array(
-    z.object({
-      startedAtMs: z.number(),
-      endedAtMs: z.number(),
-      polylines: z.array(z.string()),
-    }),
-  ),
+  segments: z.array(storedSegmentSchema),
 });
 const indexSchema = versionedSchema.extend({ localIds: z.array(z.string()) });
 const feedPositionSchema = versionedSchema.extend({
@@ -29,10 +27,10 @@ const feedPositionSchema = versionedSchema.extend({
 });
 
 /** How far the server's change feed has been applied. */
-export interface FeedPosition {
-  cursor: string;
-  remainingCount: number;
-}
+export type FeedPosition = Omit<
+  z.infer<typeof feedPositionSchema>,
+  'formatVersion'
+>;
 
 export interface StoredWalks {
   records: WalkRecord[];
@@ -72,7 +70,7 @@ export class WalkStorage {
 
   async readAllIds(): Promise<string[]> {
     const prefix = this.getRecordKey('');
-    const keys = await findKeys(this.storage, prefix);
+    const keys = await findKeysByPrefix(this.storage, prefix);
     return keys.map(key => key.slice(prefix.length));
   }
 
@@ -88,7 +86,7 @@ export class WalkStorage {
       deletedIds: [],
       unreadableIds: [],
     };
-    for (const batchIds of splitIntoBatches(localIds)) {
+    for (const batchIds of splitIntoBatches(localIds, RECORD_BATCH_SIZE)) {
       const values = await this.storage.getMany(
         batchIds.map(localId => this.getRecordKey(localId)),
       );
@@ -153,7 +151,7 @@ export class WalkStorage {
   }
 
   private findTrackKeys(localId: string): Promise<string[]> {
-    return findKeys(this.storage, this.getTrackKeyPrefix(localId));
+    return findKeysByPrefix(this.storage, this.getTrackKeyPrefix(localId));
   }
 
   /** The last chunk is shorter than `TRACK_CHUNK_LENGTH`, and may be empty. */

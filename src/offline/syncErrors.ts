@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import { ApiError, type ApiErrorCode } from '../api/ApiError';
 
-/** Failures that every following request would meet too. */
+/** Errors that would also fail every following request. */
 const BLOCKING_CODES: ApiErrorCode[] = [
   'offline',
   'unauthorized',

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { isConnected, type ActiveAccount } from '../account/activeAccount';
+import { setStateIfChanged } from '../utils/setStateIfChanged';
 import { createStore, type ReadableStore } from '../utils/store';
-import { setStateIfChanged } from './setStateIfChanged';
 import { syncAccount } from './syncAccount';
 import type { SyncQueue, SyncQueueState } from './types';
 import { setUploadError } from './walkRecord';
@@ -71,7 +71,7 @@ export function createSyncQueue({
     try {
       await syncAccount(account);
     } catch {
-      // A requested run takes the place of the retry.
+      // A requested run replaces the retry.
       if (!nextRun && account === activeAccount.getState()) {
         scheduleRetry();
       }

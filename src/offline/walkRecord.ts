@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { markerSchema } from '../domain/markerSchema';
+import { storedMarkerSchema } from '../domain/storedSchemas';
 import { createOutline } from '../domain/segments';
 import type { FinishedWalk } from '../types/walk';
 import { isJsonEqual } from '../utils/isJsonEqual';
@@ -8,7 +8,7 @@ import type { WalkEdit } from './types';
 const contentSchema = z.object({
   focus: z.string().nullable(),
   note: z.string().nullable(),
-  markers: z.array(markerSchema),
+  markers: z.array(storedMarkerSchema),
 });
 const CONTENT_FIELDS = contentSchema.keyof().options;
 

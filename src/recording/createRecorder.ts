@@ -4,17 +4,17 @@ import { MAX_FOCUS_LENGTH, MAX_NOTE_LENGTH } from '../config/limits';
 import type { Services } from '../services';
 import type { LocationFix } from '../services/location';
 import type { FinishedWalk } from '../types/walk';
+import { sanitizeText } from '../utils/sanitizeText';
 import { createStore } from '../utils/store';
 import { createDraftHeader, type DraftHeader } from './draftFormat';
 import { createDraftStorage } from './draftStorage';
-import { LocationWatch } from './locationWatch';
+import { LocationWatch } from './LocationWatch';
 import { createMarkerCommands } from './markerCommands';
-import { sanitizeText } from './sanitizeText';
 import type { Recorder, RecorderState } from './types';
-import { WalkRecording } from './walkRecording';
+import { WalkRecording } from './WalkRecording';
 
 const CHECKPOINT_INTERVAL_MS = 5000;
-/** Fixes trigger checkpoints. This timeout takes over while none arrives. */
+/** Fixes trigger checkpoints. Without fixes, this timeout does. */
 const CHECKPOINT_TIMEOUT_MS = 8000;
 const IDLE_STATE: RecorderState = { status: 'idle' };
 

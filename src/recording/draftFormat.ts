@@ -1,6 +1,9 @@
 import { format } from 'date-fns/format';
 import { z } from 'zod/v3';
-import { markerSchema } from '../domain/markerSchema';
+import {
+  storedMarkerSchema,
+  storedSegmentSchema,
+} from '../domain/storedSchemas';
 import { formatLocalDate } from '../utils/format';
 
 export const DRAFT_FORMAT_VERSION = 1;
@@ -14,7 +17,7 @@ export const draftHeaderSchema = z.object({
   startedAtMs: z.number(),
   focus: z.string().nullable(),
   note: z.string().nullable(),
-  markers: z.array(markerSchema),
+  markers: z.array(storedMarkerSchema),
   hadLocationGap: z.boolean(),
   finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
 });
@@ -29,9 +32,7 @@ export const trackChunkSchema = z.object({
   clockOffsetMs: z.number(),
   segments: z
     .array(
-      z.object({
-        startedAtMs: z.number(),
-        endedAtMs: z.number(),
+      storedSegmentSchema.extend({
         polylines: z.array(z.string().regex(POLYLINE_PATTERN)),
       }),
     )

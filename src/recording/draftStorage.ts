@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import type { Services } from '../services';
 import { parseStoredJson } from '../utils/parseStoredJson';
+import { findKeysByPrefix, removeKeysByPrefix } from '../utils/prefixedKeys';
 import {
   createDraftHeader,
   draftHeaderSchema,
@@ -47,14 +48,9 @@ export function createDraftStorage({
   const enqueueWrite = pLimit(1);
   let failedEntries: Record<string, string> = {};
 
-  async function findKeys(prefix: string): Promise<string[]> {
-    const keys = await storage.getAllKeys();
-    return keys.filter(key => key.startsWith(prefix));
-  }
-
   async function readDraftById(localId: string): Promise<WalkDraft | null> {
     const records = await storage.getMany(
-      await findKeys(getDraftPrefix(localId)),
+      await findKeysByPrefix(storage, getDraftPrefix(localId)),
     );
     const { [getHeaderKey(localId)]: headerJson = null, ...chunkRecords } =
       records;
@@ -80,7 +76,7 @@ export function createDraftStorage({
 
   return {
     async readDraft() {
-      const keys = await findKeys(KEY_PREFIX);
+      const keys = await findKeysByPrefix(storage, KEY_PREFIX);
       const localIds = new Set(keys.map(key => key.split('/')[1]));
       const drafts = await Promise.all([...localIds].map(readDraftById));
       const [newestDraft = null] = drafts
@@ -110,7 +106,7 @@ export function createDraftStorage({
     removeDraft: localId =>
       enqueueWrite(async () => {
         failedEntries = {};
-        await storage.removeMany(await findKeys(getDraftPrefix(localId)));
+        await removeKeysByPrefix(storage, getDraftPrefix(localId));
       }),
   };
 }

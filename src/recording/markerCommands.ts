@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import { MAX_MARKER_COUNT, MAX_MARKER_TEXT_LENGTH } from '../config/limits';
 import type { PrayerMarker } from '../types/walk';
-import { sanitizeText } from './sanitizeText';
+import { sanitizeText } from '../utils/sanitizeText';
 import type { MarkerChanges, Recorder } from './types';
-import type { WalkRecording } from './walkRecording';
+import type { WalkRecording } from './WalkRecording';
 
 interface MarkerCommandOptions {
   getRecording(): WalkRecording | null;

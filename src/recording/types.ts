@@ -4,7 +4,7 @@ import type { Coordinate } from '../types/geo';
 import type { FinishedWalk, PrayerMarker } from '../types/walk';
 import type { ReadableStore } from '../utils/store';
 
-export interface IdleState {
+interface IdleState {
   status: 'idle';
 }
 

@@ -33,15 +33,15 @@ export function connectWalkNotification({
   services: { clock, notifications, isForeground },
   preferences,
 }: WalkNotificationOptions): void {
-  // An update that overtook the hide call would restart the foreground service.
-  const limitCalls = pLimit(1);
+  // An update that ran after `hideWalkNotification` would restart the foreground service.
+  const limitConcurrency = pLimit(1);
   let previousStatus: RecorderState['status'] = 'idle';
   let shownNotification: WalkNotification | null = null;
   let updateTimeMs = 0;
 
   /** A failure is only logged, because the walk is recorded without notifications too. */
-  function enqueueCall(call: () => Promise<void>): void {
-    limitCalls(call).catch(error =>
+  function enqueueCall(callService: () => Promise<void>): void {
+    limitConcurrency(callService).catch(error =>
       console.warn('Walk notification call failed', error),
     );
   }

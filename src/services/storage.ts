@@ -1,4 +1,4 @@
-/** Each batch call is one transaction. Separate calls may run concurrently. */
+/** `setMany` is one transaction, as is `removeMany` up to 900 keys. Calls may run concurrently. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -1,12 +1,12 @@
 import { z } from 'zod/v3';
 import { i18n } from '../locales/i18n';
-import { countCodePoints } from './text';
+import { countCodePoints, removeUnstorableCharacters } from './text';
 
-/** Trims the text and limits it to `maxLength` code points. */
+/** Accepts text that, once cleaned and trimmed, has at most `maxLength` code points. */
 export function createTextSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()
-    .trim()
+    .transform(text => removeUnstorableCharacters(text).trim())
     .refine(
       text => countCodePoints(text) <= maxLength,
       i18n.t('common.tooLong', { maxLength }),

@@ -1,6 +1,6 @@
 import type { SampleTrackId } from './sampleTracks';
 
-export type GpsSignal = 'good' | 'weak' | 'none';
+type GpsSignal = 'good' | 'weak' | 'none';
 
 export interface PhoneSettings {
   isOnline: boolean;

@@ -4,7 +4,7 @@ import { createStreetRoute } from '../../streets/createStreetRoute';
 import { getCoordinateAtDistance } from '../../streets/samplePath';
 import { BELFAST, DUBLIN, GALWAY } from '../../streets/cities';
 
-export const WALKING_SPEED_MPS = 1.27;
+const WALKING_SPEED_MPS = 1.27;
 const ACCURACY_M = 5;
 
 export const SAMPLE_TRACKS = {

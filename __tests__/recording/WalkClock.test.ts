@@ -85,7 +85,7 @@ test('remembers a clock change after a process kill', async () => {
   expect(recorder.getState().status).toBe('paused');
 });
 
-test('does not take a late batch of fixes for a clock change', async () => {
+test('detects no clock change in a late batch of fixes', async () => {
   const { clock, location, getPosition, simulateMotion, finishWalk } =
     await startTestWalk();
   simulateMotion({ seconds: 100 });
@@ -104,7 +104,7 @@ test('does not take a late batch of fixes for a clock change', async () => {
   expect(walk.movingSeconds).toBe(400);
 });
 
-test('does not take one stale fix for a clock change', async () => {
+test('detects no clock change in one stale fix', async () => {
   const { clock, emitFix, simulateMotion, finishWalk } = await startTestWalk();
   simulateMotion({ seconds: 600 });
 
@@ -127,7 +127,7 @@ test('keeps the average speed within the limit when the phone clock stalls', asy
   );
 });
 
-test('does not take a cached fix after 20 silent minutes for a clock change', async () => {
+test('detects no clock change in a cached fix after a 20-minute gap', async () => {
   const { clock, emitFix, finishWalk } = await startTestWalk();
   const cachedTimeMs = clock.getTimeMs() + 1000;
   emitFix();

@@ -9,7 +9,7 @@ import {
 import type { MapLine } from '../services/map';
 import type { Coordinate } from '../types/geo';
 import type { WalkSegment } from '../types/walk';
-import { RouteLines } from './routeLines';
+import { RouteLines } from './RouteLines';
 
 /** The line between two accepted points. It continues the path that ends at its `start`. */
 export interface RouteLeg {

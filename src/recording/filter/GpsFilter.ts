@@ -1,13 +1,13 @@
 import { roundCoordinate } from '../../domain/polyline';
 import type { LocationFix } from '../../services/location';
 import type { Coordinate } from '../../types/geo';
-import type { RouteLeg } from '../walkTrack';
-import { FixValidator } from './fixValidator';
-import { LegBuilder } from './legBuilder';
-import { PositionSmoother } from './positionSmoother';
-import { RideGuard } from './rideGuard';
+import type { RouteLeg } from '../WalkTrack';
+import { FixValidator } from './FixValidator';
+import { LegBuilder } from './LegBuilder';
+import { PositionSmoother } from './PositionSmoother';
+import { RideGuard } from './RideGuard';
 import { calculateElapsedSeconds } from './timedPoint';
-import { VehicleDetector } from './vehicleDetector';
+import { VehicleDetector } from './VehicleDetector';
 
 /** The stages that restart after a jump. */
 interface MotionEstimate {

@@ -3,7 +3,7 @@ import {
   MAX_POLYLINE_COUNT,
   MAX_ROUTE_POINT_COUNT,
 } from '../../src/domain/walkLimits';
-import { WalkTrack } from '../../src/recording/walkTrack';
+import { WalkTrack } from '../../src/recording/WalkTrack';
 import { MAX_MAP_LINES } from '../../src/services/map';
 
 function createCoordinate(index) {

@@ -1,5 +1,5 @@
 import { calculateDistanceM } from '../../domain/geometry';
-import type { TimedLeg } from './legBuilder';
+import type { TimedLeg } from './LegBuilder';
 
 const COOLDOWN_MS = 10_000;
 const MAX_CONFIRMATION_SECONDS = 120;

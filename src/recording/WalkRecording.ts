@@ -11,10 +11,10 @@ import {
   type WalkDraft,
 } from './draftFormat';
 import type { DraftChanges } from './draftStorage';
-import { GpsFilter } from './filter/gpsFilter';
+import { GpsFilter } from './filter/GpsFilter';
 import type { FinishReason, RecordingState } from './types';
-import { WalkClock } from './walkClock';
-import { WalkTrack, type RouteLeg } from './walkTrack';
+import { WalkClock } from './WalkClock';
+import { WalkTrack, type RouteLeg } from './WalkTrack';
 
 /** Twelve hours fill 360 chunks, which one storage transaction can read or remove. */
 const CHUNK_DURATION_MS = 2 * 60_000;

@@ -20,7 +20,7 @@ const FIRST_FIX_TIMEOUT_MS = 3 * 60_000;
 export type FixClass = 'rejected' | 'first' | 'continuous' | 'jump';
 
 /** iOS reports a negative accuracy for an invalid fix. Each comparison is false for NaN. */
-function isUsable(fix: LocationFix): boolean {
+function isUsableFix(fix: LocationFix): boolean {
   return (
     fix.accuracyM > 0 &&
     fix.accuracyM <= MAX_ACCURACY_M &&
@@ -38,7 +38,7 @@ export class FixValidator {
 
   /** @param segmentElapsedMs The time since Start or Resume, by the walk's clock. */
   classifyFix(fix: LocationFix, segmentElapsedMs: number): FixClass {
-    if (!isUsable(fix) || this.isLate(fix)) {
+    if (!isUsableFix(fix) || this.isLateFix(fix)) {
       return 'rejected';
     }
     const fixClass = this.compareWithPreviousFix(fix, segmentElapsedMs);
@@ -52,7 +52,7 @@ export class FixValidator {
     return fixClass;
   }
 
-  private isLate({ timeMs }: LocationFix): boolean {
+  private isLateFix({ timeMs }: LocationFix): boolean {
     return [this.previousFix, ...this.outliers].some(
       fix =>
         fix && timeMs <= fix.timeMs && timeMs >= fix.timeMs - MAX_FIX_DELAY_MS,

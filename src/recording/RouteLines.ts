@@ -14,7 +14,7 @@ export class RouteLines {
     return this.lines;
   }
 
-  /** Beyond `MAX_MAP_LINES`, the oldest line leaves the display. */
+  /** Beyond `MAX_MAP_LINES`, the oldest line is dropped. */
   addLeg(start: Coordinate, end: Coordinate): void {
     const lastLine = this.lines.at(-1);
     if (

@@ -1,11 +1,12 @@
-import type { Store } from '../utils/store';
+import { isJsonEqual } from './isJsonEqual';
+import type { Store } from './store';
 
 /** Compares small states by value, so that a sync without changes renders nothing. */
 export function setStateIfChanged<State>(
   store: Store<State>,
   nextState: State,
 ): void {
-  if (JSON.stringify(nextState) !== JSON.stringify(store.getState())) {
+  if (!isJsonEqual(nextState, store.getState())) {
     store.setState(nextState);
   }
 }

@@ -1,6 +1,6 @@
 import { calculateDistanceM } from '../../domain/geometry';
 import { roundCoordinate } from '../../domain/polyline';
-import type { RouteLeg } from '../walkTrack';
+import type { RouteLeg } from '../WalkTrack';
 import {
   calculateElapsedSeconds,
   calculateExcessDistanceM,

@@ -40,7 +40,7 @@ export class LocationWatch {
   }
 
   /**
-   * Starts the watcher, or replaces one that failed or is silent. Both
+   * Starts the watcher, or replaces one that failed or timed out. Both
    * platforms allow that only while the app is visible and permitted.
    */
   ensureWatching(access: LocationAccess): void {

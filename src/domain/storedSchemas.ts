@@ -1,0 +1,17 @@
+import { z } from 'zod/v3';
+import type { PrayerMarker, WalkSegment } from '../types/walk';
+
+export const storedMarkerSchema = z.object({
+  id: z.string(),
+  latitude: z.number(),
+  longitude: z.number(),
+  createdAtMs: z.number(),
+  text: z.string().nullable(),
+  isAnswered: z.boolean(),
+}) satisfies z.ZodType<PrayerMarker>;
+
+export const storedSegmentSchema = z.object({
+  startedAtMs: z.number(),
+  endedAtMs: z.number(),
+  polylines: z.array(z.string()),
+}) satisfies z.ZodType<WalkSegment>;
