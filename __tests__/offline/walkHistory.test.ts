@@ -87,6 +87,16 @@ describe('as a guest', () => {
 });
 
 describe('after sign-in', () => {
+  test('reports a pending download until the first page arrives, even an empty one', async () => {
+    await client.goOffline();
+    await registerAccount(client);
+    expect(client.walkHistory.getState().isDownloadPending).toBe(true);
+
+    await client.goOnline();
+
+    expect(client.walkHistory.getState().isDownloadPending).toBe(false);
+  });
+
   test('leaves the guest walks out of the account until they are imported', async () => {
     await client.saveWalk();
 

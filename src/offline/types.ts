@@ -6,6 +6,8 @@ export interface WalkHistoryState {
   walks: readonly SavedWalk[];
   /** True until all records are read. The newest walks arrive first. */
   isLoading: boolean;
+  /** True until the first page of the account's walks has been downloaded. */
+  isDownloadPending: boolean;
   unreadableCount: number;
 }
 

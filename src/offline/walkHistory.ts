@@ -35,10 +35,13 @@ export function createWalkHistory({
 
   function computeState(): WalkHistoryState {
     const repository = getRepository();
-    const { records, isLoading, unreadableIds } = repository.getState();
+    const { records, isLoading, unreadableIds, feedPosition } =
+      repository.getState();
+    const isGuest = repository === guestWalks;
     return {
-      walks: createSavedWalks(records, { isGuest: repository === guestWalks }),
+      walks: createSavedWalks(records, { isGuest }),
       isLoading,
+      isDownloadPending: !isGuest && !isLoading && feedPosition === null,
       unreadableCount: unreadableIds.length,
     };
   }
