@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
-import { getTimeZone } from 'react-native-localize';
 import type { Services } from '../services';
 import type { Clock } from '../services/clock';
 import { getApiBaseUrl } from './config';
@@ -13,6 +12,7 @@ import { permissionService } from './permissions';
 import { openSocket } from './socket';
 import { createKeyValueStorage } from './storage';
 import { TimePicker } from './TimePicker';
+import { getIanaTimeZone } from './timeZone';
 import { createTokenStorage } from './tokenStorage';
 import { WebPage } from './WebPage';
 
@@ -24,8 +24,10 @@ const HAPTIC_TYPES = {
 
 /** Call once, at load time: it registers the foreground service's task and the notification handlers. */
 export function createNativeServices(): Services {
-  // Hermes caches the time zone, so Intl would be wrong after travel.
-  const clock: Clock = { getTimeMs: () => Date.now(), getTimeZone };
+  const clock: Clock = {
+    getTimeMs: () => Date.now(),
+    getTimeZone: getIanaTimeZone,
+  };
   const storage = createKeyValueStorage();
   const isForeground = createForegroundStore();
 
