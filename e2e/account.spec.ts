@@ -8,7 +8,7 @@ import {
 import { openLeaderboard } from './support/community';
 import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { finishWalk, startWalk } from './support/walkSteps';
+import { finishWalk, getShareSwitch, startWalk } from './support/walkSteps';
 
 test('signs in with an email typed in capitals and with spaces', async ({
   page,
@@ -94,9 +94,7 @@ test('returns to an unsaved walk, unshared, after signing in from Summary', asyn
 
   await submitSignIn(page, account);
 
-  await expect(
-    page.getByRole('switch', { name: 'Share on the community map' }),
-  ).not.toBeChecked();
+  await expect(getShareSwitch(page)).not.toBeChecked();
   await expect(page.getByLabel('Note')).toHaveValue('A still morning');
 });
 

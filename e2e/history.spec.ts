@@ -1,4 +1,5 @@
 import { DUBLIN } from '../dev/streets/cities';
+import { submitSignIn } from './support/accountSteps';
 import { getButton, getVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
@@ -14,6 +15,25 @@ test('acceptance check 12: History of a new account shows the empty state', asyn
   await expect(
     getVisibleText(page, 'No walks yet — start your first prayer walk.'),
   ).toBeVisible();
+});
+
+test('offers Retry instead of the empty state when the first download fails', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await account.uploadWalk();
+  await page.route('**/api/walks*', route => route.fulfill({ status: 503 }));
+  await phone.openApp();
+  await submitSignIn(page, account);
+  await phone.openTab('History');
+  await expect(getVisibleText(page, /hasn’t loaded yet/)).toBeVisible();
+
+  await page.unroute('**/api/walks*');
+  await pressButton(page, 'Retry');
+
+  await expect(getButton(page, /^Morning walk/)).toBeVisible();
 });
 
 test('says that walks saved offline are safe and will sync', async ({

@@ -5,10 +5,14 @@ import { getButton, getVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { TestAccount } from './support/testAccount';
 import type { TestPhone } from './support/TestPhone';
-import { finishWalk, startWalk } from './support/walkSteps';
+import { finishWalk, getShareSwitch, startWalk } from './support/walkSteps';
 
-async function saveAndFetchWalk(page: Page, account: TestAccount) {
-  await pressButton(page, 'Save walk');
+async function saveAndFetchWalk(
+  page: Page,
+  account: TestAccount,
+  buttonName = 'Save walk',
+) {
+  await pressButton(page, buttonName);
   await expect(getVisibleText(page, 'Synced')).toBeVisible();
   const { data } = await listWalkChanges({ client: account.api });
   return data.walks[0];
@@ -169,11 +173,47 @@ test.describe('sharing on Summary', () => {
     await recordWalk(phone, account);
 
     await expect(
-      getVisibleText(page, 'As “Anonymous walker”, ends hidden'),
+      getVisibleText(
+        page,
+        'Route only, as “Anonymous walker”, with its ends hidden',
+      ),
     ).toBeVisible();
-    expect(await saveAndFetchWalk(page, account)).toMatchObject({
+    expect(
+      await saveAndFetchWalk(page, account, 'Save and share'),
+    ).toMatchObject({
       shared: true,
     });
+  });
+
+  test('does not share when the switch is turned off', async ({
+    page,
+    phone,
+    createAccount,
+  }) => {
+    const account = await createAccount({ routeVisibility: 'public_named' });
+    await recordWalk(phone, account);
+
+    await getShareSwitch(page).click();
+
+    expect(await saveAndFetchWalk(page, account)).toMatchObject({
+      shared: false,
+    });
+  });
+
+  test('stays off when the profile becomes public meanwhile', async ({
+    page,
+    phone,
+    createAccount,
+  }) => {
+    await recordWalk(phone, await createAccount());
+
+    await page.evaluate(() =>
+      window.preview.runtime.session.updateProfile({
+        route_visibility: 'public_named',
+      }),
+    );
+
+    await expect(getShareSwitch(page)).not.toBeChecked();
   });
 
   test('explains and does not share for a Private profile', async ({

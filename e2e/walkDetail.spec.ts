@@ -4,6 +4,7 @@ import { getButton, getVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { TestAccount } from './support/testAccount';
 import type { TestPhone } from './support/TestPhone';
+import { getShareSwitch } from './support/walkSteps';
 
 /** No other test walks here, so the town is uncovered. */
 const BELMULLET = { latitude: 54.225, longitude: -9.99083 };
@@ -70,9 +71,7 @@ test('draws the part that others see once a walk is shared', async ({
   await account.uploadWalk({ start: DUBLIN });
   await openWalkDetail(phone, account);
 
-  await page
-    .getByRole('switch', { name: /Share on the community map/ })
-    .click();
+  await getShareSwitch(page).click();
 
   await expect(getVisibleText(page, 'Others see')).toBeVisible();
   const measureLine = (path: SVGPathElement) => path.getTotalLength();
@@ -151,9 +150,7 @@ test('says that unsharing offline applies only after a sync', async ({
   await openWalkDetail(phone, account);
   await phone.setOnline(false);
 
-  await page
-    .getByRole('switch', { name: /Share on the community map/ })
-    .click();
+  await getShareSwitch(page).click();
 
   await expect(
     getVisibleText(page, /applies once it has synced/),
@@ -170,9 +167,7 @@ test('says that unsharing applies only after a sync while the server fails', asy
   await openWalkDetail(phone, account);
   await page.route('**/api/walks/*', route => route.fulfill({ status: 503 }));
 
-  await page
-    .getByRole('switch', { name: /Share on the community map/ })
-    .click();
+  await getShareSwitch(page).click();
 
   await expect(
     getVisibleText(page, /applies once it has synced/),

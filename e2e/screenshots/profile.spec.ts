@@ -118,6 +118,12 @@ test.describe('signed in', () => {
     });
   }
 
+  test('data export loading', async ({ page, captureScreen }) => {
+    await page.route('**/api/me/export', () => {});
+    await pressButton(page, 'Download my data');
+    await captureScreen('export-loading');
+  });
+
   test('data export offline', async ({ page, phone, captureScreen }) => {
     await phone.setOnline(false);
     await pressButton(page, 'Download my data');

@@ -85,6 +85,23 @@ test('active walk and summary', async ({
   await captureScreen('summary-discard');
 });
 
+test('position pulse and location error', async ({
+  page,
+  phone,
+  captureScreen,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await phone.openAsGuest();
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 400 });
+  await captureScreen('active-pulse');
+
+  await page.evaluate(() =>
+    window.preview.phone.location.emitError('unavailable'),
+  );
+  await captureScreen('active-location-unavailable');
+});
+
 test('active walk notices', async ({ page, phone, captureScreen }) => {
   await phone.openAsGuest();
   await page.getByLabel('Prayer focus').fill(LONGEST_FOCUS);

@@ -1,5 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { getButton, pressButton } from './controls';
+
+export function getShareSwitch(page: Page): Locator {
+  return page.getByRole('switch', { name: 'Share on the community map' });
+}
 
 export async function startWalk(page: Page): Promise<void> {
   await pressButton(page, 'Start prayer walk');
@@ -9,5 +13,5 @@ export async function startWalk(page: Page): Promise<void> {
 export async function finishWalk(page: Page): Promise<void> {
   await pressButton(page, 'Finish');
   await pressButton(page, 'Finish walk');
-  await expect(getButton(page, 'Save walk')).toBeVisible();
+  await expect(getButton(page, /^Save (walk|and share)$/)).toBeVisible();
 }

@@ -5,9 +5,8 @@ import { Chip } from '../components/common/Chip';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { ScreenTitle } from '../components/common/ScreenTitle';
-import { Skeleton } from '../components/common/Skeleton';
-import { StatusMessage } from '../components/common/StatusMessage';
 import { HistoryNotices } from '../components/history/HistoryNotices';
+import { HistoryPlaceholder } from '../components/history/HistoryPlaceholder';
 import { WalkList } from '../components/history/WalkList';
 import { groupByMonth } from '../history/months';
 import { useIsLargeText } from '../hooks/useIsLargeText';
@@ -22,7 +21,7 @@ export function HistoryScreen({
 }: TabStackScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const { walks, isLoading } = useWalkHistory();
+  const { walks } = useWalkHistory();
   const items = useMemo(
     () => groupByMonth(walks).flatMap(month => [month, ...month.walks]),
     [walks],
@@ -75,18 +74,10 @@ export function HistoryScreen({
   return (
     <Screen header={header}>
       <HistoryNotices />
-      {isLoading ? (
-        <Skeleton heights={SKELETON_HEIGHTS} />
-      ) : (
-        <StatusMessage
-          icon="walk"
-          title={t('history.empty')}
-          action={{
-            label: t('common.goForWalk'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'WalkTab' }),
-          }}
-        />
-      )}
+      <HistoryPlaceholder
+        skeletonHeights={SKELETON_HEIGHTS}
+        emptyState={{ icon: 'walk', title: t('history.empty') }}
+      />
     </Screen>
   );
 }

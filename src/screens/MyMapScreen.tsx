@@ -2,8 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
-import { Skeleton } from '../components/common/Skeleton';
-import { StatusMessage } from '../components/common/StatusMessage';
+import { HistoryPlaceholder } from '../components/history/HistoryPlaceholder';
 import { MyMap } from '../components/history/MyMap';
 import { hasMapShapes } from '../history/myMapShapes';
 import { useWalkHistory } from '../hooks/useWalkHistory';
@@ -15,7 +14,7 @@ export function MyMapScreen({
   navigation,
 }: TabStackScreenProps<'MyMap'>): ReactElement {
   const { t } = useTranslation();
-  const { walks, isLoading } = useWalkHistory();
+  const { walks } = useWalkHistory();
   const mappedWalks = useMemo(() => walks.filter(hasMapShapes), [walks]);
   const header = (
     <ScreenHeader title={t('history.myMap.title')} onBack={navigation.goBack} />
@@ -30,19 +29,14 @@ export function MyMapScreen({
   }
   return (
     <Screen header={header}>
-      {isLoading ? (
-        <Skeleton heights={SKELETON_HEIGHTS} />
-      ) : (
-        <StatusMessage
-          icon="map-outline"
-          title={t('history.myMap.emptyTitle')}
-          message={t('history.myMap.emptyMessage')}
-          action={{
-            label: t('common.goForWalk'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'WalkTab' }),
-          }}
-        />
-      )}
+      <HistoryPlaceholder
+        skeletonHeights={SKELETON_HEIGHTS}
+        emptyState={{
+          icon: 'map-outline',
+          title: t('history.myMap.emptyTitle'),
+          message: t('history.myMap.emptyMessage'),
+        }}
+      />
     </Screen>
   );
 }

@@ -96,7 +96,10 @@ export function SummaryScreen({
             style={styles.discard}
           />
           <Button
-            label={t('walk.summary.save')}
+            // On a small screen, the share switch is below the visible area.
+            label={t(
+              isShared ? 'walk.summary.saveAndShare' : 'walk.summary.save',
+            )}
             isLoading={saveAction.isPending}
             onPress={saveAction.run}
             style={styles.save}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LeaderboardRow } from '../../api/generated';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePreferences } from '../../hooks/usePreferences';
 import { spacing } from '../../styles/theme';
 import {
@@ -15,9 +16,6 @@ import { Avatar } from '../common/Avatar';
 import { Touchable } from '../common/Touchable';
 
 const MAX_HIGHLIGHTED_RANK = 3;
-
-/** In a narrower window, the name needs the avatar's space. */
-const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 interface RankingProps {
   row: LeaderboardRow;
@@ -35,7 +33,7 @@ export function Ranking({
   const { t } = useTranslation();
   const { distanceUnit } = usePreferences();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const isInline = isCompact || !isLargeText;
   const isTopRank = row.rank <= MAX_HIGHLIGHTED_RANK && row.points > 0;
   const rank = formatInteger(row.rank);
@@ -69,12 +67,14 @@ export function Ranking({
       >
         {rank}
       </AppText>
-      {!isLargeText && width >= MIN_AVATAR_WINDOW_WIDTH && (
+      {!isLargeText && !isNarrowScreen && (
         <Avatar name={name} tone={isTopRank ? 'highlight' : 'primary'} />
       )}
       <View style={[styles.details, isInline && styles.inlineDetails]}>
         <View style={isInline && styles.details}>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.8}>
+            {title}
+          </AppText>
           {!isCompact && (
             <AppText variant="caption" color="textMuted">
               {totals}

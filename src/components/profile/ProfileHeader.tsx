@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Profile } from '../../api/generated';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useWalkHistory } from '../../hooks/useWalkHistory';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -18,13 +19,14 @@ export function ProfileHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const showsAvatar = !useIsNarrowScreen() && !isLargeText;
   const firstWalkTimeMs =
     useWalkHistory().walks.at(-1)?.startedAtMs ?? Infinity;
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <View style={styles.header}>
-      {!isLargeText && <Avatar name={profile?.display_name ?? null} isLarge />}
+      {showsAvatar && <Avatar name={profile?.display_name ?? null} isLarge />}
       <View style={styles.text}>
         <AppText role="heading" variant="heading">
           {profile?.display_name ?? t('profile.guestName')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateTotals } from '../../history/totals';
+import { useIsHistoryLoading } from '../../hooks/useIsHistoryLoading';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useWalkHistory } from '../../hooks/useWalkHistory';
 import { formatDistance, formatInteger } from '../../utils/format';
@@ -11,7 +12,8 @@ import { Stat, StatGroup } from '../common/Stat';
 export function ProfileTotals(): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit } = usePreferences();
-  const { walks, isLoading } = useWalkHistory();
+  const { walks } = useWalkHistory();
+  const isLoading = useIsHistoryLoading();
 
   if (isLoading) {
     return <Skeleton heights={[82]} />;

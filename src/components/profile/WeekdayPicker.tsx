@@ -15,37 +15,41 @@ export function WeekdayPicker({
   days,
   onChange,
 }: WeekdayPickerProps): ReactElement {
+  function renderDay(day: number): ReactElement {
+    const isSelected = days.includes(day);
+    const color = isSelected ? 'primary' : 'textMuted';
+    return (
+      <Touchable
+        key={day}
+        role="checkbox"
+        aria-checked={isSelected}
+        accessibilityLabel={formatWeekday(day, 'long')}
+        onPress={() =>
+          onChange(
+            isSelected
+              ? days.filter(otherDay => otherDay !== day)
+              : [...days, day],
+          )
+        }
+        style={styles.day}
+      >
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          color={color}
+          size={32}
+        />
+        <AppText variant="small" color={color}>
+          {formatWeekday(day, 'short')}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  // In a narrow window, Saturday and Sunday wrap together.
   return (
     <View style={styles.row}>
-      {WEEKDAYS.map(day => {
-        const isSelected = days.includes(day);
-        const color = isSelected ? 'primary' : 'textMuted';
-        return (
-          <Touchable
-            key={day}
-            role="checkbox"
-            aria-checked={isSelected}
-            accessibilityLabel={formatWeekday(day, 'long')}
-            onPress={() =>
-              onChange(
-                isSelected
-                  ? days.filter(otherDay => otherDay !== day)
-                  : [...days, day],
-              )
-            }
-            style={styles.day}
-          >
-            <Icon
-              name={isSelected ? 'check-circle' : 'circle-outline'}
-              color={color}
-              size={32}
-            />
-            <AppText variant="small" color={color}>
-              {formatWeekday(day, 'short')}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {WEEKDAYS.slice(0, -2).map(renderDay)}
+      <View style={styles.weekend}>{WEEKDAYS.slice(-2).map(renderDay)}</View>
     </View>
   );
 }
@@ -58,6 +62,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.lg,
     paddingVertical: spacing.sm,
   },
+  weekend: { flexDirection: 'row' },
   day: {
     minWidth: sizes.touchTarget,
     alignItems: 'center',

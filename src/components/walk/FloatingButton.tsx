@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -17,13 +18,17 @@ export function FloatingButton({
   icon,
   onPress,
 }: FloatingButtonProps): ReactElement {
+  const { colors, isDark } = useTheme();
   return (
     <Touchable
       accessibilityLabel={label}
       onPress={onPress}
       style={styles.target}
     >
-      <Card isFloating style={styles.pill}>
+      <Card
+        isFloating
+        style={[styles.pill, isDark && { borderColor: colors.controlBorder }]}
+      >
         <Icon name={icon} color="highlight" />
         <AppText
           variant="bodyStrong"
