@@ -1,4 +1,4 @@
-import { IRELAND_BOUNDS } from '../../src/community/mapCamera';
+import { IRELAND_BOUNDS } from '../../src/config/irelandBounds';
 import { createRoutesQuery } from '../../src/community/queries';
 import {
   createSignedInCommunity,

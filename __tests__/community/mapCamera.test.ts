@@ -1,7 +1,5 @@
-import {
-  calculateDefaultBounds,
-  IRELAND_BOUNDS,
-} from '../../src/community/mapCamera';
+import { calculateDefaultBounds } from '../../src/community/mapCamera';
+import { IRELAND_BOUNDS } from '../../src/config/irelandBounds';
 import { getLongitudeSpan } from '../../src/domain/geometry';
 import { GALWAY, moveNorth } from '../support/walkBuilders';
 

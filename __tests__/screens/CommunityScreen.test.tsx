@@ -6,7 +6,7 @@ import {
 } from '../../dev/mockServer/startMockServer';
 import { createFakeServices } from '../../dev/standIns';
 import { CORK } from '../../dev/streets/cities';
-import { IRELAND_BOUNDS } from '../../src/community/mapCamera';
+import { IRELAND_BOUNDS } from '../../src/config/irelandBounds';
 import { createStore, type Store } from '../../src/utils/store';
 import { renderApp } from '../support/renderApp';
 import { buildFinishedWalk, GALWAY } from '../support/walkBuilders';

@@ -1,7 +1,7 @@
 import type { Town } from '../api/generated';
 import irelandOutline from '../assets/ireland-outline.json';
+import { IRELAND_BOUNDS } from '../config/irelandBounds';
 import { calculateOffset, getBoundsCenter } from '../domain/geometry';
-import { IRELAND_BOUNDS } from './mapCamera';
 
 // SVG coordinates are kilometres east and south of the island's centre.
 const ORIGIN = getBoundsCenter(IRELAND_BOUNDS);

@@ -1,3 +1,4 @@
+import { IRELAND_BOUNDS } from '../config/irelandBounds';
 import {
   applyOffset,
   calculateBounds,
@@ -5,13 +6,6 @@ import {
 } from '../domain/geometry';
 import type { MapCamera } from '../services/map';
 import type { Bounds, Coordinate } from '../types/geo';
-
-export const IRELAND_BOUNDS: Bounds = {
-  west: -10.65,
-  south: 51.35,
-  east: -5.25,
-  north: 55.48,
-};
 
 /** A short walk is shown with the streets around it. */
 const MIN_VIEW_RADIUS_M = 800;

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { IRELAND_BOUNDS } from '../community/mapCamera';
+import { IRELAND_BOUNDS } from '../config/irelandBounds';
 import { createRoutesQuery, type ViewportRoutes } from '../community/queries';
 import { findCachedRoutes } from '../community/routeCache';
 import type { Bounds } from '../types/geo';

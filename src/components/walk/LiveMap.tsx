@@ -2,7 +2,7 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { IRELAND_BOUNDS } from '../../community/mapCamera';
+import { IRELAND_BOUNDS } from '../../config/irelandBounds';
 import { useRuntime } from '../../context/RuntimeContext';
 import { createMarkerPin } from '../../history/walkShapes';
 import { useStore } from '../../hooks/useStore';
