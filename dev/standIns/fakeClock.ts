@@ -7,17 +7,15 @@ export interface FakeClock extends Clock {
   advanceMs(durationMs: number): void;
   advanceMinutes(minutes: number): void;
   setTimeMs(timeMs: number): void;
-  setTimeZone(timeZone: string): void;
 }
 
-/** Moves only when told to. It does not fire timers. */
+/** Advances only through its methods, which fire no timers. */
 export function createFakeClock(startMs = DEFAULT_START_MS): FakeClock {
   let currentTimeMs = startMs;
-  let currentTimeZone = 'Europe/Dublin';
 
   return {
     getTimeMs: () => currentTimeMs,
-    getTimeZone: () => currentTimeZone,
+    getTimeZone: () => 'Europe/Dublin',
     advanceMs(durationMs) {
       currentTimeMs += durationMs;
     },
@@ -26,9 +24,6 @@ export function createFakeClock(startMs = DEFAULT_START_MS): FakeClock {
     },
     setTimeMs(timeMs) {
       currentTimeMs = timeMs;
-    },
-    setTimeZone(timeZone) {
-      currentTimeZone = timeZone;
     },
   };
 }

@@ -20,7 +20,6 @@ export interface NotificationState {
 export interface FakeNotificationService
   extends NotificationService, ObjectStore<NotificationState> {
   emitWalkAction(action: WalkAction): Promise<void>;
-  emitReminderDelivered(): Promise<void>;
   emitPress(target: NotificationTarget): void;
 }
 
@@ -62,11 +61,6 @@ export function createFakeNotificationService(): FakeNotificationService {
     async emitWalkAction(action) {
       await Promise.all(
         [...listeners].map(listener => listener.onWalkAction(action)),
-      );
-    },
-    async emitReminderDelivered() {
-      await Promise.all(
-        [...listeners].map(listener => listener.onReminderDelivered()),
       );
     },
     emitPress: target =>

@@ -16,7 +16,7 @@ const TICK_INTERVAL_MS = 200;
 const DEFAULT_FIX_INTERVAL_MS = 1000;
 const WEAK_ACCURACY_M = 40;
 
-export interface Track {
+interface Track {
   /** Null for a sample track. */
   fileName: string | null;
   fixes: LocationFix[];
