@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import {
   dropResponse,
   runBeforeRequest,
@@ -5,7 +6,7 @@ import {
 } from '../support/faultProxy';
 import type { SyncClient } from '../support/SyncClient';
 import { readEntries, setUpSyncFixture } from '../support/syncFixture';
-import { buildMarker } from '../support/walkBuilders';
+import { buildMarker, DEFAULT_START_MS } from '../support/walkBuilders';
 
 const fixture = setUpSyncFixture();
 let client: SyncClient;
@@ -104,21 +105,31 @@ test('sends the note again after a 409 that a change of the focus caused', async
   ]);
 });
 
-test("keeps another phone's focus when a walk with an unconfirmed first upload is edited", async () => {
-  offlineClient.proxy.setInterceptor('PUT', dropResponse);
-  ({ localId } = await offlineClient.saveWalk());
-  await offlineClient.goOnline();
-  await offlineClient.goOffline();
-  offlineClient.proxy.clearInterceptor();
-  await client.flushSyncQueue();
-  await editFocus(client, 'Schools');
-  await editNote(offlineClient, 'A quiet morning');
+describe("after a first upload whose response was lost, another phone's focus", () => {
+  beforeEach(async () => {
+    offlineClient.clock.advanceMinutes(600);
+    offlineClient.proxy.setInterceptor('PUT', dropResponse);
+    ({ localId } = await offlineClient.saveWalk({
+      startedAtMs: DEFAULT_START_MS + millisecondsInHour,
+    }));
+    await offlineClient.goOnline();
+    await offlineClient.goOffline();
+    offlineClient.proxy.clearInterceptor();
+    await client.flushSyncQueue();
+    await editFocus(client, 'Schools');
+  });
 
-  await syncBothClients();
+  test.each([
+    ['the retry', {}],
+    ['a new note', { note: 'A quiet morning' }],
+    ['a request to share', { isShared: true }],
+  ])('survives %s', async (_name, edit) => {
+    await offlineClient.walkHistory.editWalk(localId, edit);
 
-  expect(client.walks).toContainEqual(
-    expect.objectContaining({ note: 'A quiet morning', focus: 'Schools' }),
-  );
+    await syncBothClients();
+
+    expect(client.walks[0]).toMatchObject({ ...edit, focus: 'Schools' });
+  });
 });
 
 test('accepts an edit from a phone with a slow clock', async () => {

@@ -128,6 +128,22 @@ describe('sharing', () => {
     });
   });
 
+  test('shares again after a withdrawal whose response was lost', async () => {
+    const localId = await uploadSharedWalk();
+    client.proxy.setInterceptor('PUT', dropResponse);
+    fixture.advanceMinutes(1);
+    await client.walkHistory.editWalk(localId, { isShared: false });
+    await client.waitForSync();
+    client.proxy.clearInterceptor();
+
+    await client.walkHistory.editWalk(localId, { isShared: true });
+    await client.waitForSync();
+
+    expect(client.walks).toMatchObject([
+      { isShared: true, syncState: 'synced' },
+    ]);
+  });
+
   test('withdraws a route although the server has a newer edit', async () => {
     const localId = await uploadSharedWalk();
     const staleClient = await fixture.startSignedInClient();

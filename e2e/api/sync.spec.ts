@@ -215,3 +215,26 @@ test('a share request from a fast clock does not republish a route that another 
     { isShared: false, syncState: 'synced' },
   ]);
 });
+
+test('an edit that contains an unpaired surrogate syncs without it', async ({
+  client,
+}) => {
+  const { localId } = await client.saveWalk(MORNING_WALK);
+  const text = 'Amen 🙏\ud83d';
+  await client.walkHistory.editWalk(localId, {
+    focus: text,
+    note: text,
+    markers: [buildMarker({ text })],
+  });
+
+  await client.goOnline();
+
+  expect(client.walks).toMatchObject([
+    {
+      focus: 'Amen 🙏',
+      note: 'Amen 🙏',
+      markers: [{ text: 'Amen 🙏' }],
+      syncState: 'synced',
+    },
+  ]);
+});

@@ -15,7 +15,7 @@ import {
 } from './downloadChanges';
 import { isPermanentError } from './syncErrors';
 import { mergeServerWalk } from './walkMerge';
-import { listEditedFields, setUploadError } from './walkRecord';
+import { setUploadError, type WalkRecord } from './walkRecord';
 import { acknowledgeUpload, createWalkUpload } from './walkUpload';
 
 /** Resolves once no profile change is queued. */
@@ -67,15 +67,22 @@ async function putWalk(
   }
 }
 
+function isFirstVersion({
+  walk,
+  updatedAtMs,
+  serverScore,
+}: WalkRecord): boolean {
+  return serverScore === null && updatedAtMs === walk.endedAtMs;
+}
+
 async function uploadPendingChanges(
   account: ConnectedAccount,
   localId: string,
 ): Promise<void> {
   const { profile, walks } = account;
   let record = walks.findRecord(localId);
-  // An upload carries every field, so an edit of an old version would undo another
-  // phone's. After a lost response, the server has a walk that lacks `serverScore`.
-  if (record && (record.serverScore || listEditedFields(record).length > 0)) {
+  // An upload carries every field, so an edit of an old version would undo another phone's.
+  if (record && !isFirstVersion(record)) {
     await refreshWalk(account, localId);
     record = walks.findRecord(localId);
   }

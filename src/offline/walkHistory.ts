@@ -62,15 +62,14 @@ export function createWalkHistory({
 
     async addWalk(walk, options) {
       const repository = getRepository();
-      const nowMs = clock.getTimeMs();
       const isShared =
         options.isShared && canShareWalks(activeAccount.getState());
       // A kill just after a save reopens Summary, and the second save's choices apply.
       await repository.updateRecord(walk.localId, record =>
-        applyEdit(record, { ...walk, isShared }, nowMs),
+        applyEdit(record, { ...walk, isShared }, clock.getTimeMs()),
       );
       await repository.insertWalk(
-        createWalkRecord(walk, isShared, nowMs),
+        createWalkRecord(walk, isShared),
         walk.segments,
       );
       void syncQueue.flushSyncQueue();

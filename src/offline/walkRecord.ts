@@ -80,10 +80,10 @@ export function getShareRequestTimeMs({
     : null;
 }
 
+/** Dates the record at the walk's end, so that a retry of its first upload is older than any edit. */
 export function createWalkRecord(
   { segments, ...details }: FinishedWalk,
   isShared: boolean,
-  nowMs: number,
 ): WalkRecord {
   return {
     formatVersion: 1,
@@ -93,12 +93,12 @@ export function createWalkRecord(
       outline: createOutline(segments),
       newlyCoveredTowns: [],
     },
-    updatedAtMs: nowMs,
+    updatedAtMs: details.endedAtMs,
     serverScore: null,
     pendingUpload: {
       baseValues: {},
       baseUpdatedAtMs: null,
-      sharingChangedAtMs: nowMs,
+      sharingChangedAtMs: details.endedAtMs,
       errorCode: null,
     },
   };

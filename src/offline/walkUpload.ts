@@ -4,8 +4,14 @@ import {
   serializeMarker,
   serializeSegment,
 } from '../api/walkConversion';
+import {
+  MAX_FOCUS_LENGTH,
+  MAX_MARKER_TEXT_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '../config/limits';
 import type { WalkSegment } from '../types/walk';
 import { isJsonEqual } from '../utils/isJsonEqual';
+import { sanitizeText } from '../utils/sanitizeText';
 import {
   getShareRequestTimeMs,
   listEditedFields,
@@ -22,10 +28,13 @@ export function createWalkUpload(
     pendingUpload !== null && pendingUpload.sharingChangedAtMs !== null;
   return {
     time_zone: walk.timeZone,
-    focus: walk.focus,
-    note: walk.note,
+    focus: sanitizeText(walk.focus, MAX_FOCUS_LENGTH),
+    note: sanitizeText(walk.note, MAX_NOTE_LENGTH),
     shared: hasSharingChange ? walk.isShared : undefined,
-    markers: walk.markers.map(serializeMarker),
+    markers: walk.markers.map(marker => ({
+      ...serializeMarker(marker),
+      text: sanitizeText(marker.text, MAX_MARKER_TEXT_LENGTH),
+    })),
     // A share request keeps its timestamp on every retry, by which the server recognises a replay.
     updated_at: formatTimestamp(
       getShareRequestTimeMs(record) ?? record.updatedAtMs,
