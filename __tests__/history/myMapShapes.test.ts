@@ -3,6 +3,8 @@ import { encodePolyline } from '../../src/domain/polyline';
 import {
   calculateHistoryBounds,
   calculateLocalBounds,
+} from '../../src/history/myMapBounds';
+import {
   mergeFullRoutes,
   selectMarkerPins,
   selectOutlineLines,

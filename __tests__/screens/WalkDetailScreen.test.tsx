@@ -66,6 +66,15 @@ test('saves a typed note when another tab opens', async () => {
   expect(getSavedWalk().note).toBe('High tide');
 });
 
+test('removes characters that the server refuses from a note', async () => {
+  const { getSavedWalk } = await renderDetail();
+  await enterText('Note', 'High\u0000 tide');
+
+  await pressButton('Save changes');
+
+  expect(getSavedWalk().note).toBe('High tide');
+});
+
 test('saves text that is typed during a slow write', async () => {
   const { walkHistory, getSavedWalk } = await renderDetail();
   const { editWalk } = walkHistory;
@@ -120,7 +129,7 @@ test('leaves without a note that is too long after confirmation', async () => {
   await pressButton('Back');
   await pressButton('Discard changes');
 
-  expect(screen.getByText('My map')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'My map' })).toBeOnTheScreen();
   expect(getSavedWalk().note).toBeNull();
 });
 

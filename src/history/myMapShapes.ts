@@ -1,24 +1,18 @@
-import {
-  calculateBounds,
-  calculateDistanceM,
-  doBoundsIntersect,
-} from '../domain/geometry';
-import { decodePolyline } from '../domain/polyline';
+import { doBoundsIntersect } from '../domain/geometry';
 import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
-import type { Bounds, Coordinate } from '../types/geo';
+import type { Bounds } from '../types/geo';
 import type { PrayerMarker, SavedWalk } from '../types/walk';
 import { getRouteId } from '../utils/lineId';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { createCoverageSelector } from './coverageSelector';
-import { createMarkerPin, createRouteLines } from './walkShapes';
+import { RECENT_WALK_COUNT } from './myMapBounds';
+import { createMarkerPin, getLineBounds, getOutlineLines } from './walkShapes';
 
 /** Below `MAX_MAP_LINES`, because a full route can have more lines than its outline. */
 const MAX_OUTLINE_LINES = 256;
 /** More pins than this would hide the routes. */
 const MAX_MARKER_PINS = 64;
 const WALK_BATCH_SIZE = 200;
-const RECENT_WALK_COUNT = 30;
-const LOCAL_AREA_RADIUS_M = 4000;
 const MAX_THICK_LINE_COUNT = 12;
 /** About 50 km. In a taller viewport a route is a dot, which a thin line would not show. */
 const MAX_THIN_LINE_LATITUDE_SPAN = 0.45;
@@ -26,50 +20,11 @@ const MAX_THIN_LINE_LATITUDE_SPAN = 0.45;
 /** Lines keyed by the `localId` of their walk. */
 export type LinesByWalk = ReadonlyMap<string, readonly MapLine[]>;
 
-const getOutlineLines = memoizeByIdentity((walk: SavedWalk) =>
-  createRouteLines(walk.localId, walk.outline.map(decodePolyline)),
-);
-const getLineBounds = memoizeByIdentity((line: MapLine) =>
-  calculateBounds(line.coordinates),
-);
 const getThinLine = memoizeByIdentity((line: MapLine): MapLine => ({
   ...line,
   variant: 'community',
 }));
 const getMarkerPin = memoizeByIdentity(createMarkerPin);
-
-export function hasMapShapes(walk: SavedWalk): boolean {
-  return walk.outline.length > 0 || walk.markers.length > 0;
-}
-
-function listExtremePoints(walk: SavedWalk): Coordinate[] {
-  const corners = getOutlineLines(walk)
-    .map(getLineBounds)
-    .flatMap(({ west, south, east, north }) => [
-      { latitude: south, longitude: west },
-      { latitude: north, longitude: east },
-    ]);
-  return [...corners, ...walk.markers];
-}
-
-/** `walks` must not be empty, and each must satisfy `hasMapShapes`. */
-export function calculateHistoryBounds(walks: readonly SavedWalk[]): Bounds {
-  return calculateBounds(walks.flatMap(listExtremePoints));
-}
-
-/** As `calculateHistoryBounds`, for the recent walks near `walks[0]`, so that streets are visible. */
-export function calculateLocalBounds(walks: readonly SavedWalk[]): Bounds {
-  const [origin] = listExtremePoints(walks[0]);
-  return calculateHistoryBounds(
-    walks
-      .slice(0, RECENT_WALK_COUNT)
-      .filter(
-        walk =>
-          calculateDistanceM(origin, listExtremePoints(walk)[0]) <=
-          LOCAL_AREA_RADIUS_M,
-      ),
-  );
-}
 
 function groupByWalk(lines: readonly MapLine[]): LinesByWalk {
   const linesByWalk = new Map<string, MapLine[]>();

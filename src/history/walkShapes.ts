@@ -1,9 +1,11 @@
-import { simplifyPath } from '../domain/geometry';
+import { calculateBounds, simplifyPath } from '../domain/geometry';
+import { decodePolyline } from '../domain/polyline';
 import { decodeRoute } from '../domain/segments';
 import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
 import type { Coordinate } from '../types/geo';
-import type { PrayerMarker, WalkSegment } from '../types/walk';
+import type { PrayerMarker, SavedWalk, WalkSegment } from '../types/walk';
 import { createLineId } from '../utils/lineId';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 
 const DISPLAY_TOLERANCE_M = 2;
 /** Walk detail draws two routes: the whole walk and its public part. */
@@ -35,6 +37,14 @@ export function createRouteLines(
     )
     .slice(0, MAX_ROUTE_LINES);
 }
+
+export const getOutlineLines = memoizeByIdentity((walk: SavedWalk) =>
+  createRouteLines(walk.localId, walk.outline.map(decodePolyline)),
+);
+
+export const getLineBounds = memoizeByIdentity((line: MapLine) =>
+  calculateBounds(line.coordinates),
+);
 
 export function createMarkerPin(marker: PrayerMarker): MapPin {
   return {

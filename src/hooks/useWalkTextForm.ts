@@ -46,10 +46,11 @@ export function useWalkTextForm(walk: SavedWalk): WalkTextForm {
       return false;
     }
     const { focus, note } = getValues();
+    const storableText = walkTextSchema.parse({ focus, note });
     try {
       await walkHistory.editWalk(walk.localId, {
-        focus: trimToNull(focus),
-        note: trimToNull(note),
+        focus: trimToNull(storableText.focus),
+        note: trimToNull(storableText.note),
       });
     } catch (error) {
       showToast(getErrorMessage(error));

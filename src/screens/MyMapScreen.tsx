@@ -4,7 +4,7 @@ import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { HistoryPlaceholder } from '../components/history/HistoryPlaceholder';
 import { MyMap } from '../components/history/MyMap';
-import { hasMapShapes } from '../history/myMapShapes';
+import { hasMapShapes } from '../history/myMapBounds';
 import { useWalkHistory } from '../hooks/useWalkHistory';
 import type { TabStackScreenProps } from '../navigation/types';
 

@@ -5,9 +5,8 @@ import { useRuntime } from '../../context/RuntimeContext';
 import {
   calculateHistoryBounds,
   calculateLocalBounds,
-  selectMarkerPins,
-  styleLines,
-} from '../../history/myMapShapes';
+} from '../../history/myMapBounds';
+import { selectMarkerPins, styleLines } from '../../history/myMapShapes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMyMapLines } from '../../hooks/useMyMapLines';
 import { useOpenWalk } from '../../hooks/useOpenWalk';
