@@ -1,16 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from '../services/storage';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 
 /** Each key is a bound variable, and SQLite accepts only 999 below Android 12. */
 const MAX_KEYS_PER_STATEMENT = 900;
-
-function splitKeys(keys: string[]): string[][] {
-  const batches = [];
-  for (let index = 0; index < keys.length; index += MAX_KEYS_PER_STATEMENT) {
-    batches.push(keys.slice(index, index + MAX_KEYS_PER_STATEMENT));
-  }
-  return batches;
-}
 
 export function createKeyValueStorage(): KeyValueStorage {
   const database = createAsyncStorage('turas');
@@ -23,13 +16,13 @@ export function createKeyValueStorage(): KeyValueStorage {
     getAllKeys: () => database.getAllKeys(),
     async getMany(keys) {
       const values = {};
-      for (const batch of splitKeys(keys)) {
+      for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_STATEMENT)) {
         Object.assign(values, await database.getMany(batch));
       }
       return values;
     },
     async removeMany(keys) {
-      for (const batch of splitKeys(keys)) {
+      for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_STATEMENT)) {
         await database.removeMany(batch);
       }
     },
