@@ -28,7 +28,7 @@ CREATE TABLE score_counts (
     period_start date NOT NULL,
     points integer NOT NULL,
     walker_count integer NOT NULL,
-    -- Sums whole kilometres: changes in a sum of metres would reveal exact lengths.
+    -- Sums whole kilometers: changes in a sum of meters would reveal exact lengths.
     distance_km bigint NOT NULL,
     PRIMARY KEY (period, period_start, points)
 ) WITH (fillfactor = 70);

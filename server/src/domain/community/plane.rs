@@ -5,25 +5,25 @@ use geo::{Coord, LineString};
 use crate::domain::geometry::{EARTH_RADIUS_M, encode_polyline};
 
 /// The length of one degree of latitude.
-pub const METRES_PER_DEGREE: f64 = EARTH_RADIUS_M * 1_f64.to_radians();
+pub const METERS_PER_DEGREE: f64 = EARTH_RADIUS_M * 1_f64.to_radians();
 
 /// Maps `degrees` into [-180, 180].
 pub fn wrap_longitude(degrees: f64) -> f64 {
     degrees - 360.0 * (degrees / 360.0).round_ties_even()
 }
 
-/// Returns the position of `point` in metres east (`x`) and north (`y`) of `origin`.
+/// Returns the position of `point` in meters east (`x`) and north (`y`) of `origin`.
 pub fn calculate_offset_m(origin: Coord, point: Coord) -> Coord {
     let east = wrap_longitude(point.x - origin.x) * origin.y.to_radians().cos();
-    Coord::from((east, point.y - origin.y)) * METRES_PER_DEGREE
+    Coord::from((east, point.y - origin.y)) * METERS_PER_DEGREE
 }
 
 /// The inverse of [`calculate_offset_m`].
 pub fn translate_point(origin: Coord, east_m: f64, north_m: f64) -> Coord {
-    let east = east_m / METRES_PER_DEGREE / origin.y.to_radians().cos();
+    let east = east_m / METERS_PER_DEGREE / origin.y.to_radians().cos();
     Coord {
         x: wrap_longitude(origin.x + east),
-        y: origin.y + north_m / METRES_PER_DEGREE,
+        y: origin.y + north_m / METERS_PER_DEGREE,
     }
 }
 

@@ -5,7 +5,7 @@ use std::{f64::consts::TAU, ops::Range};
 use chrono::{DateTime, TimeDelta, Utc};
 use geo::{Coord, Line, LineString, Vector2DOps};
 
-use super::plane::{METRES_PER_DEGREE, calculate_offset_m, translate_point};
+use super::plane::{METERS_PER_DEGREE, calculate_offset_m, translate_point};
 use crate::domain::geometry::{calculate_distance_m, calculate_length_m};
 
 const ZONE_RADIUS_M: f64 = 250.0;
@@ -39,14 +39,14 @@ impl PrivacyZone {
     }
 
     fn is_reusable_for(&self, endpoint: Coord) -> bool {
-        (self.center.y - endpoint.y).abs() <= MAX_CENTER_OFFSET_M / METRES_PER_DEGREE
+        (self.center.y - endpoint.y).abs() <= MAX_CENTER_OFFSET_M / METERS_PER_DEGREE
             && calculate_distance_m(self.center, endpoint) <= MAX_CENTER_OFFSET_M
     }
 
     /// Returns the part of `leg` inside the zone, as fractions of the leg's length.
     fn intersect_leg(&self, leg: Line) -> Option<Range<f64>> {
         let radius_m = ZONE_RADIUS_M + CLIP_MARGIN_M;
-        if (leg.start.y - self.center.y).abs() > leg.dy().abs() + radius_m / METRES_PER_DEGREE {
+        if (leg.start.y - self.center.y).abs() > leg.dy().abs() + radius_m / METERS_PER_DEGREE {
             return None;
         }
         let start = calculate_offset_m(self.center, leg.start);

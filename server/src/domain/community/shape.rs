@@ -7,7 +7,7 @@ use h3o::{CellIndex, LatLng};
 
 use super::{
     coverage::COVERAGE_RESOLUTION,
-    plane::{METRES_PER_DEGREE, unwrap_line},
+    plane::{METERS_PER_DEGREE, unwrap_line},
     privacy::{PrivacyZone, trim_route},
     viewport::BoundingBox,
 };
@@ -99,7 +99,7 @@ fn simplify_line(line: &LineString, tolerance_m: f64) -> LineString {
                 .iter()
                 .map(|point| (point.x * lng_scale, point.y))
                 .collect();
-            let indices = projected.simplify_idx(tolerance_m / METRES_PER_DEGREE);
+            let indices = projected.simplify_idx(tolerance_m / METERS_PER_DEGREE);
             indices.into_iter().map(|index| chunk[index])
         })
         .collect()

@@ -127,12 +127,12 @@ fn largest_route_has_a_bounded_point_count() {
 #[test]
 fn only_a_pause_over_10_minutes_adds_endpoints() {
     let count_endpoints = |pause_seconds: i64| {
-        let before = create_segment(0, vec![create_eastward_line(&[0.0, 900.0])]);
-        let after = create_segment(
+        let first_segment = create_segment(0, vec![create_eastward_line(&[0.0, 900.0])]);
+        let second_segment = create_segment(
             1000 + pause_seconds,
             vec![create_eastward_line(&[900.0, 1800.0])],
         );
-        find_endpoints(&[before, after]).len()
+        find_endpoints(&[first_segment, second_segment]).len()
     };
 
     assert_eq!([600, 601].map(count_endpoints), [2, 4]);
@@ -161,7 +161,7 @@ fn only_a_break_over_200_m_adds_endpoints() {
 }
 
 #[test]
-fn walks_from_one_door_reuse_one_zone() {
+fn equal_endpoints_reuse_one_zone() {
     let mut account_zones = Vec::new();
 
     assign_zones(&[HOME; 100], &mut account_zones);

@@ -2,7 +2,7 @@ use std::str::FromStr;
 
 use geo::Rect;
 
-use super::plane::{METRES_PER_DEGREE, wrap_longitude};
+use super::plane::{METERS_PER_DEGREE, wrap_longitude};
 use crate::domain::validation::InvalidValue;
 
 /// `west` is in [-180, 180]. `east` exceeds 180 when the box crosses the antimeridian.
@@ -22,7 +22,7 @@ impl BoundingBox {
 
     /// Returns a box that contains every point within `margin_m` of this one.
     pub fn add_margin(&self, margin_m: f64) -> Self {
-        let lat_margin = margin_m / METRES_PER_DEGREE;
+        let lat_margin = margin_m / METERS_PER_DEGREE;
         let south = (self.south - lat_margin).max(-90.0);
         let north = (self.north + lat_margin).min(90.0);
         let lng_margin = (lat_margin / north.max(-south).to_radians().cos()).min(180.0);
@@ -34,7 +34,7 @@ impl BoundingBox {
     }
 
     pub fn get_height_m(&self) -> f64 {
-        (self.north - self.south) * METRES_PER_DEGREE
+        (self.north - self.south) * METERS_PER_DEGREE
     }
 }
 

@@ -1,4 +1,4 @@
-//! A device's acknowledgement of a notification.
+//! A device's acknowledgment of a notification.
 
 use sea_orm::entity::prelude::*;
 

@@ -9,7 +9,7 @@ use crate::services::community::notifications::{
 use crate::services::community::publishing::delete_expired_shapes;
 use crate::state::AppState;
 
-/// Every task is idempotent, so a run that was missed or that failed is made up by the next one.
+/// Every task is idempotent, so the next run completes the work of a missed or failed run.
 pub async fn run_hourly_tasks(state: &AppState, now: DateTime<Utc>) -> ApiResult<()> {
     delete_expired_shapes(&state.database, now).await?;
     delete_expired_weekly_results(&state.database, now).await?;

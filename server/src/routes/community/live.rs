@@ -10,7 +10,7 @@ use super::live_connection::LiveConnection;
 use crate::error::{ApiError, ApiResult};
 use crate::extractors::{AuthenticatedUser, Json, Query};
 use crate::schemas::community::DeviceRegistration;
-use crate::services::community::notifications;
+use crate::services::community::devices;
 use crate::services::rate_limits::RateLimit;
 use crate::state::AppState;
 
@@ -38,7 +38,7 @@ pub async fn register_device(
     user: AuthenticatedUser,
     Json(registration): Json<DeviceRegistration>,
 ) -> ApiResult<StatusCode> {
-    notifications::register_device(&state.database, user.user_id, registration).await?;
+    devices::register_device(&state.database, user.user_id, registration).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -63,7 +63,7 @@ pub async fn open_live_updates(
         message: rejection.body_text(),
     })?;
     if let Some(token) = &device_token {
-        notifications::check_device_token("device_token", token)?;
+        devices::check_device_token("device_token", token)?;
     }
     CONNECTION_BY_USER
         .count_request(&state, user.user_id)

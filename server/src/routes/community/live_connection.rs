@@ -103,7 +103,7 @@ impl LiveConnection {
         }
     }
 
-    /// Any frame other than an acknowledgement only shows that the client is connected.
+    /// Any frame other than an acknowledgment only shows that the client is connected.
     async fn handle_frame(&mut self, frame: Message) -> ApiResult<()> {
         if let Ok(LiveClientMessage::Acknowledge { id }) =
             serde_json::from_slice(&frame.into_data())

@@ -161,31 +161,34 @@ async fn load_cell_counts(
         .iter()
         .map(|range| (range.start().cast_signed(), range.end().cast_signed()))
         .unzip();
+    // Aggregating each range separately prevents a plan that joins the ranges to a full scan.
     let statement = raw_sql!(
         Postgres,
-        "SELECT array_agg(cell) AS cells, array_agg(CASE
-             WHEN last_walked_dates[1] >= {request.window_start} THEN cell_count
-             ELSE (
-                 SELECT sum(daily.count)::integer
-                 FROM unnest(last_walked_dates, daily_cell_counts) AS daily (date, count)
-                 WHERE daily.date >= {request.window_start}
-             )
-         END) AS counts
-         FROM unnest({first_cells}, {last_cells}) AS ranges (first_cell, last_cell)
-         JOIN coverage_rollups ON cell BETWEEN first_cell AND last_cell
-         WHERE last_walked_dates[cardinality(last_walked_dates)] >= {request.window_start}
-         HAVING count(*) > 0"
+        "SELECT cells, counts
+         FROM unnest({first_cells}, {last_cells}) AS ranges (first_cell, last_cell), LATERAL (
+             SELECT array_agg(cell) AS cells, array_agg(CASE
+                 WHEN last_walked_dates[1] >= {request.window_start} THEN cell_count
+                 ELSE (
+                     SELECT sum(daily.count)::integer
+                     FROM unnest(last_walked_dates, daily_cell_counts) AS daily (date, count)
+                     WHERE daily.date >= {request.window_start}
+                 )
+             END) AS counts
+             FROM coverage_rollups
+             WHERE cell BETWEEN first_cell AND last_cell
+                 AND {request.window_start} <= ANY (last_walked_dates)
+             HAVING count(*) > 0
+         ) AS range_counts"
     );
-    let Some(row) = database.query_one_raw(statement).await? else {
-        return Ok(CellCounts::new());
-    };
-    let (cells, counts): (Vec<i64>, Vec<i32>) = row.try_get_many_by_index()?;
     let mut cell_counts = CellCounts::new();
-    for (cell, count) in cells.into_iter().zip(counts) {
-        let cell =
-            CellIndex::try_from(cell.cast_unsigned()).context("stored H3 index is invalid")?;
-        if is_centered_in(cell, &request.viewport) {
-            cell_counts.insert(cell, count.cast_unsigned());
+    for row in database.query_all_raw(statement).await? {
+        let (cells, counts): (Vec<i64>, Vec<i32>) = row.try_get_many_by_index()?;
+        for (cell, count) in cells.into_iter().zip(counts) {
+            let cell =
+                CellIndex::try_from(cell.cast_unsigned()).context("stored H3 index is invalid")?;
+            if is_centered_in(cell, &request.viewport) {
+                cell_counts.insert(cell, count.cast_unsigned());
+            }
         }
     }
     Ok(cell_counts)

@@ -2,11 +2,10 @@
 
 use sea_orm::ActiveValue::{NotSet, Set};
 use sea_orm::sea_query::OnConflict;
-use sea_orm::{
-    ColumnTrait, DatabaseConnection, DbErr, EntityTrait, QueryFilter, QueryOrder, SqlErr,
-};
+use sea_orm::{ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder};
 use uuid::Uuid;
 
+use super::errors::map_missing_reference;
 use crate::entities::community::{active_block, block, hidden_route, named_walker, report};
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::community::{BlockedWalker, ReportRequest};
@@ -126,12 +125,4 @@ async fn find_named_user_id(
         .one(database)
         .await?;
     Ok(walker.map(|walker| walker.user_id))
-}
-
-/// Maps the insertion of a row that references a missing route or user to 404.
-pub(super) fn map_missing_reference(error: DbErr) -> ApiError {
-    match error.sql_err() {
-        Some(SqlErr::ForeignKeyConstraintViolation(_)) => ApiError::NotFound,
-        _ => error.into(),
-    }
 }

@@ -1,8 +1,7 @@
-//! Devices and community notifications. A notification waits until each device acknowledges it.
+//! Community notifications. A notification waits until each device acknowledges it.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use sea_orm::ActiveValue::Set;
-use sea_orm::sea_query::OnConflict;
 use sea_orm::{
     ColumnTrait, ConnectionTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder,
     QuerySelect, QueryTrait,
@@ -10,68 +9,16 @@ use sea_orm::{
 use serde_json::json;
 use uuid::Uuid;
 
-use super::moderation::map_missing_reference;
 use super::shapes::INSERT_BATCH_SIZE;
 use crate::domain::community::calendar::get_completed_week_start;
-use crate::domain::validation::{InvalidValue, check_length};
 use crate::entities::community::leaderboard_row::{self, LeaderboardPeriod};
 use crate::entities::community::{
     device, notification, notification_receipt, pending_notification,
 };
 use crate::error::ApiResult;
-use crate::schemas::community::{CommunityNotification, DeviceRegistration, clamp_to_i32};
+use crate::schemas::community::{CommunityNotification, clamp_to_i32};
 
-const MAX_TOKEN_LENGTH: usize = 512;
-const MAX_DEVICES_PER_USER: u64 = 20;
 const RETENTION: TimeDelta = TimeDelta::days(14);
-
-pub fn check_device_token(field: &'static str, token: &str) -> Result<(), InvalidValue> {
-    check_length(field, token, 1..=MAX_TOKEN_LENGTH)?;
-    if token.bytes().all(|byte| byte.is_ascii_graphic()) {
-        return Ok(());
-    }
-    Err(InvalidValue::new(
-        field,
-        "must contain only printable ASCII characters",
-    ))
-}
-
-/// Stores the device, and forgets the user's oldest ones beyond 20.
-pub async fn register_device(
-    database: &DatabaseConnection,
-    user_id: Uuid,
-    registration: DeviceRegistration,
-) -> ApiResult<()> {
-    check_device_token("token", &registration.token)?;
-    let on_switch_change = OnConflict::columns([device::Column::UserId, device::Column::Token])
-        .update_columns([device::Column::CommunityEnabled, device::Column::ChangedAt])
-        .action_and_where(device::Column::CommunityEnabled.ne(registration.community_enabled))
-        .to_owned();
-    let device = device::ActiveModel {
-        user_id: Set(user_id),
-        token: Set(registration.token),
-        platform: Set(registration.platform),
-        community_enabled: Set(registration.community_enabled),
-        ..Default::default()
-    };
-    device::Entity::insert(device)
-        .on_conflict(on_switch_change)
-        .exec_without_returning(database)
-        .await
-        .map_err(map_missing_reference)?;
-
-    let excess_ids = device::Entity::find()
-        .select_only()
-        .column(device::Column::Id)
-        .filter(device::Column::UserId.eq(user_id))
-        .order_by_desc(device::Column::ChangedAt)
-        .offset(MAX_DEVICES_PER_USER);
-    device::Entity::delete_many()
-        .filter(device::Column::Id.in_subquery(excess_ids.into_query()))
-        .exec(database)
-        .await?;
-    Ok(())
-}
 
 pub async fn list_pending_notifications(
     database: &DatabaseConnection,

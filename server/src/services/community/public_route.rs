@@ -7,9 +7,10 @@ use crate::clients::database::begin_snapshot;
 use crate::domain::community::calendar::{PUBLIC_DAYS, get_window_start};
 use crate::entities::community::{route, route_shape};
 use crate::entities::user::RouteVisibility;
-use crate::entities::{user, walk};
+use crate::entities::walk;
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::community::{PublicRoute, PublicRouteStatus};
+use crate::services::users::get_user;
 use crate::state::AppState;
 
 pub async fn get_public_route(
@@ -18,10 +19,7 @@ pub async fn get_public_route(
     local_id: Uuid,
 ) -> ApiResult<PublicRoute> {
     let snapshot = begin_snapshot(&state.database).await?;
-    let user = user::Entity::find_by_id(user_id)
-        .one(&snapshot)
-        .await?
-        .ok_or(ApiError::Unauthorized)?;
+    let user = get_user(&snapshot, user_id).await?;
     let walk = walk::Entity::find()
         .filter(walk::Column::UserId.eq(user_id))
         .filter(walk::Column::LocalId.eq(local_id))

@@ -139,7 +139,7 @@ proptest! {
 }
 
 #[tokio::test]
-async fn concurrent_writes_over_the_same_ground_keep_aggregates_correct() {
+async fn concurrent_writes_to_the_same_cells_keep_aggregates_correct() {
     let app = TestApp::with_variables(&[("DATABASE_POOL_SIZE", "8")]).await;
     let users = join_all((0..8).map(|_| app.register_named_user())).await;
 

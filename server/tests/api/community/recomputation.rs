@@ -127,7 +127,9 @@ async fn find_zones(app: &TestApp, user_id: Uuid, endpoints: &[Coord]) -> Vec<Pr
     assign_zones(endpoints, &mut zones.collect())
 }
 
-fn find_covered_town_id(towns: &[Town], point: Coord) -> Option<i32> {
+fn find_covered_town_id(towns: &[Town], sample: Coord) -> Option<i32> {
+    // Samples are stored in single precision.
+    let point = Coord::from([sample.x, sample.y].map(|degrees| f64::from(degrees as f32)));
     towns
         .iter()
         .map(|town| {

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use crate::support::{TestApp, TestUser};
 
-/// Generous, because it is reached only when a test fails.
+/// Reached only when a test fails.
 const RECEIVE_TIMEOUT: Duration = Duration::from_mins(2);
 
 impl TestApp {
