@@ -49,6 +49,18 @@ test('reports an email that is already used inline', async ({
   await expect(page.getByRole('alert')).toContainText('already has an account');
 });
 
+test('focuses the first invalid field of a registration', async ({
+  page,
+  phone,
+}) => {
+  await phone.openApp();
+  await page.getByRole('tab', { name: 'Create account' }).click();
+
+  await pressButton(page, 'Create account');
+
+  await expect(page.getByLabel('Display name')).toBeFocused();
+});
+
 test('offers the visibility choices after registration, with Private selected', async ({
   page,
   phone,

@@ -66,6 +66,8 @@ export function AuthForm({
     },
   });
   const { control, formState } = form;
+  // Validation focuses fields in registration order, and this field can mount last.
+  form.register('displayName');
 
   const submitForm = useFormSubmit(
     form,

@@ -9,14 +9,17 @@ import { Card } from '../common/Card';
 import { Skeleton } from '../common/Skeleton';
 import { Stat, StatGroup } from '../common/Stat';
 
-export function ProfileTotals(): ReactElement {
+export function ProfileTotals(): ReactElement | null {
   const { t } = useTranslation();
   const { distanceUnit } = usePreferences();
-  const { walks } = useWalkHistory();
+  const { walks, isDownloadPending } = useWalkHistory();
   const isLoading = useIsHistoryLoading();
 
   if (isLoading) {
     return <Skeleton heights={[82]} />;
+  }
+  if (isDownloadPending && walks.length === 0) {
+    return null;
   }
   const totals = calculateTotals(walks);
   return (
