@@ -216,6 +216,24 @@ test.describe('sharing on Summary', () => {
     await expect(getShareSwitch(page)).not.toBeChecked();
   });
 
+  test('starts off for a walk that reached the 12-hour limit', async ({
+    page,
+    phone,
+    createAccount,
+  }) => {
+    await phone.openAsAccount(
+      await createAccount({ routeVisibility: 'public_named' }),
+    );
+    await startWalk(page);
+    await phone.replayDistance({ distanceM: 300 });
+    await phone.setForeground(false);
+    await phone.advanceMinutes(12 * 60);
+
+    await phone.setForeground(true);
+
+    await expect(getShareSwitch(page)).not.toBeChecked();
+  });
+
   test('explains and does not share for a Private profile', async ({
     page,
     phone,

@@ -49,10 +49,10 @@ export function SummaryScreen({
   const [paths] = useState(() => decodeDisplayPaths(walk.segments));
   const isProfilePublic =
     profile !== null && profile.route_visibility !== 'private';
-  // A profile that becomes public while Summary is open must not switch sharing on.
-  const [isShareSelected, setIsShareSelected] = useState(
-    isProfilePublic && !isReopened,
-  );
+  // A walk that was left recording can show where the user went afterwards.
+  const isSharedByDefault =
+    isProfilePublic && !isReopened && state.finishReason === 'user';
+  const [isShareSelected, setIsShareSelected] = useState(isSharedByDefault);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
 

@@ -19,7 +19,7 @@ export function ScreenTitle({
     <View style={styles.row}>
       <View style={styles.text}>
         {overline !== undefined && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
             {overline}
           </AppText>
         )}

@@ -18,7 +18,7 @@ const FOLLOW_ZOOM = 15;
 
 interface LiveMapProps extends Pick<
   RecordingState,
-  'status' | 'position' | 'routeLines' | 'markers'
+  'status' | 'locationError' | 'position' | 'routeLines' | 'markers'
 > {
   /** The heights that floating cards cover. */
   topInset?: number;
@@ -37,6 +37,7 @@ function usePin(variant: MapPin['variant'], coordinate?: Coordinate): MapPin[] {
 export const LiveMap = memo(
   ({
     status,
+    locationError,
     position,
     routeLines,
     markers,
@@ -60,8 +61,9 @@ export const LiveMap = memo(
       [frozenCamera, lastPosition],
     );
     const isFollowing = position !== null && frozenCamera === null;
+    const isTracking = status === 'active' && locationError === null;
     const showsPulse =
-      isFollowing && status === 'active' && isForeground && !isMotionReduced;
+      isFollowing && isTracking && isForeground && !isMotionReduced;
 
     const startPin = usePin('start', routeLines.at(0)?.coordinates[0]);
     const positionPin = usePin('position', lastPosition);

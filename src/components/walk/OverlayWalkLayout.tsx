@@ -46,6 +46,7 @@ export function OverlayWalkLayout({
     <View style={styles.screen}>
       <LiveMap
         status={state.status}
+        locationError={state.locationError}
         position={state.position}
         routeLines={state.routeLines}
         markers={state.markers}

@@ -52,6 +52,7 @@ export function ScrollingWalkLayout({
       <Card style={styles.map}>
         <LiveMap
           status={state.status}
+          locationError={state.locationError}
           position={state.position}
           routeLines={state.routeLines}
           markers={state.markers}
