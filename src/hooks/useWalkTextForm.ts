@@ -46,11 +46,10 @@ export function useWalkTextForm(walk: SavedWalk): WalkTextForm {
       return false;
     }
     const { focus, note } = getValues();
-    const storableText = walkTextSchema.parse({ focus, note });
     try {
       await walkHistory.editWalk(walk.localId, {
-        focus: trimToNull(storableText.focus),
-        note: trimToNull(storableText.note),
+        focus: trimToNull(focus),
+        note: trimToNull(note),
       });
     } catch (error) {
       showToast(getErrorMessage(error));
