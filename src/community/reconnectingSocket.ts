@@ -25,7 +25,7 @@ export function openReconnectingSocket(
   // Holds the heartbeat timeout while a socket exists, and the reconnect delay otherwise.
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function disconnect(): void {
+  function closeConnection(): void {
     const socket = currentSocket;
     currentSocket = null;
     isOpen = false;
@@ -34,8 +34,8 @@ export function openReconnectingSocket(
   }
 
   function scheduleReconnect(): void {
-    disconnect();
-    timer = setTimeout(connect, calculateReconnectDelayMs(failureCount));
+    closeConnection();
+    timer = setTimeout(openConnection, calculateReconnectDelayMs(failureCount));
     failureCount += 1;
   }
 
@@ -44,7 +44,7 @@ export function openReconnectingSocket(
     timer = setTimeout(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
   }
 
-  function connect(): void {
+  function openConnection(): void {
     // A replaced socket can still emit events, which must be ignored.
     const socket = openSocket({
       ...options,
@@ -75,9 +75,9 @@ export function openReconnectingSocket(
     restartHeartbeatTimeout();
   }
 
-  connect();
+  openConnection();
   return {
-    close: disconnect,
+    close: closeConnection,
     send(text) {
       if (isOpen) {
         currentSocket?.send(text);
