@@ -1,7 +1,5 @@
-import {
-  createSignedInCommunity,
-  flushPromises,
-} from '../support/testCommunity';
+import { createSignedInCommunity } from '../support/testCommunity';
+import { flushPromises } from '../support/flushPromises';
 
 beforeEach(() => jest.useFakeTimers());
 

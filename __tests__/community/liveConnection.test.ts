@@ -2,8 +2,8 @@ import { SESSION_REVOKED_CLOSE_CODE } from '../../src/community/liveConnection';
 import {
   createSignedInCommunity,
   createTestCommunity,
-  flushPromises,
 } from '../support/testCommunity';
+import { flushPromises } from '../support/flushPromises';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,10 +1,8 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { MIN_REFRESH_INTERVAL_MS } from '../../src/community/liveRefresh';
 import { TOWNS_QUERY } from '../../src/community/queries';
-import {
-  createSignedInCommunity,
-  flushPromises,
-} from '../support/testCommunity';
+import { createSignedInCommunity } from '../support/testCommunity';
+import { flushPromises } from '../support/flushPromises';
 
 beforeEach(() => jest.useFakeTimers());
 

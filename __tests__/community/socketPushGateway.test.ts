@@ -1,8 +1,6 @@
 import type { LiveMessage } from '../../src/api/generated';
-import {
-  createSignedInCommunity,
-  flushPromises,
-} from '../support/testCommunity';
+import { createSignedInCommunity } from '../support/testCommunity';
+import { flushPromises } from '../support/flushPromises';
 
 const MESSAGE = {
   type: 'notification',

@@ -1,10 +1,7 @@
 import { createFakePermissionService } from '../../dev/standIns';
 import { createStore } from '../../src/utils/store';
-import {
-  flushPromises,
-  relaunchRecorder,
-  startTestWalk,
-} from '../support/testRecorder';
+import { relaunchRecorder, startTestWalk } from '../support/testRecorder';
+import { flushPromises } from '../support/flushPromises';
 
 jest.useFakeTimers();
 

@@ -3,10 +3,10 @@ import {
   createNoiseSource,
   createTestRecorder,
   expectBetween,
-  flushPromises,
   relaunchRecorder,
   startTestWalk,
 } from '../support/testRecorder';
+import { flushPromises } from '../support/flushPromises';
 
 jest.useFakeTimers();
 

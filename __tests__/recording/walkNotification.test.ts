@@ -1,10 +1,7 @@
 import { connectWalkNotification } from '../../src/recording/walkNotification';
 import { createStore } from '../../src/utils/store';
-import {
-  createTestRecorder,
-  flushPromises,
-  startTestWalk,
-} from '../support/testRecorder';
+import { createTestRecorder, startTestWalk } from '../support/testRecorder';
+import { flushPromises } from '../support/flushPromises';
 
 jest.useFakeTimers();
 

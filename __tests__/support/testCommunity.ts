@@ -6,13 +6,9 @@ import type { LiveMessage, Profile } from '../../src/api/generated';
 import { createCommunityServices } from '../../src/community/createCommunityServices';
 import { createPreferenceStore } from '../../src/preferences/preferences';
 import { createStore } from '../../src/utils/store';
+import { flushPromises } from './flushPromises';
 
 const SIGNED_OUT: SessionState = { status: 'signedOut', profile: null };
-
-/** Requires fake timers. */
-export function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
 
 /** Requires fake timers. Pass the `storage` of an earlier result to simulate a restart. */
 export function createTestCommunity({

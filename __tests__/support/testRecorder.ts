@@ -3,6 +3,7 @@ import { createFakeServices } from '../../dev/standIns';
 import { applyOffset } from '../../src/domain/geometry';
 import { createRecorder } from '../../src/recording/createRecorder';
 import { GALWAY } from './walkBuilders';
+import { flushPromises } from './flushPromises';
 
 /** Returns a seeded source of standard normal values (Box-Muller). */
 function createGaussianSource(seed) {
@@ -109,11 +110,6 @@ export async function startTestWalk(overrides = {}) {
   const context = createTestRecorder(overrides);
   await context.recorder.startWalk();
   return context;
-}
-
-/** Lets queued storage writes and notification calls complete. */
-export async function flushPromises() {
-  await jest.advanceTimersByTimeAsync(0);
 }
 
 /** Simulates a process kill: only the storage and the clock carry over. */

@@ -1,0 +1,4 @@
+/** Lets queued promise callbacks complete. Requires fake timers. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
