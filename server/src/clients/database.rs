@@ -20,7 +20,7 @@ pub async fn connect_database(config: &Config) -> anyhow::Result<DatabaseConnect
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire_if_idle_for(IDLE_TIME_BEFORE_PING)
-        // JIT compilation adds hundreds of milliseconds to map queries that run in a few.
+        // The planner overestimates coverage scans, so it would JIT-compile short map queries.
         .map_sqlx_postgres_opts(|options| options.options([("jit", "off")]))
         .sqlx_logging(false);
     Database::connect(options)
