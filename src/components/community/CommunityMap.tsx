@@ -5,7 +5,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useCommunityCamera } from '../../hooks/useCommunityCamera';
 import { useCommunityRoutes } from '../../hooks/useCommunityRoutes';
 import { useCommunityShapes } from '../../hooks/useCommunityShapes';
-import { useRouteSelection } from '../../hooks/useRouteSelection';
+import { useSelectedCommunityRoute } from '../../hooks/useSelectedCommunityRoute';
 import { spacing } from '../../styles/theme';
 import type { Bounds, Coordinate } from '../../types/geo';
 import { getRouteId } from '../../utils/lineId';
@@ -38,7 +38,7 @@ export function CommunityMap({
   const data = result.snapshot?.data;
   const routes = data?.routes ?? [];
   const { selectedRoute, selectRoute, selectNextRoute, clearSelection } =
-    useRouteSelection(routes);
+    useSelectedCommunityRoute(routes);
   const { lines, areas } = useCommunityShapes(data, selectedRoute?.route_id);
 
   return (

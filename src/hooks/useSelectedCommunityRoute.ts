@@ -11,7 +11,7 @@ interface RouteSelection {
   clearSelection(): void;
 }
 
-export function useRouteSelection(
+export function useSelectedCommunityRoute(
   routes: readonly CommunityRoute[],
 ): RouteSelection {
   const { t } = useTranslation();
