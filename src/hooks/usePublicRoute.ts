@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { canShareWalks } from '../account/canShareWalks';
 import { getPublicRoute, type PublicRouteStatus } from '../api/generated';
 import { useRuntime } from '../context/RuntimeContext';
 import { decodePolyline } from '../domain/polyline';
@@ -21,8 +22,7 @@ export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
   const session = useSession();
   const isOnline = useStore(services.isOnline);
   const isSyncing = useStoreSelector(syncQueue, state => state.isSyncing);
-  const isProfilePublic =
-    session.profile !== null && session.profile.route_visibility !== 'private';
+  const isProfilePublic = canShareWalks(session.profile);
   const isSynced =
     walk.syncState === 'synced' &&
     session.profile !== null &&

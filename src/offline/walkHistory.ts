@@ -1,4 +1,5 @@
 import { isConnected, type ActiveAccount } from '../account/activeAccount';
+import { canShareWalks } from '../account/canShareWalks';
 import type { Clock } from '../services/clock';
 import { createStore, type ReadableStore } from '../utils/store';
 import { readOrDownloadTrack } from './downloadChanges';
@@ -12,13 +13,6 @@ interface WalkHistoryDependencies {
   guestWalks: WalkRepository;
   syncQueue: SyncQueue;
   clock: Clock;
-}
-
-function canShareWalks(account: ActiveAccount | null): boolean {
-  return (
-    account !== null &&
-    account.profile.getProfile().route_visibility !== 'private'
-  );
 }
 
 export function createWalkHistory({
@@ -62,8 +56,8 @@ export function createWalkHistory({
 
     async addWalk(walk, options) {
       const repository = getRepository();
-      const isShared =
-        options.isShared && canShareWalks(activeAccount.getState());
+      const profile = activeAccount.getState()?.profile.getProfile() ?? null;
+      const isShared = options.isShared && canShareWalks(profile);
       // A kill just after a save reopens Summary, and the second save's choices apply.
       await repository.updateRecord(walk.localId, record =>
         applyEdit(record, { ...walk, isShared }, clock.getTimeMs()),

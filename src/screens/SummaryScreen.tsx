@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { canShareWalks } from '../account/canShareWalks';
 import { Button } from '../components/common/Button';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { RowGroup } from '../components/common/RowGroup';
@@ -47,8 +48,7 @@ export function SummaryScreen({
   const { walk } = state;
   const score = useProvisionalScore(walk);
   const [paths] = useState(() => decodeDisplayPaths(walk.segments));
-  const isProfilePublic =
-    profile !== null && profile.route_visibility !== 'private';
+  const isProfilePublic = canShareWalks(profile);
   // A walk that was left recording can show where the user went afterwards.
   const isSharedByDefault =
     isProfilePublic && !isReopened && state.finishReason === 'user';

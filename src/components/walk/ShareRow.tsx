@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canShareWalks } from '../../account/canShareWalks';
 import { useSession } from '../../hooks/useSession';
 import { LinkRow } from '../common/LinkRow';
 import { SwitchRow } from '../common/SwitchRow';
@@ -26,7 +27,7 @@ export function ShareRow({ isShared, onChange }: ShareRowProps): ReactElement {
       />
     );
   }
-  const isPrivate = profile.route_visibility === 'private';
+  const isPrivate = !canShareWalks(profile);
   if (isPrivate && !isShared) {
     return (
       <LinkRow
