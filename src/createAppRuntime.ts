@@ -17,6 +17,7 @@ import { createReminders, type Reminders } from './reminders/createReminders';
 import type { Services } from './services';
 import type { NotificationTarget } from './services/notifications';
 import { createStore, type ReadableStore, type Store } from './utils/store';
+import { subscribeToForegrounding } from './utils/subscribeToForegrounding';
 
 type StartupStatus = 'loading' | 'ready' | 'failed';
 
@@ -88,11 +89,7 @@ export function createAppRuntime(services: Services): AppRuntime {
 
   connectWalkNotification({ recorder, services, preferences });
   startupStatus.subscribe(refreshLoadedReminders);
-  services.isForeground.subscribe(() => {
-    if (services.isForeground.getState()) {
-      void refreshLoadedReminders();
-    }
-  });
+  subscribeToForegrounding(services.isForeground, refreshLoadedReminders);
   services.notifications.addListener({
     async onWalkAction(action) {
       await startApp();

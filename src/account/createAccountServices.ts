@@ -6,6 +6,7 @@ import { createWalkHistory } from '../offline/walkHistory';
 import { createWalkRepository } from '../offline/walkRepository';
 import type { Services } from '../services';
 import { createStore } from '../utils/store';
+import { subscribeToForegrounding } from '../utils/subscribeToForegrounding';
 import type { ActiveAccount } from './activeAccount';
 import { createSession } from './session';
 import { createTokenRepository } from './tokenRepository';
@@ -57,11 +58,7 @@ export function createAccountServices(
 
   // While offline, a flush only cancels the retry timer.
   isOnline.subscribe(flushQueues);
-  isForeground.subscribe(() => {
-    if (isForeground.getState()) {
-      flushQueues();
-    }
-  });
+  subscribeToForegrounding(isForeground, flushQueues);
 
   return { api, session, walkHistory, syncQueue };
 }

@@ -5,6 +5,7 @@ import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { Services } from '../services';
 import { parseStoredJson } from '../utils/parseStoredJson';
 import { createStore, type ReadableStore } from '../utils/store';
+import { subscribeToForegrounding } from '../utils/subscribeToForegrounding';
 import type { ReadableSession } from './types';
 
 const storedSettingsSchema = z.object({
@@ -90,7 +91,7 @@ export function createNotificationSettings(
     }
   });
   // The permission may have changed in the system settings.
-  isForeground.subscribe(reloadSettings);
+  subscribeToForegrounding(isForeground, reloadSettings);
 
   return {
     getState: store.getState,

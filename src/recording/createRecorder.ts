@@ -6,6 +6,7 @@ import type { LocationFix } from '../services/location';
 import type { FinishedWalk } from '../types/walk';
 import { sanitizeText } from '../utils/sanitizeText';
 import { createStore } from '../utils/store';
+import { subscribeToForegrounding } from '../utils/subscribeToForegrounding';
 import { createDraftHeader, type DraftHeader } from './draftFormat';
 import { createDraftStorage } from './draftStorage';
 import { LocationWatch } from './LocationWatch';
@@ -143,11 +144,9 @@ export function createRecorder({
     }
   }
 
-  isForeground.subscribe(() => {
-    if (isForeground.getState()) {
-      void checkDeadlines();
-      void refreshLocationWatch();
-    }
+  subscribeToForegrounding(isForeground, () => {
+    void checkDeadlines();
+    void refreshLocationWatch();
   });
 
   return {
