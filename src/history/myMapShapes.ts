@@ -4,6 +4,7 @@ import type { Bounds } from '../types/geo';
 import type { PrayerMarker, SavedWalk } from '../types/walk';
 import { getRouteId } from '../utils/lineId';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { createCoverageSelector } from './coverageSelector';
 import { RECENT_WALK_COUNT } from './myMapBounds';
 import { createMarkerPin, getLineBounds, getOutlineLines } from './walkShapes';
@@ -57,7 +58,7 @@ export async function selectOutlineLines(
       }
     }
     if ((index + 1) % WALK_BATCH_SIZE === 0) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
   }
   return groupByWalk(selector.selectShapes());

@@ -4,6 +4,7 @@ import { deserializeSegment } from '../api/walkConversion';
 import type { KeyValueStorage } from '../services/storage';
 import type { WalkSegment } from '../types/walk';
 import { createStore, type ReadableStore } from '../utils/store';
+import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { mergeServerWalk } from './walkMerge';
 import type { WalkRecord } from './walkRecord';
 import {
@@ -96,7 +97,7 @@ export function createWalkRepository(
     const { records } = getState();
     if (records.length === NEWEST_WALK_COUNT) {
       // The history may be long, so the first screen renders before it is read.
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     const loadedIds = new Set(records.map(({ walk }) => walk.localId));
     const allIds = await storage.readAllIds();
