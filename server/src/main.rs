@@ -29,7 +29,7 @@ async fn run_command(command: Option<&str>) -> anyhow::Result<()> {
         None | Some("serve") => {
             let config = Config::from_variables(read_environment())?;
             initialize_logging();
-            server::serve(config).await
+            server::run_server(config).await
         }
         Some("openapi") => {
             println!("{}", routes::create_openapi().to_pretty_json()?);

@@ -22,7 +22,7 @@ use crate::state::AppState;
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 /// Serves until SIGINT or SIGTERM, then lets running requests and jobs finish.
-pub async fn serve(config: Config) -> anyhow::Result<()> {
+pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let address = config.listen_address;
     let state = AppState::new(config, Arc::new(Utc::now)).await?;
     migrate_database(&state.database)
