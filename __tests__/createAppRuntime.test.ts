@@ -1,6 +1,6 @@
 import { createFakeServices } from '../dev/standIns';
 import { createAppRuntime, type AppRuntime } from '../src/createAppRuntime';
-import { getErrorMessage } from '../src/utils/getErrorMessage';
+import { getErrorMessage } from '../src/api/getErrorMessage';
 import {
   CREDENTIALS,
   OTHER_CREDENTIALS,

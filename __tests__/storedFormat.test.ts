@@ -1,6 +1,6 @@
 import { createFakeServices } from '../dev/standIns';
 import { createAppRuntime, type AppRuntime } from '../src/createAppRuntime';
-import { measureSegments } from '../src/domain/segments';
+import { measureTrack } from '../src/domain/track';
 import storageV1 from '../test-data/storage-v1.json';
 
 describe('storage written in format version 1', () => {
@@ -41,9 +41,9 @@ describe('storage written in format version 1', () => {
   test('restores a track', async () => {
     const [{ localId }] = runtime.walkHistory.getState().walks;
 
-    const segments = await runtime.walkHistory.readSegments(localId);
+    const track = await runtime.walkHistory.readTrack(localId);
 
-    expect(measureSegments(segments).distanceM).toBe(3100);
+    expect(measureTrack(track).distanceM).toBe(3100);
   });
 
   test('restores the queued upload, deletion and privacy setting', () => {

@@ -16,6 +16,7 @@ import { connectWalkNotification } from './recording/walkNotification';
 import { createReminders, type Reminders } from './reminders/createReminders';
 import type { Services } from './services';
 import type { NotificationTarget } from './services/notifications';
+import { logError } from './utils/logError';
 import { createStore, type ReadableStore, type Store } from './utils/store';
 import { subscribeToForegrounding } from './utils/subscribeToForegrounding';
 
@@ -67,7 +68,7 @@ export function createAppRuntime(services: Services): AppRuntime {
         reminders.loadReminders(),
       ]);
     } catch (error) {
-      console.error('Failed to load the stored state', error);
+      logError('Failed to load the stored state', error);
       startup = null;
       startupStatus.setState('failed');
       return;

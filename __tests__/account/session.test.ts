@@ -258,7 +258,7 @@ describe('deleteAccount', () => {
     client.proxy.setInterceptor('DELETE /me', dropRequest);
 
     await expect(client.session.deleteAccount()).rejects.toMatchObject({
-      code: 'offline',
+      code: 'unreachable',
     });
 
     expect(client.session.getState().status).toBe('signedIn');

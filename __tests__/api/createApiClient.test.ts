@@ -18,22 +18,32 @@ test('converts an error body to an ApiError', async () => {
   });
 });
 
-test('reports a dropped connection as offline', async () => {
+test('reports a dropped connection as unreachable', async () => {
   const { api, proxy } = await fixture.startClient();
   proxy.setInterceptor('GET /me', dropRequest);
 
   await expect(getProfile({ client: api })).rejects.toMatchObject({
-    code: 'offline',
+    code: 'unreachable',
     status: null,
   });
 });
 
-test('reports a timeout as offline', async () => {
+test('reports a failed request as offline when the phone has no connection', async () => {
+  const { api, proxy, services } = await fixture.startClient();
+  proxy.setInterceptor('GET /me', dropRequest);
+  services.isOnline.setState(false);
+
+  await expect(getProfile({ client: api })).rejects.toMatchObject({
+    code: 'offline',
+  });
+});
+
+test('reports a timeout as unreachable', async () => {
   const { api, proxy } = await fixture.startClient();
   proxy.setInterceptor('GET /me', () => new Promise(() => {}));
 
   await expect(getProfile({ client: api, timeout: 10 })).rejects.toMatchObject({
-    code: 'offline',
+    code: 'unreachable',
   });
 });
 

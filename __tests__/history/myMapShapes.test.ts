@@ -5,7 +5,7 @@ import {
   calculateLocalBounds,
 } from '../../src/history/myMapBounds';
 import {
-  mergeFullRoutes,
+  mergeFullTracks,
   selectMarkerPins,
   selectOutlineLines,
 } from '../../src/history/myMapShapes';
@@ -105,11 +105,11 @@ test('stays within the line limit when full routes have many breaks', async () =
     scatteredWalks,
     createViewport(50_000),
   );
-  const fullRoutes = new Map(
+  const fullTracks = new Map(
     [...outlines].map(([localId, [line]]) => [localId, Array(5).fill(line)]),
   );
 
-  expect(mergeFullRoutes(outlines, fullRoutes)).toHaveLength(MAX_MAP_LINES);
+  expect(mergeFullTracks(outlines, fullTracks)).toHaveLength(MAX_MAP_LINES);
 });
 
 test('opens on the area of the latest walk', () => {

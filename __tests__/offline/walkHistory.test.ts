@@ -77,12 +77,12 @@ describe('as a guest', () => {
     const path = Array.from({ length: 50_000 }, (_, index) =>
       moveNorth(GALWAY, index * 3),
     );
-    const segments = [{ ...buildSegment(), polylines: [encodePolyline(path)] }];
+    const track = [{ ...buildSegment(), polylines: [encodePolyline(path)] }];
 
-    const { localId } = await client.saveWalk({ segments });
+    const { localId } = await client.saveWalk({ track });
 
     expect(Object.keys(await readEntries(client, 'track/'))).toHaveLength(3);
-    expect(await client.walkHistory.readSegments(localId)).toEqual(segments);
+    expect(await client.walkHistory.readTrack(localId)).toEqual(track);
   });
 });
 

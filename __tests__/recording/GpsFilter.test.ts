@@ -1,6 +1,6 @@
 import { calculateBounds, getLongitudeSpan } from '../../src/domain/geometry';
 import { scoreWalk } from '../../src/domain/scoring';
-import { decodeRoute } from '../../src/domain/segments';
+import { decodeTrack } from '../../src/domain/track';
 import {
   createNoiseSource,
   expectBetween,
@@ -182,7 +182,7 @@ describe('outliers', () => {
 
     const walk = await finishWalk();
     expectBetween(walk.distanceM, 385, 400);
-    expect(walk.segments[0].polylines).toHaveLength(2);
+    expect(walk.track[0].polylines).toHaveLength(2);
   });
 
   test('counts 150 m walked in 120 s without a signal', async () => {
@@ -203,7 +203,7 @@ describe('outliers', () => {
     simulateMotion({ seconds: 600, bearingDegrees: 90 });
 
     const walk = await finishWalk();
-    const bounds = calculateBounds(decodeRoute(walk.segments).flat());
+    const bounds = calculateBounds(decodeTrack(walk.track).flat());
     expectBetween(walk.distanceM, 599, 600);
     expect(getLongitudeSpan(bounds)).toBeLessThan(0.01);
   });
@@ -258,7 +258,7 @@ describe('rides', () => {
     const walk = await recordMotions({ seconds: 300 }, drive, { seconds: 300 });
 
     expectBetween(walk.distanceM, 580, 600);
-    expect(walk.segments).toMatchObject([{ polylines: { length: 2 } }]);
+    expect(walk.track).toMatchObject([{ polylines: { length: 2 } }]);
   });
 
   test('counts a minute of walking between a ride and Finish', async () => {

@@ -69,8 +69,8 @@ test('keeps segments in order when the clock is set back during a pause', async 
   await recorder.resumeWalk();
   simulateMotion({ seconds: 300 });
 
-  const { segments, movingSeconds } = await finishWalk();
-  expect(segments[1].startedAtMs).toBeGreaterThanOrEqual(segments[0].endedAtMs);
+  const { track, movingSeconds } = await finishWalk();
+  expect(track[1].startedAtMs).toBeGreaterThanOrEqual(track[0].endedAtMs);
   expect(movingSeconds).toBe(600);
 });
 

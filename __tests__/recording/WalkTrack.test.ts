@@ -1,4 +1,4 @@
-import { decodeRoute } from '../../src/domain/segments';
+import { decodeTrack } from '../../src/domain/track';
 import {
   MAX_POLYLINE_COUNT,
   MAX_ROUTE_POINT_COUNT,
@@ -25,7 +25,7 @@ function createTrack({ legCount, stride = 1 }) {
 test('stays within the point limit', () => {
   const track = createTrack({ legCount: MAX_ROUTE_POINT_COUNT + 10 });
 
-  expect(decodeRoute(track.encodeSegments()).flat().length).toBeLessThanOrEqual(
+  expect(decodeTrack(track.encodeTrack()).flat().length).toBeLessThanOrEqual(
     MAX_ROUTE_POINT_COUNT,
   );
 });
@@ -33,29 +33,29 @@ test('stays within the point limit', () => {
 test('stays within the polyline limit', () => {
   const track = createTrack({ legCount: MAX_POLYLINE_COUNT + 10, stride: 2 });
 
-  expect(track.encodeSegments()[0].polylines).toHaveLength(MAX_POLYLINE_COUNT);
+  expect(track.encodeTrack()[0].polylines).toHaveLength(MAX_POLYLINE_COUNT);
 });
 
 test('stays within the map line limit', () => {
   const track = createTrack({ legCount: MAX_MAP_LINES + 10, stride: 2 });
 
-  expect(track.getRouteLines()).toHaveLength(MAX_MAP_LINES);
+  expect(track.getTrackLines()).toHaveLength(MAX_MAP_LINES);
 });
 
 test('starts each map line at the end of the previous one', () => {
   const [firstLine, secondLine] = createTrack({
     legCount: 200,
-  }).getRouteLines();
+  }).getTrackLines();
 
   expect(secondLine.coordinates[0]).toEqual(firstLine.coordinates.at(-1));
 });
 
 test('replaces only the last map line for a new leg', () => {
   const track = createTrack({ legCount: 200 });
-  const previousLines = track.getRouteLines();
+  const previousLines = track.getTrackLines();
 
   track.addLeg({ start: createCoordinate(200), end: createCoordinate(201) });
 
-  expect(track.getRouteLines()[0]).toBe(previousLines[0]);
-  expect(track.getRouteLines()[1]).not.toBe(previousLines[1]);
+  expect(track.getTrackLines()[0]).toBe(previousLines[0]);
+  expect(track.getTrackLines()[1]).not.toBe(previousLines[1]);
 });

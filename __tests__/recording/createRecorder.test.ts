@@ -74,9 +74,7 @@ describe('pause', () => {
     const walk = await finishWalk();
 
     expect(walk.movingSeconds).toBe(900);
-    expect(walk.segments.map(segment => segment.polylines.length)).toEqual([
-      1, 1,
-    ]);
+    expect(walk.track.map(segment => segment.polylines.length)).toEqual([1, 1]);
   });
 
   test('counts none of 500 m moved while paused', async () => {
@@ -115,7 +113,7 @@ describe('pause', () => {
       await recorder.resumeWalk();
     }
 
-    expect(recorder.getState().walk.segments).toHaveLength(MAX_SEGMENT_COUNT);
+    expect(recorder.getState().walk.track).toHaveLength(MAX_SEGMENT_COUNT);
   });
 });
 
@@ -143,7 +141,7 @@ describe('finish', () => {
       walk: {
         distanceM: 0,
         movingSeconds: 1200,
-        segments: [{ polylines: [] }],
+        track: [{ polylines: [] }],
       },
     });
   });

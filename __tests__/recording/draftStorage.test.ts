@@ -103,7 +103,7 @@ describe('a process kill', () => {
     expect(await finishWalk()).toMatchObject({
       distanceM: 500,
       movingSeconds: 500,
-      segments: { length: 2 },
+      track: { length: 2 },
     });
   });
 

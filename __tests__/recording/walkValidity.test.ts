@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { decodeRoute } from '../../src/domain/segments';
+import { decodeTrack } from '../../src/domain/track';
 import {
   MAX_WALK_DURATION_MS,
   MAX_WALK_SPEED_MPS,
@@ -79,7 +79,7 @@ test('any sequence of fixes, clock changes, commands and kills yields a valid wa
     async events => {
       const walk = await recordEvents(events);
 
-      const times = walk.segments.flatMap(segment => [
+      const times = walk.track.flatMap(segment => [
         segment.startedAtMs,
         segment.endedAtMs,
       ]);
@@ -94,8 +94,8 @@ test('any sequence of fixes, clock changes, commands and kills yields a valid wa
       expect(walk.distanceM).toBeLessThanOrEqual(
         MAX_WALK_SPEED_MPS * walk.movingSeconds + DISTANCE_TOLERANCE_M,
       );
-      expect(walk.segments.flatMap(segment => segment.polylines)).toHaveLength(
-        decodeRoute(walk.segments).length,
+      expect(walk.track.flatMap(segment => segment.polylines)).toHaveLength(
+        decodeTrack(walk.track).length,
       );
     },
   );

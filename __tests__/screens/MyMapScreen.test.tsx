@@ -15,12 +15,10 @@ test('draws every corner of a route at street level', async () => {
   const zigzagPath = Array.from({ length: 100 }, (_, index) =>
     applyOffset(GALWAY, { x: (index % 2) * 15, y: index * 15 }),
   );
-  const segments = [
+  const track = [
     { ...buildSegment(), polylines: [encodePolyline(zigzagPath)] },
   ];
-  const { getMapProps } = await renderHistory([
-    buildFinishedWalk({ segments }),
-  ]);
+  const { getMapProps } = await renderHistory([buildFinishedWalk({ track })]);
 
   await pressButton('My map');
 

@@ -3,14 +3,14 @@ import { v4 as createUuid } from 'uuid';
 import { applyOffset } from '../../src/domain/geometry';
 import { encodePolyline } from '../../src/domain/polyline';
 import { scoreWalk } from '../../src/domain/scoring';
-import { createOutline, measureSegments } from '../../src/domain/segments';
+import { createOutline, measureTrack } from '../../src/domain/track';
 import type { LocationFix } from '../../src/services/location';
 import type { Coordinate } from '../../src/types/geo';
 import type {
   FinishedWalk,
   PrayerMarker,
   SavedWalk,
-  WalkSegment,
+  TrackSegment,
 } from '../../src/types/walk';
 import { formatLocalDate } from '../../src/utils/format';
 
@@ -27,7 +27,7 @@ export function buildSegment({
   startedAtMs = DEFAULT_START_MS,
   distanceM = 2400,
   movingSeconds = 1200,
-} = {}): WalkSegment {
+} = {}): TrackSegment {
   // The extra half metre absorbs coordinate rounding before the total is floored.
   const path = [0, distanceM / 2, distanceM + 0.5].map(offsetM =>
     moveNorth(start, offsetM),
@@ -40,38 +40,39 @@ export function buildSegment({
 }
 
 /**
- * Defaults to 2.4 km in 20 minutes. The segments follow `startedAtMs`,
- * `distanceM` and `movingSeconds`, or those follow `segments`.
+ * Defaults to 2.4 km in 20 minutes. The track follows `startedAtMs`,
+ * `distanceM` and `movingSeconds`, or those follow `track`.
  */
 export function buildFinishedWalk(
   overrides: Partial<FinishedWalk> = {},
 ): FinishedWalk {
-  const segments = overrides.segments ?? [buildSegment(overrides)];
-  const { startedAtMs } = segments[0];
+  const track = overrides.track ?? [buildSegment(overrides)];
+  const { startedAtMs } = track[0];
   return {
     localId: createUuid(),
+    source: 'recorded',
     timeZone: 'Europe/Dublin',
     localDate: formatLocalDate(startedAtMs),
     localTime: format(startedAtMs, 'HH:mm'),
     startedAtMs,
-    endedAtMs: segments[segments.length - 1].endedAtMs,
-    ...measureSegments(segments),
+    endedAtMs: track[track.length - 1].endedAtMs,
+    ...measureTrack(track),
     focus: null,
     note: null,
     markers: [],
-    segments,
+    track,
     ...overrides,
   };
 }
 
 /** A synced, unshared history entry, scored as the first walk of its date. */
 export function buildSavedWalk(overrides: Partial<SavedWalk> = {}): SavedWalk {
-  const { segments, ...details } = buildFinishedWalk(overrides);
+  const { track, ...details } = buildFinishedWalk(overrides);
   return {
     ...details,
     ...scoreWalk(details, []),
     isShared: false,
-    outline: createOutline(segments),
+    outline: createOutline(track),
     syncState: 'synced',
     syncErrorCode: null,
     newlyCoveredTowns: [],

@@ -8,7 +8,7 @@ import {
   formatTimestamp,
 } from '../../src/api/walkConversion';
 import { MAX_FOCUS_LENGTH, MAX_NOTE_LENGTH } from '../../src/config/limits';
-import { measureSegments } from '../../src/domain/segments';
+import { measureTrack } from '../../src/domain/track';
 import {
   MAX_SEGMENT_COUNT,
   MAX_WALK_DURATION_MS,
@@ -33,7 +33,7 @@ const uploadSchema = zWalkUpload.extend({
 /** Derives the immutable fields from `upload`. The others have their defaults. */
 function createWalk(localId: string, upload: WalkUpload): Walk {
   const { segments, time_zone, updated_at } = upload;
-  const totals = measureSegments(segments.map(deserializeSegment));
+  const totals = measureTrack(segments.map(deserializeSegment));
   const { localDate, localTime } = formatLocalStart(
     Date.parse(segments[0].started_at),
     time_zone,

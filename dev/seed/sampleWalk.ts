@@ -7,7 +7,7 @@ import {
   serializeSegment,
 } from '../../src/api/walkConversion';
 import { encodePolyline } from '../../src/domain/polyline';
-import { measureSegments } from '../../src/domain/segments';
+import { measureTrack } from '../../src/domain/track';
 import type { Coordinate } from '../../src/types/geo';
 import type { FinishedWalk } from '../../src/types/walk';
 import { BELFAST } from '../streets/cities';
@@ -55,10 +55,11 @@ export function createSampleWalk({
     seed,
   });
   const polylines = distanceM > 0 ? [encodePolyline(path)] : [];
-  const segments = [{ startedAtMs, endedAtMs, polylines }];
+  const track = [{ startedAtMs, endedAtMs, polylines }];
 
   return {
-    ...measureSegments(segments),
+    ...measureTrack(track),
+    source: 'recorded',
     localId,
     timeZone: SAMPLE_TIME_ZONE,
     ...formatLocalStart(startedAtMs, SAMPLE_TIME_ZONE),
@@ -66,7 +67,7 @@ export function createSampleWalk({
     endedAtMs,
     focus,
     note,
-    segments,
+    track,
     markers: markers.map(({ text, isAnswered = false }, index) => {
       const fraction = (index + 1) / (markers.length + 1);
       return {
@@ -94,7 +95,7 @@ export async function uploadSampleWalk(
       note: walk.note,
       shared: options.isShared,
       updated_at: formatTimestamp(walk.endedAtMs),
-      segments: walk.segments.map(serializeSegment),
+      segments: walk.track.map(serializeSegment),
       markers: walk.markers.map(serializeMarker),
     },
   });

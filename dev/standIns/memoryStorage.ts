@@ -1,7 +1,11 @@
-import type { KeyValueStorage, TokenStorage } from '../../src/services/storage';
+import {
+  StorageWriteError,
+  type KeyValueStorage,
+  type TokenStorage,
+} from '../../src/services/storage';
 
 export interface MemoryStorage extends KeyValueStorage {
-  /** While `error` is not null, each write rejects with it and changes nothing. */
+  /** While `error` is not null, each write rejects and changes nothing. */
   setWriteError(error: Error | null): void;
 }
 
@@ -11,7 +15,7 @@ export function createMemoryStorage(): MemoryStorage {
 
   function assertWritable(): void {
     if (writeError) {
-      throw writeError;
+      throw new StorageWriteError(writeError);
     }
   }
 

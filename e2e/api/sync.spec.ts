@@ -109,8 +109,8 @@ test('a new phone receives the route, the texts and the markers', async ({
   client,
   otherClient,
 }) => {
-  const { segments, ...details } = await client.saveWalk({
-    segments: [buildSegment(MORNING_WALK), buildSegment(EVENING_WALK)],
+  const { track: segments, ...details } = await client.saveWalk({
+    track: [buildSegment(MORNING_WALK), buildSegment(EVENING_WALK)],
     localDate: '2024-01-15',
     localTime: '08:00',
     focus: 'Dún Laoghaire',
@@ -122,7 +122,7 @@ test('a new phone receives the route, the texts and the markers', async ({
   await otherClient.goOnline();
 
   expect(otherClient.walks).toMatchObject([details]);
-  expect(await otherClient.walkHistory.readSegments(details.localId)).toEqual(
+  expect(await otherClient.walkHistory.readTrack(details.localId)).toEqual(
     segments,
   );
 });

@@ -117,8 +117,8 @@ async function expectClientMatchesServer(
     expect(client.walks).toContainEqual(
       expect.objectContaining({ localId, note, points, isShared: shared }),
     );
-    expect(await client.walkHistory.readSegments(localId)).toEqual(
-      walkModels.get(localId)!.walk.segments,
+    expect(await client.walkHistory.readTrack(localId)).toEqual(
+      walkModels.get(localId)!.walk.track,
     );
   }
 }

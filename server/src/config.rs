@@ -11,6 +11,7 @@ use lettre::Address;
 use lettre::message::Mailbox;
 use url::Url;
 
+pub const MAX_BODY_BYTES: usize = 1024 * 1024;
 const MIN_SECRET_BYTES: usize = 32;
 /// Two connections are held by `LISTEN`; requests and jobs share the others.
 const MIN_POOL_SIZE: u32 = 4;

@@ -8,9 +8,9 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::clients::database::is_transient_error;
+use crate::config::MAX_BODY_BYTES;
 use crate::domain::validation::InvalidValue;
 use crate::domain::walk::InvalidWalk;
-use crate::routes::MAX_BODY_BYTES;
 
 pub type ApiResult<T> = Result<T, ApiError>;
 

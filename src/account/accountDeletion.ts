@@ -3,7 +3,7 @@ import type { ApiClient } from '../api/createApiClient';
 import { deleteAccount } from '../api/generated';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
-import { removeKeysByPrefix } from '../utils/prefixedKeys';
+import { removeKeysByPrefix } from '../offline/prefixedKeys';
 import type { ActiveAccount } from './activeAccount';
 import {
   readSessionRecord,

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import type { Profile } from '../api/generated';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
-import { parseStoredJson } from '../utils/parseStoredJson';
+import { parseJsonOrNull } from '../utils/parseJsonOrNull';
 import { createStore, type ReadableStore } from '../utils/store';
 import type { PrivacyUpdate } from './types';
 
@@ -116,6 +116,6 @@ export async function loadProfileRepository(
   accountId: string,
 ): Promise<ProfileRepository | null> {
   const json = await storage.getItem(getProfileKey(accountId));
-  const record = parseStoredJson(profileRecordSchema, json);
+  const record = parseJsonOrNull(profileRecordSchema, json);
   return record && createProfileRepository(storage, record);
 }

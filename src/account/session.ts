@@ -32,7 +32,7 @@ import type { TokenRepository } from './tokenRepository';
 import type { Session, SessionState } from './types';
 
 interface SessionDependencies {
-  services: Pick<Services, 'apiBaseUrl' | 'storage'>;
+  services: Pick<Services, 'apiBaseUrl' | 'isOnline' | 'storage'>;
   activeAccount: Store<ActiveAccount | null>;
   guestWalks: WalkRepository;
   syncQueue: SyncQueue;
@@ -42,7 +42,7 @@ interface SessionDependencies {
 
 /** The returned `api` sends the token of whichever account is signed in. */
 export function createSession({
-  services: { apiBaseUrl, storage },
+  services: { apiBaseUrl, isOnline, storage },
   activeAccount,
   guestWalks,
   syncQueue,
@@ -56,6 +56,7 @@ export function createSession({
   const enqueueTransition = pLimit(1);
   const clientOptions = {
     baseUrl: apiBaseUrl,
+    isOnline: isOnline.getState,
     onUnauthorized: handleRejectedToken,
   };
   const api = createApiClient({ ...clientOptions, getToken });

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import type { KeyValueStorage } from '../services/storage';
-import { parseStoredJson } from '../utils/parseStoredJson';
+import { parseJsonOrNull } from '../utils/parseJsonOrNull';
 
 const STORAGE_KEY = 'session';
 
@@ -27,7 +27,7 @@ export async function readSessionRecord(
   storage: KeyValueStorage,
 ): Promise<SessionRecord | null> {
   const json = await storage.getItem(STORAGE_KEY);
-  return parseStoredJson(storedValueSchema, json)?.session ?? null;
+  return parseJsonOrNull(storedValueSchema, json)?.session ?? null;
 }
 
 export function writeSessionRecord(

@@ -4,7 +4,7 @@ import { isTokenRejected } from '../api/ApiError';
 import { createApiClient } from '../api/createApiClient';
 import { logOut } from '../api/generated';
 import type { Services } from '../services';
-import { parseStoredJson } from '../utils/parseStoredJson';
+import { parseJsonOrNull } from '../utils/parseJsonOrNull';
 
 const tokenRecordSchema = z.object({
   formatVersion: z.literal(1),
@@ -41,7 +41,7 @@ export function createTokenRepository({
 
   async function readRecord(): Promise<TokenRecord> {
     return (
-      parseStoredJson(tokenRecordSchema, await tokenStorage.readToken()) ?? {
+      parseJsonOrNull(tokenRecordSchema, await tokenStorage.readToken()) ?? {
         formatVersion: 1,
         session: null,
         tokensToRevoke: [],

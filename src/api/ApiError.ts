@@ -1,28 +1,40 @@
 import type { ErrorCode } from './generated';
 
-/** `offline` means that no response arrived: no connection, or a timeout. */
-export type ApiErrorCode = ErrorCode | 'offline';
+/**
+ * When no response arrives, the code is `offline` if the phone has no connection
+ * and otherwise `unreachable`. `unknown` stands for a code of a newer server.
+ */
+export type ApiErrorCode = ErrorCode | 'offline' | 'unreachable' | 'unknown';
 
 interface ApiErrorDetails {
   code: ApiErrorCode;
   message: string;
   status?: number;
   field?: string | null;
+  retryAfterSeconds?: number;
 }
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: ApiErrorCode;
-  /** Null when `code` is `offline`. */
+  /** Null when no response arrived. */
   readonly status: number | null;
   /** The request field that the server rejected, in snake_case. */
   readonly field: string | null;
+  readonly retryAfterSeconds: number | null;
 
-  constructor({ code, message, status, field }: ApiErrorDetails) {
+  constructor({
+    code,
+    message,
+    status,
+    field,
+    retryAfterSeconds,
+  }: ApiErrorDetails) {
     super(message);
     this.code = code;
     this.status = status ?? null;
     this.field = field ?? null;
+    this.retryAfterSeconds = retryAfterSeconds ?? null;
   }
 }
 

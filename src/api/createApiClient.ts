@@ -1,8 +1,9 @@
 import { HttpStatusCode, type AxiosError } from 'axios';
+import { z } from 'zod/v3';
 import { ApiError, isTokenRejected } from './ApiError';
 import type { ErrorCode } from './generated';
 import { createClient, type Client } from './generated/client';
-import { zErrorBody } from './generated/zod.gen';
+import { zErrorBody, zErrorCode } from './generated/zod.gen';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -12,11 +13,18 @@ const PROXY_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
   [HttpStatusCode.TooManyRequests]: 'rate_limited',
 };
 
+const errorBodySchema = zErrorBody.extend({
+  code: z
+    .string()
+    .transform(code => zErrorCode.safeParse(code).data ?? ('unknown' as const)),
+});
+
 export type ApiClient = Client;
 
 interface ApiClientOptions {
   baseUrl: string;
   getToken?(): string | null;
+  isOnline?(): boolean;
   /** Receives the rejected token, which may no longer be the current one. */
   onUnauthorized?(token: string, error: ApiError): void;
   /** Cancels the client's current and future requests. */
@@ -26,6 +34,7 @@ interface ApiClientOptions {
 export function createApiClient({
   baseUrl,
   getToken,
+  isOnline = () => true,
   onUnauthorized,
   signal,
 }: ApiClientOptions): ApiClient {
@@ -38,7 +47,7 @@ export function createApiClient({
   });
 
   client.instance.interceptors.response.use(null, (axiosError: AxiosError) => {
-    const error = convertToApiError(axiosError);
+    const error = convertToApiError(axiosError, isOnline());
     const authorization = axiosError.config?.headers.get('Authorization');
     if (isTokenRejected(error) && typeof authorization === 'string') {
       onUnauthorized?.(authorization.replace('Bearer ', ''), error);
@@ -50,14 +59,21 @@ export function createApiClient({
 }
 
 /** Omits the axios error, whose request configuration holds the token and the body. */
-function convertToApiError({ response, message }: AxiosError): ApiError {
+function convertToApiError(
+  { response, message }: AxiosError,
+  isOnline: boolean,
+): ApiError {
   if (!response) {
-    return new ApiError({ code: 'offline', message });
+    return new ApiError({
+      code: isOnline ? 'unreachable' : 'offline',
+      message,
+    });
   }
-  const { status, data } = response;
-  const body = zErrorBody.safeParse(data).data ?? {
+  const { status, data, headers } = response;
+  const body = errorBodySchema.safeParse(data).data ?? {
     code: PROXY_ERROR_CODES[status] ?? 'unavailable',
     message,
   };
-  return new ApiError({ ...body, status });
+  const retryAfterSeconds = Number(headers['retry-after']) || undefined;
+  return new ApiError({ ...body, status, retryAfterSeconds });
 }

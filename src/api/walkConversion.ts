@@ -1,11 +1,11 @@
-import type { PrayerMarker, WalkSegment } from '../types/walk';
+import type { PrayerMarker, TrackSegment } from '../types/walk';
 import type * as Api from './generated';
 
 export function formatTimestamp(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
-export function serializeSegment(segment: WalkSegment): Api.WalkSegment {
+export function serializeSegment(segment: TrackSegment): Api.WalkSegment {
   return {
     started_at: formatTimestamp(segment.startedAtMs),
     ended_at: formatTimestamp(segment.endedAtMs),
@@ -13,7 +13,7 @@ export function serializeSegment(segment: WalkSegment): Api.WalkSegment {
   };
 }
 
-export function deserializeSegment(segment: Api.WalkSegment): WalkSegment {
+export function deserializeSegment(segment: Api.WalkSegment): TrackSegment {
   return {
     startedAtMs: Date.parse(segment.started_at),
     endedAtMs: Date.parse(segment.ended_at),

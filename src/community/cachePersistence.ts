@@ -3,6 +3,7 @@ import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
+import { logError } from '../utils/logError';
 import { COMMUNITY_QUERY_KEY } from './queries';
 import type { ReadableSession } from './types';
 
@@ -16,7 +17,7 @@ interface CacheDependencies {
 }
 
 function logStorageError(error: unknown): void {
-  console.warn('Failed to access the stored community cache', error);
+  logError('Failed to access the stored community cache', error);
 }
 
 /** Returns a function that stops persisting and removes the stored cache. */

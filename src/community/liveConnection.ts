@@ -2,7 +2,7 @@ import type { LiveClientMessage, LiveMessage } from '../api/generated';
 import { zLiveMessage } from '../api/generated/zod.gen';
 import type { Services } from '../services';
 import type { Socket } from '../services/socket';
-import { parseStoredJson } from '../utils/parseStoredJson';
+import { parseJsonOrNull } from '../utils/parseJsonOrNull';
 import type { Unsubscribe } from '../utils/store';
 import { openReconnectingSocket } from './reconnectingSocket';
 import type { ReadableSession } from './types';
@@ -38,7 +38,7 @@ export function createLiveConnection(
 
   function handleMessage(text: string): void {
     // A newer server may send message types that this version does not know.
-    const message = parseStoredJson(zLiveMessage, text);
+    const message = parseJsonOrNull(zLiveMessage, text);
     if (message?.type === 'heartbeat') {
       sendMessage({ type: 'heartbeat' });
     } else if (message) {

@@ -41,7 +41,7 @@ function createShapeDecoder<Encoded extends { polyline: string }>(): (
 }
 
 /** Above the limit, the last polylines of split routes are dropped before any whole route. */
-function listRouteLines(
+function listTrackLines(
   routes: readonly CommunityRoute[],
   selectedRouteId?: string,
 ): EncodedShape<MapLine>[] {
@@ -77,7 +77,7 @@ export function createShapeBuilder(): ShapeBuilder {
 
   return {
     buildLines: (routes, selectedRouteId) =>
-      decodeLines(addHalos(listRouteLines(routes, selectedRouteId))),
+      decodeLines(addHalos(listTrackLines(routes, selectedRouteId))),
     buildAreas: cells =>
       decodeAreas(
         cells.slice(0, MAX_MAP_AREAS).map(({ outline, intensity }) => ({

@@ -1,17 +1,26 @@
-import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod/v3';
+import {
+  createPersistedStore,
+  type PersistedStore,
+} from '../offline/persistedStore';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
 import type { Services } from '../services';
-import { parseStoredJson } from '../utils/parseStoredJson';
+import { logError } from '../utils/logError';
+import { setStateIfChanged } from '../utils/setStateIfChanged';
 import { createStore, type ReadableStore } from '../utils/store';
 import { subscribeToForegrounding } from '../utils/subscribeToForegrounding';
 import type { ReadableSession } from './types';
 
 const storedSettingsSchema = z.object({
   formatVersion: z.literal(1),
-  settings: z.object({ isEnabled: z.boolean(), deviceToken: z.string() }),
+  settings: z.object({
+    isEnabled: z.boolean(),
+    deviceToken: z.string().nullable(),
+  }),
 });
+
+type SettingsStore = PersistedStore<z.infer<typeof storedSettingsSchema>>;
 
 export interface NotificationSettingsState {
   isEnabled: boolean;
@@ -26,81 +35,75 @@ export interface NotificationSettings extends ReadableStore<NotificationSettings
   setEnabled(isEnabled: boolean): Promise<void>;
 }
 
-const INITIAL_STATE: NotificationSettingsState = {
-  isEnabled: false,
-  isBlocked: false,
-  deviceToken: null,
-};
+const DEFAULT_SETTINGS = { isEnabled: false, deviceToken: null };
 
 /** Holds the community notification switch of the current account. */
 export function createNotificationSettings(
   { isForeground, permissions, storage }: Services,
   session: ReadableSession,
 ): NotificationSettings {
-  const store = createStore(INITIAL_STATE);
-  const enqueueTask = pLimit(1);
-  let currentKey: string | null = null;
+  const store = createStore<NotificationSettingsState>({
+    ...DEFAULT_SETTINGS,
+    isBlocked: false,
+  });
+  let accountId: string | undefined;
+  let settingsStore: SettingsStore | null = null;
+  let hasAccess = true;
 
-  /** Ignores `changes` when `key` belongs to a previous account. */
-  function mergeState(
-    key: string,
-    changes: Partial<NotificationSettingsState>,
-  ): void {
-    if (key === currentKey) {
-      store.setState({ ...store.getState(), ...changes });
-    }
+  function publishState(): void {
+    const settings = settingsStore?.getState().settings ?? DEFAULT_SETTINGS;
+    setStateIfChanged(store, {
+      ...settings,
+      isBlocked: settings.isEnabled && !hasAccess,
+    });
   }
 
-  async function loadSettings(key: string): Promise<void> {
-    const json = await storage.getItem(key);
-    const settings = parseStoredJson(storedSettingsSchema, json)?.settings;
-    if (settings) {
-      const isBlocked =
-        settings.isEnabled &&
-        !(await permissions.checkNotificationAccess('community'));
-      mergeState(key, { ...settings, isBlocked });
-    }
-  }
-
-  async function saveSettings(key: string, isEnabled: boolean): Promise<void> {
-    const deviceToken = store.getState().deviceToken ?? createUuid();
-    const settings = { isEnabled, deviceToken };
-    await storage.setItem(key, JSON.stringify({ formatVersion: 1, settings }));
-    mergeState(key, settings);
-    const isBlocked =
-      isEnabled && !(await permissions.requestNotificationAccess('community'));
-    mergeState(key, { isBlocked });
-  }
-
-  function reloadSettings(): void {
-    if (currentKey !== null) {
-      enqueueTask(loadSettings, currentKey).catch(error =>
-        console.warn('Failed to load the notification settings', error),
-      );
+  async function loadSettings(): Promise<void> {
+    try {
+      await settingsStore?.loadState();
+      if (store.getState().isEnabled) {
+        hasAccess = await permissions.checkNotificationAccess('community');
+        publishState();
+      }
+    } catch (error) {
+      logError('Failed to load the notification settings', error);
     }
   }
 
   session.subscribe(() => {
     const { profile } = session.getState();
-    const key =
-      profile && `${getAccountKeyPrefix(profile.id)}communityNotifications`;
-    if (key !== currentKey) {
-      currentKey = key;
-      store.setState(INITIAL_STATE);
-      reloadSettings();
+    if (profile?.id === accountId) {
+      return;
     }
+    accountId = profile?.id;
+    settingsStore =
+      profile &&
+      createPersistedStore({
+        storage,
+        key: `${getAccountKeyPrefix(profile.id)}communityNotifications`,
+        schema: storedSettingsSchema,
+        initialState: { formatVersion: 1, settings: DEFAULT_SETTINGS },
+      });
+    settingsStore?.subscribe(publishState);
+    publishState();
+    void loadSettings();
   });
   // The permission may have changed in the system settings.
-  subscribeToForegrounding(isForeground, reloadSettings);
+  subscribeToForegrounding(isForeground, loadSettings);
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     async setEnabled(isEnabled) {
-      if (currentKey === null) {
+      if (settingsStore === null) {
         throw new Error('setEnabled requires a session with an account');
       }
-      await enqueueTask(saveSettings, currentKey, isEnabled);
+      const deviceToken = store.getState().deviceToken ?? createUuid();
+      await settingsStore.updateState({ settings: { isEnabled, deviceToken } });
+      if (isEnabled) {
+        hasAccess = await permissions.requestNotificationAccess('community');
+        publishState();
+      }
     },
   };
 }

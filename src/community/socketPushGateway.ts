@@ -1,5 +1,6 @@
 import type { PreferenceStore } from '../preferences/preferences';
 import type { PushGateway } from '../services/push';
+import { logError } from '../utils/logError';
 import { formatNotification } from './formatNotification';
 import type { LiveConnection } from './liveConnection';
 
@@ -25,7 +26,7 @@ export function createSocketPushGateway(
           });
           connection.sendMessage({ type: 'acknowledge', id });
         } catch (error) {
-          console.warn(`Failed to deliver notification ${id}`, error);
+          logError(`Failed to deliver notification ${id}`, error);
         }
       }),
   };

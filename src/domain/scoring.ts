@@ -1,5 +1,5 @@
 import type { WalkDetails, WalkScore } from '../types/walk';
-import type { WalkTotals } from './segments';
+import type { WalkTotals } from './track';
 
 const MIN_QUALIFYING_DISTANCE_M = 1000;
 const MIN_QUALIFYING_SECONDS = 15 * 60;

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import type { PrayerMarker, WalkSegment } from '../types/walk';
+import type { PrayerMarker, TrackSegment } from '../types/walk';
 
 export const storedMarkerSchema = z.object({
   id: z.string(),
@@ -14,4 +14,4 @@ export const storedSegmentSchema = z.object({
   startedAtMs: z.number(),
   endedAtMs: z.number(),
   polylines: z.array(z.string()),
-}) satisfies z.ZodType<WalkSegment>;
+}) satisfies z.ZodType<TrackSegment>;

@@ -65,13 +65,13 @@ export async function selectOutlineLines(
 }
 
 /** Replaces each walk's outline with its full route, while the total fits `MAX_MAP_LINES`. */
-export function mergeFullRoutes(
+export function mergeFullTracks(
   outlines: LinesByWalk,
-  fullRoutes: LinesByWalk,
+  fullTracks: LinesByWalk,
 ): MapLine[] {
   let remainingCount = MAX_MAP_LINES - [...outlines.values()].flat().length;
   return [...outlines].flatMap(([localId, outlineLines]) => {
-    const routeLines = fullRoutes.get(localId) ?? outlineLines;
+    const routeLines = fullTracks.get(localId) ?? outlineLines;
     const addedCount = routeLines.length - outlineLines.length;
     if (routeLines.length === 0 || addedCount > remainingCount) {
       return outlineLines;

@@ -5,7 +5,7 @@ import {
   MAX_WALK_POINTS,
   POINTS_PER_KM,
 } from '../domain/scoring';
-import type { WalkTotals } from '../domain/segments';
+import type { WalkTotals } from '../domain/track';
 import { i18n } from '../locales/i18n';
 import type { WalkScore } from '../types/walk';
 

@@ -1,5 +1,6 @@
 import type { WalkHistory } from '../offline/types';
 import type { Coordinate } from '../types/geo';
+import { logError } from '../utils/logError';
 import { decodeDisplayPaths } from './walkShapes';
 
 /** Returns no paths for an unreadable track, in which case callers keep the outline. */
@@ -8,9 +9,9 @@ export async function readDisplayPaths(
   localId: string,
 ): Promise<Coordinate[][]> {
   try {
-    return decodeDisplayPaths(await walkHistory.readSegments(localId));
+    return decodeDisplayPaths(await walkHistory.readTrack(localId));
   } catch (error) {
-    console.warn(`Failed to read the track of walk ${localId}`, error);
+    logError(`Failed to read the track of walk ${localId}`, error);
     return [];
   }
 }

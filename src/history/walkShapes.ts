@@ -1,9 +1,9 @@
 import { calculateBounds, simplifyPath } from '../domain/geometry';
 import { decodePolyline } from '../domain/polyline';
-import { decodeRoute } from '../domain/segments';
+import { decodeTrack } from '../domain/track';
 import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
 import type { Coordinate } from '../types/geo';
-import type { PrayerMarker, SavedWalk, WalkSegment } from '../types/walk';
+import type { PrayerMarker, SavedWalk, TrackSegment } from '../types/walk';
 import { createLineId } from '../utils/lineId';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 
@@ -13,15 +13,15 @@ const MAX_ROUTE_LINES = MAX_MAP_LINES / 2;
 
 /** Returns the route without the points that a map cannot distinguish. */
 export function decodeDisplayPaths(
-  segments: readonly WalkSegment[],
+  track: readonly TrackSegment[],
 ): Coordinate[][] {
-  return decodeRoute(segments).map(path =>
+  return decodeTrack(track).map(path =>
     simplifyPath(path, DISPLAY_TOLERANCE_M),
   );
 }
 
 /** Beyond `MAX_ROUTE_LINES`, the paths with the fewest points are omitted. */
-export function createRouteLines(
+export function createTrackLines(
   routeId: string,
   paths: readonly Coordinate[][],
   variant: MapLine['variant'] = 'route',
@@ -39,7 +39,7 @@ export function createRouteLines(
 }
 
 export const getOutlineLines = memoizeByIdentity((walk: SavedWalk) =>
-  createRouteLines(walk.localId, walk.outline.map(decodePolyline)),
+  createTrackLines(walk.localId, walk.outline.map(decodePolyline)),
 );
 
 export const getLineBounds = memoizeByIdentity((line: MapLine) =>

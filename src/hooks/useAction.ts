@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useToast } from '../context/ToastContext';
-import { getErrorMessage } from '../utils/getErrorMessage';
+import { getErrorMessage } from '../api/getErrorMessage';
 
 interface Action<Args extends unknown[]> {
-  run(...args: Args): Promise<void>;
+  runAction(...args: Args): Promise<void>;
   isPending: boolean;
 }
 
@@ -22,7 +22,7 @@ export function useAction<Args extends unknown[]>(
 
   return {
     isPending,
-    async run(...args) {
+    async runAction(...args) {
       if (isPendingRef.current) {
         return;
       }

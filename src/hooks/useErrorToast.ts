@@ -1,5 +1,5 @@
 import { useToast } from '../context/ToastContext';
-import { getErrorMessage } from '../utils/getErrorMessage';
+import { getErrorMessage } from '../api/getErrorMessage';
 
 /** For handlers whose every call must run. `useAction` ignores overlapping calls. */
 export function useErrorToast(): (error: unknown) => void {

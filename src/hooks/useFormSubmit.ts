@@ -1,6 +1,6 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { ApiError } from '../api/ApiError';
-import { getErrorMessage } from '../utils/getErrorMessage';
+import { getErrorMessage } from '../api/getErrorMessage';
 import { useAction } from './useAction';
 
 /** Maps an API error code, or the request field of an invalid value, to a form field. */
@@ -31,5 +31,5 @@ export function useFormSubmit<Values extends FieldValues>(
     }
   });
 
-  return useAction(() => submitForm()).run;
+  return useAction(() => submitForm()).runAction;
 }

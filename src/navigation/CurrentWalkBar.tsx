@@ -6,7 +6,7 @@ import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { createStylesHook } from '../context/ThemeContext';
-import { useRecorderStatus } from '../hooks/useRecorderStatus';
+import { useRecorderStatus } from '../recording/useRecorderStatus';
 import { sizes, spacing } from '../styles/theme';
 
 const STATUS_ICONS = {

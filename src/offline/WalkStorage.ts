@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 import { storedSegmentSchema } from '../domain/storedSchemas';
 import type { KeyValueStorage } from '../services/storage';
-import type { WalkSegment } from '../types/walk';
-import { parseStoredJson } from '../utils/parseStoredJson';
-import { findKeysByPrefix } from '../utils/prefixedKeys';
+import type { TrackSegment } from '../types/walk';
+import { parseJsonOrNull } from '../utils/parseJsonOrNull';
+import { findKeysByPrefix } from './prefixedKeys';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { walkRecordSchema, type WalkRecord } from './walkRecord';
 
@@ -42,7 +42,7 @@ export interface StoredWalks {
 export interface WalkWrite {
   record: WalkRecord;
   /** Omitted when the stored track stays as it is. */
-  segments?: readonly WalkSegment[];
+  segments?: readonly TrackSegment[];
 }
 
 function serializeValue(value: object): string {
@@ -65,7 +65,7 @@ export class WalkStorage {
 
   async readNewestIds(): Promise<string[]> {
     const json = await this.storage.getItem(this.indexKey);
-    return parseStoredJson(indexSchema, json)?.localIds ?? [];
+    return parseJsonOrNull(indexSchema, json)?.localIds ?? [];
   }
 
   async readAllIds(): Promise<string[]> {
@@ -76,7 +76,7 @@ export class WalkStorage {
 
   async readFeedPosition(): Promise<FeedPosition | null> {
     const json = await this.storage.getItem(this.feedPositionKey);
-    return parseStoredJson(feedPositionSchema, json);
+    return parseJsonOrNull(feedPositionSchema, json);
   }
 
   /** Skips the `localIds` that have no stored value. */
@@ -92,7 +92,7 @@ export class WalkStorage {
       );
       for (const localId of batchIds) {
         const json = values[this.getRecordKey(localId)];
-        const value = parseStoredJson(recordOrTombstoneSchema, json);
+        const value = parseJsonOrNull(recordOrTombstoneSchema, json);
         if (value && 'walk' in value) {
           walks.records.push(value);
         } else if (value) {
@@ -106,13 +106,13 @@ export class WalkStorage {
   }
 
   /** Returns null when the track is absent or corrupt. */
-  async readTrack(localId: string): Promise<WalkSegment[] | null> {
+  async readTrack(localId: string): Promise<TrackSegment[] | null> {
     const chunks: string[] = [];
     do {
       const key = this.getTrackKeyPrefix(localId) + chunks.length;
       chunks.push((await this.storage.getItem(key)) ?? '');
     } while (chunks[chunks.length - 1].length === TRACK_CHUNK_LENGTH);
-    return parseStoredJson(trackSchema, chunks.join(''))?.segments ?? null;
+    return parseJsonOrNull(trackSchema, chunks.join(''))?.segments ?? null;
   }
 
   writeWalks(
@@ -157,7 +157,7 @@ export class WalkStorage {
   /** The last chunk is shorter than `TRACK_CHUNK_LENGTH`, and may be empty. */
   private createTrackEntries(
     localId: string,
-    segments: readonly WalkSegment[],
+    segments: readonly TrackSegment[],
   ): Record<string, string> {
     const json = serializeValue({ segments });
     const entries: Record<string, string> = {};

@@ -2,7 +2,7 @@ import type { ConnectedAccount } from '../account/activeAccount';
 import { hasErrorCode } from '../api/ApiError';
 import { getWalk, listWalkChanges, type Walk } from '../api/generated';
 import { deserializeSegment } from '../api/walkConversion';
-import type { WalkSegment } from '../types/walk';
+import type { TrackSegment } from '../types/walk';
 
 /** Allows for requests that carry tracks over a slow mobile connection. */
 export const TRANSFER_TIMEOUT_MS = 120_000;
@@ -39,7 +39,7 @@ export async function refreshWalk(
 export async function readOrDownloadTrack(
   account: ConnectedAccount,
   localId: string,
-): Promise<WalkSegment[]> {
+): Promise<TrackSegment[]> {
   const storedSegments = await account.walks.readTrack(localId);
   if (storedSegments) {
     return storedSegments;

@@ -4,6 +4,7 @@ import { ApiError, type ApiErrorCode } from '../api/ApiError';
 /** Errors that would also fail every following request. */
 const BLOCKING_CODES: ApiErrorCode[] = [
   'offline',
+  'unreachable',
   'unauthorized',
   'account_deleted',
   'rate_limited',

@@ -1,4 +1,4 @@
-import type { FinishedWalk, SavedWalk, WalkSegment } from '../types/walk';
+import type { FinishedWalk, SavedWalk, TrackSegment } from '../types/walk';
 import type { ReadableStore } from '../utils/store';
 
 export interface WalkHistoryState {
@@ -21,7 +21,7 @@ export interface WalkHistory extends ReadableStore<WalkHistoryState> {
   addWalk(walk: FinishedWalk, options: { isShared: boolean }): Promise<void>;
   editWalk(localId: string, edit: WalkEdit): Promise<void>;
   deleteWalk(localId: string): Promise<void>;
-  readSegments(localId: string): Promise<WalkSegment[]>;
+  readTrack(localId: string): Promise<TrackSegment[]>;
   countGuestWalks(): Promise<number>;
   /** Moves the guest's walks to the current account, unshared. */
   importGuestWalks(): Promise<void>;

@@ -62,10 +62,7 @@ export function createWalkHistory({
       await repository.updateRecord(walk.localId, record =>
         applyEdit(record, { ...walk, isShared }, clock.getTimeMs()),
       );
-      await repository.insertWalk(
-        createWalkRecord(walk, isShared),
-        walk.segments,
-      );
+      await repository.insertWalk(createWalkRecord(walk, isShared), walk.track);
       void syncQueue.flushSyncQueue();
     },
 
@@ -86,7 +83,7 @@ export function createWalkHistory({
       }
     },
 
-    async readSegments(localId) {
+    async readTrack(localId) {
       const account = activeAccount.getState();
       const segments = isConnected(account)
         ? await readOrDownloadTrack(account, localId)

@@ -1,6 +1,6 @@
 import type { Walk } from '../api/generated';
 import { deserializeMarker, deserializeSegment } from '../api/walkConversion';
-import { createOutline } from '../domain/segments';
+import { createOutline } from '../domain/track';
 import { isJsonEqual } from '../utils/isJsonEqual';
 import {
   getShareRequestTimeMs,
@@ -18,6 +18,7 @@ function convertToRecord(
     formatVersion: 1,
     walk: {
       localId: serverWalk.local_id,
+      source: 'recorded',
       timeZone: serverWalk.time_zone,
       localDate: serverWalk.local_date,
       localTime: serverWalk.local_time,

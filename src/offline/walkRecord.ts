@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { storedMarkerSchema } from '../domain/storedSchemas';
-import { createOutline } from '../domain/segments';
-import type { FinishedWalk } from '../types/walk';
+import { createOutline } from '../domain/track';
+import { WALK_SOURCES, type FinishedWalk } from '../types/walk';
 import { isJsonEqual } from '../utils/isJsonEqual';
 import type { WalkEdit } from './types';
 
@@ -29,6 +29,7 @@ export const walkRecordSchema = z.object({
   formatVersion: z.literal(1),
   walk: contentSchema.extend({
     localId: z.string(),
+    source: z.enum(WALK_SOURCES).default('recorded'),
     timeZone: z.string(),
     localDate: z.string(),
     localTime: z.string(),
@@ -82,7 +83,7 @@ export function getShareRequestTimeMs({
 
 /** Dates the record at the walk's end, so that a retry of its first upload is older than any edit. */
 export function createWalkRecord(
-  { segments, ...details }: FinishedWalk,
+  { track: segments, ...details }: FinishedWalk,
   isShared: boolean,
 ): WalkRecord {
   return {

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { Walk } from '../api/generated';
 import { deserializeSegment } from '../api/walkConversion';
 import type { KeyValueStorage } from '../services/storage';
-import type { WalkSegment } from '../types/walk';
+import type { TrackSegment } from '../types/walk';
 import { createStore, type ReadableStore } from '../utils/store';
 import { yieldToEventLoop } from '../utils/yieldToEventLoop';
 import { mergeServerWalk } from './walkMerge';
@@ -34,15 +34,15 @@ export interface WalkRepository extends ReadableStore<WalkRepositoryState> {
   loadAllWalks(): Promise<void>;
   findRecord(localId: string): WalkRecord | undefined;
   /** Returns null when the track is absent or corrupt. */
-  readTrack(localId: string): Promise<WalkSegment[] | null>;
+  readTrack(localId: string): Promise<TrackSegment[] | null>;
   /** Does nothing when the walk exists or its deletion is queued. */
-  insertWalk(record: WalkRecord, segments: WalkSegment[]): Promise<void>;
+  insertWalk(record: WalkRecord, segments: TrackSegment[]): Promise<void>;
   /** Does nothing when the walk does not exist. */
   updateRecord(
     localId: string,
     getNextRecord: (record: WalkRecord) => WalkRecord,
   ): Promise<void>;
-  replaceTrack(localId: string, segments: WalkSegment[]): Promise<void>;
+  replaceTrack(localId: string, segments: TrackSegment[]): Promise<void>;
   saveServerWalks(walks: Walk[], feedPosition?: FeedPosition): Promise<void>;
   queueDeletion(localId: string): Promise<void>;
   removeWalk(localId: string): Promise<void>;

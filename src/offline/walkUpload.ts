@@ -9,7 +9,7 @@ import {
   MAX_MARKER_TEXT_LENGTH,
   MAX_NOTE_LENGTH,
 } from '../config/limits';
-import type { WalkSegment } from '../types/walk';
+import type { TrackSegment } from '../types/walk';
 import { isJsonEqual } from '../utils/isJsonEqual';
 import { sanitizeText } from '../utils/sanitizeText';
 import {
@@ -21,7 +21,7 @@ import {
 
 export function createWalkUpload(
   record: WalkRecord,
-  segments: readonly WalkSegment[],
+  segments: readonly TrackSegment[],
 ): WalkUpload {
   const { walk, pendingUpload } = record;
   const hasSharingChange =

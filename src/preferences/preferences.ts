@@ -1,10 +1,7 @@
-import pLimit from 'p-limit';
 import { z } from 'zod/v3';
+import { createPersistedStore } from '../offline/persistedStore';
 import type { KeyValueStorage } from '../services/storage';
-import { parseStoredJson } from '../utils/parseStoredJson';
-import { createStore, type ReadableStore } from '../utils/store';
-
-const STORAGE_KEY = 'preferences';
+import type { ReadableStore } from '../utils/store';
 
 const preferencesSchema = z.object({
   formatVersion: z.literal(1).default(1),
@@ -19,31 +16,24 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 /** Settings that belong to the phone, whoever is signed in. */
 export interface PreferenceStore extends ReadableStore<Preferences> {
   loadPreferences(): Promise<void>;
-  /** Applies `changes` at once, and rejects if they could not be stored. */
+  /** Applies `changes` at once. If they cannot be stored, reverts them and rejects. */
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
 }
 
 export function createPreferenceStore(
   storage: KeyValueStorage,
 ): PreferenceStore {
-  const store = createStore(preferencesSchema.parse({}));
-  const enqueueWrite = pLimit(1);
+  const store = createPersistedStore({
+    storage,
+    key: 'preferences',
+    schema: preferencesSchema,
+    initialState: preferencesSchema.parse({}),
+  });
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    async loadPreferences() {
-      const json = await storage.getItem(STORAGE_KEY);
-      store.setState(
-        parseStoredJson(preferencesSchema, json) ?? store.getState(),
-      );
-    },
-    updatePreferences(changes) {
-      const preferences = { ...store.getState(), ...changes };
-      store.setState(preferences);
-      return enqueueWrite(() =>
-        storage.setItem(STORAGE_KEY, JSON.stringify(preferences)),
-      );
-    },
+    loadPreferences: store.loadState,
+    updatePreferences: store.updateState,
   };
 }

@@ -1,4 +1,4 @@
-import { measureSegments } from '../domain/segments';
+import { measureTrack } from '../domain/track';
 import { MAX_WALK_DURATION_MS } from '../domain/walkLimits';
 import type { Clock } from '../services/clock';
 import type { LocationFix } from '../services/location';
@@ -39,9 +39,9 @@ export class WalkRecording {
   private lastFixAtMs: number;
   private chunkIndex: number;
   private chunkStartedAtMs: number;
-  private finishedRoute: Pick<
+  private finishedTrack: Pick<
     FinishedWalk,
-    'segments' | 'distanceM' | 'movingSeconds'
+    'track' | 'distanceM' | 'movingSeconds'
   > | null = null;
 
   /** A new walk is active. A restored walk is paused at its last stored instant. */
@@ -174,7 +174,7 @@ export class WalkRecording {
       focus: this.header.focus,
       markers: this.header.markers,
       distanceM: this.track.getDistanceM(),
-      routeLines: this.track.getRouteLines(),
+      routeLines: this.track.getTrackLines(),
       position: this.position,
       wasRestored: this.wasRestored,
     };
@@ -182,23 +182,24 @@ export class WalkRecording {
 
   /** Call only after `finishWalk`. */
   getFinishedWalk(): FinishedWalk {
-    if (!this.finishedRoute) {
-      const segments = this.track.encodeSegments();
-      this.finishedRoute = { segments, ...measureSegments(segments) };
+    if (!this.finishedTrack) {
+      const track = this.track.encodeTrack();
+      this.finishedTrack = { track, ...measureTrack(track) };
     }
     const { timeZone, localDate, localTime, focus, note, markers } =
       this.header;
     return {
       localId: this.localId,
+      source: 'recorded',
       timeZone,
       localDate,
       localTime,
-      startedAtMs: this.finishedRoute.segments[0].startedAtMs,
+      startedAtMs: this.finishedTrack.track[0].startedAtMs,
       endedAtMs: this.track.getEndMs(),
       focus,
       note,
       markers,
-      ...this.finishedRoute,
+      ...this.finishedTrack,
     };
   }
 

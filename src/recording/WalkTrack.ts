@@ -8,8 +8,8 @@ import {
 } from '../domain/walkLimits';
 import type { MapLine } from '../services/map';
 import type { Coordinate } from '../types/geo';
-import type { WalkSegment } from '../types/walk';
-import { RouteLines } from './RouteLines';
+import type { TrackSegment } from '../types/walk';
+import { TrackLines } from './TrackLines';
 
 /** The line between two accepted points. It continues the path that ends at its `start`. */
 export interface RouteLeg {
@@ -23,7 +23,7 @@ interface DecodedSegment {
   paths: Coordinate[][];
 }
 
-function encodeSegment({ paths, ...times }: DecodedSegment): WalkSegment {
+function encodeSegment({ paths, ...times }: DecodedSegment): TrackSegment {
   return { ...times, polylines: paths.map(encodePolyline) };
 }
 
@@ -38,7 +38,7 @@ function appendPath(paths: Coordinate[][], path: Coordinate[]): void {
 }
 
 /** Joins the parts of each segment and path that chunk boundaries divide. */
-function joinChunks(chunks: readonly WalkSegment[][]): DecodedSegment[] {
+function joinChunks(chunks: readonly TrackSegment[][]): DecodedSegment[] {
   const segmentsByStart = new Map<number, DecodedSegment>();
   for (const { startedAtMs, endedAtMs, polylines } of chunks.flat()) {
     const paths = segmentsByStart.get(startedAtMs)?.paths ?? [];
@@ -53,9 +53,9 @@ function joinChunks(chunks: readonly WalkSegment[][]): DecodedSegment[] {
  * the cost of adding and storing a leg does not grow with the walk.
  */
 export class WalkTrack {
-  private readonly closedChunks: WalkSegment[][];
+  private readonly closedChunks: TrackSegment[][];
   private openChunk: DecodedSegment[];
-  private readonly routeLines = new RouteLines();
+  private readonly routeLines = new TrackLines();
   private lastPoint: Coordinate | null = null;
   private distanceM = 0;
   private earlierSegmentsMs = 0;
@@ -63,7 +63,7 @@ export class WalkTrack {
   private polylineCount = 0;
   private pointCount = 0;
 
-  constructor(startedAtMs: number, storedChunks: readonly WalkSegment[][]) {
+  constructor(startedAtMs: number, storedChunks: readonly TrackSegment[][]) {
     const segments = joinChunks(storedChunks);
     for (const path of segments.flatMap(segment => segment.paths)) {
       path.slice(1).forEach((end, index) => this.countLeg(path[index], end));
@@ -88,7 +88,7 @@ export class WalkTrack {
     return Math.floor(this.distanceM);
   }
 
-  getRouteLines(): readonly MapLine[] {
+  getTrackLines(): readonly MapLine[] {
     return this.routeLines.getLines();
   }
 
@@ -140,7 +140,7 @@ export class WalkTrack {
   }
 
   /** Includes `pendingLegs` in the result without adding them to the track. */
-  encodeOpenChunk(pendingLegs: readonly RouteLeg[] = []): WalkSegment[] {
+  encodeOpenChunk(pendingLegs: readonly RouteLeg[] = []): TrackSegment[] {
     const paths = this.lastSegment.paths.map(path => [...path]);
     if (this.hasCapacity(pendingLegs.length)) {
       pendingLegs.forEach(({ start, end }) => appendPath(paths, [start, end]));
@@ -156,7 +156,7 @@ export class WalkTrack {
     this.openChunk = [{ ...this.lastSegment, paths: [] }];
   }
 
-  encodeSegments(): WalkSegment[] {
+  encodeTrack(): TrackSegment[] {
     const chunks = [...this.closedChunks, this.encodeOpenChunk()];
     return joinChunks(chunks).map(encodeSegment);
   }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { Services } from '../services';
-import { parseStoredJson } from '../utils/parseStoredJson';
-import { findKeysByPrefix, removeKeysByPrefix } from '../utils/prefixedKeys';
+import { parseJsonOrNull } from '../utils/parseJsonOrNull';
+import { findKeysByPrefix, removeKeysByPrefix } from '../offline/prefixedKeys';
 import {
   createDraftHeader,
   draftHeaderSchema,
@@ -55,11 +55,11 @@ export function createDraftStorage({
     const { [getHeaderKey(localId)]: headerJson = null, ...chunkRecords } =
       records;
     const chunks = Object.values(chunkRecords)
-      .map(json => parseStoredJson(trackChunkSchema, json))
+      .map(json => parseJsonOrNull(trackChunkSchema, json))
       .filter(chunk => chunk !== null)
       .sort((first, second) => first.index - second.index);
 
-    const header = parseStoredJson(draftHeaderSchema, headerJson);
+    const header = parseJsonOrNull(draftHeaderSchema, headerJson);
     if (header) {
       return { localId, header, chunks };
     }

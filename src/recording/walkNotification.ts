@@ -4,6 +4,7 @@ import type { Preferences } from '../preferences/preferences';
 import type { Services } from '../services';
 import type { WalkNotification } from '../services/notifications';
 import { formatDistance } from '../utils/format';
+import { logError } from '../utils/logError';
 import type { ReadableStore } from '../utils/store';
 import type { RecorderState, RecordingState } from './types';
 
@@ -42,7 +43,7 @@ export function connectWalkNotification({
   /** A failure is only logged, because the walk is recorded without notifications too. */
   function enqueueCall(callService: () => Promise<void>): void {
     limitConcurrency(callService).catch(error =>
-      console.warn('Walk notification call failed', error),
+      logError('Walk notification call failed', error),
     );
   }
 

@@ -1,12 +1,10 @@
 import pLimit from 'p-limit';
 import { z } from 'zod/v3';
 import { i18n } from '../locales/i18n';
+import { createPersistedStore } from '../offline/persistedStore';
 import type { Services } from '../services';
 import type { WeeklySchedule } from '../services/notifications';
-import { parseStoredJson } from '../utils/parseStoredJson';
 import { createStore, type ReadableStore } from '../utils/store';
-
-const STORAGE_KEY = 'reminders';
 
 const storedSettingsSchema = z.object({
   formatVersion: z.literal(1),
@@ -36,11 +34,10 @@ export interface Reminders extends ReadableStore<ReminderState> {
   refreshReminders(): Promise<void>;
 }
 
-const INITIAL_STATE: ReminderState = {
+const DEFAULT_SETTINGS: ReminderSettings = {
   isEnabled: false,
   days: [1, 3, 6],
   time: '07:30',
-  isBlocked: false,
 };
 
 export function createReminders({
@@ -48,19 +45,20 @@ export function createReminders({
   notifications,
   permissions,
 }: Pick<Services, 'storage' | 'notifications' | 'permissions'>): Reminders {
-  const store = createStore(INITIAL_STATE);
+  const settingsStore = createPersistedStore({
+    storage,
+    key: 'reminders',
+    schema: storedSettingsSchema,
+    initialState: { formatVersion: 1, settings: DEFAULT_SETTINGS },
+  });
+  const store = createStore<ReminderState>({
+    ...DEFAULT_SETTINGS,
+    isBlocked: false,
+  });
   const enqueueTask = pLimit(1);
 
   function mergeState(changes: Partial<ReminderState>): void {
     store.setState({ ...store.getState(), ...changes });
-  }
-
-  function writeSettings(): Promise<void> {
-    const { isEnabled, days, time } = store.getState();
-    return storage.setItem(
-      STORAGE_KEY,
-      JSON.stringify({ formatVersion: 1, settings: { isEnabled, days, time } }),
-    );
   }
 
   async function applySchedule(): Promise<void> {
@@ -80,25 +78,21 @@ export function createReminders({
     );
   }
 
+  settingsStore.subscribe(() => mergeState(settingsStore.getState().settings));
+
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    async loadReminders() {
-      const json = await storage.getItem(STORAGE_KEY);
-      mergeState(parseStoredJson(storedSettingsSchema, json)?.settings ?? {});
-    },
+    loadReminders: settingsStore.loadState,
     async updateReminders(changes) {
-      mergeState(changes);
-      // Separate tasks, so that the schedule follows the screen even if the write fails.
-      await Promise.all([
-        enqueueTask(writeSettings),
-        enqueueTask(async () => {
-          if (changes.isEnabled) {
-            await permissions.requestNotificationAccess('reminders');
-          }
-          await applySchedule();
-        }),
-      ]);
+      const settings = { ...settingsStore.getState().settings, ...changes };
+      await settingsStore.updateState({ settings });
+      await enqueueTask(async () => {
+        if (changes.isEnabled) {
+          await permissions.requestNotificationAccess('reminders');
+        }
+        await applySchedule();
+      });
     },
     refreshReminders: () => enqueueTask(applySchedule),
   };

@@ -6,7 +6,7 @@ import { LinkRow } from '../components/common/LinkRow';
 import { RowContent } from '../components/common/RowContent';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
-import { useLegalLinks } from '../hooks/useLegalLinks';
+import { useLegalLinks } from '../account/useLegalLinks';
 import type { TabStackScreenProps } from '../navigation/types';
 import { version } from '../../package.json';
 

@@ -7,7 +7,7 @@ import { RowGroup } from '../components/common/RowGroup';
 import { CountyRow } from '../components/community/CountyRow';
 import { IslandSummary } from '../components/community/IslandSummary';
 import { TownsLayout } from '../components/community/TownsLayout';
-import { useCommunityQuery } from '../hooks/useCommunityQuery';
+import { useCommunityQuery } from '../community/useCommunityQuery';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function AcrossIrelandScreen({

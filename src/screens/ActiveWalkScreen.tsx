@@ -4,7 +4,7 @@ import { MarkerSheet } from '../components/walk/MarkerSheet';
 import { OverlayWalkLayout } from '../components/walk/OverlayWalkLayout';
 import { ScrollingWalkLayout } from '../components/walk/ScrollingWalkLayout';
 import { useRuntime } from '../context/RuntimeContext';
-import { useEditedMarker } from '../hooks/useEditedMarker';
+import { useEditedMarker } from '../prayer/useEditedMarker';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { RecordingState } from '../recording/types';
 

@@ -8,7 +8,7 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { BlockedWalkerRow } from '../components/community/BlockedWalkerRow';
 import { QueryContent } from '../components/community/QueryContent';
-import { useCommunityQuery } from '../hooks/useCommunityQuery';
+import { useCommunityQuery } from '../community/useCommunityQuery';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function BlockedWalkersScreen({

@@ -4,7 +4,7 @@ import { Screen } from '../components/common/Screen';
 import { ScreenTitle } from '../components/common/ScreenTitle';
 import { CommunityViews } from '../components/community/CommunityViews';
 import { SignInPrompt } from '../components/community/SignInPrompt';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../account/useSession';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function CommunityScreen({

@@ -6,7 +6,7 @@ import { filterByCounty, sortByName } from '../community/townProgress';
 import { CountySummary } from '../components/community/CountySummary';
 import { TownGroup } from '../components/community/TownGroup';
 import { TownsLayout } from '../components/community/TownsLayout';
-import { useCommunityQuery } from '../hooks/useCommunityQuery';
+import { useCommunityQuery } from '../community/useCommunityQuery';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function CountyScreen({

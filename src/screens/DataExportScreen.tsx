@@ -5,9 +5,9 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { Skeleton } from '../components/common/Skeleton';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { DataExportStatus } from '../components/profile/DataExportStatus';
-import { useDataExport } from '../hooks/useDataExport';
+import { useDataExport } from '../account/useDataExport';
 import type { TabStackScreenProps } from '../navigation/types';
-import { getErrorMessage } from '../utils/getErrorMessage';
+import { getErrorMessage } from '../api/getErrorMessage';
 
 export function DataExportScreen({
   navigation,

@@ -32,7 +32,7 @@ export function GuestWalksScreen({
           <Button
             label={t('account.guestWalks.add')}
             isLoading={importAction.isPending}
-            onPress={importAction.run}
+            onPress={importAction.runAction}
           />
           <Button
             variant="text"

@@ -10,7 +10,7 @@ import { HistoryPlaceholder } from '../components/history/HistoryPlaceholder';
 import { WalkList } from '../components/history/WalkList';
 import { groupByMonth } from '../history/months';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { useWalkHistory } from '../hooks/useWalkHistory';
+import { useWalkHistory } from '../walks/useWalkHistory';
 import type { TabStackScreenProps } from '../navigation/types';
 import { spacing } from '../styles/theme';
 

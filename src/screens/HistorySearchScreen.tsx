@@ -9,7 +9,7 @@ import { StatusMessage } from '../components/common/StatusMessage';
 import { TextField } from '../components/common/TextField';
 import { WalkList } from '../components/history/WalkList';
 import { searchWalks } from '../history/search';
-import { useWalkHistory } from '../hooks/useWalkHistory';
+import { useWalkHistory } from '../walks/useWalkHistory';
 import { spacing } from '../styles/theme';
 
 export function HistorySearchScreen(): ReactElement {

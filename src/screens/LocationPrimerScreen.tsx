@@ -4,7 +4,7 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { PrimerActions } from '../components/walk/PrimerActions';
 import { PrimerContent } from '../components/walk/PrimerContent';
 import { useRuntime } from '../context/RuntimeContext';
-import { useLocationPrimer } from '../hooks/useLocationPrimer';
+import { useLocationPrimer } from '../recording/useLocationPrimer';
 import type { RootScreenProps } from '../navigation/types';
 
 export function LocationPrimerScreen({

@@ -5,7 +5,7 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { HistoryPlaceholder } from '../components/history/HistoryPlaceholder';
 import { MyMap } from '../components/history/MyMap';
 import { hasMapShapes } from '../history/myMapBounds';
-import { useWalkHistory } from '../hooks/useWalkHistory';
+import { useWalkHistory } from '../walks/useWalkHistory';
 import type { TabStackScreenProps } from '../navigation/types';
 
 const SKELETON_HEIGHTS = [360, 112];

@@ -9,7 +9,7 @@ import { ProfileHeader } from '../components/profile/ProfileHeader';
 import { ProfileTotals } from '../components/profile/ProfileTotals';
 import { SettingsSection } from '../components/profile/SettingsSection';
 import { VisibilitySection } from '../components/profile/VisibilitySection';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../account/useSession';
 
 export function ProfileScreen(): ReactElement {
   const { profile } = useSession();

@@ -19,9 +19,9 @@ import { SummaryNotices } from '../components/walk/SummaryNotices';
 import { useRuntime } from '../context/RuntimeContext';
 import { decodeDisplayPaths } from '../history/walkShapes';
 import { useAction } from '../hooks/useAction';
-import { useEditedMarker } from '../hooks/useEditedMarker';
-import { useProvisionalScore } from '../hooks/useProvisionalScore';
-import { useSession } from '../hooks/useSession';
+import { useEditedMarker } from '../prayer/useEditedMarker';
+import { useProvisionalScore } from '../walks/useProvisionalScore';
+import { useSession } from '../account/useSession';
 import { noteSchema } from '../prayer/walkTextSchemas';
 import type { FinishedState } from '../recording/types';
 import { spacing } from '../styles/theme';
@@ -47,7 +47,7 @@ export function SummaryScreen({
   const { profile } = useSession();
   const { walk } = state;
   const score = useProvisionalScore(walk);
-  const [paths] = useState(() => decodeDisplayPaths(walk.segments));
+  const [paths] = useState(() => decodeDisplayPaths(walk.track));
   const isProfilePublic = canShareWalks(profile);
   // A walk that was left recording can show where the user went afterwards.
   const isSharedByDefault =
@@ -101,7 +101,7 @@ export function SummaryScreen({
               isShared ? 'walk.summary.saveAndShare' : 'walk.summary.save',
             )}
             isLoading={saveAction.isPending}
-            onPress={saveAction.run}
+            onPress={saveAction.runAction}
             style={styles.save}
           />
         </View>

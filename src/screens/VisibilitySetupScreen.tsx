@@ -52,7 +52,10 @@ export function VisibilitySetupScreen({
         message={t('account.visibilitySetup.trimNote')}
       />
       {/* Not in the footer, so that the choices and their warning are seen first. */}
-      <Button label={t('account.continue')} onPress={continueAction.run} />
+      <Button
+        label={t('account.continue')}
+        onPress={continueAction.runAction}
+      />
     </Screen>
   );
 }

@@ -16,11 +16,11 @@ import { calculateStreak, listWeekDays } from '../history/streak';
 import { calculateTotals } from '../history/totals';
 import { useAction } from '../hooks/useAction';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { usePreferences } from '../hooks/usePreferences';
-import { useRecorderStatus } from '../hooks/useRecorderStatus';
-import { useStartWalk } from '../hooks/useStartWalk';
+import { usePreferences } from '../preferences/usePreferences';
+import { useRecorderStatus } from '../recording/useRecorderStatus';
+import { useStartWalk } from '../recording/useStartWalk';
 import { useToday } from '../hooks/useToday';
-import { useWalkHistory } from '../hooks/useWalkHistory';
+import { useWalkHistory } from '../walks/useWalkHistory';
 import { focusSchema } from '../prayer/walkTextSchemas';
 import { trimToNull } from '../utils/text';
 
@@ -69,7 +69,7 @@ export function WalkScreen(): ReactElement {
             isLarge={!isLargeText}
             icon={isLargeText ? undefined : 'play'}
             label={t('walk.start')}
-            onPress={startAction.run}
+            onPress={startAction.runAction}
           />
         )
       }

@@ -41,7 +41,7 @@ export function WelcomeScreen({
         <Button
           variant="text"
           label={t('account.continueAsGuest')}
-          onPress={guestAction.run}
+          onPress={guestAction.runAction}
         />
       )}
     </Screen>

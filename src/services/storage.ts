@@ -1,4 +1,16 @@
-/** `setMany` is one transaction, as is `removeMany` up to 900 keys. Calls may run concurrently. */
+/** The usual cause is a full disk. */
+export class StorageWriteError extends Error {
+  override readonly name = 'StorageWriteError';
+
+  constructor(cause: Error) {
+    super(`the storage write failed: ${cause.message}`);
+  }
+}
+
+/**
+ * `setMany` is one transaction, as is `removeMany` up to 900 keys. Calls may run
+ * concurrently. A failed write rejects with `StorageWriteError`.
+ */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -1,11 +1,22 @@
 import type { Coordinate } from './geo';
 
-/** The recording between a start or resume and the next pause or finish. */
-export interface WalkSegment {
+/**
+ * A track is a walk's recorded points. A segment is the part of it between a
+ * start or resume and the next pause or finish.
+ */
+export interface TrackSegment {
   startedAtMs: number;
   endedAtMs: number;
   /** Encoded at precision 6. No distance is counted between two polylines. */
   polylines: string[];
+  /**
+   * For each polyline, each point's whole seconds since `startedAtMs`. They never
+   * decrease within the segment. Absent in a track that was stored without times.
+   */
+  timeOffsetsS?: number[][];
+  /** Shaped like `timeOffsetsS`. Only the phone that recorded the track has these two. */
+  accuraciesM?: number[][];
+  speedsMps?: (number | null)[][];
 }
 
 export interface PrayerMarker extends Coordinate {
@@ -15,9 +26,15 @@ export interface PrayerMarker extends Coordinate {
   isAnswered: boolean;
 }
 
+export const WALK_SOURCES = ['recorded', 'imported', 'manual'] as const;
+
+export type WalkSource = (typeof WALK_SOURCES)[number];
+
 /** The fields that a walk has from the moment it is finished. */
 export interface WalkDetails {
   localId: string;
+  /** Only a recorded walk can earn points. */
+  source: WalkSource;
   /** IANA time zone at Start. */
   timeZone: string;
   /**
@@ -36,7 +53,7 @@ export interface WalkDetails {
 }
 
 export interface FinishedWalk extends WalkDetails {
-  segments: WalkSegment[];
+  track: TrackSegment[];
 }
 
 export interface WalkScore {

@@ -11,9 +11,9 @@ use tower_http::set_header::SetResponseHeaderLayer;
 use tower_http::trace::TraceLayer;
 use tracing::Span;
 
+use crate::config::MAX_BODY_BYTES;
 use crate::error::{ApiError, ApiResult};
 
-pub const MAX_BODY_BYTES: usize = 1024 * 1024;
 /// Includes receiving the body, up to `MAX_BODY_BYTES` on a slow connection.
 const REQUEST_TIMEOUT: Duration = Duration::from_mins(2);
 const CONTENT_SECURITY_POLICY: &str =

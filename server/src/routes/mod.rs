@@ -13,7 +13,6 @@ use axum::Router;
 use utoipa::openapi::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
-pub use self::middleware::MAX_BODY_BYTES;
 use crate::error::ApiError;
 use crate::state::AppState;
 

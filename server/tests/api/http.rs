@@ -1,6 +1,6 @@
 use axum::http::StatusCode;
+use turas_server::config::MAX_BODY_BYTES;
 use turas_server::error::ErrorCode;
-use turas_server::routes::MAX_BODY_BYTES;
 
 use crate::support::{TestApp, assert_error};
 

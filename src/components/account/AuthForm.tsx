@@ -12,7 +12,7 @@ import {
   newPasswordSchema,
 } from '../../account/fieldSchemas';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useEnterApp } from '../../hooks/useEnterApp';
+import { useEnterApp } from '../../account/useEnterApp';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { i18n } from '../../locales/i18n';
 import type { AuthMode } from '../../navigation/types';

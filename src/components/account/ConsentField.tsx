@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLegalLinks } from '../../hooks/useLegalLinks';
+import { useLegalLinks } from '../../account/useLegalLinks';
 import { sizes, spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { ErrorText } from '../common/ErrorText';

@@ -7,7 +7,7 @@ import { newPasswordSchema, resetCodeSchema } from '../../account/fieldSchemas';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
-import { useEnterApp } from '../../hooks/useEnterApp';
+import { useEnterApp } from '../../account/useEnterApp';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -78,7 +78,7 @@ export function ResetConfirmForm({
         variant="text"
         label={t('account.reset.sendAgain')}
         isLoading={resendAction.isPending}
-        onPress={resendAction.run}
+        onPress={resendAction.runAction}
       />
     </>
   );

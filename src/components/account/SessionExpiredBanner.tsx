@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../account/useSession';
 import { Banner } from '../common/Banner';
 
 export function SessionExpiredBanner(): ReactElement | null {

@@ -51,7 +51,7 @@ export function ConfirmForm({
         variant={isDestructive ? 'danger' : 'primary'}
         isDisabled={isConfirmDisabled}
         isLoading={confirmAction.isPending}
-        onPress={confirmAction.run}
+        onPress={confirmAction.runAction}
       />
       <Button
         label={cancelLabel ?? t('common.cancel')}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TOWNS_QUERY } from '../../community/queries';
 import { calculateTownProgress } from '../../community/townProgress';
 import { createStylesHook } from '../../context/ThemeContext';
-import { useCommunityQuery } from '../../hooks/useCommunityQuery';
+import { useCommunityQuery } from '../../community/useCommunityQuery';
 import { radii, spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -5,7 +5,7 @@ import type { NamedWalker } from '../../community/namedWalker';
 import { useTheme } from '../../context/ThemeContext';
 import { useAction } from '../../hooks/useAction';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useModeration } from '../../hooks/useModeration';
+import { useModeration } from '../../community/useModeration';
 import { sizes, spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -32,7 +32,7 @@ export function BlockedWalkerRow({
           name,
         })}
         aria-busy={unblockAction.isPending}
-        onPress={unblockAction.run}
+        onPress={unblockAction.runAction}
         style={styles.button}
       >
         {unblockAction.isPending ? (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Leaderboard, LeaderboardPeriod } from '../../api/generated';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../preferences/usePreferences';
 import { spacing } from '../../styles/theme';
 import {
   formatDistance,

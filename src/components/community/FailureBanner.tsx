@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
-import type { CommunityQueryResult } from '../../hooks/useCommunityQuery';
+import type { CommunityQueryResult } from '../../community/useCommunityQuery';
 import { formatDateTime } from '../../utils/format';
 import { Banner } from '../common/Banner';
 import { describeFailure } from './describeFailure';

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 import type { LeaderboardPeriod } from '../../api/generated';
 import { createLeaderboardQuery } from '../../community/queries';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useCommunityQuery } from '../../hooks/useCommunityQuery';
+import { useCommunityQuery } from '../../community/useCommunityQuery';
 import { spacing } from '../../styles/theme';
 import { StatusMessage } from '../common/StatusMessage';
 import { CommunityTotal } from './CommunityTotal';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CommunityRoutesResult } from '../../hooks/useCommunityRoutes';
+import type { CommunityRoutesResult } from '../../community/useCommunityRoutes';
 import { floatingShadow } from '../../styles/theme';
 import { Banner } from '../common/Banner';
 import { FailureBanner } from './FailureBanner';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CommunityRoute, ReportReason } from '../../api/generated';
 import { isNamedWalker, type NamedWalker } from '../../community/namedWalker';
-import { useModeration } from '../../hooks/useModeration';
+import { useModeration } from '../../community/useModeration';
 import { BottomSheet } from '../common/BottomSheet';
 import { ConfirmForm } from '../common/ConfirmForm';
 import { Divider } from '../common/Divider';

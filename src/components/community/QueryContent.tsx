@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { CommunityQueryResult } from '../../hooks/useCommunityQuery';
-import { useSession } from '../../hooks/useSession';
+import type { CommunityQueryResult } from '../../community/useCommunityQuery';
+import { useSession } from '../../account/useSession';
 import { FailureBanner } from './FailureBanner';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { SignInPrompt } from './SignInPrompt';

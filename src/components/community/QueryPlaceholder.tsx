@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QueryFailure } from '../../hooks/useCommunityQuery';
+import type { QueryFailure } from '../../community/useCommunityQuery';
 import { Skeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { describeFailure } from './describeFailure';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LeaderboardRow } from '../../api/generated';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../preferences/usePreferences';
 import { spacing } from '../../styles/theme';
 import {
   formatDistance,

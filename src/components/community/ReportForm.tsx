@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ReportReason, ReportRequest } from '../../api/generated';
-import { useModeration } from '../../hooks/useModeration';
+import { useModeration } from '../../community/useModeration';
 import { ConfirmForm } from '../common/ConfirmForm';
 import { RadioRow } from '../common/RadioRow';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../account/useSession';
 import { Button } from '../common/Button';
 import { StatusMessage } from '../common/StatusMessage';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../context/ThemeContext';
-import type { CommunityQueryResult } from '../../hooks/useCommunityQuery';
+import type { CommunityQueryResult } from '../../community/useCommunityQuery';
 import { spacing } from '../../styles/theme';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';

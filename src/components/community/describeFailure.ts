@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { QueryFailure } from '../../hooks/useCommunityQuery';
+import type { QueryFailure } from '../../community/useCommunityQuery';
 import type { IconName } from '../common/Icon';
 
 interface FailureDescription {

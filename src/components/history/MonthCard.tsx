@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateDailyDistancesM, type WalkMonth } from '../../history/months';
 import { calculateTotals } from '../../history/totals';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../preferences/usePreferences';
 import {
   formatDistance,
   formatDuration,

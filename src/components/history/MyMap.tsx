@@ -8,8 +8,8 @@ import {
 } from '../../history/myMapBounds';
 import { selectMarkerPins, styleLines } from '../../history/myMapShapes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useMyMapLines } from '../../hooks/useMyMapLines';
-import { useOpenWalk } from '../../hooks/useOpenWalk';
+import { useMyMapLines } from '../../history/useMyMapLines';
+import { useOpenWalk } from '../../history/useOpenWalk';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../styles/theme';
 import type { PrayerMarker, SavedWalk } from '../../types/walk';

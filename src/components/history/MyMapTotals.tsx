@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateTotals } from '../../history/totals';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../preferences/usePreferences';
 import type { SavedWalk } from '../../types/walk';
 import { formatDistance, formatInteger } from '../../utils/format';
 import { AppText } from '../common/AppText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import type { PublicRouteView } from '../../hooks/usePublicRoute';
+import type { PublicRouteView } from '../../history/usePublicRoute';
 import { radii, spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { TextLink } from '../common/TextLink';

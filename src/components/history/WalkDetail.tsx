@@ -6,11 +6,11 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { createMarkerEditor } from '../../history/createMarkerEditor';
 import { getWalkTitle } from '../../history/walkTitle';
 import { useAction } from '../../hooks/useAction';
-import { useEditedMarker } from '../../hooks/useEditedMarker';
-import { usePublicRoute } from '../../hooks/usePublicRoute';
+import { useEditedMarker } from '../../prayer/useEditedMarker';
+import { usePublicRoute } from '../../history/usePublicRoute';
 import { useToday } from '../../hooks/useToday';
-import { useWalkPaths } from '../../hooks/useWalkPaths';
-import { useWalkTextForm } from '../../hooks/useWalkTextForm';
+import { useWalkPaths } from '../../history/useWalkPaths';
+import { useWalkTextForm } from '../../history/useWalkTextForm';
 import { spacing } from '../../styles/theme';
 import type { SavedWalk } from '../../types/walk';
 import { formatWalkStart } from '../../utils/format';
@@ -77,7 +77,7 @@ export function WalkDetail({
       />
       {paths.length > 0 && (
         <RowGroup>
-          <ShareRow isShared={walk.isShared} onChange={shareAction.run} />
+          <ShareRow isShared={walk.isShared} onChange={shareAction.runAction} />
           {publicRoute && <PublicRouteNote publicRoute={publicRoute} />}
         </RowGroup>
       )}

@@ -35,7 +35,7 @@ export function WalkDetailNotices({ walk }: { walk: SavedWalk }): ReactElement {
           tone="error"
           title={t('history.syncFailure.title')}
           message={t(`history.syncFailure.${errorKey}`)}
-          action={{ label: t('common.retry'), onPress: retryAction.run }}
+          action={{ label: t('common.retry'), onPress: retryAction.runAction }}
         />
       )}
       {walk.newlyCoveredTowns.length > 0 && (

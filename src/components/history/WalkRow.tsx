@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getWalkTitle } from '../../history/walkTitle';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../preferences/usePreferences';
 import { spacing } from '../../styles/theme';
 import type { SavedWalk } from '../../types/walk';
 import {
@@ -15,7 +15,7 @@ import {
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Touchable } from '../common/Touchable';
-import { RouteOutline } from './RouteOutline';
+import { TrackOutline } from './TrackOutline';
 import { SyncStateLabel } from './SyncStateLabel';
 
 interface WalkRowProps {
@@ -68,7 +68,7 @@ export const WalkRow = memo(
         onPress={() => onPress(walk.localId)}
       >
         <Card isFloating={isFloating} style={styles.card}>
-          {!isLargeText && <RouteOutline outline={walk.outline} />}
+          {!isLargeText && <TrackOutline outline={walk.outline} />}
           <View style={styles.text}>
             <View style={isLargeText ? undefined : styles.titleLine}>
               <AppText

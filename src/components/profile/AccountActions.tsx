@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
-import { useGuestWalkCount } from '../../hooks/useGuestWalkCount';
+import { useGuestWalkCount } from '../../walks/useGuestWalkCount';
 import { LinkRow } from '../common/LinkRow';
 import { RowContent } from '../common/RowContent';
 import { RowGroup } from '../common/RowGroup';

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import type { DataExport } from '../../api/generated';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
-import { useWalkHistory } from '../../hooks/useWalkHistory';
+import { useWalkHistory } from '../../walks/useWalkHistory';
 import { formatDateTime } from '../../utils/format';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -63,14 +63,14 @@ export function DataExportStatus({
             variant="text"
             label={t('profile.export.prepareAgain')}
             isLoading={requestAction.isPending}
-            onPress={requestAction.run}
+            onPress={requestAction.runAction}
           />
         </>
       ) : (
         <Button
           label={t('profile.export.prepare')}
           isLoading={requestAction.isPending || status === 'pending'}
-          onPress={requestAction.run}
+          onPress={requestAction.runAction}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../account/useSession';
 import { useStore } from '../../hooks/useStore';
 import type { ReminderSettings } from '../../reminders/createReminders';
 import { LinkRow } from '../common/LinkRow';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Profile } from '../../api/generated';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { useWalkHistory } from '../../hooks/useWalkHistory';
+import { useWalkHistory } from '../../walks/useWalkHistory';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';

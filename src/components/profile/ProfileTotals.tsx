@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateTotals } from '../../history/totals';
-import { useIsHistoryLoading } from '../../hooks/useIsHistoryLoading';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useWalkHistory } from '../../hooks/useWalkHistory';
+import { useIsHistoryLoading } from '../../walks/useIsHistoryLoading';
+import { usePreferences } from '../../preferences/usePreferences';
+import { useWalkHistory } from '../../walks/useWalkHistory';
 import { formatDistance, formatInteger } from '../../utils/format';
 import { Card } from '../common/Card';
 import { Skeleton } from '../common/Skeleton';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../preferences/usePreferences';
 import type { Preferences } from '../../preferences/preferences';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';

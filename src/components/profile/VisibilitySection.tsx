@@ -7,7 +7,7 @@ import type {
 } from '../../api/generated';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../account/useSession';
 import { useStoreSelector } from '../../hooks/useStore';
 import { Banner } from '../common/Banner';
 import { ConfirmSheet } from '../common/ConfirmSheet';

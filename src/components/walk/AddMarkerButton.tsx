@@ -62,7 +62,7 @@ export function AddMarkerButton({
       <FloatingButton
         icon="map-marker-plus-outline"
         label={t('prayer.markers.add')}
-        onPress={addAction.run}
+        onPress={addAction.runAction}
       />
     </View>
   );

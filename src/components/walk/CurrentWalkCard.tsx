@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useForegroundStore } from '../../hooks/useForegroundStore';
-import { useMovingSeconds } from '../../hooks/useMovingSeconds';
+import { useMovingSeconds } from '../../recording/useMovingSeconds';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

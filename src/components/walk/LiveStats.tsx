@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { useMovingSeconds } from '../../hooks/useMovingSeconds';
-import { usePreferences } from '../../hooks/usePreferences';
+import { useMovingSeconds } from '../../recording/useMovingSeconds';
+import { usePreferences } from '../../preferences/usePreferences';
 import {
   formatDistanceValue,
   formatPace,

@@ -83,7 +83,7 @@ export function MarkerSheet({
   return (
     <BottomSheet
       title={t('prayer.markers.sheetTitle')}
-      onClose={() => saveAction.run()}
+      onClose={() => saveAction.runAction()}
     >
       <FormTextField
         multiline
@@ -100,7 +100,7 @@ export function MarkerSheet({
         onChange={answeredField.onChange}
       />
       <ErrorText message={errorMessage} />
-      <Button label={t('common.done')} onPress={saveAction.run} />
+      <Button label={t('common.done')} onPress={saveAction.runAction} />
       {errorMessage ? (
         <Button
           variant="dangerText"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { useWalkNotice, type WalkNotice } from '../../hooks/useWalkNotice';
+import { useWalkNotice, type WalkNotice } from '../../recording/useWalkNotice';
 import type { RecordingState } from '../../recording/types';
 import { radii, spacing } from '../../styles/theme';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { WalkTotals } from '../../domain/segments';
+import type { WalkTotals } from '../../domain/track';
 import { listBreakdownRows } from '../../history/pointsBreakdown';
 import { useCountUp } from '../../hooks/useCountUp';
 import { spacing } from '../../styles/theme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import type { LocationPrimer } from '../../hooks/useLocationPrimer';
+import type { LocationPrimer } from '../../recording/useLocationPrimer';
 import { Button } from '../common/Button';
 
 interface PrimerAction {
@@ -15,7 +15,7 @@ export function PrimerActions({
   primer: LocationPrimer;
 }): ReactElement[] {
   const { t } = useTranslation();
-  const { run } = useAction((action: PrimerAction) => action.runAction());
+  const { runAction } = useAction((action: PrimerAction) => action.runAction());
 
   function listActions(): PrimerAction[] {
     const openSettings = {
@@ -65,7 +65,7 @@ export function PrimerActions({
       key={action.label}
       label={action.label}
       variant={index === 0 ? 'primary' : 'text'}
-      onPress={() => run(action)}
+      onPress={() => runAction(action)}
     />
   ));
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import type { PrimerStep } from '../../hooks/useLocationPrimer';
+import type { PrimerStep } from '../../recording/useLocationPrimer';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePolledValue } from '../../hooks/usePolledValue';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../preferences/usePreferences';
 import { formatFocusHeading } from '../../prayer/focus';
 import { getPrompt } from '../../prayer/prompts';
 import { spacing } from '../../styles/theme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWalkNotice } from '../../hooks/useWalkNotice';
+import { useWalkNotice } from '../../recording/useWalkNotice';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

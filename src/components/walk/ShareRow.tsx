@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canShareWalks } from '../../account/canShareWalks';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../account/useSession';
 import { LinkRow } from '../common/LinkRow';
 import { SwitchRow } from '../common/SwitchRow';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WeekDayStatus } from '../../history/streak';
 import type { HistoryTotals } from '../../history/totals';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../preferences/usePreferences';
 import {
   formatDistance,
   formatDuration,

@@ -8,14 +8,14 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { RouteMap, type RouteMapProps } from './RouteMap';
+import { TrackMap, type TrackMapProps } from './TrackMap';
 import { WalkStats } from './WalkStats';
 
 const COLLAPSED_MAP_HEIGHT = 184;
 const EXPANDED_MAP_SCREEN_FRACTION = 0.55;
 
 interface WalkMapCardProps extends Pick<
-  RouteMapProps,
+  TrackMapProps,
   'paths' | 'publicPaths' | 'onEditMarker'
 > {
   walk: WalkDetails;
@@ -38,7 +38,7 @@ export function WalkMapCard({
       {mapProps.paths.length > 0 ? (
         <View style={{ height }}>
           {/* The key fits the route again at the new size. */}
-          <RouteMap
+          <TrackMap
             key={height}
             markers={walk.markers}
             isInteractive={isExpanded}

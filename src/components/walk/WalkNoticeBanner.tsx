@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import type { WalkNotice } from '../../hooks/useWalkNotice';
+import type { WalkNotice } from '../../recording/useWalkNotice';
 import type { SettingsPage } from '../../services/permissions';
 import { floatingShadow } from '../../styles/theme';
 import { Banner } from '../common/Banner';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WalkTotals } from '../../domain/segments';
-import { usePreferences } from '../../hooks/usePreferences';
+import type { WalkTotals } from '../../domain/track';
+import { usePreferences } from '../../preferences/usePreferences';
 import {
   formatDistance,
   formatPace,

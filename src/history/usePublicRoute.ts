@@ -6,8 +6,8 @@ import { useRuntime } from '../context/RuntimeContext';
 import { decodePolyline } from '../domain/polyline';
 import type { Coordinate } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
-import { useSession } from './useSession';
-import { useStore, useStoreSelector } from './useStore';
+import { useSession } from '../account/useSession';
+import { useStore, useStoreSelector } from '../hooks/useStore';
 
 export interface PublicRouteView {
   status: PublicRouteStatus | 'queued' | 'loading' | 'offline' | 'error';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { CommunityRoutes } from '../api/generated';
-import { createShapeBuilder } from '../community/mapShapes';
+import { createShapeBuilder } from './mapShapes';
 import type { MapArea, MapLine } from '../services/map';
 
 export function useCommunityShapes(

@@ -2,12 +2,12 @@ import { useEffect, useMemo, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import {
   listRecentOutlineLines,
-  mergeFullRoutes,
+  mergeFullTracks,
   selectOutlineLines,
   type LinesByWalk,
-} from '../history/myMapShapes';
-import { readDisplayPaths } from '../history/readDisplayPaths';
-import { createRouteLines } from '../history/walkShapes';
+} from './myMapShapes';
+import { readDisplayPaths } from './readDisplayPaths';
+import { createTrackLines } from './walkShapes';
 import type { MapLine } from '../services/map';
 import type { Bounds } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
@@ -22,7 +22,7 @@ export function useMyMapLines(
   viewport: Bounds,
 ): MapLine[] {
   const { walkHistory } = useRuntime();
-  const [fullRoutes, setFullRoutes] = useState<LinesByWalk>(new Map());
+  const [fullTracks, setFullTracks] = useState<LinesByWalk>(new Map());
   const [outlines, setOutlines] = useState(() => listRecentOutlineLines(walks));
   const isStreetLevel =
     viewport.north - viewport.south <= MAX_STREET_LEVEL_LATITUDE_SPAN;
@@ -40,7 +40,7 @@ export function useMyMapLines(
   // Each stored batch runs this again, until no visible route is missing.
   useEffect(() => {
     const missingIds = [...outlines.keys()].filter(
-      localId => !fullRoutes.has(localId),
+      localId => !fullTracks.has(localId),
     );
     if (!isStreetLevel || missingIds.length === 0) {
       return;
@@ -48,27 +48,27 @@ export function useMyMapLines(
 
     async function readRoute(localId: string): Promise<[string, MapLine[]]> {
       const paths = await readDisplayPaths(walkHistory, localId);
-      return [localId, createRouteLines(localId, paths)];
+      return [localId, createTrackLines(localId, paths)];
     }
 
     let isCurrent = true;
     void Promise.all(missingIds.slice(0, TRACK_BATCH_SIZE).map(readRoute)).then(
       batch => {
         if (isCurrent) {
-          const visibleRoutes = [...fullRoutes].filter(([localId]) =>
+          const visibleRoutes = [...fullTracks].filter(([localId]) =>
             outlines.has(localId),
           );
-          setFullRoutes(new Map([...visibleRoutes, ...batch]));
+          setFullTracks(new Map([...visibleRoutes, ...batch]));
         }
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [walkHistory, outlines, fullRoutes, isStreetLevel]);
+  }, [walkHistory, outlines, fullTracks, isStreetLevel]);
 
   return useMemo(
-    () => mergeFullRoutes(outlines, fullRoutes),
-    [outlines, fullRoutes],
+    () => mergeFullTracks(outlines, fullTracks),
+    [outlines, fullTracks],
   );
 }

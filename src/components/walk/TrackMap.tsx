@@ -5,13 +5,13 @@ import { calculateBounds } from '../../domain/geometry';
 import {
   createEndpointPins,
   createMarkerPin,
-  createRouteLines,
+  createTrackLines,
 } from '../../history/walkShapes';
 import type { MapCamera } from '../../services/map';
 import type { Coordinate } from '../../types/geo';
 import type { PrayerMarker } from '../../types/walk';
 
-export interface RouteMapProps {
+export interface TrackMapProps {
   /** Must not be empty. */
   paths: readonly Coordinate[][];
   /** When present, only these are drawn in colour. */
@@ -21,14 +21,14 @@ export interface RouteMapProps {
   onEditMarker(markerId: string): void;
 }
 
-export const RouteMap = memo(
+export const TrackMap = memo(
   ({
     paths,
     publicPaths,
     markers,
     isInteractive,
     onEditMarker,
-  }: RouteMapProps): ReactElement => {
+  }: TrackMapProps): ReactElement => {
     const { t } = useTranslation();
     const { MapView } = useRuntime().services;
     const camera = useMemo(
@@ -40,8 +40,8 @@ export const RouteMap = memo(
     );
     const lines = useMemo(
       () => [
-        ...createRouteLines('route', paths, publicPaths ? 'hidden' : 'route'),
-        ...createRouteLines('public', publicPaths ?? []),
+        ...createTrackLines('route', paths, publicPaths ? 'hidden' : 'route'),
+        ...createTrackLines('public', publicPaths ?? []),
       ],
       [paths, publicPaths],
     );

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { decodePolyline } from '../domain/polyline';
-import { readDisplayPaths } from '../history/readDisplayPaths';
+import { readDisplayPaths } from './readDisplayPaths';
 import type { Coordinate } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
 

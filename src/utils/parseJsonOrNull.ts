@@ -1,7 +1,7 @@
 import type { z } from 'zod/v3';
 
 /** Returns null when `json` is absent, malformed, or does not match `schema`. */
-export function parseStoredJson<Value>(
+export function parseJsonOrNull<Value>(
   schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
   json: string | null,
 ): Value | null {

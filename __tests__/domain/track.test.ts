@@ -3,16 +3,16 @@ import { applyOffset, calculatePathLengthM } from '../../src/domain/geometry';
 import { decodePolyline, encodePolyline } from '../../src/domain/polyline';
 import {
   createOutline,
-  decodeRoute,
-  measureSegments,
-} from '../../src/domain/segments';
+  decodeTrack,
+  measureTrack,
+} from '../../src/domain/track';
 import { statistics as statisticsCases } from '../../test-data/scoring-cases.json';
 import { buildSegment, GALWAY } from '../support/walkBuilders';
 
 test.each(statisticsCases)(
   'measures as the server does: $name',
   ({ segments, expected }) => {
-    const totals = measureSegments(segments.map(deserializeSegment));
+    const totals = measureTrack(segments.map(deserializeSegment));
 
     expect(totals).toEqual({
       distanceM: expected.distance_m,
@@ -26,7 +26,7 @@ test('a single point is neither a route nor an outline', () => {
     { ...buildSegment(), polylines: [encodePolyline([GALWAY])] },
   ];
 
-  expect(decodeRoute(segments)).toEqual([]);
+  expect(decodeTrack(segments)).toEqual([]);
   expect(createOutline(segments)).toEqual([]);
 });
 

@@ -11,7 +11,7 @@ import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 import { walkTextSchema, type WalkTextValues } from '../prayer/walkTextSchemas';
 import type { SavedWalk } from '../types/walk';
-import { getErrorMessage } from '../utils/getErrorMessage';
+import { getErrorMessage } from '../api/getErrorMessage';
 import { trimToNull } from '../utils/text';
 
 interface WalkTextForm {

@@ -1,5 +1,5 @@
 import type { Coordinate } from '../types/geo';
-import type { WalkDetails, WalkSegment } from '../types/walk';
+import type { WalkDetails, TrackSegment } from '../types/walk';
 import { calculatePathLengthM, simplifyPath } from './geometry';
 import { decodePolyline, encodePolyline } from './polyline';
 
@@ -12,20 +12,20 @@ const OUTLINE_TOLERANCE_GROWTH = 1.5;
 export type WalkTotals = Pick<WalkDetails, 'distanceM' | 'movingSeconds'>;
 
 /** Returns the paths that have at least 2 points. None means "Route unavailable". */
-export function decodeRoute(segments: readonly WalkSegment[]): Coordinate[][] {
-  return segments
+export function decodeTrack(track: readonly TrackSegment[]): Coordinate[][] {
+  return track
     .flatMap(segment => segment.polylines)
     .map(decodePolyline)
     .filter(path => path.length >= 2);
 }
 
 /** Derives the totals as the server does: each is summed, then rounded down. */
-export function measureSegments(segments: readonly WalkSegment[]): WalkTotals {
-  const distanceM = decodeRoute(segments).reduce(
+export function measureTrack(track: readonly TrackSegment[]): WalkTotals {
+  const distanceM = decodeTrack(track).reduce(
     (sum, path) => sum + calculatePathLengthM(path),
     0,
   );
-  const movingMs = segments.reduce(
+  const movingMs = track.reduce(
     (sum, segment) => sum + (segment.endedAtMs - segment.startedAtMs),
     0,
   );
@@ -48,8 +48,8 @@ function selectLongestPaths(
 }
 
 /** Returns encoded polylines with at most `MAX_OUTLINE_POINT_COUNT` points in total. */
-export function createOutline(segments: readonly WalkSegment[]): string[] {
-  let paths = selectLongestPaths(decodeRoute(segments), MAX_OUTLINE_PATH_COUNT);
+export function createOutline(track: readonly TrackSegment[]): string[] {
+  let paths = selectLongestPaths(decodeTrack(track), MAX_OUTLINE_PATH_COUNT);
   let toleranceM = MIN_OUTLINE_TOLERANCE_M;
   do {
     paths = paths.map(path => simplifyPath(path, toleranceM));

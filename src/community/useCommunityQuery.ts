@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { hasErrorCode } from '../api/ApiError';
-import type { CommunityQuery, Snapshot } from '../community/queries';
+import type { CommunityQuery, Snapshot } from './queries';
 import { useRuntime } from '../context/RuntimeContext';
-import { useStore } from './useStore';
+import { useStore } from '../hooks/useStore';
 
 export interface QueryFailure {
   isOffline: boolean;

@@ -1,6 +1,6 @@
 import { useRuntime } from '../context/RuntimeContext';
 import type { WalkHistoryState } from '../offline/types';
-import { useStore } from './useStore';
+import { useStore } from '../hooks/useStore';
 
 export function useWalkHistory(): WalkHistoryState {
   return useStore(useRuntime().walkHistory);

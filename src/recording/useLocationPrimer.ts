@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import type { AppRuntime } from '../createAppRuntime';
 import type { LocationAccess } from '../services/permissions';
-import { useStore } from './useStore';
+import { useStore } from '../hooks/useStore';
+import { logError } from '../utils/logError';
 
 export type PrimerStep =
   'intro' | 'background' | 'ready' | Exclude<LocationAccess, 'granted'>;
@@ -68,9 +69,7 @@ export function useLocationPrimer(
       // Full storage must not block the walk, and Active walk reports it.
       await preferences
         .updatePreferences({ hasCompletedPrimer: true })
-        .catch(error =>
-          console.warn('Failed to store hasCompletedPrimer', error),
-        );
+        .catch(error => logError('Failed to store hasCompletedPrimer', error));
     }
     await recorder.startWalk(focus);
     services.playHaptic('start');

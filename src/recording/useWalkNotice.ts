@@ -1,6 +1,6 @@
 import { useRuntime } from '../context/RuntimeContext';
-import type { RecordingState } from '../recording/types';
-import { usePolledValue } from './usePolledValue';
+import type { RecordingState } from './types';
+import { usePolledValue } from '../hooks/usePolledValue';
 
 const GPS_POLL_INTERVAL_MS = 1000;
 

@@ -1,5 +1,5 @@
 import { useRuntime } from '../context/RuntimeContext';
-import { useStoreSelector } from './useStore';
+import { useStoreSelector } from '../hooks/useStore';
 import { useWalkHistory } from './useWalkHistory';
 
 /** Returns whether the walks are being read from storage, or downloaded for the first time. */

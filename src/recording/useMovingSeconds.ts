@@ -1,5 +1,5 @@
 import { useRuntime } from '../context/RuntimeContext';
-import { usePolledValue } from './usePolledValue';
+import { usePolledValue } from '../hooks/usePolledValue';
 
 /** Shorter than a second, so that timer drift never skips a displayed second. */
 const TICK_INTERVAL_MS = 250;

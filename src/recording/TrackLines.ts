@@ -6,7 +6,7 @@ import type { Coordinate } from '../types/geo';
 const MAX_LINE_POINT_COUNT = 120;
 
 /** Splits a growing route into map lines, of which only the last one changes. */
-export class RouteLines {
+export class TrackLines {
   private lines: readonly MapLine[] = [];
   private createdLineCount = 0;
 

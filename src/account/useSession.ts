@@ -1,6 +1,6 @@
-import type { SessionState } from '../account/types';
+import type { SessionState } from './types';
 import { useRuntime } from '../context/RuntimeContext';
-import { useStore } from './useStore';
+import { useStore } from '../hooks/useStore';
 
 export function useSession(): SessionState {
   return useStore(useRuntime().session);

@@ -7,8 +7,8 @@ import {
   unblockWalker,
   type ReportRequest,
 } from '../api/generated';
-import type { NamedWalker } from '../community/namedWalker';
-import { COMMUNITY_QUERY_KEY } from '../community/queries';
+import type { NamedWalker } from './namedWalker';
+import { COMMUNITY_QUERY_KEY } from './queries';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 

@@ -1,6 +1,6 @@
 import { useRuntime } from '../context/RuntimeContext';
-import type { Preferences } from '../preferences/preferences';
-import { useStore } from './useStore';
+import type { Preferences } from './preferences';
+import { useStore } from '../hooks/useStore';
 
 export function usePreferences(): Preferences {
   return useStore(useRuntime().preferences);

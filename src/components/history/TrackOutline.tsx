@@ -10,7 +10,7 @@ const TILE_SIZE = 60;
 const DRAWING_SIZE = 42;
 const VIEW_BOX = `${-TILE_SIZE / 2} ${-TILE_SIZE / 2} ${TILE_SIZE} ${TILE_SIZE}`;
 
-export const RouteOutline = memo(
+export const TrackOutline = memo(
   ({ outline }: { outline: readonly string[] }): ReactElement => {
     const { colors } = useTheme();
     return (

@@ -1,15 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import {
-  calculateDefaultBounds,
-  createTownCamera,
-} from '../community/mapCamera';
-import { findCachedRoutes } from '../community/routeCache';
+import { calculateDefaultBounds, createTownCamera } from './mapCamera';
+import { findCachedRoutes } from './routeCache';
 import { useRuntime } from '../context/RuntimeContext';
 import { decodePolyline } from '../domain/polyline';
 import type { MapCamera } from '../services/map';
 import type { Coordinate } from '../types/geo';
-import { useStoreSelector } from './useStore';
+import { useStoreSelector } from '../hooks/useStore';
 
 interface CommunityCamera {
   camera: MapCamera;

@@ -1,20 +1,15 @@
 import {
-  createContext,
   useCallback,
-  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Toast } from '../components/common/Toast';
+import { ToastContext } from '../../context/ToastContext';
+import { Toast } from './Toast';
 
 const TOAST_DURATION_MS = 5000;
-
-type ShowToast = (message: string) => void;
-
-const ToastContext = createContext<ShowToast>(() => {});
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   // An object, so that a repeated message restarts the timer.
@@ -38,8 +33,4 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       {toast && <Toast message={toast.message} />}
     </ToastContext>
   );
-}
-
-export function useToast(): ShowToast {
-  return useContext(ToastContext);
 }

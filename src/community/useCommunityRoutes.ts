@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { IRELAND_BOUNDS } from '../config/irelandBounds';
-import { createRoutesQuery, type ViewportRoutes } from '../community/queries';
-import { findCachedRoutes } from '../community/routeCache';
+import { createRoutesQuery, type ViewportRoutes } from './queries';
+import { findCachedRoutes } from './routeCache';
 import type { Bounds } from '../types/geo';
 import {
   useCommunityQuery,
