@@ -195,7 +195,7 @@ describe('outliers', () => {
     expectBetween(walk.distanceM, 349, 350);
   });
 
-  test('measures a route across longitude 180', async () => {
+  test('measures a track across longitude 180', async () => {
     const { simulateMotion, finishWalk } = await startTestWalk({
       start: { latitude: -16.8, longitude: 179.997 },
     });

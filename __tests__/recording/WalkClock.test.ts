@@ -22,7 +22,7 @@ test('ignores the end of summer time', async () => {
 });
 
 describe.each([-24, -1, 1, 24])('with a difference of %d hours', hours => {
-  test('records the route when GPS time differs from the start', async () => {
+  test('records the track when GPS time differs from the start', async () => {
     const { shiftGpsTime, simulateMotion, finishWalk } = await startTestWalk();
     shiftGpsTime(hours * HOUR_MS);
 

@@ -71,7 +71,7 @@ describe('a process kill', () => {
     },
   );
 
-  test('restores the walk paused, with its focus, route and markers', async () => {
+  test('restores the walk paused, with its focus, track and markers', async () => {
     const context = createTestRecorder();
     await context.recorder.startWalk('The Claddagh');
     context.simulateMotion({ seconds: 300 });
@@ -85,7 +85,7 @@ describe('a process kill', () => {
       wasRestored: true,
       focus: 'The Claddagh',
       distanceM: 300,
-      routeLines: [{ variant: 'route' }],
+      trackLines: [{ variant: 'route' }],
       markers: [marker],
     });
     expect(recorder.getMovingSeconds()).toBe(300);
@@ -199,12 +199,13 @@ describe('a corrupt record', () => {
   test.each([
     ['truncated JSON', json => json.slice(0, 40)],
     ['a truncated polyline', json => json.replace(/."\]/, '"]')],
+    ['a missing time', json => json.replace(/\[\[\d+,/, '[[')],
     [
       'an unknown format version',
       json => json.replace('"formatVersion":1', '"formatVersion":2'),
     ],
   ])(
-    'with %s loses only its own 2 minutes of route',
+    'with %s loses only its own 2 minutes of track',
     async (_name, corruptJson) => {
       const context = await startTestWalk();
       const { storage } = context;
@@ -221,7 +222,7 @@ describe('a corrupt record', () => {
     },
   );
 
-  test('as the header loses neither the route nor the time', async () => {
+  test('as the header loses neither the track nor the time', async () => {
     const context = await startTestWalk();
     context.simulateMotion({ seconds: 600 });
     const expectedWalk = await context.finishWalk();

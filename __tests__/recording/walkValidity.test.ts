@@ -73,6 +73,23 @@ async function recordEvents(events) {
   return context.finishWalk();
 }
 
+function expectAscending(values) {
+  expect(values).toEqual([...values].sort((first, second) => first - second));
+}
+
+function expectValidTimeOffsets(segment) {
+  const { startedAtMs, endedAtMs, timeOffsetsS } = segment;
+  expect(timeOffsetsS.map(offsets => offsets.length)).toEqual(
+    decodeTrack([segment]).map(path => path.length),
+  );
+  expect(timeOffsetsS.flat().every(Number.isInteger)).toBe(true);
+  expectAscending([
+    0,
+    ...timeOffsetsS.flat(),
+    (endedAtMs - startedAtMs) / 1000,
+  ]);
+}
+
 test('any sequence of fixes, clock changes, commands and kills yields a valid walk', async () => {
   const property = fc.asyncProperty(
     fc.array(eventArbitrary, { maxLength: 30, size: 'max' }),
@@ -83,7 +100,7 @@ test('any sequence of fixes, clock changes, commands and kills yields a valid wa
         segment.startedAtMs,
         segment.endedAtMs,
       ]);
-      expect(times).toEqual([...times].sort((first, second) => first - second));
+      expectAscending(times);
       expect([walk.startedAtMs, walk.endedAtMs]).toEqual([
         times[0],
         times.at(-1),
@@ -97,6 +114,7 @@ test('any sequence of fixes, clock changes, commands and kills yields a valid wa
       expect(walk.track.flatMap(segment => segment.polylines)).toHaveLength(
         decodeTrack(walk.track).length,
       );
+      walk.track.forEach(expectValidTimeOffsets);
     },
   );
 

@@ -5,7 +5,7 @@ import type { Coordinate } from '../types/geo';
 /** The map resends every vertex of a changed line, so the growing line is kept short. */
 const MAX_LINE_POINT_COUNT = 120;
 
-/** Splits a growing route into map lines, of which only the last one changes. */
+/** Splits a growing track into map lines, of which only the last one changes. */
 export class TrackLines {
   private lines: readonly MapLine[] = [];
   private createdLineCount = 0;
@@ -27,7 +27,7 @@ export class TrackLines {
         .concat({ ...lastLine, coordinates: lastLine.coordinates.concat(end) });
     } else {
       this.lines = this.lines.slice(1 - MAX_MAP_LINES).concat({
-        id: `route-${this.createdLineCount++}`,
+        id: `track-${this.createdLineCount++}`,
         variant: 'route',
         coordinates: [start, end],
       });

@@ -6,6 +6,7 @@ const MIN_FORWARD_STEP_MS = 60_000;
 interface TimeSample {
   phoneTimeMs: number;
   gpsTimeMs: number;
+  walkTimeMs: number;
 }
 
 /**
@@ -43,29 +44,49 @@ export class WalkClock {
   }
 
   /**
-   * Detects a forward step: phone time advances much further than GPS time
-   * between two fixes. A late delivery looks the same, so the step counts only
-   * if both advance equally up to the next fix.
+   * Returns the walk time at which a fix was measured. It advances with GPS
+   * time, so that a late delivery does not delay it, but never past the present.
    */
-  observeGpsTime(gpsTimeMs: number): void {
+  observeGpsTime(gpsTimeMs: number): number {
     const phoneTimeMs = this.readPhoneTimeMs();
-    if (this.previousSample) {
-      const gpsElapsedMs = gpsTimeMs - this.previousSample.gpsTimeMs;
-      const stepMs =
-        phoneTimeMs - this.previousSample.phoneTimeMs - gpsElapsedMs;
-      if (Math.abs(stepMs) < gpsElapsedMs / 2) {
-        this.offsetMs += this.unconfirmedStepMs;
+    const { previousSample } = this;
+    let maxWalkTimeMs = Infinity;
+    if (previousSample) {
+      const gpsElapsedMs = gpsTimeMs - previousSample.gpsTimeMs;
+      this.detectForwardStep(
+        phoneTimeMs - previousSample.phoneTimeMs,
+        gpsElapsedMs,
+      );
+      if (gpsElapsedMs >= 0) {
+        maxWalkTimeMs = previousSample.walkTimeMs + gpsElapsedMs;
       }
-      this.unconfirmedStepMs =
-        gpsElapsedMs >= 0 && stepMs >= MIN_FORWARD_STEP_MS ? stepMs : 0;
     }
-    this.previousSample = { phoneTimeMs, gpsTimeMs };
+    const walkTimeMs = Math.min(this.getMinTimeMs(), maxWalkTimeMs);
+    this.previousSample = { phoneTimeMs, gpsTimeMs, walkTimeMs };
+    return walkTimeMs;
   }
 
   /** Call before a period in which fixes are not observed. */
   clearGpsTime(): void {
     this.previousSample = null;
     this.unconfirmedStepMs = 0;
+  }
+
+  /**
+   * In a forward step, phone time advances much further than GPS time between
+   * two fixes. A late delivery looks the same, so the step counts only if both
+   * advance equally up to the next fix.
+   */
+  private detectForwardStep(
+    phoneElapsedMs: number,
+    gpsElapsedMs: number,
+  ): void {
+    const stepMs = phoneElapsedMs - gpsElapsedMs;
+    if (Math.abs(stepMs) < gpsElapsedMs / 2) {
+      this.offsetMs += this.unconfirmedStepMs;
+    }
+    this.unconfirmedStepMs =
+      gpsElapsedMs >= 0 && stepMs >= MIN_FORWARD_STEP_MS ? stepMs : 0;
   }
 
   private readPhoneTimeMs(): number {

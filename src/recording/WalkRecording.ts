@@ -12,9 +12,10 @@ import {
 } from './draftFormat';
 import type { DraftChanges } from './draftStorage';
 import { GpsFilter } from './filter/GpsFilter';
+import type { TrackLeg } from './trackPoints';
 import type { FinishReason, RecordingState } from './types';
 import { WalkClock } from './WalkClock';
-import { WalkTrack, type RouteLeg } from './WalkTrack';
+import { WalkTrack } from './WalkTrack';
 
 /** Twelve hours fill 360 chunks, which one storage transaction can read or remove. */
 const CHUNK_DURATION_MS = 2 * 60_000;
@@ -104,11 +105,16 @@ export class WalkRecording {
     if (!this.filter) {
       return;
     }
-    this.clock.observeGpsTime(fix.timeMs);
+    const fixTimeMs = this.clock.observeGpsTime(fix.timeMs);
     if (!this.hasReachedTimeLimit()) {
       this.detectLocationGap();
-      const elapsedMs = this.getTimeMs() - this.track.getLastSegmentStartMs();
-      this.filter.addFix(fix, elapsedMs).forEach(leg => this.track.addLeg(leg));
+      const timeOffsetMs = Math.max(
+        0,
+        fixTimeMs - this.track.getLastSegmentStartMs(),
+      );
+      this.filter
+        .addFix({ ...fix, timeOffsetMs })
+        .forEach(leg => this.track.addLeg(leg));
       this.position = this.filter.getPosition() ?? this.position;
     }
   }
@@ -174,7 +180,7 @@ export class WalkRecording {
       focus: this.header.focus,
       markers: this.header.markers,
       distanceM: this.track.getDistanceM(),
-      routeLines: this.track.getTrackLines(),
+      trackLines: this.track.getTrackLines(),
       position: this.position,
       wasRestored: this.wasRestored,
     };
@@ -203,7 +209,7 @@ export class WalkRecording {
     };
   }
 
-  private createChunk(pendingLegs: readonly RouteLeg[]): TrackChunk {
+  private createChunk(pendingLegs: readonly TrackLeg[]): TrackChunk {
     return {
       formatVersion: DRAFT_FORMAT_VERSION,
       index: this.chunkIndex,

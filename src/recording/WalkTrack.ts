@@ -1,5 +1,5 @@
 import { calculateDistanceM, isSameCoordinate } from '../domain/geometry';
-import { decodePolyline, encodePolyline } from '../domain/polyline';
+import { roundCoordinate } from '../domain/polyline';
 import {
   MAX_POLYLINE_COUNT,
   MAX_ROUTE_POINT_COUNT,
@@ -10,25 +10,16 @@ import type { MapLine } from '../services/map';
 import type { Coordinate } from '../types/geo';
 import type { TrackSegment } from '../types/walk';
 import { TrackLines } from './TrackLines';
-
-/** The line between two accepted points. It continues the path that ends at its `start`. */
-export interface RouteLeg {
-  start: Coordinate;
-  end: Coordinate;
-}
-
-interface DecodedSegment {
-  startedAtMs: number;
-  endedAtMs: number;
-  paths: Coordinate[][];
-}
-
-function encodeSegment({ paths, ...times }: DecodedSegment): TrackSegment {
-  return { ...times, polylines: paths.map(encodePolyline) };
-}
+import {
+  decodeSegment,
+  encodeSegment,
+  type DecodedSegment,
+  type TrackLeg,
+  type TrackPath,
+} from './trackPoints';
 
 /** Extends the last of `paths` when `path` starts at its end. */
-function appendPath(paths: Coordinate[][], path: Coordinate[]): void {
+function appendPath(paths: TrackPath[], path: TrackPath): void {
   const lastPath = paths.at(-1);
   if (lastPath && isSameCoordinate(path[0], lastPath.at(-1))) {
     lastPath.push(...path.slice(1));
@@ -40,10 +31,10 @@ function appendPath(paths: Coordinate[][], path: Coordinate[]): void {
 /** Joins the parts of each segment and path that chunk boundaries divide. */
 function joinChunks(chunks: readonly TrackSegment[][]): DecodedSegment[] {
   const segmentsByStart = new Map<number, DecodedSegment>();
-  for (const { startedAtMs, endedAtMs, polylines } of chunks.flat()) {
-    const paths = segmentsByStart.get(startedAtMs)?.paths ?? [];
-    polylines.forEach(polyline => appendPath(paths, decodePolyline(polyline)));
-    segmentsByStart.set(startedAtMs, { startedAtMs, endedAtMs, paths });
+  for (const part of chunks.flat().map(decodeSegment)) {
+    const paths = segmentsByStart.get(part.startedAtMs)?.paths ?? [];
+    part.paths.forEach(path => appendPath(paths, path));
+    segmentsByStart.set(part.startedAtMs, { ...part, paths });
   }
   return [...segmentsByStart.values()];
 }
@@ -55,7 +46,7 @@ function joinChunks(chunks: readonly TrackSegment[][]): DecodedSegment[] {
 export class WalkTrack {
   private readonly closedChunks: TrackSegment[][];
   private openChunk: DecodedSegment[];
-  private readonly routeLines = new TrackLines();
+  private readonly trackLines = new TrackLines();
   private lastPoint: Coordinate | null = null;
   private distanceM = 0;
   private earlierSegmentsMs = 0;
@@ -89,7 +80,7 @@ export class WalkTrack {
   }
 
   getTrackLines(): readonly MapLine[] {
-    return this.routeLines.getLines();
+    return this.trackLines.getLines();
   }
 
   getLastPoint(): Coordinate | null {
@@ -132,7 +123,7 @@ export class WalkTrack {
     this.openChunk.push({ startedAtMs, endedAtMs: startedAtMs, paths: [] });
   }
 
-  addLeg({ start, end }: RouteLeg): void {
+  addLeg({ start, end }: TrackLeg): void {
     if (this.hasCapacity()) {
       appendPath(this.lastSegment.paths, [start, end]);
       this.countLeg(start, end);
@@ -140,7 +131,7 @@ export class WalkTrack {
   }
 
   /** Includes `pendingLegs` in the result without adding them to the track. */
-  encodeOpenChunk(pendingLegs: readonly RouteLeg[] = []): TrackSegment[] {
+  encodeOpenChunk(pendingLegs: readonly TrackLeg[] = []): TrackSegment[] {
     const paths = this.lastSegment.paths.map(path => [...path]);
     if (this.hasCapacity(pendingLegs.length)) {
       pendingLegs.forEach(({ start, end }) => appendPath(paths, [start, end]));
@@ -175,8 +166,8 @@ export class WalkTrack {
       this.pointCount++;
     }
     this.pointCount++;
-    this.lastPoint = end;
+    this.lastPoint = roundCoordinate(end);
     this.distanceM += calculateDistanceM(start, end);
-    this.routeLines.addLeg(start, end);
+    this.trackLines.addLeg(roundCoordinate(start), this.lastPoint);
   }
 }

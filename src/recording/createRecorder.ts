@@ -197,7 +197,7 @@ export function createRecorder({
     },
 
     async resumeWalk() {
-      // Without a watcher, a resume in the background would record time but no route.
+      // Without a watcher, a resume in the background would record time but no track.
       const canRecord = locationWatch.isWatching() || isForeground.getState();
       if (store.getState().status === 'paused' && canRecord) {
         recording?.resumeWalk();

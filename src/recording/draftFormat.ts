@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { z } from 'zod/v3';
+import { decodePolyline } from '../domain/polyline';
 import {
   storedMarkerSchema,
   storedSegmentSchema,
@@ -25,18 +26,31 @@ export const draftHeaderSchema = z.object({
 /** Pairs of variable-length numbers: each ends with a character from `?` to `^`. */
 const POLYLINE_PATTERN = /^(?:(?:[_-~]{0,5}[?-^]){2})+$/;
 
+const chunkSegmentSchema = storedSegmentSchema
+  .extend({
+    polylines: z.array(z.string().regex(POLYLINE_PATTERN)),
+    timeOffsetsS: z.number().array().array().optional(),
+    accuraciesM: z.number().array().array().optional(),
+    speedsMps: z.number().nullable().array().array().optional(),
+  })
+  .refine(
+    ({ polylines, timeOffsetsS, accuraciesM, speedsMps }) =>
+      polylines
+        .map(decodePolyline)
+        .every((path, index) =>
+          [timeOffsetsS, accuraciesM, speedsMps].every(
+            values => !values || values[index]?.length === path.length,
+          ),
+        ),
+    'timeOffsetsS, accuraciesM and speedsMps must have 1 value for each point',
+  );
+
 /** A few minutes of the track, readable without any other chunk. */
 export const trackChunkSchema = z.object({
   formatVersion: z.literal(DRAFT_FORMAT_VERSION),
   index: z.number(),
   clockOffsetMs: z.number(),
-  segments: z
-    .array(
-      storedSegmentSchema.extend({
-        polylines: z.array(z.string().regex(POLYLINE_PATTERN)),
-      }),
-    )
-    .min(1),
+  segments: z.array(chunkSegmentSchema).min(1),
 });
 
 export type DraftHeader = z.infer<typeof draftHeaderSchema>;

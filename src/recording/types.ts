@@ -17,8 +17,8 @@ export interface RecordingState {
   distanceM: number;
   /** The latest usable position, for display. */
   position: Coordinate | null;
-  /** The route for display, in short lines. Only the last line changes. */
-  routeLines: readonly MapLine[];
+  /** The track for display, in short lines. Only the last line changes. */
+  trackLines: readonly MapLine[];
   markers: PrayerMarker[];
   /** False after a restore, until the app is visible and location is permitted. */
   isWatchingLocation: boolean;

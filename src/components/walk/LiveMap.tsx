@@ -18,7 +18,7 @@ const FOLLOW_ZOOM = 15;
 
 interface LiveMapProps extends Pick<
   RecordingState,
-  'status' | 'locationError' | 'position' | 'routeLines' | 'markers'
+  'status' | 'locationError' | 'position' | 'trackLines' | 'markers'
 > {
   /** The heights that floating cards cover. */
   topInset?: number;
@@ -39,7 +39,7 @@ export const LiveMap = memo(
     status,
     locationError,
     position,
-    routeLines,
+    trackLines,
     markers,
     topInset = 0,
     bottomInset = 0,
@@ -49,7 +49,7 @@ export const LiveMap = memo(
     const { services } = useRuntime();
     const isForeground = useStore(services.isForeground);
     const isMotionReduced = useReducedMotion();
-    const lastPosition = position ?? routeLines.at(-1)?.coordinates.at(-1);
+    const lastPosition = position ?? trackLines.at(-1)?.coordinates.at(-1);
     // The map moves only when the camera's identity changes.
     const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
     const camera = useMemo(
@@ -65,7 +65,7 @@ export const LiveMap = memo(
     const showsPulse =
       isFollowing && isTracking && isForeground && !isMotionReduced;
 
-    const startPin = usePin('start', routeLines.at(0)?.coordinates[0]);
+    const startPin = usePin('start', trackLines.at(0)?.coordinates[0]);
     const positionPin = usePin('position', lastPosition);
     const markerPins = useMemo(() => markers.map(createMarkerPin), [markers]);
     // The padding includes the buttons, which would cover the map provider's logo.
@@ -82,7 +82,7 @@ export const LiveMap = memo(
         <services.MapView
           accessibilityLabel={t('walk.active.mapLabel')}
           camera={camera}
-          lines={routeLines}
+          lines={trackLines}
           pins={[...startPin, ...positionPin, ...markerPins]}
           padding={padding}
           onUserPan={() => setFrozenCamera(camera)}

@@ -48,7 +48,7 @@ export function OverlayWalkLayout({
         status={state.status}
         locationError={state.locationError}
         position={state.position}
-        routeLines={state.routeLines}
+        trackLines={state.trackLines}
         markers={state.markers}
         topInset={topHeight}
         bottomInset={bottomHeight}

@@ -54,7 +54,7 @@ export function ScrollingWalkLayout({
           status={state.status}
           locationError={state.locationError}
           position={state.position}
-          routeLines={state.routeLines}
+          trackLines={state.trackLines}
           markers={state.markers}
           onEditMarker={onEditMarker}
         />

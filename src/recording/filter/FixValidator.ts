@@ -1,6 +1,5 @@
 import { calculateDistanceM } from '../../domain/geometry';
-import type { LocationFix } from '../../services/location';
-import { calculateExcessDistanceM } from './timedPoint';
+import { calculateExcessDistanceM, type TimedFix } from './timedPoint';
 
 const MAX_ACCURACY_M = 50;
 /** Added to the two fixes' accuracies, which phones often understate. */
@@ -13,14 +12,14 @@ const MAX_FIX_DELAY_MS = 30_000;
 const FIRST_FIX_TIMEOUT_MS = 3 * 60_000;
 
 /**
- * - `first`: the route starts here; an earlier `first` fix was not confirmed.
+ * - `first`: the track starts here; an earlier `first` fix was not confirmed.
  * - `continuous`: it can be reached on foot from the previous valid fix.
  * - `jump`: it cannot, and neither could the fixes just before it.
  */
 export type FixClass = 'rejected' | 'first' | 'continuous' | 'jump';
 
 /** iOS reports a negative accuracy for an invalid fix. Each comparison is false for NaN. */
-function isUsableFix(fix: LocationFix): boolean {
+function isUsableFix(fix: TimedFix): boolean {
   return (
     fix.accuracyM > 0 &&
     fix.accuracyM <= MAX_ACCURACY_M &&
@@ -32,16 +31,15 @@ function isUsableFix(fix: LocationFix): boolean {
 
 /** Rejects inaccurate, repeated, stale and outlying fixes. */
 export class FixValidator {
-  private previousFix: LocationFix | null = null;
+  private previousFix: TimedFix | null = null;
   private isConfirmed = false;
-  private outliers: LocationFix[] = [];
+  private outliers: TimedFix[] = [];
 
-  /** @param segmentElapsedMs The time since Start or Resume, by the walk's clock. */
-  classifyFix(fix: LocationFix, segmentElapsedMs: number): FixClass {
+  classifyFix(fix: TimedFix): FixClass {
     if (!isUsableFix(fix) || this.isLateFix(fix)) {
       return 'rejected';
     }
-    const fixClass = this.compareWithPreviousFix(fix, segmentElapsedMs);
+    const fixClass = this.compareWithPreviousFix(fix);
     if (fixClass === 'rejected') {
       this.outliers.push(fix);
     } else {
@@ -52,24 +50,21 @@ export class FixValidator {
     return fixClass;
   }
 
-  private isLateFix({ timeMs }: LocationFix): boolean {
+  private isLateFix({ timeMs }: TimedFix): boolean {
     return [this.previousFix, ...this.outliers].some(
       fix =>
         fix && timeMs <= fix.timeMs && timeMs >= fix.timeMs - MAX_FIX_DELAY_MS,
     );
   }
 
-  private compareWithPreviousFix(
-    fix: LocationFix,
-    segmentElapsedMs: number,
-  ): FixClass {
+  private compareWithPreviousFix(fix: TimedFix): FixClass {
     const { previousFix } = this;
     if (!previousFix) {
       return 'first';
     }
     // A first fix that is older than the segment came from the platform's cache.
     const maxFirstFixAgeMs = Math.min(
-      segmentElapsedMs + MAX_FIX_DELAY_MS,
+      fix.timeOffsetMs + MAX_FIX_DELAY_MS,
       FIRST_FIX_TIMEOUT_MS,
     );
     if (
@@ -87,7 +82,7 @@ export class FixValidator {
     return this.isConfirmed ? 'jump' : 'first';
   }
 
-  private isOutlier(fix: LocationFix, previousFix: LocationFix): boolean {
+  private isOutlier(fix: TimedFix, previousFix: TimedFix): boolean {
     const marginM = OUTLIER_MARGIN_M + previousFix.accuracyM + fix.accuracyM;
     if (calculateExcessDistanceM(previousFix, fix) > marginM) {
       return true;

@@ -1,12 +1,11 @@
 import { roundCoordinate } from '../../domain/polyline';
-import type { LocationFix } from '../../services/location';
 import type { Coordinate } from '../../types/geo';
-import type { RouteLeg } from '../WalkTrack';
+import type { TrackLeg } from '../trackPoints';
 import { FixValidator } from './FixValidator';
 import { LegBuilder } from './LegBuilder';
 import { PositionSmoother } from './PositionSmoother';
 import { RideGuard } from './RideGuard';
-import { calculateElapsedSeconds } from './timedPoint';
+import { calculateElapsedSeconds, type TimedFix } from './timedPoint';
 import { VehicleDetector } from './VehicleDetector';
 
 /** The stages that restart after a jump. */
@@ -15,7 +14,7 @@ interface MotionEstimate {
   vehicleDetector: VehicleDetector;
 }
 
-/** Turns the fixes of one segment into route legs. docs/recording.md describes the stages. */
+/** Turns the fixes of one segment into track legs. docs/recording.md describes the stages. */
 export class GpsFilter {
   private readonly validator = new FixValidator();
   private readonly rideGuard = new RideGuard();
@@ -29,8 +28,8 @@ export class GpsFilter {
   }
 
   /** Returns the legs that `fix` completes or confirms. */
-  addFix(fix: LocationFix, segmentElapsedMs: number): RouteLeg[] {
-    const fixClass = this.validator.classifyFix(fix, segmentElapsedMs);
+  addFix(fix: TimedFix): TrackLeg[] {
+    const fixClass = this.validator.classifyFix(fix);
     if (fixClass === 'rejected') {
       return [];
     }
@@ -56,11 +55,7 @@ export class GpsFilter {
       fix,
       smoother.getPosition(),
     );
-    const isRideGap = this.rideGuard.isRideGap({
-      start: previousFix,
-      end: fix,
-      durationSeconds: elapsedSeconds,
-    });
+    const isRideGap = this.rideGuard.isRideGap(previousFix, fix);
     if (isVehicle || isRideGap) {
       this.recordRide(fix, elapsedSeconds);
     }
@@ -69,8 +64,8 @@ export class GpsFilter {
       : this.extendPolyline(smoother);
   }
 
-  /** Returns the legs that complete the route if the segment ends now. */
-  getPendingLegs(): RouteLeg[] {
+  /** Returns the legs that complete the track if the segment ends now. */
+  getPendingLegs(): TrackLeg[] {
     const withheldLegs = this.rideGuard.getFinalLegs();
     const isWalking =
       !this.rideGuard.isRideSuspected() || withheldLegs.length > 0;
@@ -83,19 +78,19 @@ export class GpsFilter {
     return leg ? [...withheldLegs, leg] : withheldLegs;
   }
 
-  private restartMotion(fix: LocationFix): void {
+  private restartMotion(fix: TimedFix): void {
     this.motion = {
       smoother: new PositionSmoother(fix),
       vehicleDetector: new VehicleDetector(fix),
     };
   }
 
-  private recordRide(fix: LocationFix, durationSeconds: number): void {
+  private recordRide(fix: TimedFix, durationSeconds: number): void {
     this.rideGuard.recordRide(fix.timeMs, durationSeconds);
     this.legBuilder = null;
   }
 
-  private extendPolyline(smoother: PositionSmoother): RouteLeg[] {
+  private extendPolyline(smoother: PositionSmoother): TrackLeg[] {
     const position = smoother.getPosition();
     this.legBuilder ??= new LegBuilder(position);
     const leg = this.legBuilder.addPosition(position, smoother.getNoiseM());

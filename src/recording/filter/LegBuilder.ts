@@ -1,10 +1,10 @@
 import { calculateDistanceM } from '../../domain/geometry';
 import { roundCoordinate } from '../../domain/polyline';
-import type { RouteLeg } from '../WalkTrack';
+import type { TrackLeg, TrackPoint } from '../trackPoints';
 import {
   calculateElapsedSeconds,
   calculateExcessDistanceM,
-  type TimedPoint,
+  type TimedFix,
 } from './timedPoint';
 
 const MIN_LEG_LENGTH_M = 4;
@@ -13,17 +13,28 @@ const MAX_DRIFT_SPEED_MPS = 0.3;
 const MAX_DRIFT_M = 25;
 const MIN_FINAL_LEG_LENGTH_M = 0.5;
 
-export interface TimedLeg extends RouteLeg {
+export interface TimedLeg extends TrackLeg {
   durationSeconds: number;
+}
+
+/** Rounds each value to the precision at which it is stored. */
+function createTrackPoint(fix: TimedFix): TrackPoint {
+  const speedMps = Math.round(10 * (fix.speedMps ?? NaN)) / 10;
+  return {
+    ...roundCoordinate(fix),
+    timeOffsetS: Math.floor(fix.timeOffsetMs / 1000),
+    accuracyM: Math.ceil(fix.accuracyM),
+    speedMps: Number.isFinite(speedMps) ? speedMps : null,
+  };
 }
 
 /** Accepts the points of one polyline, ignoring movement that noise or drift explains. */
 export class LegBuilder {
   private hasLeg = false;
 
-  constructor(private lastPoint: TimedPoint) {}
+  constructor(private lastPoint: TimedFix) {}
 
-  addPosition(position: TimedPoint, noiseM: number): TimedLeg | null {
+  addPosition(position: TimedFix, noiseM: number): TimedLeg | null {
     const driftM = Math.min(
       MAX_DRIFT_SPEED_MPS * calculateElapsedSeconds(this.lastPoint, position),
       MAX_DRIFT_M,
@@ -40,13 +51,13 @@ export class LegBuilder {
   }
 
   /** Returns the leg that would end the polyline at `position`, without accepting it. */
-  getFinalLeg(position: TimedPoint): TimedLeg | null {
+  getFinalLeg(position: TimedFix): TimedLeg | null {
     return this.hasLeg
       ? this.createLeg(position, MIN_FINAL_LEG_LENGTH_M)
       : null;
   }
 
-  private createLeg(end: TimedPoint, minLengthM: number): TimedLeg | null {
+  private createLeg(end: TimedFix, minLengthM: number): TimedLeg | null {
     const start = this.lastPoint;
     if (
       calculateDistanceM(start, end) < minLengthM ||
@@ -55,8 +66,8 @@ export class LegBuilder {
       return null;
     }
     return {
-      start: roundCoordinate(start),
-      end: roundCoordinate(end),
+      start: createTrackPoint(start),
+      end: createTrackPoint(end),
       durationSeconds: calculateElapsedSeconds(start, end),
     };
   }

@@ -1,8 +1,8 @@
 import { calculateDistanceM } from '../../domain/geometry';
-import type { LocationFix } from '../../services/location';
 import {
   calculateElapsedSeconds,
   interpolatePoint,
+  type TimedFix,
   type TimedPoint,
 } from './timedPoint';
 
@@ -24,22 +24,23 @@ const SETTLING_SPEED_MPS = 1;
  */
 export class PositionSmoother {
   private position: TimedPoint;
-  private latestFix: LocationFix;
+  private latestFix: TimedFix;
   private scatterM = NOMINAL_SCATTER_M;
   private olderSample: TimedPoint | null = null;
   private newerSample: TimedPoint;
 
-  constructor(firstFix: LocationFix) {
+  constructor(firstFix: TimedFix) {
     this.position = firstFix;
     this.latestFix = firstFix;
     this.newerSample = firstFix;
   }
 
-  getPosition(): TimedPoint {
-    return this.position;
+  /** Returns the smoothed position and time, with the latest accuracy and speed. */
+  getPosition(): TimedFix {
+    return { ...this.latestFix, ...this.position };
   }
 
-  getLatestFix(): LocationFix {
+  getLatestFix(): TimedFix {
     return this.latestFix;
   }
 
@@ -51,7 +52,7 @@ export class PositionSmoother {
     return Math.min(factor * this.latestFix.accuracyM, MAX_NOISE_M);
   }
 
-  addFix(fix: LocationFix): void {
+  addFix(fix: TimedFix): void {
     const elapsedSeconds = calculateElapsedSeconds(this.latestFix, fix);
     this.latestFix = fix;
     this.updateScatter(fix);
@@ -65,7 +66,7 @@ export class PositionSmoother {
     this.position = interpolatePoint(this.position, fix, gain);
   }
 
-  private updateScatter(fix: LocationFix): void {
+  private updateScatter(fix: TimedFix): void {
     const { olderSample, newerSample } = this;
     if (calculateElapsedSeconds(newerSample, fix) < SCATTER_SAMPLE_SECONDS) {
       return;

@@ -1,5 +1,6 @@
 import { calculateDistanceM } from '../../domain/geometry';
 import type { TimedLeg } from './LegBuilder';
+import { calculateElapsedSeconds, type TimedPoint } from './timedPoint';
 
 const COOLDOWN_MS = 10_000;
 const MAX_CONFIRMATION_SECONDS = 120;
@@ -44,12 +45,13 @@ export class RideGuard {
     return timeMs < this.cooldownEndMs;
   }
 
-  /** Returns whether `gap`, between two consecutive fixes, continues a ride, as in a tunnel. */
-  isRideGap(gap: TimedLeg): boolean {
+  /** Returns whether the gap between two consecutive fixes continues a ride, as in a tunnel. */
+  isRideGap(start: TimedPoint, end: TimedPoint): boolean {
+    const seconds = calculateElapsedSeconds(start, end);
     return (
       this.isRideSuspected() &&
-      gap.durationSeconds > MIN_GAP_SECONDS &&
-      hasAmbiguousSpeed(gap)
+      seconds > MIN_GAP_SECONDS &&
+      calculateDistanceM(start, end) > MAX_UNAMBIGUOUS_SPEED_MPS * seconds
     );
   }
 

@@ -1,10 +1,10 @@
 import { calculateDistanceM } from '../../domain/geometry';
 import { MAX_WALK_SPEED_MPS } from '../../domain/walkLimits';
-import type { LocationFix } from '../../services/location';
 import {
   calculateElapsedSeconds,
   calculateExcessDistanceM,
   interpolatePoint,
+  type TimedFix,
   type TimedPoint,
 } from './timedPoint';
 
@@ -22,16 +22,16 @@ const MAX_REPORTED_SPEED_SECONDS = 1;
 export class VehicleDetector {
   /** Follows the smoothed position at no more than the speed limit. */
   private speedLimitedPoint: TimedPoint;
-  private previousFix: LocationFix;
+  private previousFix: TimedFix;
   private reportedExcessM = 0;
 
-  constructor(firstFix: LocationFix) {
+  constructor(firstFix: TimedFix) {
     this.speedLimitedPoint = firstFix;
     this.previousFix = firstFix;
   }
 
   /** Call once for each fix, in order. */
-  detectVehicle(fix: LocationFix, smoothedPosition: TimedPoint): boolean {
+  detectVehicle(fix: TimedFix, smoothedPosition: TimedPoint): boolean {
     const reportedExcessM = this.updateReportedExcess(fix);
     const positionExcessM = this.updatePositionExcess(smoothedPosition);
     return (
@@ -40,7 +40,7 @@ export class VehicleDetector {
     );
   }
 
-  private updateReportedExcess(fix: LocationFix): number {
+  private updateReportedExcess(fix: TimedFix): number {
     const seconds = Math.min(
       calculateElapsedSeconds(this.previousFix, fix),
       MAX_REPORTED_SPEED_SECONDS,
