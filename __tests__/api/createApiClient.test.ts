@@ -29,9 +29,9 @@ test('reports a dropped connection as unreachable', async () => {
 });
 
 test('reports a failed request as offline when the phone has no connection', async () => {
-  const { api, proxy, services } = await fixture.startClient();
+  const { api, proxy, isOnline } = await fixture.startClient();
   proxy.setInterceptor('GET /me', dropRequest);
-  services.isOnline.setState(false);
+  isOnline.setState(false);
 
   await expect(getProfile({ client: api })).rejects.toMatchObject({
     code: 'offline',

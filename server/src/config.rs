@@ -19,8 +19,7 @@ const MIN_POOL_SIZE: u32 = 4;
 /// Does not implement `Debug`, so that its secrets cannot be logged.
 #[derive(Clone)]
 pub struct Config {
-    pub database_url: Url,
-    pub database_pool_size: u32,
+    pub database: DatabaseConfig,
     pub listen_address: SocketAddr,
     pub jwt_secret: String,
     pub smtp_url: String,
@@ -42,8 +41,7 @@ impl Config {
     ) -> anyhow::Result<Self> {
         let variables = Variables::new(variables);
         let config = Self {
-            database_url: variables.parse("DATABASE_URL")?,
-            database_pool_size: variables.parse("DATABASE_POOL_SIZE")?,
+            database: DatabaseConfig::parse_variables(&variables)?,
             listen_address: variables.parse("LISTEN_ADDRESS")?,
             jwt_secret: variables.parse("JWT_SECRET")?,
             smtp_url: variables.parse("SMTP_URL")?,
@@ -58,21 +56,10 @@ impl Config {
             rate_limit_multiplier: variables.parse("RATE_LIMIT_MULTIPLIER")?,
             trusted_proxy_count: variables.parse("TRUSTED_PROXY_COUNT")?,
         };
-        // Checked here because SeaORM's own error message quotes the URL with its password.
-        ensure!(
-            matches!(config.database_url.scheme(), "postgres" | "postgresql"),
-            "DATABASE_URL must have the scheme postgres, got {}",
-            config.database_url.scheme()
-        );
         ensure!(
             config.jwt_secret.len() >= MIN_SECRET_BYTES,
             "JWT_SECRET must have at least {MIN_SECRET_BYTES} bytes, got {}",
             config.jwt_secret.len()
-        );
-        ensure!(
-            config.database_pool_size >= MIN_POOL_SIZE,
-            "DATABASE_POOL_SIZE must be at least {MIN_POOL_SIZE}, got {}",
-            config.database_pool_size
         );
         ensure!(
             matches!(config.s3_endpoint.scheme(), "http" | "https"),
@@ -80,6 +67,37 @@ impl Config {
             config.s3_endpoint
         );
         Ok(config)
+    }
+}
+
+/// The settings of the commands that need only the database.
+#[derive(Clone)]
+pub struct DatabaseConfig {
+    pub url: Url,
+    pub pool_size: u32,
+}
+
+impl DatabaseConfig {
+    pub fn from_variables(
+        variables: impl IntoIterator<Item = (String, String)>,
+    ) -> anyhow::Result<Self> {
+        Self::parse_variables(&Variables::new(variables))
+    }
+
+    fn parse_variables(variables: &Variables) -> anyhow::Result<Self> {
+        let url: Url = variables.parse("DATABASE_URL")?;
+        let pool_size = variables.parse("DATABASE_POOL_SIZE")?;
+        // Checked here because SeaORM's own error message quotes the URL with its password.
+        ensure!(
+            matches!(url.scheme(), "postgres" | "postgresql"),
+            "DATABASE_URL must have the scheme postgres, got {}",
+            url.scheme()
+        );
+        ensure!(
+            pool_size >= MIN_POOL_SIZE,
+            "DATABASE_POOL_SIZE must be at least {MIN_POOL_SIZE}, got {pool_size}"
+        );
+        Ok(Self { url, pool_size })
     }
 }
 

@@ -47,6 +47,9 @@ pub struct ErrorBody {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub field: Option<String>,
+    /// With `unauthorized`: the token's account neither exists nor was deleted, as after a restore.
+    #[serde(default, skip_serializing_if = "std::ops::Not::not")]
+    pub account_missing: bool,
 }
 
 #[derive(Debug, thiserror::Error)]
@@ -60,8 +63,10 @@ pub enum ApiError {
     },
     #[error("the Bearer token is missing, invalid or revoked")]
     Unauthorized,
-    #[error("the Bearer token's account no longer exists")]
+    #[error("the Bearer token's account was deleted")]
     AccountDeleted,
+    #[error("the Bearer token's account is unknown")]
+    AccountMissing,
     #[error("email and password do not match an account")]
     InvalidCredentials,
     #[error("current_password does not match the account's password")]
@@ -115,7 +120,9 @@ impl ApiError {
                 (UNPROCESSABLE, ErrorCode::WalkTooLong)
             }
             Self::InvalidResetCode => (UNPROCESSABLE, ErrorCode::InvalidResetCode),
-            Self::Unauthorized => (StatusCode::UNAUTHORIZED, ErrorCode::Unauthorized),
+            Self::Unauthorized | Self::AccountMissing => {
+                (StatusCode::UNAUTHORIZED, ErrorCode::Unauthorized)
+            }
             Self::AccountDeleted => (StatusCode::UNAUTHORIZED, ErrorCode::AccountDeleted),
             Self::InvalidCredentials => (StatusCode::UNAUTHORIZED, ErrorCode::InvalidCredentials),
             Self::WrongPassword => (StatusCode::FORBIDDEN, ErrorCode::WrongPassword),
@@ -166,6 +173,7 @@ impl IntoResponse for ApiError {
             code,
             message: self.to_string(),
             field: self.field().map(str::to_owned),
+            account_missing: matches!(self, Self::AccountMissing),
         };
         let mut response = (status, Json(body)).into_response();
         match self {

@@ -3,8 +3,11 @@ use std::process::ExitCode;
 
 use anyhow::bail;
 use mimalloc::MiMalloc;
+use sea_orm::DatabaseConnection;
 use tracing_subscriber::EnvFilter;
-use turas_server::config::Config;
+use turas_server::clients::database::{connect_database, migrate_database};
+use turas_server::config::{Config, DatabaseConfig};
+use turas_server::services::restore::start_sync_generation;
 use turas_server::{routes, server};
 
 const DEFAULT_LOG_FILTER: &str = "warn,turas_server=info";
@@ -35,8 +38,21 @@ async fn run_command(command: Option<&str>) -> anyhow::Result<()> {
             println!("{}", routes::create_openapi().to_pretty_json()?);
             Ok(())
         }
-        Some(command) => bail!("the command must be serve or openapi, got {command}"),
+        Some("finish-restore") => {
+            let account_count = start_sync_generation(&open_database().await?).await?;
+            println!("Signed out {account_count} accounts, and hid their routes until they sync.");
+            Ok(())
+        }
+        Some(command) => {
+            bail!("the command must be serve, finish-restore or openapi, got {command}")
+        }
     }
+}
+
+async fn open_database() -> anyhow::Result<DatabaseConnection> {
+    let database = connect_database(&DatabaseConfig::from_variables(read_environment())?).await?;
+    migrate_database(&database).await?;
+    Ok(database)
 }
 
 /// Skips the variables that are not UTF-8, on which `std::env::vars` panics.

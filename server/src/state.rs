@@ -33,7 +33,7 @@ impl AppState {
             signer: Arc::new(Signer::new(&config.jwt_secret)?),
             password_hasher: PasswordHasher::default(),
             live_updates: LiveUpdates::default(),
-            database: connect_database(&config).await?,
+            database: connect_database(&config.database).await?,
             config: Arc::new(config),
             clock,
         })

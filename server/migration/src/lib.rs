@@ -6,6 +6,7 @@ use sea_orm_migration::prelude::*;
 mod m20270109_000001_create_core_tables;
 mod m20270109_000002_create_community_tables;
 mod m20270109_000003_add_privacy_version;
+mod m20270109_000004_add_field_sync;
 
 pub struct Migrator;
 
@@ -15,6 +16,7 @@ impl MigratorTrait for Migrator {
             Box::new(m20270109_000001_create_core_tables::Migration),
             Box::new(m20270109_000002_create_community_tables::Migration),
             Box::new(m20270109_000003_add_privacy_version::Migration),
+            Box::new(m20270109_000004_add_field_sync::Migration),
         ]
     }
 }

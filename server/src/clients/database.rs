@@ -8,16 +8,16 @@ use sea_orm::{
     DbErr, IsolationLevel, RuntimeErr, TransactionTrait, sqlx,
 };
 
-use crate::config::Config;
+use crate::config::DatabaseConfig;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
 /// Pinging every connection before use would double the round trips of most requests.
 const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
 
-pub async fn connect_database(config: &Config) -> anyhow::Result<DatabaseConnection> {
-    let mut options = ConnectOptions::new(config.database_url.as_str());
+pub async fn connect_database(config: &DatabaseConfig) -> anyhow::Result<DatabaseConnection> {
+    let mut options = ConnectOptions::new(config.url.as_str());
     options
-        .max_connections(config.database_pool_size)
+        .max_connections(config.pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire_if_idle_for(IDLE_TIME_BEFORE_PING)
         // The planner overestimates coverage scans, so it would JIT-compile short map queries.

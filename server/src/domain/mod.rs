@@ -2,6 +2,7 @@
 
 pub mod account;
 pub mod community;
+pub mod field_edits;
 pub mod geometry;
 pub mod privacy_settings;
 pub mod scoring;

@@ -11,6 +11,13 @@ pub struct PrivacySettings {
 }
 
 impl PrivacySettings {
+    /// Returns whether the sender of `update` saw these settings.
+    pub fn is_base_of(self, update: &ProfileUpdate) -> bool {
+        update
+            .base_privacy_version
+            .is_none_or(|version| version == self.version)
+    }
+
     /// An update that is based on another version can only reveal less, so that a change queued
     /// on an offline phone cannot undo a later, more private choice.
     pub fn apply_update(self, update: &ProfileUpdate) -> Self {
@@ -19,10 +26,7 @@ impl PrivacySettings {
             trim_ends: update.trim_ends.unwrap_or(self.trim_ends),
             ..self
         };
-        if update
-            .base_privacy_version
-            .is_some_and(|version| version != self.version)
-        {
+        if !self.is_base_of(update) {
             settings.route_visibility =
                 select_stricter_visibility(settings.route_visibility, self.route_visibility);
             settings.trim_ends |= self.trim_ends;

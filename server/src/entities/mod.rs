@@ -2,6 +2,7 @@
 
 pub mod community;
 pub mod data_export;
+pub mod field_times;
 pub mod marker;
 pub mod outbox_job;
 pub mod password_reset;
@@ -10,5 +11,6 @@ pub mod scheduled_run;
 pub mod segment;
 pub mod session;
 pub mod user;
+pub mod user_tombstone;
 pub mod walk;
 pub mod walk_tombstone;

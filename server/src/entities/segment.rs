@@ -1,6 +1,12 @@
 //! The part of a walk between two pauses.
 
+use sea_orm::FromJsonQueryResult;
 use sea_orm::entity::prelude::*;
+use serde::{Deserialize, Serialize};
+
+/// For each polyline, each point's whole seconds since the segment's start.
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, FromJsonQueryResult)]
+pub struct TimeOffsets(pub Vec<Vec<i32>>);
 
 #[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
 #[sea_orm(table_name = "segments")]
@@ -12,6 +18,7 @@ pub struct Model {
     pub started_at: DateTimeUtc,
     pub ended_at: DateTimeUtc,
     pub polylines: Vec<String>,
+    pub time_offsets_s: Option<TimeOffsets>,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

@@ -27,7 +27,18 @@ pub struct Model {
     pub route_visibility: RouteVisibility,
     pub trim_ends: bool,
     pub privacy_version: i32,
+    /// Replaced after each restore from a backup.
+    pub sync_generation: Option<Uuid>,
+    /// True from a restore until a phone has sent the changes that the backup lacks.
+    pub awaiting_resync: bool,
     pub created_at: DateTimeUtc,
+}
+
+impl Model {
+    /// Returns whether other users may see this user's shared routes.
+    pub fn is_public(&self) -> bool {
+        self.route_visibility != RouteVisibility::Private && !self.awaiting_resync
+    }
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

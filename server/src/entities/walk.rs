@@ -1,6 +1,33 @@
 //! A finished walk with its derived statistics and score.
 
 use sea_orm::entity::prelude::*;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::field_times::FieldTimes;
+
+/// Only a recorded walk qualifies, or counts on the leaderboard.
+#[derive(
+    Clone,
+    Copy,
+    Debug,
+    Default,
+    PartialEq,
+    Eq,
+    EnumIter,
+    DeriveActiveEnum,
+    Serialize,
+    Deserialize,
+    ToSchema,
+)]
+#[sea_orm(rs_type = "String", db_type = "Text", rename_all = "snake_case")]
+#[serde(rename_all = "snake_case")]
+pub enum WalkSource {
+    #[default]
+    Recorded,
+    Imported,
+    Manual,
+}
 
 #[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
 #[sea_orm(table_name = "walks")]
@@ -10,6 +37,7 @@ pub struct Model {
     pub user_id: Uuid,
     /// The identifier that the phone generated.
     pub local_id: Uuid,
+    pub source: WalkSource,
     pub time_zone: String,
     /// The date of `started_at` in `time_zone`.
     pub local_date: Date,
@@ -23,11 +51,15 @@ pub struct Model {
     pub shared: bool,
     /// The unclamped `updated_at` of each upload that shared the walk, newest first.
     pub share_request_times: Vec<DateTimeUtc>,
+    /// Identifies the latest request to stop sharing the walk.
+    pub withdrawal_id: Option<Uuid>,
     pub points: i32,
     pub qualifying: bool,
     pub has_daily_bonus: bool,
     pub newly_covered_towns: Vec<String>,
     pub updated_at: DateTimeUtc,
+    #[sea_orm(column_type = "JsonBinary")]
+    pub field_updated_at: FieldTimes,
     /// The position in the change feed. A trigger advances it on every update.
     pub change_sequence: i64,
 }

@@ -2,7 +2,7 @@
 
 use std::io::{Cursor, Write};
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use geo::Point;
 use gpx::{Gpx, GpxVersion, Metadata, Track, TrackSegment, Waypoint};
 use time::OffsetDateTime;
@@ -11,7 +11,7 @@ use zip::write::SimpleFileOptions;
 
 use crate::domain::geometry::decode_polyline;
 use crate::schemas::account::Profile;
-use crate::schemas::walk::{PrayerMarker, Walk};
+use crate::schemas::walk::{PrayerMarker, Walk, WalkSegment};
 
 pub struct AccountData {
     pub profile: Profile,
@@ -39,15 +39,16 @@ pub fn create_archive(data: &AccountData) -> anyhow::Result<Vec<u8>> {
 }
 
 fn create_gpx(walk: &Walk) -> anyhow::Result<Vec<u8>> {
-    let polylines = walk.segments.iter().flat_map(|segment| &segment.polylines);
+    let mut segments = Vec::new();
+    for segment in &walk.segments {
+        segments.extend(create_track_segments(segment)?);
+    }
     let track = Track {
         name: Some(remove_non_xml_characters(
             walk.focus.as_deref().unwrap_or("Prayer walk"),
         )),
         description: walk.note.as_deref().map(remove_non_xml_characters),
-        segments: polylines
-            .map(|polyline| create_track_segment(polyline))
-            .collect::<Result<_, _>>()?,
+        segments,
         ..Track::default()
     };
     let document = Gpx {
@@ -70,13 +71,22 @@ fn create_gpx(walk: &Walk) -> anyhow::Result<Vec<u8>> {
     Ok(content)
 }
 
-fn create_track_segment(polyline: &str) -> anyhow::Result<TrackSegment> {
-    Ok(TrackSegment {
-        points: decode_polyline(polyline)?
+/// Returns one GPX segment for each polyline.
+fn create_track_segments(segment: &WalkSegment) -> anyhow::Result<Vec<TrackSegment>> {
+    let mut offsets_s = segment.time_offsets_s.iter().flatten().flatten();
+    let mut track_segments = Vec::new();
+    for polyline in &segment.polylines {
+        let mut points: Vec<_> = decode_polyline(polyline)?
             .points()
             .map(Waypoint::new)
-            .collect(),
-    })
+            .collect();
+        for (point, &offset_s) in points.iter_mut().zip(&mut offsets_s) {
+            let time = segment.started_at + TimeDelta::seconds(offset_s.into());
+            point.time = Some(convert_time(time)?);
+        }
+        track_segments.push(TrackSegment { points });
+    }
+    Ok(track_segments)
 }
 
 fn create_waypoint(marker: &PrayerMarker) -> anyhow::Result<Waypoint> {

@@ -9,7 +9,7 @@ use crate::entities::walk;
 use crate::services::community::export::load_community_data;
 use crate::services::profiles::load_profile;
 use crate::services::users::get_user;
-use crate::services::walks::load_walk_contents;
+use crate::services::walks::{TrackInclusion, load_walk_contents};
 use crate::state::AppState;
 
 const EXPORT_LIFETIME: TimeDelta = TimeDelta::hours(24);
@@ -52,7 +52,7 @@ async fn load_account_data(state: &AppState, user_id: Uuid) -> anyhow::Result<Ac
         .paginate(&snapshot, WALKS_PER_QUERY);
     let mut walks = Vec::new();
     while let Some(page) = pages.fetch_and_next().await? {
-        walks.extend(load_walk_contents(&snapshot, page).await?);
+        walks.extend(load_walk_contents(&snapshot, page, TrackInclusion::Include).await?);
     }
     Ok(AccountData {
         profile: load_profile(&snapshot, user).await?,

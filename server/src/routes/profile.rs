@@ -8,13 +8,14 @@ use crate::extractors::{AuthenticatedUser, Json};
 use crate::schemas::account::{
     DataExport, DataExportStatus, PasswordChange, Profile, ProfileUpdate,
 };
-use crate::services::{accounts, exports, passwords, profiles};
+use crate::services::{accounts, exports, passwords, profiles, restore};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(get_profile, update_profile, delete_account))
         .routes(routes!(change_password))
+        .routes(routes!(complete_resync))
         .routes(routes!(request_data_export, get_data_export))
 }
 
@@ -103,4 +104,17 @@ async fn get_data_export(
     exports::get_data_export(&state, user.user_id)
         .await
         .map(Json)
+}
+
+/// Report that a phone has sent everything that a restored backup lacked
+#[utoipa::path(
+    post, path = "/me/resync-completion", tag = "profile",
+    responses((status = NO_CONTENT, description = "The user's routes and name are no longer hidden")),
+)]
+async fn complete_resync(
+    State(state): State<AppState>,
+    user: AuthenticatedUser,
+) -> ApiResult<StatusCode> {
+    restore::complete_resync(&state, user.user_id).await?;
+    Ok(StatusCode::NO_CONTENT)
 }

@@ -9,6 +9,7 @@ use uuid::Uuid;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::extractors::{AuthenticatedUser, Json, Path, Query};
 use crate::schemas::walk::{Walk, WalkChanges, WalkUpload};
+use crate::services::walks::TrackInclusion;
 use crate::services::{walk_changes, walk_deletion, walk_uploads, walks};
 use crate::state::AppState;
 
@@ -18,10 +19,27 @@ pub fn create_router() -> OpenApiRouter<AppState> {
         .routes(routes!(list_walk_changes))
 }
 
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct TrackQuery {
+    /// False leaves `segments` out of the response.
+    #[param(nullable = false)]
+    include_track: Option<bool>,
+}
+
+impl From<TrackQuery> for TrackInclusion {
+    fn from(query: TrackQuery) -> Self {
+        match query.include_track {
+            Some(false) => Self::Omit,
+            Some(true) | None => Self::Include,
+        }
+    }
+}
+
 /// Upload or edit a walk
 #[utoipa::path(
     put, path = "/walks/{local_id}", tag = "walks",
-    params(("local_id" = Uuid, Path)),
+    params(("local_id" = Uuid, Path), TrackQuery),
     request_body = WalkUpload,
     responses(
         (status = OK, body = Walk, description = "The stored walk with its score"),
@@ -37,9 +55,10 @@ async fn upsert_walk(
     State(state): State<AppState>,
     user: AuthenticatedUser,
     Path(local_id): Path<Uuid>,
+    Query(track_query): Query<TrackQuery>,
     Json(upload): Json<WalkUpload>,
 ) -> ApiResult<Json<Walk>> {
-    walk_uploads::upsert_walk(&state, user.user_id, local_id, upload)
+    walk_uploads::upsert_walk(&state, user.user_id, local_id, upload, track_query.into())
         .await
         .map(Json)
 }
@@ -47,7 +66,7 @@ async fn upsert_walk(
 /// Get a walk
 #[utoipa::path(
     get, path = "/walks/{local_id}", tag = "walks",
-    params(("local_id" = Uuid, Path)),
+    params(("local_id" = Uuid, Path), TrackQuery),
     responses(
         (status = OK, body = Walk, description = "The stored walk"),
         (status = NOT_FOUND, body = ErrorBody, description = "not_found"),
@@ -58,8 +77,9 @@ async fn get_walk(
     State(state): State<AppState>,
     user: AuthenticatedUser,
     Path(local_id): Path<Uuid>,
+    Query(track_query): Query<TrackQuery>,
 ) -> ApiResult<Json<Walk>> {
-    walks::get_walk(&state, user.user_id, local_id)
+    walks::get_walk(&state, user.user_id, local_id, track_query.into())
         .await
         .map(Json)
 }
@@ -93,13 +113,14 @@ struct WalkChangesQuery {
 /// List the changes after a cursor, oldest first
 #[utoipa::path(
     get, path = "/walks", tag = "walks",
-    params(WalkChangesQuery),
+    params(WalkChangesQuery, TrackQuery),
     responses((status = OK, body = WalkChanges, description = "One page of changes")),
 )]
 async fn list_walk_changes(
     State(state): State<AppState>,
     user: AuthenticatedUser,
     Query(query): Query<WalkChangesQuery>,
+    Query(track_query): Query<TrackQuery>,
 ) -> ApiResult<Json<WalkChanges>> {
     let cursor = match query.cursor.as_str() {
         "" => 0,
@@ -107,7 +128,7 @@ async fn list_walk_changes(
             .parse()
             .map_err(|_| ApiError::invalid_value("cursor", "cursor must be a next_cursor value"))?,
     };
-    walk_changes::list_walk_changes(&state, user.user_id, cursor)
+    walk_changes::list_walk_changes(&state, user.user_id, cursor, track_query.into())
         .await
         .map(Json)
 }

@@ -39,6 +39,11 @@ pub struct Profile {
     pub trim_ends: bool,
     /// Incremented whenever `route_visibility` or `trim_ends` changes.
     pub privacy_version: i32,
+    /// Changes when the database is restored from a backup. Phones then send their data again.
+    #[schema(required)]
+    pub sync_generation: Option<Uuid>,
+    /// True while the user's routes and name are hidden after a restore.
+    pub awaiting_resync: bool,
     pub total_points: i32,
     pub created_at: DateTime<Utc>,
 }

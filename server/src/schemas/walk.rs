@@ -4,6 +4,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::entities::field_times::FieldTimes;
+use crate::entities::walk::WalkSource;
 use crate::entities::{marker, segment, walk};
 
 /// The part of a walk between two pauses.
@@ -13,6 +15,10 @@ pub struct WalkSegment {
     pub ended_at: DateTime<Utc>,
     /// Google's encoding at precision 6. No distance is counted between two polylines.
     pub polylines: Vec<String>,
+    /// For each polyline, each point's whole seconds since the segment's `started_at`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub time_offsets_s: Option<Vec<Vec<i32>>>,
 }
 
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
@@ -27,33 +33,53 @@ pub struct PrayerMarker {
     pub answered: bool,
 }
 
-#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, Default, Serialize, Deserialize, ToSchema)]
 pub struct WalkUpload {
-    /// The IANA time zone at the start. Immutable after the first upload.
-    #[schema(value_type = String, example = "Europe/Dublin")]
-    pub time_zone: Tz,
+    /// The whole track. Required on the first upload, and immutable after it.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub segments: Option<Vec<WalkSegment>>,
+    /// The IANA time zone at the start. Required with `segments`, and immutable.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(value_type = Option<String>, nullable = false, example = "Europe/Dublin")]
+    pub time_zone: Option<Tz>,
+    /// Absent means recorded. Immutable.
+    #[serde(default)]
+    pub source: WalkSource,
     /// At most 80 code points. Absent means null.
     pub focus: Option<String>,
     /// At most 500 code points. Absent means null.
     pub note: Option<String>,
+    /// At most 200.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub markers: Option<Vec<PrayerMarker>>,
+    /// The edited fields: `focus`, `note` and `markers/ID`. A marker that is named here and
+    /// missing from `markers` is removed. When absent, every field is edited at `updated_at`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub field_updated_at: Option<FieldTimes>,
+    /// The time of the last edit. Clamped to the server's clock.
+    pub updated_at: DateTime<Utc>,
     /// Absent means unchanged, or false on the first upload. False applies even with a 409.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub shared: Option<bool>,
-    /// At most 200. Absent means unchanged.
+    /// With `shared: false`, a new id for this withdrawal. When absent, the server chooses one.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
-    pub markers: Option<Vec<PrayerMarker>>,
-    /// The time of the last edit. Clamped to the server's clock.
-    pub updated_at: DateTime<Utc>,
-    /// Immutable after the first upload.
-    pub segments: Vec<WalkSegment>,
+    pub withdrawal_id: Option<Uuid>,
+    /// `shared: true` is ignored if the walk's `withdrawal_id` is not among these.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub known_withdrawal_ids: Option<Vec<Uuid>>,
 }
 
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 pub struct Walk {
     pub id: Uuid,
     pub local_id: Uuid,
+    pub source: WalkSource,
     pub time_zone: String,
     /// The date of `started_at` in `time_zone`.
     pub local_date: NaiveDate,
@@ -68,12 +94,18 @@ pub struct Walk {
     #[schema(required)]
     pub note: Option<String>,
     pub shared: bool,
+    /// Identifies the latest request to stop sharing the walk.
+    #[schema(required)]
+    pub withdrawal_id: Option<Uuid>,
     pub points: i32,
     pub qualifying: bool,
     pub has_daily_bonus: bool,
     /// The towns that no public route covered until this walk was shared.
     pub newly_covered_towns: Vec<String>,
     pub updated_at: DateTime<Utc>,
+    pub field_updated_at: FieldTimes,
+    /// Absent when the request has `include_track=false`.
+    #[serde(default, skip_serializing_if = "Vec::is_empty")]
     pub segments: Vec<WalkSegment>,
     pub markers: Vec<PrayerMarker>,
 }
@@ -101,6 +133,7 @@ impl Walk {
         Ok(Self {
             id: walk.id,
             local_id: walk.local_id,
+            source: walk.source,
             time_zone: walk.time_zone,
             local_date: walk.local_date,
             local_time: local_start.format("%H:%M").to_string(),
@@ -111,11 +144,13 @@ impl Walk {
             focus: walk.focus,
             note: walk.note,
             shared: walk.shared,
+            withdrawal_id: walk.withdrawal_id,
             points: walk.points,
             qualifying: walk.qualifying,
             has_daily_bonus: walk.has_daily_bonus,
             newly_covered_towns: walk.newly_covered_towns,
             updated_at: walk.updated_at,
+            field_updated_at: walk.field_updated_at,
             segments: segments.into_iter().map(WalkSegment::from).collect(),
             markers: markers.into_iter().map(PrayerMarker::from).collect(),
         })
@@ -128,6 +163,7 @@ impl From<segment::Model> for WalkSegment {
             started_at: segment.started_at,
             ended_at: segment.ended_at,
             polylines: segment.polylines,
+            time_offsets_s: segment.time_offsets_s.map(|offsets| offsets.0),
         }
     }
 }

@@ -48,6 +48,7 @@ pub async fn register_user(
         trim_ends: Set(true),
         privacy_version: Set(0),
         created_at: Set(state.now()),
+        ..Default::default()
     };
     let transaction = state.database.begin().await?;
     let user = new_user

@@ -1,7 +1,7 @@
 //! Requesting a data export and reading its state. A job builds the archive.
 
 use sea_orm::prelude::*;
-use sea_orm::{Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, Set, TransactionTrait};
 
 use super::outbox::enqueue_job;
 use super::rate_limits::EXPORT_BY_USER;
@@ -24,6 +24,34 @@ pub async fn request_data_export(state: &AppState, user_id: Uuid) -> ApiResult<(
         }
         previous_export.delete(&transaction).await?;
     }
+    start_export(&transaction, user_id, state.now()).await?;
+    Ok(transaction.commit().await?)
+}
+
+/// Deletes an export that a change of the user's data has outdated. A pending one starts again.
+///
+/// The caller must hold the user's row lock.
+pub async fn invalidate_export(
+    transaction: &DatabaseTransaction,
+    user_id: Uuid,
+    now: DateTimeUtc,
+) -> Result<(), DbErr> {
+    let Some(export) = find_export(transaction, user_id).await? else {
+        return Ok(());
+    };
+    let was_pending = export.status == Status::Pending;
+    export.delete(transaction).await?;
+    if was_pending {
+        start_export(transaction, user_id, now).await?;
+    }
+    Ok(())
+}
+
+async fn start_export(
+    transaction: &DatabaseTransaction,
+    user_id: Uuid,
+    now: DateTimeUtc,
+) -> Result<(), DbErr> {
     let export_id = Uuid::new_v4();
     data_export::ActiveModel {
         id: Set(export_id),
@@ -31,15 +59,9 @@ pub async fn request_data_export(state: &AppState, user_id: Uuid) -> ApiResult<(
         status: Set(Status::Pending),
         expires_at: Set(None),
     }
-    .insert(&transaction)
+    .insert(transaction)
     .await?;
-    enqueue_job(
-        &transaction,
-        Job::BuildExport { user_id, export_id },
-        state.now(),
-    )
-    .await?;
-    Ok(transaction.commit().await?)
+    enqueue_job(transaction, Job::BuildExport { user_id, export_id }, now).await
 }
 
 pub async fn get_data_export(state: &AppState, user_id: Uuid) -> ApiResult<DataExport> {

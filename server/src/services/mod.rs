@@ -8,6 +8,7 @@ pub mod password_resets;
 pub mod passwords;
 pub mod profiles;
 pub mod rate_limits;
+pub mod restore;
 pub mod scoring;
 pub mod sessions;
 pub mod users;

@@ -4,6 +4,7 @@ use sea_orm::prelude::*;
 use sea_orm::{IntoActiveModel, QuerySelect, Set, TransactionTrait};
 
 use super::community::publishing::apply_privacy_settings;
+use super::exports::invalidate_export;
 use super::rate_limits::PROFILE_UPDATE_BY_USER;
 use super::users::{get_user, lock_user};
 use crate::domain::account::parse_display_name;
@@ -51,7 +52,14 @@ pub async fn update_profile(
         changes.trim_ends = Set(settings.trim_ends);
         changes.privacy_version = Set(settings.version);
     }
+    // A visibility that the user chose after a restore needs no confirmation from a resync.
+    if update.route_visibility.is_some() && previous_settings.is_base_of(&update) {
+        changes.awaiting_resync = Set(false);
+    }
     let user = changes.update(&transaction).await?;
+    if user != previous_user {
+        invalidate_export(&transaction, user_id, state.now()).await?;
+    }
     apply_privacy_settings(&transaction, &previous_user, &user, state.now()).await?;
     let profile = load_profile(&transaction, user).await?;
     transaction.commit().await?;
@@ -76,6 +84,8 @@ pub async fn load_profile(
         route_visibility: user.route_visibility,
         trim_ends: user.trim_ends,
         privacy_version: user.privacy_version,
+        sync_generation: user.sync_generation,
+        awaiting_resync: user.awaiting_resync,
         total_points: total_points.flatten().unwrap_or(0) as i32,
         created_at: user.created_at,
     })

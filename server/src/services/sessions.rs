@@ -3,13 +3,14 @@
 use std::net::IpAddr;
 
 use sea_orm::prelude::*;
-use sea_orm::{DatabaseTransaction, Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, SelectExt, Set, TransactionTrait};
+use sha2::{Digest, Sha256};
 
 use super::profiles::load_profile;
 use super::rate_limits::{LOGIN_BY_ADDRESS, LOGIN_BY_EMAIL};
-use super::users::{find_user_by_email, get_user, lock_user};
+use super::users::{find_user_by_email, lock_user};
 use crate::domain::account::parse_email;
-use crate::entities::{session, user};
+use crate::entities::{session, user, user_tombstone};
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::account::{AuthResponse, LoginRequest};
 use crate::state::AppState;
@@ -75,11 +76,25 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<sess
     let session = session::Entity::find_by_id(claims.session_id)
         .one(&state.database)
         .await?;
-    if session.is_none() {
-        // Fails with `AccountDeleted`, which confirms a deletion whose response was lost.
-        get_user(&state.database, claims.user_id).await?;
+    match session {
+        Some(session) => Ok(session),
+        None => Err(explain_missing_session(&state.database, claims.user_id).await?),
     }
-    session.ok_or(ApiError::Unauthorized)
+}
+
+/// A phone clears its data on `AccountDeleted`, so only a tombstone may cause that error.
+async fn explain_missing_session(
+    database: &DatabaseConnection,
+    user_id: Uuid,
+) -> Result<ApiError, DbErr> {
+    if user::Entity::find_by_id(user_id).exists(database).await? {
+        return Ok(ApiError::Unauthorized);
+    }
+    let tombstone = user_tombstone::Entity::find_by_id(Sha256::digest(user_id).to_vec());
+    if tombstone.exists(database).await? {
+        return Ok(ApiError::AccountDeleted);
+    }
+    Ok(ApiError::AccountMissing)
 }
 
 pub async fn revoke_session(state: &AppState, session_id: Uuid) -> ApiResult<()> {

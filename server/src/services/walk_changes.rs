@@ -3,7 +3,7 @@
 use sea_orm::prelude::*;
 use sea_orm::{DatabaseTransaction, QueryOrder, QuerySelect};
 
-use super::walks::load_walk_contents;
+use super::walks::{TrackInclusion, load_walk_contents};
 use crate::clients::database::begin_snapshot;
 use crate::entities::{walk, walk_tombstone};
 use crate::error::ApiResult;
@@ -33,6 +33,7 @@ pub async fn list_walk_changes(
     state: &AppState,
     user_id: Uuid,
     cursor: i64,
+    track_inclusion: TrackInclusion,
 ) -> ApiResult<WalkChanges> {
     // Without one snapshot, the cursor could pass a change that commits between two queries.
     let snapshot = begin_snapshot(&state.database).await?;
@@ -49,7 +50,8 @@ pub async fn list_walk_changes(
             }
             Change::Deletion(tombstone) => deleted_local_ids.push(tombstone.local_id),
         }
-        if coordinate_count >= TARGET_PAGE_COORDINATES {
+        if track_inclusion == TrackInclusion::Include && coordinate_count >= TARGET_PAGE_COORDINATES
+        {
             break;
         }
     }
@@ -59,7 +61,7 @@ pub async fn list_walk_changes(
             .count(&snapshot)
             .await?;
     Ok(WalkChanges {
-        walks: load_walk_contents(&snapshot, walks).await?,
+        walks: load_walk_contents(&snapshot, walks, track_inclusion).await?,
         deleted_local_ids,
         next_cursor: next_cursor.to_string(),
         has_more: remaining_count > 0,

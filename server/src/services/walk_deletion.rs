@@ -3,6 +3,7 @@
 use sea_orm::prelude::*;
 use sea_orm::{DatabaseTransaction, ExprTrait, SelectExt, Set, TransactionTrait};
 
+use super::exports::invalidate_export;
 use super::rate_limits::WALK_WRITE_BY_USER;
 use super::scoring::rescore_walks;
 use super::users::lock_user;
@@ -21,17 +22,18 @@ pub async fn delete_walk(state: &AppState, user_id: Uuid, id: Uuid) -> ApiResult
         .all(&transaction)
         .await?;
     if let Some(walk) = matching_walks.iter().find(|walk| walk.user_id == user_id) {
-        insert_tombstone(&transaction, user_id, walk.local_id, Some(walk.id)).await?;
+        // A trigger inserts the tombstone.
         walk::Entity::delete_by_id(walk.id)
             .exec(&transaction)
             .await?;
         rescore_walks(&transaction, user_id, walk.local_date).await?;
+        invalidate_export(&transaction, user_id, state.now()).await?;
     } else if !has_tombstone(&transaction, user_id, id).await? {
         if !matching_walks.is_empty() {
             return Err(ApiError::NotFound);
         }
         // The upload of this walk may still be in flight.
-        insert_tombstone(&transaction, user_id, id, None).await?;
+        insert_tombstone(&transaction, user_id, id).await?;
     }
     Ok(transaction.commit().await?)
 }
@@ -54,12 +56,10 @@ async fn insert_tombstone(
     transaction: &DatabaseTransaction,
     user_id: Uuid,
     local_id: Uuid,
-    walk_id: Option<Uuid>,
 ) -> Result<(), DbErr> {
     walk_tombstone::ActiveModel {
         user_id: Set(user_id),
         local_id: Set(local_id),
-        walk_id: Set(walk_id),
         ..Default::default()
     }
     .insert(transaction)

@@ -1,31 +1,48 @@
-//! The idempotent upload of a walk, and its conflict rules.
+//! The idempotent upload of a new or edited walk.
 
 use chrono::{DateTime, Utc};
+use chrono_tz::Tz;
 use sea_orm::prelude::*;
-use sea_orm::{DatabaseTransaction, IntoActiveModel, Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, IntoActiveModel, QueryOrder, Set, TransactionTrait};
 
 use super::community::publishing::apply_sharing;
+use super::exports::invalidate_export;
 use super::rate_limits::WALK_WRITE_BY_USER;
 use super::scoring::rescore_walks;
 use super::users::lock_user;
-use super::walks::{find_walk, load_walk};
+use super::walks::{TrackInclusion, find_walk, load_walk};
+use crate::domain::field_edits::accept_edits;
 use crate::domain::scoring::is_qualifying;
-use crate::domain::walk::{WalkStatistics, calculate_statistics, normalize_upload};
+use crate::domain::walk::{
+    WalkStatistics, apply_upload, calculate_statistics, is_stale_upload, normalize_upload,
+};
+use crate::entities::field_times::FieldTimes;
+use crate::entities::segment::TimeOffsets;
+use crate::entities::walk::WalkSource;
 use crate::entities::{marker, segment, walk};
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::walk::{PrayerMarker, Walk, WalkSegment, WalkUpload};
 use crate::state::AppState;
 
-const MAX_SHARE_REQUEST_TIMES: usize = 50;
+struct ValidatedTrack {
+    segments: Vec<WalkSegment>,
+    time_zone: Tz,
+    statistics: WalkStatistics,
+}
 
 pub async fn upsert_walk(
     state: &AppState,
     user_id: Uuid,
     local_id: Uuid,
     upload: WalkUpload,
+    track_inclusion: TrackInclusion,
 ) -> ApiResult<Walk> {
-    let upload = normalize_upload(upload)?;
-    let statistics = calculate_statistics(&upload.segments, upload.time_zone, state.now())?;
+    let mut upload = normalize_upload(upload)?;
+    let track = upload
+        .segments
+        .take()
+        .map(|segments| validate_track(segments, upload.time_zone, state.now()))
+        .transpose()?;
     WALK_WRITE_BY_USER.count_request(state, user_id).await?;
 
     let transaction = state.database.begin().await?;
@@ -35,19 +52,22 @@ pub async fn upsert_walk(
     let stored_walk = find_walk(&transaction, user.id, local_id).await?;
     let is_stale = stored_walk
         .as_ref()
-        .is_some_and(|walk| walk.updated_at > upload.updated_at);
+        .is_some_and(|walk| is_stale_upload(walk, &upload));
     let was_shared = stored_walk.as_ref().is_some_and(|walk| walk.shared);
-    let walk = match stored_walk {
-        None => insert_walk(&transaction, user.id, local_id, upload, statistics, now).await?,
-        Some(walk) if !is_stale => update_walk(&transaction, walk, upload, now).await?,
-        // `shared: false` applies despite an older `updated_at`, which a slow clock can cause.
-        Some(walk) if upload.shared == Some(false) => unshare_walk(&transaction, walk).await?,
-        Some(walk) => walk,
+    let walk = match (stored_walk, track) {
+        (Some(walk), _) => update_walk(&transaction, walk, upload, now).await?,
+        (None, Some(track)) => {
+            insert_walk(&transaction, user.id, local_id, upload, track, now).await?
+        }
+        (None, None) => {
+            let message = "segments is required on the first upload";
+            return Err(ApiError::invalid_value("segments", message));
+        }
     };
     if walk.shared != was_shared {
         apply_sharing(&transaction, &user, &walk, now).await?;
     }
-    let response = load_walk(&transaction, user.id, walk.local_id).await?;
+    let response = load_walk(&transaction, user.id, walk.local_id, track_inclusion).await?;
     transaction.commit().await?;
     if is_stale {
         return Err(ApiError::StaleUpdate);
@@ -55,20 +75,45 @@ pub async fn upsert_walk(
     Ok(response)
 }
 
+fn validate_track(
+    segments: Vec<WalkSegment>,
+    time_zone: Option<Tz>,
+    now: DateTime<Utc>,
+) -> ApiResult<ValidatedTrack> {
+    let time_zone = time_zone.ok_or_else(|| {
+        ApiError::invalid_value("time_zone", "time_zone is required with segments")
+    })?;
+    Ok(ValidatedTrack {
+        statistics: calculate_statistics(&segments, time_zone, now)?,
+        segments,
+        time_zone,
+    })
+}
+
 async fn insert_walk(
     transaction: &DatabaseTransaction,
     user_id: Uuid,
     local_id: Uuid,
     upload: WalkUpload,
-    statistics: WalkStatistics,
+    track: ValidatedTrack,
     now: DateTime<Utc>,
 ) -> Result<walk::Model, DbErr> {
+    let statistics = track.statistics;
     let shared = upload.shared.unwrap_or(false);
+    let qualifying = upload.source == WalkSource::Recorded
+        && is_qualifying(statistics.distance_m, statistics.moving_seconds);
+    let mut field_times = FieldTimes::default();
+    accept_edits(
+        &mut field_times,
+        upload.field_updated_at.unwrap_or_default(),
+        now,
+    );
     let walk = walk::ActiveModel {
         id: Set(Uuid::new_v4()),
         user_id: Set(user_id),
         local_id: Set(local_id),
-        time_zone: Set(upload.time_zone.to_string()),
+        source: Set(upload.source),
+        time_zone: Set(track.time_zone.to_string()),
         local_date: Set(statistics.local_date),
         started_at: Set(statistics.started_at),
         ended_at: Set(statistics.ended_at),
@@ -79,60 +124,56 @@ async fn insert_walk(
         note: Set(upload.note),
         shared: Set(shared),
         share_request_times: Set(Vec::from_iter(shared.then_some(upload.updated_at))),
-        qualifying: Set(is_qualifying(
-            statistics.distance_m,
-            statistics.moving_seconds,
-        )),
+        withdrawal_id: Set(upload.withdrawal_id),
+        qualifying: Set(qualifying),
         updated_at: Set(upload.updated_at.min(now)),
+        field_updated_at: Set(field_times),
         ..Default::default()
     }
     .insert(transaction)
     .await?;
-    insert_segments(transaction, walk.id, upload.segments).await?;
+    insert_segments(transaction, walk.id, track.segments).await?;
     insert_markers(transaction, walk.id, upload.markers.unwrap_or_default()).await?;
     rescore_walks(transaction, user_id, walk.local_date).await?;
+    invalidate_export(transaction, user_id, now).await?;
     Ok(walk)
 }
 
 async fn update_walk(
     transaction: &DatabaseTransaction,
-    walk: walk::Model,
+    stored_walk: walk::Model,
     upload: WalkUpload,
     now: DateTime<Utc>,
-) -> Result<walk::Model, DbErr> {
-    if let Some(markers) = upload.markers {
+) -> ApiResult<walk::Model> {
+    let marker_rows = stored_walk
+        .find_related(marker::Entity)
+        .order_by_asc(marker::Column::Index)
+        .all(transaction)
+        .await?;
+    let stored_markers: Vec<_> = marker_rows.into_iter().map(PrayerMarker::from).collect();
+    let (mut walk, mut markers) = (stored_walk.clone(), stored_markers.clone());
+    apply_upload(&mut walk, &mut markers, upload, now)?;
+    if walk == stored_walk && markers == stored_markers {
+        return Ok(walk);
+    }
+
+    if markers != stored_markers {
         marker::Entity::delete_many()
             .filter(marker::Column::WalkId.eq(walk.id))
             .exec(transaction)
             .await?;
         insert_markers(transaction, walk.id, markers).await?;
     }
-    let mut share_request_times = walk.share_request_times.clone();
-    let mut changes = walk.into_active_model();
-    match upload.shared {
-        // A retry is ignored, because another phone may have unshared the walk in between.
-        Some(true) if !share_request_times.contains(&upload.updated_at) => {
-            share_request_times.insert(0, upload.updated_at);
-            share_request_times.truncate(MAX_SHARE_REQUEST_TIMES);
-            changes.shared = Set(true);
-            changes.share_request_times = Set(share_request_times);
-        }
-        Some(false) => changes.shared = Set(false),
-        _ => {}
-    }
-    changes.focus = Set(upload.focus);
-    changes.note = Set(upload.note);
-    changes.updated_at = Set(upload.updated_at.min(now));
-    changes.update(transaction).await
-}
-
-async fn unshare_walk(
-    transaction: &DatabaseTransaction,
-    walk: walk::Model,
-) -> Result<walk::Model, DbErr> {
-    let mut changes = walk.into_active_model();
-    changes.shared = Set(false);
-    changes.update(transaction).await
+    invalidate_export(transaction, walk.user_id, now).await?;
+    let mut changes = stored_walk.into_active_model();
+    changes.focus = Set(walk.focus);
+    changes.note = Set(walk.note);
+    changes.shared = Set(walk.shared);
+    changes.share_request_times = Set(walk.share_request_times);
+    changes.withdrawal_id = Set(walk.withdrawal_id);
+    changes.updated_at = Set(walk.updated_at);
+    changes.field_updated_at = Set(walk.field_updated_at);
+    Ok(changes.update(transaction).await?)
 }
 
 async fn insert_segments(
@@ -148,6 +189,7 @@ async fn insert_segments(
             started_at: Set(segment.started_at),
             ended_at: Set(segment.ended_at),
             polylines: Set(segment.polylines),
+            time_offsets_s: Set(segment.time_offsets_s.map(TimeOffsets)),
         });
     segment::Entity::insert_many(rows)
         .exec_without_returning(transaction)

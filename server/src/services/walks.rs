@@ -9,9 +9,21 @@ use crate::error::{ApiError, ApiResult};
 use crate::schemas::walk::Walk;
 use crate::state::AppState;
 
-pub async fn get_walk(state: &AppState, user_id: Uuid, local_id: Uuid) -> ApiResult<Walk> {
+/// Whether a response has the walk's `segments`.
+#[derive(Clone, Copy, PartialEq)]
+pub enum TrackInclusion {
+    Include,
+    Omit,
+}
+
+pub async fn get_walk(
+    state: &AppState,
+    user_id: Uuid,
+    local_id: Uuid,
+    track_inclusion: TrackInclusion,
+) -> ApiResult<Walk> {
     let snapshot = begin_snapshot(&state.database).await?;
-    load_walk(&snapshot, user_id, local_id).await
+    load_walk(&snapshot, user_id, local_id, track_inclusion).await
 }
 
 /// Returns `None` for a walk that was never uploaded, and fails for one that was deleted.
@@ -36,9 +48,10 @@ pub async fn load_walk(
     transaction: &DatabaseTransaction,
     user_id: Uuid,
     local_id: Uuid,
+    track_inclusion: TrackInclusion,
 ) -> ApiResult<Walk> {
     let walk = find_walk(transaction, user_id, local_id).await?;
-    let mut walks = load_walk_contents(transaction, Vec::from_iter(walk)).await?;
+    let mut walks = load_walk_contents(transaction, Vec::from_iter(walk), track_inclusion).await?;
     walks.pop().ok_or(ApiError::NotFound)
 }
 
@@ -46,10 +59,14 @@ pub async fn load_walk(
 pub async fn load_walk_contents(
     transaction: &DatabaseTransaction,
     walks: Vec<walk::Model>,
+    track_inclusion: TrackInclusion,
 ) -> ApiResult<Vec<Walk>> {
     let segment_query = segment::Entity::find().order_by_asc(segment::Column::Index);
     let marker_query = marker::Entity::find().order_by_asc(marker::Column::Index);
-    let segments = walks.load_many(segment_query, transaction).await?;
+    let segments = match track_inclusion {
+        TrackInclusion::Include => walks.load_many(segment_query, transaction).await?,
+        TrackInclusion::Omit => vec![Vec::new(); walks.len()],
+    };
     let markers = walks.load_many(marker_query, transaction).await?;
     walks
         .into_iter()

@@ -10,7 +10,7 @@ use crate::support::{
 };
 
 async fn start_behind_database_proxy(app: &TestApp) -> (ServerProcess, TcpProxy) {
-    let mut url = app.state.config.database_url.clone();
+    let mut url = app.state.config.database.url.clone();
     let proxy = TcpProxy::start(format!(
         "{}:{}",
         url.host().unwrap(),

@@ -38,7 +38,7 @@ async fn the_log_contains_no_personal_data() {
         log.contains("injected_fault") && log.contains("/auth/login"),
         "{log}"
     );
-    let polyline = &walk.build().segments[0].polylines[0];
+    let polyline = &walk.build().segments.unwrap()[0].polylines[0];
     for text in [
         &user.email,
         &user.token,

@@ -1,13 +1,9 @@
 use axum::http::StatusCode;
-use chrono::{DateTime, TimeDelta, Utc};
+use chrono::TimeDelta;
 use futures_util::future::join_all;
 use turas_server::error::ErrorCode;
 
-use crate::support::{START_TIME, TestApp, WalkBuilder, assert_error};
-
-fn get_time_minutes_ago(minutes: i64) -> DateTime<Utc> {
-    START_TIME - TimeDelta::minutes(minutes)
-}
+use crate::support::{START_TIME, TestApp, WalkBuilder, assert_error, get_time_minutes_ago};
 
 #[tokio::test]
 async fn concurrent_retries_store_one_walk_with_one_bonus() {

@@ -63,11 +63,12 @@ fn build_case_walk(walk: &CaseWalk) -> WalkBuilder {
         .duration(TimeDelta::seconds(walk.moving_seconds))
         .distance_m(walk.distance_m);
     builder.local_id = walk.local_id;
-    let mut segments = builder.clone().build().segments;
+    let mut segments = builder.clone().build().segments.unwrap();
     segments.push(WalkSegment {
         started_at: walk.ended_at,
         ended_at: walk.ended_at,
         polylines: Vec::new(),
+        time_offsets_s: None,
     });
     builder.segments(segments)
 }

@@ -69,7 +69,7 @@ async fn get_walk_returns_the_uploaded_content() {
     let expected = builder.build();
     assert_eq!((walk.focus, walk.note), (expected.focus, expected.note));
     assert_eq!(
-        (walk.segments, Some(walk.markers)),
+        (Some(walk.segments), Some(walk.markers)),
         (expected.segments, expected.markers)
     );
 }

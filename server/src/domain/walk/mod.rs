@@ -1,7 +1,9 @@
 //! Rules for an uploaded walk.
 
+mod edits;
 mod normalization;
 mod statistics;
 
+pub use self::edits::{apply_upload, is_stale_upload};
 pub use self::normalization::normalize_upload;
 pub use self::statistics::{InvalidWalk, WalkStatistics, calculate_statistics};

@@ -3,10 +3,14 @@
 use std::collections::HashSet;
 
 use chrono::SubsecRound;
+use uuid::Uuid;
 
+use crate::domain::field_edits::check_field_times;
 use crate::domain::validation::{InvalidValue, check_timestamp, parse_free_text};
+use crate::entities::walk::WalkSource;
 use crate::schemas::walk::{PrayerMarker, WalkUpload};
 
+const MARKER_FIELD_PREFIX: &str = "markers/";
 const MAX_MARKERS: usize = 200;
 const MAX_FOCUS_LENGTH: usize = 80;
 const MAX_NOTE_LENGTH: usize = 500;
@@ -15,6 +19,17 @@ const MAX_MARKER_TEXT_LENGTH: usize = 200;
 /// Validates every field of `upload` except `segments`, and returns them as they are stored.
 pub fn normalize_upload(upload: WalkUpload) -> Result<WalkUpload, InvalidValue> {
     check_timestamp("updated_at", upload.updated_at)?;
+    if let Some(edit_times) = &upload.field_updated_at {
+        check_field_times(edit_times, is_editable_field)?;
+    }
+    let mut segments = upload.segments.iter().flatten();
+    if upload.source == WalkSource::Manual && segments.any(|segment| !segment.polylines.is_empty())
+    {
+        return Err(InvalidValue::new(
+            "source",
+            "must not be manual when segments have polylines",
+        ));
+    }
     Ok(WalkUpload {
         focus: parse_free_text("focus", upload.focus, MAX_FOCUS_LENGTH)?,
         note: parse_free_text("note", upload.note, MAX_NOTE_LENGTH)?,
@@ -25,14 +40,33 @@ pub fn normalize_upload(upload: WalkUpload) -> Result<WalkUpload, InvalidValue> 
     })
 }
 
-fn normalize_markers(markers: Vec<PrayerMarker>) -> Result<Vec<PrayerMarker>, InvalidValue> {
+/// Returns a marker's key in `field_updated_at`.
+pub fn format_marker_field(marker_id: Uuid) -> String {
+    format!("{MARKER_FIELD_PREFIX}{marker_id}")
+}
+
+fn is_editable_field(field: &str) -> bool {
+    match field.strip_prefix(MARKER_FIELD_PREFIX) {
+        Some(marker_id) => marker_id
+            .parse()
+            .is_ok_and(|id| format_marker_field(id) == field),
+        None => matches!(field, "focus" | "note"),
+    }
+}
+
+pub fn check_marker_count(markers: &[PrayerMarker]) -> Result<(), InvalidValue> {
     let marker_count = markers.len();
     if marker_count > MAX_MARKERS {
         let requirement = format!("must have at most {MAX_MARKERS} items, got {marker_count}");
         return Err(InvalidValue::new("markers", requirement));
     }
+    Ok(())
+}
+
+fn normalize_markers(markers: Vec<PrayerMarker>) -> Result<Vec<PrayerMarker>, InvalidValue> {
+    check_marker_count(&markers)?;
     let ids: HashSet<_> = markers.iter().map(|marker| marker.id).collect();
-    if ids.len() < marker_count {
+    if ids.len() < markers.len() {
         return Err(InvalidValue::new(
             "markers.id",
             "must be unique within the walk",

@@ -2,6 +2,7 @@
 
 use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use chrono_tz::Tz;
+use geo::LineString;
 
 use crate::domain::geometry::{calculate_length_m, decode_polyline};
 use crate::domain::validation::check_timestamp;
@@ -67,7 +68,7 @@ pub fn calculate_statistics(
         .map(|segment| segment.ended_at - segment.started_at)
         .sum();
     let moving_seconds = moving_time.num_seconds();
-    let (distance_m, coordinate_count) = measure_route(segments)?;
+    let (distance_m, coordinate_count) = measure_track(segments)?;
     let max_distance_m = MAX_SPEED_MPS * SPEED_TOLERANCE_FACTOR * moving_time.as_seconds_f64()
         + DISTANCE_TOLERANCE_M;
     // The haversine formula can give NaN for antipodal coordinates.
@@ -114,16 +115,52 @@ fn find_time_range(
 }
 
 /// Returns the distance in meters and the number of coordinates.
-fn measure_route(segments: &[WalkSegment]) -> Result<(f64, usize), InvalidWalk> {
-    let polylines = segments.iter().flat_map(|segment| &segment.polylines);
-    check_count("polylines", polylines.clone().count(), MAX_POLYLINES)?;
-    let lines = polylines
-        .map(|polyline| decode_polyline(polyline))
-        .collect::<Result<Vec<_>, _>>()
-        .map_err(|error| InvalidWalk::Malformed(error.to_string()))?;
+fn measure_track(segments: &[WalkSegment]) -> Result<(f64, usize), InvalidWalk> {
+    let polyline_count = segments.iter().map(|segment| segment.polylines.len()).sum();
+    check_count("polylines", polyline_count, MAX_POLYLINES)?;
+    let mut lines = Vec::new();
+    for segment in segments {
+        let segment_lines = segment
+            .polylines
+            .iter()
+            .map(|polyline| decode_polyline(polyline))
+            .collect::<Result<Vec<_>, _>>()
+            .map_err(|error| InvalidWalk::Malformed(error.to_string()))?;
+        check_time_offsets(segment, &segment_lines)?;
+        lines.extend(segment_lines);
+    }
     let coordinate_count = lines.iter().map(|line| line.0.len()).sum();
     check_count("coordinates", coordinate_count, MAX_COORDINATES)?;
     Ok((lines.iter().map(calculate_length_m).sum(), coordinate_count))
+}
+
+fn check_time_offsets(segment: &WalkSegment, lines: &[LineString]) -> Result<(), InvalidWalk> {
+    let Some(offsets) = &segment.time_offsets_s else {
+        return Ok(());
+    };
+    if !offsets
+        .iter()
+        .map(Vec::len)
+        .eq(lines.iter().map(|line| line.0.len()))
+    {
+        return Err(InvalidWalk::Malformed(
+            "time_offsets_s must have one array for each polyline and one value for each point"
+                .into(),
+        ));
+    }
+    let duration_s = (segment.ended_at - segment.started_at)
+        .as_seconds_f64()
+        .ceil() as i32;
+    let bounded_offsets = [&0]
+        .into_iter()
+        .chain(offsets.iter().flatten())
+        .chain([&duration_s]);
+    if !bounded_offsets.is_sorted() {
+        return Err(InvalidWalk::Malformed(format!(
+            "time_offsets_s must ascend between 0 and the segment's duration of {duration_s} s"
+        )));
+    }
+    Ok(())
 }
 
 fn check_count(unit: &str, count: usize, max_count: usize) -> Result<(), InvalidWalk> {

@@ -6,7 +6,6 @@ use uuid::Uuid;
 use crate::clients::database::begin_snapshot;
 use crate::domain::community::calendar::{PUBLIC_DAYS, get_window_start};
 use crate::entities::community::{route, route_shape};
-use crate::entities::user::RouteVisibility;
 use crate::entities::walk;
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::community::{PublicRoute, PublicRouteStatus};
@@ -39,7 +38,7 @@ pub async fn get_public_route(
         None => None,
     };
 
-    let status = if user.route_visibility == RouteVisibility::Private {
+    let status = if !user.is_public() {
         PublicRouteStatus::Private
     } else if !walk.shared {
         PublicRouteStatus::NotShared

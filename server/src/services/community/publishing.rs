@@ -14,7 +14,6 @@ use super::shapes::{INSERT_BATCH_SIZE, build_shape_rows};
 use super::towns::announce_newly_covered_towns;
 use crate::domain::community::calendar::{PUBLIC_DAYS, get_window_start};
 use crate::entities::community::{route, route_shape};
-use crate::entities::user::RouteVisibility;
 use crate::entities::{user, walk};
 use crate::error::ApiResult;
 
@@ -26,7 +25,7 @@ pub async fn apply_sharing(
     walk: &walk::Model,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    if !is_public(user) || walk.local_date < get_window_start(now, PUBLIC_DAYS) {
+    if !user.is_public() || walk.local_date < get_window_start(now, PUBLIC_DAYS) {
         return Ok(());
     }
     if !walk.shared {
@@ -55,12 +54,12 @@ pub async fn apply_privacy_settings(
     user: &user::Model,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    if is_public(previous_user) == is_public(user) && previous_user.trim_ends == user.trim_ends {
+    if previous_user.is_public() == user.is_public() && previous_user.trim_ends == user.trim_ends {
         return Ok(());
     }
     // Built before the deletion, which takes the community lock.
     let mut shapes = HashMap::new();
-    if is_public(user) {
+    if user.is_public() {
         let walks = walk::Entity::find()
             .filter(walk::Column::UserId.eq(user.id))
             .filter(walk::Column::Shared.eq(true))
@@ -87,10 +86,6 @@ pub async fn delete_expired_shapes(
         .exec(database)
         .await?;
     Ok(())
-}
-
-fn is_public(user: &user::Model) -> bool {
-    user.route_visibility != RouteVisibility::Private
 }
 
 /// Inserts the shapes of the routes that are not moderated. Returns the newly covered towns.

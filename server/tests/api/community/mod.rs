@@ -9,5 +9,5 @@ mod privacy;
 mod public_route;
 mod recomputation;
 mod socket;
-mod support;
+pub mod support;
 mod towns;

@@ -95,6 +95,7 @@ async fn position_of_a_long_pause_is_hidden() {
         started_at: START_TIME - TimeDelta::minutes(minutes_ago),
         ended_at: START_TIME - TimeDelta::minutes(minutes_ago - 15),
         polylines: vec![encode_points(create_line(HOME, offsets_m))],
+        time_offsets_s: None,
     };
     let segments = vec![
         create_segment(60, &[(0, 0), (0, 1000)]),

@@ -15,6 +15,7 @@ use std::time::Duration;
 
 use axum::http::StatusCode;
 use axum_test::TestResponse;
+use chrono::{DateTime, TimeDelta, Utc};
 use tokio::net::TcpListener;
 use turas_server::error::{ErrorBody, ErrorCode};
 
@@ -30,6 +31,10 @@ pub use self::walk_builder::WalkBuilder;
 /// Only a failing test reaches this timeout, so it is long enough for a loaded machine.
 const WAIT_TIMEOUT: Duration = Duration::from_mins(1);
 const POLL_INTERVAL: Duration = Duration::from_millis(25);
+
+pub fn get_time_minutes_ago(minutes: i64) -> DateTime<Utc> {
+    START_TIME - TimeDelta::minutes(minutes)
+}
 
 /// Polls `condition` until it holds.
 pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> bool) {

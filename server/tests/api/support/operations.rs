@@ -77,17 +77,22 @@ fn create_valid_input(document: &Value, operation: &Value) -> Value {
 }
 
 fn create_valid_value(name: &str) -> Value {
-    let walk = json!(WalkBuilder::new().shared(true).markers(&["School"]).build());
+    let builder = WalkBuilder::new().time_offsets_s(vec![vec![0, 1_200]]);
+    let walk = json!(builder.shared(true).markers(&["School"]).build());
     match name {
-        "accepted_terms" | "community_enabled" | "trim_ends" => json!(true),
+        "accepted_terms" | "community_enabled" | "include_track" | "trim_ends" => json!(true),
         "base_privacy_version" => json!(0),
         "bbox" => json!("-9.1,53.2,-9.0,53.3"),
         "code" | "cursor" => json!("123456"),
         "current_password" | "new_password" | "password" => json!(PASSWORD),
         "days" => json!(90),
-        "device_token" | "local_id" | "route_id" | "token" | "walker_handle" => json!(Uuid::max()),
+        "device_token" | "local_id" | "route_id" | "token" | "walker_handle" | "withdrawal_id" => {
+            json!(Uuid::max())
+        }
         "display_name" => json!("Lagan Pilgrim"),
         "email" => json!("walker@example.com"),
+        "field_updated_at" => json!({ "note": walk["updated_at"] }),
+        "known_withdrawal_ids" => json!([Uuid::max()]),
         "period" => json!("week"),
         "platform" => json!("android"),
         "reason" => json!("other"),

@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use axum::http::Method;
 use axum_test::{TestRequest, TestResponse, TestServer};
+use chrono::DateTime;
 use serde_json::{Value, json};
 use turas_server::schemas::account::{AuthResponse, DataExport, Profile};
 use turas_server::schemas::walk::{Walk, WalkChanges};
@@ -91,6 +92,23 @@ impl TestUser {
     /// Like `put_walk`, but requires success.
     pub async fn upload_walk(&self, walk: WalkBuilder) -> Walk {
         let response = self.put_walk(walk).await;
+        response.assert_status_ok();
+        response.json()
+    }
+
+    /// Sends `edit` without a track. `updated_at` defaults to the Unix epoch.
+    pub async fn put_edit(&self, local_id: Uuid, mut edit: Value) -> TestResponse {
+        if edit["updated_at"].is_null() {
+            edit["updated_at"] = json!(DateTime::UNIX_EPOCH);
+        }
+        self.put(&format!("/walks/{local_id}?include_track=false"))
+            .json(&edit)
+            .await
+    }
+
+    /// Like `put_edit`, but requires success.
+    pub async fn edit_walk(&self, local_id: Uuid, edit: Value) -> Walk {
+        let response = self.put_edit(local_id, edit).await;
         response.assert_status_ok();
         response.json()
     }

@@ -2,6 +2,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use chrono_tz::Tz;
 use geo::{Coord, Destination, Point};
 use turas_server::domain::geometry::{EARTH, encode_polyline};
+use turas_server::entities::walk::WalkSource;
 use turas_server::schemas::walk::{PrayerMarker, WalkSegment, WalkUpload};
 use uuid::Uuid;
 
@@ -16,6 +17,7 @@ const GALWAY: Coord = Coord { x: -9.05, y: 53.27 };
 pub struct WalkBuilder {
     pub local_id: Uuid,
     upload: WalkUpload,
+    segments: Vec<WalkSegment>,
 }
 
 impl WalkBuilder {
@@ -23,29 +25,27 @@ impl WalkBuilder {
         let started_at = START_TIME - TimeDelta::hours(6);
         let ended_at = started_at + TimeDelta::minutes(20);
         let upload = WalkUpload {
-            time_zone: Tz::Europe__Dublin,
-            focus: None,
-            note: None,
-            shared: None,
-            markers: None,
+            time_zone: Some(Tz::Europe__Dublin),
             updated_at: ended_at,
-            segments: vec![WalkSegment {
-                started_at,
-                ended_at,
-                polylines: Vec::new(),
-            }],
+            ..WalkUpload::default()
         };
         Self {
             local_id: Uuid::new_v4(),
             upload,
+            segments: vec![WalkSegment {
+                started_at,
+                ended_at,
+                polylines: Vec::new(),
+                time_offsets_s: None,
+            }],
         }
         .distance_m(2_400)
     }
 
     /// Moves all segments in time. `updated_at` is unchanged.
     pub fn started_at(mut self, started_at: DateTime<Utc>) -> Self {
-        let offset = started_at - self.upload.segments[0].started_at;
-        for segment in &mut self.upload.segments {
+        let offset = started_at - self.segments[0].started_at;
+        for segment in &mut self.segments {
             segment.started_at += offset;
             segment.ended_at += offset;
         }
@@ -54,7 +54,7 @@ impl WalkBuilder {
 
     /// Sets the duration of the first segment.
     pub fn duration(mut self, duration: TimeDelta) -> Self {
-        let segment = &mut self.upload.segments[0];
+        let segment = &mut self.segments[0];
         segment.ended_at = segment.started_at + duration;
         self
     }
@@ -72,17 +72,28 @@ impl WalkBuilder {
     }
 
     pub fn polylines(mut self, polylines: Vec<String>) -> Self {
-        self.upload.segments[0].polylines = polylines;
+        self.segments[0].polylines = polylines;
+        self
+    }
+
+    /// Sets the point times of the first segment.
+    pub fn time_offsets_s(mut self, offsets: Vec<Vec<i32>>) -> Self {
+        self.segments[0].time_offsets_s = Some(offsets);
+        self
+    }
+
+    pub fn source(mut self, source: WalkSource) -> Self {
+        self.upload.source = source;
         self
     }
 
     pub fn segments(mut self, segments: Vec<WalkSegment>) -> Self {
-        self.upload.segments = segments;
+        self.segments = segments;
         self
     }
 
     pub fn time_zone(mut self, time_zone: Tz) -> Self {
-        self.upload.time_zone = time_zone;
+        self.upload.time_zone = Some(time_zone);
         self
     }
 
@@ -107,7 +118,7 @@ impl WalkBuilder {
             id: Uuid::new_v4(),
             lat: GALWAY.y,
             lng: GALWAY.x,
-            created_at: self.upload.segments[0].started_at,
+            created_at: self.segments[0].started_at,
             text: Some(text.into()),
             answered: false,
         });
@@ -121,6 +132,9 @@ impl WalkBuilder {
     }
 
     pub fn build(self) -> WalkUpload {
-        self.upload
+        WalkUpload {
+            segments: Some(self.segments),
+            ..self.upload
+        }
     }
 }
