@@ -1,7 +1,7 @@
 import { decodeTrack } from '../../src/domain/track';
 import {
   MAX_POLYLINE_COUNT,
-  MAX_ROUTE_POINT_COUNT,
+  MAX_TRACK_POINT_COUNT,
 } from '../../src/domain/walkLimits';
 import { WalkTrack } from '../../src/recording/WalkTrack';
 import { MAX_MAP_LINES } from '../../src/services/map';
@@ -23,10 +23,10 @@ function createTrack({ legCount, stride = 1 }) {
 }
 
 test('stays within the point limit', () => {
-  const track = createTrack({ legCount: MAX_ROUTE_POINT_COUNT + 10 });
+  const track = createTrack({ legCount: MAX_TRACK_POINT_COUNT + 10 });
 
   expect(decodeTrack(track.encodeTrack()).flat().length).toBeLessThanOrEqual(
-    MAX_ROUTE_POINT_COUNT,
+    MAX_TRACK_POINT_COUNT,
   );
 });
 
@@ -39,23 +39,23 @@ test('stays within the polyline limit', () => {
 test('stays within the map line limit', () => {
   const track = createTrack({ legCount: MAX_MAP_LINES + 10, stride: 2 });
 
-  expect(track.getTrackLines()).toHaveLength(MAX_MAP_LINES);
+  expect(track.getProgress().lines).toHaveLength(MAX_MAP_LINES);
 });
 
 test('starts each map line at the end of the previous one', () => {
   const [firstLine, secondLine] = createTrack({
     legCount: 200,
-  }).getTrackLines();
+  }).getProgress().lines;
 
   expect(secondLine.coordinates[0]).toEqual(firstLine.coordinates.at(-1));
 });
 
 test('replaces only the last map line for a new leg', () => {
   const track = createTrack({ legCount: 200 });
-  const previousLines = track.getTrackLines();
+  const previousLines = track.getProgress().lines;
 
   track.addLeg({ start: createCoordinate(200), end: createCoordinate(201) });
 
-  expect(track.getTrackLines()[0]).toBe(previousLines[0]);
-  expect(track.getTrackLines()[1]).not.toBe(previousLines[1]);
+  expect(track.getProgress().lines[0]).toBe(previousLines[0]);
+  expect(track.getProgress().lines[1]).not.toBe(previousLines[1]);
 });

@@ -100,6 +100,15 @@ test('shows Route unavailable and battery advice after one fix and 20 silent min
   expect(screen.getByText('Open battery settings')).toBeOnTheScreen();
 });
 
+test('says that a ride was left out', async () => {
+  const { services } = await renderActiveWalk();
+  await replayFixes(services, { durationSeconds: 60, speedMps: 15 });
+
+  await finishWalk();
+
+  expect(screen.getByText('A stretch was left out')).toBeOnTheScreen();
+});
+
 test('says why a walk ended when the app opens the next day', async () => {
   const { services } = await renderActiveWalk();
   await replayFixes(services, { durationSeconds: 200 });

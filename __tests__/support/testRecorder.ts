@@ -112,6 +112,12 @@ export async function startTestWalk(overrides = {}) {
   return context;
 }
 
+export async function recordMotions(...motions) {
+  const { simulateMotion, finishWalk } = await startTestWalk();
+  motions.forEach(simulateMotion);
+  return finishWalk();
+}
+
 /** Simulates a process kill: only the storage and the clock carry over. */
 export async function relaunchRecorder({ storage, clock }, overrides = {}) {
   await flushPromises();

@@ -14,4 +14,7 @@ export const storedSegmentSchema = z.object({
   startedAtMs: z.number(),
   endedAtMs: z.number(),
   polylines: z.array(z.string()),
+  timeOffsetsS: z.array(z.array(z.number())).optional(),
+  accuraciesM: z.array(z.array(z.number())).optional(),
+  speedsMps: z.array(z.array(z.number().nullable())).optional(),
 }) satisfies z.ZodType<TrackSegment>;

@@ -66,7 +66,8 @@ export class WalkRecording {
     );
     this.wasRestored = origin === 'restored';
     this.filter = this.wasRestored ? null : new GpsFilter();
-    this.position = this.track.getLastPoint();
+    this.position =
+      this.track.getProgress().lines.at(-1)?.coordinates.at(-1) ?? null;
     this.lastFixAtMs = endMs;
     this.chunkIndex = lastChunk ? lastChunk.index + 1 : 0;
     this.chunkStartedAtMs = endMs;
@@ -116,6 +117,9 @@ export class WalkRecording {
         .addFix({ ...fix, timeOffsetMs })
         .forEach(leg => this.track.addLeg(leg));
       this.position = this.filter.getPosition() ?? this.position;
+      if (this.filter.hasOmittedDistance() && !this.header.hasOmittedDistance) {
+        this.updateHeader({ hasOmittedDistance: true });
+      }
     }
   }
 
@@ -171,6 +175,9 @@ export class WalkRecording {
   }
 
   getProgress(): WalkProgress {
+    const { distanceM, lines } = this.track.getProgress(
+      this.filter?.getProvisionalLegs(),
+    );
     return {
       status: this.isActive() ? 'active' : 'paused',
       startedAtMs: this.header.startedAtMs,
@@ -179,8 +186,8 @@ export class WalkRecording {
         : this.track.getEndMs() + this.clock.getOffsetMs(),
       focus: this.header.focus,
       markers: this.header.markers,
-      distanceM: this.track.getDistanceM(),
-      trackLines: this.track.getTrackLines(),
+      distanceM: Math.floor(distanceM),
+      trackLines: lines,
       position: this.position,
       wasRestored: this.wasRestored,
     };

@@ -1,15 +1,12 @@
-import { calculateDistanceM, isSameCoordinate } from '../domain/geometry';
-import { roundCoordinate } from '../domain/polyline';
+import { isSameCoordinate } from '../domain/geometry';
 import {
   MAX_POLYLINE_COUNT,
-  MAX_ROUTE_POINT_COUNT,
+  MAX_TRACK_POINT_COUNT,
   MAX_SEGMENT_COUNT,
   MAX_WALK_SPEED_MPS,
 } from '../domain/walkLimits';
-import type { MapLine } from '../services/map';
 import type { Coordinate } from '../types/geo';
 import type { TrackSegment } from '../types/walk';
-import { TrackLines } from './TrackLines';
 import {
   decodeSegment,
   encodeSegment,
@@ -17,6 +14,11 @@ import {
   type TrackLeg,
   type TrackPath,
 } from './trackPoints';
+import {
+  EMPTY_TRACK_PROGRESS,
+  extendProgress,
+  type TrackProgress,
+} from './trackProgress';
 
 /** Extends the last of `paths` when `path` starts at its end. */
 function appendPath(paths: TrackPath[], path: TrackPath): void {
@@ -46,9 +48,8 @@ function joinChunks(chunks: readonly TrackSegment[][]): DecodedSegment[] {
 export class WalkTrack {
   private readonly closedChunks: TrackSegment[][];
   private openChunk: DecodedSegment[];
-  private readonly trackLines = new TrackLines();
+  private progress = EMPTY_TRACK_PROGRESS;
   private lastPoint: Coordinate | null = null;
-  private distanceM = 0;
   private earlierSegmentsMs = 0;
   private segmentCount: number;
   private polylineCount = 0;
@@ -75,16 +76,9 @@ export class WalkTrack {
     return this.openChunk[this.openChunk.length - 1];
   }
 
-  getDistanceM(): number {
-    return Math.floor(this.distanceM);
-  }
-
-  getTrackLines(): readonly MapLine[] {
-    return this.trackLines.getLines();
-  }
-
-  getLastPoint(): Coordinate | null {
-    return this.lastPoint;
+  /** Includes `provisionalLegs` in the result without adding them to the track. */
+  getProgress(provisionalLegs: readonly TrackLeg[] = []): TrackProgress {
+    return provisionalLegs.reduce(extendProgress, this.progress);
   }
 
   getLastSegmentStartMs(): number {
@@ -97,7 +91,8 @@ export class WalkTrack {
 
   /** Returns the earliest end at which the walk averages no more than `MAX_WALK_SPEED_MPS`. */
   getMinEndMs(): number {
-    const minMovingMs = (1000 * this.getDistanceM()) / MAX_WALK_SPEED_MPS;
+    const minMovingMs =
+      (1000 * Math.floor(this.progress.distanceM)) / MAX_WALK_SPEED_MPS;
     const missingMs = Math.ceil(minMovingMs) - this.earlierSegmentsMs;
     return this.lastSegment.startedAtMs + Math.max(0, missingMs);
   }
@@ -156,7 +151,7 @@ export class WalkTrack {
   private hasCapacity(legCount = 1): boolean {
     return (
       this.polylineCount + legCount <= MAX_POLYLINE_COUNT &&
-      this.pointCount + 2 * legCount <= MAX_ROUTE_POINT_COUNT
+      this.pointCount + 2 * legCount <= MAX_TRACK_POINT_COUNT
     );
   }
 
@@ -166,8 +161,7 @@ export class WalkTrack {
       this.pointCount++;
     }
     this.pointCount++;
-    this.lastPoint = roundCoordinate(end);
-    this.distanceM += calculateDistanceM(start, end);
-    this.trackLines.addLeg(roundCoordinate(start), this.lastPoint);
+    this.lastPoint = end;
+    this.progress = extendProgress(this.progress, { start, end });
   }
 }

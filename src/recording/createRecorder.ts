@@ -50,10 +50,17 @@ export function createRecorder({
     if (!recording) {
       return IDLE_STATE;
     }
-    const { finishReason, hadLocationGap } = recording.getHeader();
+    const { finishReason, hadLocationGap, hasOmittedDistance } =
+      recording.getHeader();
     if (finishReason) {
       const walk = recording.getFinishedWalk();
-      return { status: 'finished', walk, finishReason, hadLocationGap };
+      return {
+        status: 'finished',
+        walk,
+        finishReason,
+        hadLocationGap,
+        hasOmittedDistance,
+      };
     }
     return {
       ...recording.getProgress(),

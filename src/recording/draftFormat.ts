@@ -20,6 +20,7 @@ export const draftHeaderSchema = z.object({
   note: z.string().nullable(),
   markers: z.array(storedMarkerSchema),
   hadLocationGap: z.boolean(),
+  hasOmittedDistance: z.boolean().default(false),
   finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
 });
 
@@ -29,9 +30,6 @@ const POLYLINE_PATTERN = /^(?:(?:[_-~]{0,5}[?-^]){2})+$/;
 const chunkSegmentSchema = storedSegmentSchema
   .extend({
     polylines: z.array(z.string().regex(POLYLINE_PATTERN)),
-    timeOffsetsS: z.number().array().array().optional(),
-    accuraciesM: z.number().array().array().optional(),
-    speedsMps: z.number().nullable().array().array().optional(),
   })
   .refine(
     ({ polylines, timeOffsetsS, accuraciesM, speedsMps }) =>
@@ -78,6 +76,7 @@ export function createDraftHeader(
     note: null,
     markers: [],
     hadLocationGap: false,
+    hasOmittedDistance: false,
     finishReason: null,
   };
 }

@@ -38,6 +38,8 @@ export interface FinishedState {
   finishReason: FinishReason;
   /** True when fixes stopped for minutes, which suggests a battery restriction. */
   hadLocationGap: boolean;
+  /** True when a ride or a jump was left out of the track. */
+  hasOmittedDistance: boolean;
 }
 
 export type RecorderState = IdleState | RecordingState | FinishedState;

@@ -25,6 +25,14 @@ export function SummaryNotices({
           message={t(`walk.summary.${state.finishReason}`)}
         />
       )}
+      {state.hasOmittedDistance && (
+        <Banner
+          icon="map-marker-distance"
+          tone="primary"
+          title={t('walk.summary.omitted.title')}
+          message={t('walk.summary.omitted.message')}
+        />
+      )}
       {state.hadLocationGap && (
         <Banner
           icon="battery-alert-variant-outline"

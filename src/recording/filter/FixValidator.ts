@@ -1,5 +1,9 @@
 import { calculateDistanceM } from '../../domain/geometry';
-import { calculateExcessDistanceM, type TimedFix } from './timedPoint';
+import {
+  calculateElapsedSeconds,
+  calculateExcessDistanceM,
+  type TimedFix,
+} from './timedPoint';
 
 const MAX_ACCURACY_M = 50;
 /** Added to the two fixes' accuracies, which phones often understate. */
@@ -10,11 +14,14 @@ const JUMP_FIX_COUNT = 3;
 const MAX_FIX_DELAY_MS = 30_000;
 /** The first fix counts only if a second one confirms it within this time. */
 const FIRST_FIX_TIMEOUT_MS = 3 * 60_000;
+const MAX_GAP_LENGTH_M = 500;
+const MIN_GAP_SECONDS = 30;
+const MAX_GAP_SPEED_MPS = 2.5;
 
 /**
  * - `first`: the track starts here; an earlier `first` fix was not confirmed.
  * - `continuous`: it can be reached on foot from the previous valid fix.
- * - `jump`: it cannot, and neither could the fixes just before it.
+ * - `jump`: neither it nor the fixes just before it can, or it ends an unwalked gap.
  */
 export type FixClass = 'rejected' | 'first' | 'continuous' | 'jump';
 
@@ -26,6 +33,16 @@ function isUsableFix(fix: TimedFix): boolean {
     Math.abs(fix.latitude) <= 90 &&
     Math.abs(fix.longitude) <= 180 &&
     Number.isFinite(fix.timeMs)
+  );
+}
+
+/** Returns whether a signal gap is too long or too fast to count as a straight line on foot. */
+function isUnwalkedGap(start: TimedFix, end: TimedFix): boolean {
+  const lengthM = calculateDistanceM(start, end);
+  const seconds = calculateElapsedSeconds(start, end);
+  return (
+    lengthM > MAX_GAP_LENGTH_M ||
+    (seconds > MIN_GAP_SECONDS && lengthM > MAX_GAP_SPEED_MPS * seconds)
   );
 }
 
@@ -73,11 +90,12 @@ export class FixValidator {
     ) {
       return 'first';
     }
-    if (!this.isOutlier(fix, previousFix)) {
-      return 'continuous';
-    }
-    if (this.outliers.length + 1 < JUMP_FIX_COUNT) {
+    const isOutlier = this.isOutlier(fix, previousFix);
+    if (isOutlier && this.outliers.length + 1 < JUMP_FIX_COUNT) {
       return 'rejected';
+    }
+    if (!isOutlier && !isUnwalkedGap(previousFix, fix)) {
+      return 'continuous';
     }
     return this.isConfirmed ? 'jump' : 'first';
   }

@@ -5,7 +5,7 @@ import { FixValidator } from './FixValidator';
 import { LegBuilder } from './LegBuilder';
 import { PositionSmoother } from './PositionSmoother';
 import { RideGuard } from './RideGuard';
-import { calculateElapsedSeconds, type TimedFix } from './timedPoint';
+import type { TimedFix } from './timedPoint';
 import { VehicleDetector } from './VehicleDetector';
 
 /** The stages that restart after a jump. */
@@ -28,7 +28,7 @@ export class GpsFilter {
   }
 
   /** Returns the legs that `fix` completes or confirms. */
-  addFix(fix: TimedFix): TrackLeg[] {
+  addFix(fix: TimedFix): readonly TrackLeg[] {
     const fixClass = this.validator.classifyFix(fix);
     if (fixClass === 'rejected') {
       return [];
@@ -41,12 +41,10 @@ export class GpsFilter {
 
     const { smoother, vehicleDetector } = this.motion;
     const previousFix = smoother.getLatestFix();
-    const elapsedSeconds = calculateElapsedSeconds(previousFix, fix);
     if (fixClass === 'jump') {
       const finalLegs = this.getPendingLegs();
       this.restartMotion(fix);
-      // The jump may be backwards in GPS time.
-      this.recordRide(fix, Math.max(0, elapsedSeconds));
+      this.recordRide(previousFix, fix);
       return finalLegs;
     }
 
@@ -57,15 +55,25 @@ export class GpsFilter {
     );
     const isRideGap = this.rideGuard.isRideGap(previousFix, fix);
     if (isVehicle || isRideGap) {
-      this.recordRide(fix, elapsedSeconds);
+      this.recordRide(previousFix, fix);
     }
     return this.rideGuard.isInCooldown(fix.timeMs)
       ? []
       : this.extendPolyline(smoother);
   }
 
+  /** Returns whether a ride or jump left out enough distance for the walker to notice. */
+  hasOmittedDistance(): boolean {
+    return this.rideGuard.hasOmittedDistance();
+  }
+
+  /** Returns the unconfirmed legs that count unless a ride follows, for display. */
+  getProvisionalLegs(): readonly TrackLeg[] {
+    return this.rideGuard.getProvisionalLegs();
+  }
+
   /** Returns the legs that complete the track if the segment ends now. */
-  getPendingLegs(): TrackLeg[] {
+  getPendingLegs(): readonly TrackLeg[] {
     const withheldLegs = this.rideGuard.getFinalLegs();
     const isWalking =
       !this.rideGuard.isRideSuspected() || withheldLegs.length > 0;
@@ -85,15 +93,19 @@ export class GpsFilter {
     };
   }
 
-  private recordRide(fix: TimedFix, durationSeconds: number): void {
-    this.rideGuard.recordRide(fix.timeMs, durationSeconds);
+  private recordRide(start: TimedFix, end: TimedFix): void {
+    this.rideGuard.recordRide(start, end);
     this.legBuilder = null;
   }
 
   private extendPolyline(smoother: PositionSmoother): TrackLeg[] {
     const position = smoother.getPosition();
     this.legBuilder ??= new LegBuilder(position);
-    const leg = this.legBuilder.addPosition(position, smoother.getNoiseM());
+    const leg = this.legBuilder.addFix(
+      smoother.getLatestFix(),
+      position,
+      smoother.getNoiseM(),
+    );
     return leg ? this.rideGuard.submitLeg(leg) : [];
   }
 }

@@ -1,16 +1,14 @@
 import { calculateDistanceM } from '../../domain/geometry';
 import { roundCoordinate } from '../../domain/polyline';
 import type { TrackLeg, TrackPoint } from '../trackPoints';
+import { ShiftGuard } from './ShiftGuard';
 import {
   calculateElapsedSeconds,
   calculateExcessDistanceM,
+  hasMoved,
   type TimedFix,
 } from './timedPoint';
 
-const MIN_LEG_LENGTH_M = 4;
-/** Movement slower than this is treated as drift, until it exceeds `MAX_DRIFT_M`. */
-const MAX_DRIFT_SPEED_MPS = 0.3;
-const MAX_DRIFT_M = 25;
 const MIN_FINAL_LEG_LENGTH_M = 0.5;
 
 export interface TimedLeg extends TrackLeg {
@@ -28,21 +26,23 @@ function createTrackPoint(fix: TimedFix): TrackPoint {
   };
 }
 
-/** Accepts the points of one polyline, ignoring movement that noise or drift explains. */
+/** Accepts the points of one polyline, ignoring movement that noise, drift or a shift explains. */
 export class LegBuilder {
+  private readonly shiftGuard: ShiftGuard;
   private hasLeg = false;
 
-  constructor(private lastPoint: TimedFix) {}
+  constructor(private lastPoint: TimedFix) {
+    this.shiftGuard = new ShiftGuard(lastPoint);
+  }
 
-  addPosition(position: TimedFix, noiseM: number): TimedLeg | null {
-    const driftM = Math.min(
-      MAX_DRIFT_SPEED_MPS * calculateElapsedSeconds(this.lastPoint, position),
-      MAX_DRIFT_M,
-    );
-    const leg = this.createLeg(
-      position,
-      Math.max(MIN_LEG_LENGTH_M, noiseM, driftM),
-    );
+  /** @param position The smoothed position after `fix`. */
+  addFix(fix: TimedFix, position: TimedFix, noiseM: number): TimedLeg | null {
+    const { shiftGuard, lastPoint } = this;
+    shiftGuard.addFix(fix, lastPoint);
+    const isMovement =
+      shiftGuard.confirmPosition(position, lastPoint, noiseM) &&
+      hasMoved(lastPoint, position, noiseM);
+    const leg = isMovement ? this.createLeg(position) : null;
     if (leg) {
       this.lastPoint = position;
       this.hasLeg = true;
@@ -50,19 +50,18 @@ export class LegBuilder {
     return leg;
   }
 
-  /** Returns the leg that would end the polyline at `position`, without accepting it. */
-  getFinalLeg(position: TimedFix): TimedLeg | null {
-    return this.hasLeg
-      ? this.createLeg(position, MIN_FINAL_LEG_LENGTH_M)
+  /** Returns the leg that would end the polyline at `fix`, without accepting it. */
+  getFinalLeg(fix: TimedFix): TimedLeg | null {
+    return this.hasLeg &&
+      calculateDistanceM(this.lastPoint, fix) >= MIN_FINAL_LEG_LENGTH_M
+      ? this.createLeg(fix)
       : null;
   }
 
-  private createLeg(end: TimedFix, minLengthM: number): TimedLeg | null {
+  /** Returns null above the speed limit. */
+  private createLeg(end: TimedFix): TimedLeg | null {
     const start = this.lastPoint;
-    if (
-      calculateDistanceM(start, end) < minLengthM ||
-      calculateExcessDistanceM(start, end) > 0
-    ) {
+    if (calculateExcessDistanceM(start, end) > 0) {
       return null;
     }
     return {

@@ -13,10 +13,15 @@ const MIN_FINAL_EVIDENCE_SECONDS = 30;
 /** After a ride, faster movement is more likely the same vehicle than a run. */
 const MAX_UNAMBIGUOUS_SPEED_MPS = 2;
 const MIN_GAP_SECONDS = 20;
+/** Before a ride, faster movement is more likely the vehicle setting off than a run. */
+const MIN_DEPARTURE_SPEED_MPS = 2.5;
+const MAX_DEPARTURE_SECONDS = 60;
+/** A shorter ride or jump is within the error of a weak signal, and is not reported. */
+const MIN_OMITTED_DISTANCE_M = 150;
 
-function hasAmbiguousSpeed({ start, end, durationSeconds }: TimedLeg): boolean {
+function exceedsSpeed(leg: TimedLeg, speedMps: number): boolean {
   return (
-    calculateDistanceM(start, end) > MAX_UNAMBIGUOUS_SPEED_MPS * durationSeconds
+    calculateDistanceM(leg.start, leg.end) > speedMps * leg.durationSeconds
   );
 }
 
@@ -27,14 +32,27 @@ function calculateEvidenceSeconds(legs: readonly TimedLeg[]): number {
   );
 }
 
+/** Returns the index from which `legs` may be the start of a ride, or their length. */
+function findDepartureIndex(legs: readonly TimedLeg[]): number {
+  const departureIndex = legs.findIndex(
+    (leg, index) =>
+      exceedsSpeed(leg, MIN_DEPARTURE_SPEED_MPS) &&
+      calculateEvidenceSeconds(legs.slice(index)) < MAX_DEPARTURE_SECONDS,
+  );
+  return departureIndex === -1 ? legs.length : departureIndex;
+}
+
 /**
- * Withholds legs after a ride until walking is confirmed. A bus in traffic
- * moves at walking pace too, but not for long before it speeds up again.
+ * Withholds legs after a ride until walking is confirmed, and fast legs until
+ * no ride has followed them. A bus in traffic moves at walking pace too, but
+ * not for long before it speeds up again.
  */
 export class RideGuard {
   private rideSeconds = 0;
+  private rideStart: TimedPoint | null = null;
+  private maxRideDistanceM = 0;
   private cooldownEndMs = -Infinity;
-  private withheldLegs: TimedLeg[] = [];
+  private withheldLegs: readonly TimedLeg[] = [];
 
   /** True from a ride until walking is confirmed. */
   isRideSuspected(): boolean {
@@ -55,34 +73,57 @@ export class RideGuard {
     );
   }
 
-  /** Returns the withheld legs that count if the segment ends now: the latest at walking pace. */
-  getFinalLegs(): TimedLeg[] {
-    const legs = this.withheldLegs.slice(
-      this.withheldLegs.map(hasAmbiguousSpeed).lastIndexOf(true) + 1,
-    );
+  hasOmittedDistance(): boolean {
+    return this.maxRideDistanceM >= MIN_OMITTED_DISTANCE_M;
+  }
+
+  /** Returns the withheld legs that count unless a ride follows. */
+  getProvisionalLegs(): readonly TimedLeg[] {
+    return this.isRideSuspected() ? [] : this.withheldLegs;
+  }
+
+  /** Returns the withheld legs that count if the segment ends now. After a ride, those are the latest at walking pace. */
+  getFinalLegs(): readonly TimedLeg[] {
+    if (!this.isRideSuspected()) {
+      return this.withheldLegs;
+    }
+    const lastAmbiguousIndex = this.withheldLegs
+      .map(leg => exceedsSpeed(leg, MAX_UNAMBIGUOUS_SPEED_MPS))
+      .lastIndexOf(true);
+    const legs = this.withheldLegs.slice(lastAmbiguousIndex + 1);
     return calculateEvidenceSeconds(legs) >= MIN_FINAL_EVIDENCE_SECONDS
       ? legs
       : [];
   }
 
-  /** Records that the `durationSeconds` up to `timeMs` were not walked, and drops withheld legs. */
-  recordRide(timeMs: number, durationSeconds: number): void {
-    this.rideSeconds += durationSeconds;
-    this.cooldownEndMs = timeMs + COOLDOWN_MS;
+  /** Records that the movement from `start` to `end` was not walked, and drops withheld legs. */
+  recordRide(start: TimedPoint, end: TimedPoint): void {
+    // A jump may be backwards in GPS time.
+    this.rideSeconds += Math.max(0, calculateElapsedSeconds(start, end));
+    this.rideStart ??= start;
+    this.maxRideDistanceM = Math.max(
+      this.maxRideDistanceM,
+      calculateDistanceM(this.rideStart, end),
+    );
+    this.cooldownEndMs = end.timeMs + COOLDOWN_MS;
     this.withheldLegs = [];
   }
 
-  /** Returns the legs that are now confirmed: none, or all up to `leg`. */
+  /** Returns the legs that are now confirmed. */
   submitLeg(leg: TimedLeg): TimedLeg[] {
-    this.withheldLegs.push(leg);
+    const legs = [...this.withheldLegs, leg];
     const requiredSeconds = Math.min(
       CONFIRMATION_RATIO * this.rideSeconds,
       MAX_CONFIRMATION_SECONDS,
     );
-    if (calculateEvidenceSeconds(this.withheldLegs) < requiredSeconds) {
+    if (calculateEvidenceSeconds(legs) < requiredSeconds) {
+      this.withheldLegs = legs;
       return [];
     }
     this.rideSeconds = 0;
-    return this.withheldLegs.splice(0);
+    this.rideStart = null;
+    const departureIndex = findDepartureIndex(legs);
+    this.withheldLegs = legs.slice(departureIndex);
+    return legs.slice(0, departureIndex);
   }
 }

@@ -12,8 +12,12 @@ import {
 const MAX_POSITION_EXCESS_M = 15;
 /** Lower, because the reported (Doppler) speed is less noisy than positions. */
 const MAX_REPORTED_EXCESS_M = 5;
-/** A reported speed is instantaneous, so it is not extrapolated over a longer interval. */
+/** A reported speed is instantaneous. It applies to a longer interval only if both ends report it. */
 const MAX_REPORTED_SPEED_SECONDS = 1;
+
+function calculateExcessSpeedMps({ speedMps }: TimedFix): number {
+  return (speedMps ?? 0) - MAX_WALK_SPEED_MPS;
+}
 
 /**
  * Detects sustained speed above the walking limit. Thresholds on the excess
@@ -41,11 +45,16 @@ export class VehicleDetector {
   }
 
   private updateReportedExcess(fix: TimedFix): number {
-    const seconds = Math.min(
-      calculateElapsedSeconds(this.previousFix, fix),
-      MAX_REPORTED_SPEED_SECONDS,
+    const elapsedSeconds = calculateElapsedSeconds(this.previousFix, fix);
+    const excessMps = calculateExcessSpeedMps(fix);
+    const sustainedExcessMps = Math.min(
+      excessMps,
+      calculateExcessSpeedMps(this.previousFix),
     );
-    const gainM = ((fix.speedMps ?? 0) - MAX_WALK_SPEED_MPS) * seconds;
+    const gainM = Math.max(
+      excessMps * Math.min(elapsedSeconds, MAX_REPORTED_SPEED_SECONDS),
+      sustainedExcessMps * elapsedSeconds,
+    );
     const excessM = Math.max(0, this.reportedExcessM + gainM);
     this.reportedExcessM = Math.min(excessM, MAX_REPORTED_EXCESS_M);
     this.previousFix = fix;

@@ -5,6 +5,10 @@ import type { Coordinate } from '../../types/geo';
 
 /** Keeps the speed limit inclusive despite rounding in coordinates and times. */
 const SPEED_TOLERANCE_MPS = 0.01;
+const MIN_MOVEMENT_M = 4;
+/** Movement slower than this is treated as drift, until it exceeds `MAX_DRIFT_M`. */
+export const MAX_DRIFT_SPEED_MPS = 0.3;
+const MAX_DRIFT_M = 25;
 
 export interface TimedPoint extends Coordinate {
   /** GPS time, from which speeds are derived. It can step in either direction. */
@@ -31,6 +35,21 @@ export function calculateExcessDistanceM(
   return (
     calculateDistanceM(start, end) -
     maxSpeedMps * calculateElapsedSeconds(start, end)
+  );
+}
+
+/** Returns whether `end` is further from `start` than noise or drift explains. */
+export function hasMoved(
+  start: TimedPoint,
+  end: TimedPoint,
+  noiseM: number,
+): boolean {
+  const driftM = Math.min(
+    MAX_DRIFT_SPEED_MPS * calculateElapsedSeconds(start, end),
+    MAX_DRIFT_M,
+  );
+  return (
+    calculateDistanceM(start, end) >= Math.max(MIN_MOVEMENT_M, noiseM, driftM)
   );
 }
 
