@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapBoundary } from './components/common/DoubleTapBoundary';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { FatalError } from './components/common/FatalError';
 import { ToastProvider } from './components/common/ToastProvider';
@@ -40,14 +41,16 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
                 <StatusBar
                   barStyle={isDark ? 'light-content' : 'dark-content'}
                 />
-                <ToastProvider>
-                  <ErrorBoundary>
-                    {startupStatus === 'ready' && <RootNavigator />}
-                    {startupStatus === 'failed' && (
-                      <FatalError kind="startup" onRetry={runtime.startApp} />
-                    )}
-                  </ErrorBoundary>
-                </ToastProvider>
+                <DoubleTapBoundary>
+                  <ToastProvider>
+                    <ErrorBoundary>
+                      {startupStatus === 'ready' && <RootNavigator />}
+                      {startupStatus === 'failed' && (
+                        <FatalError kind="startup" onRetry={runtime.startApp} />
+                      )}
+                    </ErrorBoundary>
+                  </ToastProvider>
+                </DoubleTapBoundary>
               </ThemeContext>
             </RuntimeContext>
           </QueryClientProvider>

@@ -1,9 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -22,15 +21,18 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { SheetLockContext } from '../../context/SheetLockContext';
 import { createStylesHook } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
+import { DoubleTapBoundary } from './DoubleTapBoundary';
+import { Touchable } from './Touchable';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
 interface BottomSheetProps {
   title: string;
-  /** Called on Android Back, a tap outside the sheet, and a downward drag. */
+  /** Called on Android Back, a tap outside the sheet, and a downward drag, unless `useSheetLock` prevents it. */
   onClose(): void;
   children: ReactNode;
 }
@@ -44,6 +46,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isLocked, setIsLocked] = useState(false);
   const offsetY = useSharedValue(useWindowDimensions().height / 2);
   const position = useAnimatedStyle(() => ({
     transform: [{ translateY: offsetY.get() }],
@@ -55,6 +58,12 @@ export function BottomSheet({
     );
   }, [offsetY]);
 
+  function requestClose(): void {
+    if (!isLocked) {
+      onClose();
+    }
+  }
+
   const dragGesture = usePanGesture({
     onUpdate: ({ translationY }) => {
       'worklet';
@@ -64,7 +73,7 @@ export function BottomSheet({
       'worklet';
       offsetY.set(withTiming(0));
       if (translationY > DISMISS_DRAG_DISTANCE) {
-        scheduleOnRN(onClose);
+        scheduleOnRN(requestClose);
       }
     },
   });
@@ -75,39 +84,43 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            style={[
-              styles.outside,
-              { minHeight: Math.max(insets.top, sizes.touchTarget) },
-            ]}
-          />
-          <Animated.View
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, { paddingBottom: insets.bottom }, position]}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.header}>
-                <View style={styles.handle} />
-                <AppText role="heading" variant="heading">
-                  {title}
-                </AppText>
-              </View>
-            </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+        <DoubleTapBoundary>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <Touchable
+              accessibilityLabel={t('common.close')}
+              disabled={isLocked}
+              onPress={onClose}
+              style={[
+                styles.outside,
+                { minHeight: Math.max(insets.top, sizes.touchTarget) },
+              ]}
+            />
+            <Animated.View
+              onAccessibilityEscape={requestClose}
+              style={[styles.sheet, { paddingBottom: insets.bottom }, position]}
             >
-              {children}
-            </ScrollView>
-          </Animated.View>
-        </KeyboardAvoidingView>
+              <GestureDetector gesture={dragGesture}>
+                <View collapsable={false} style={styles.header}>
+                  <View style={styles.handle} />
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                </View>
+              </GestureDetector>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <SheetLockContext value={setIsLocked}>
+                  {children}
+                </SheetLockContext>
+              </ScrollView>
+            </Animated.View>
+          </KeyboardAvoidingView>
+        </DoubleTapBoundary>
       </GestureHandlerRootView>
     </Modal>
   );

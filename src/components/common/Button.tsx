@@ -27,6 +27,8 @@ interface ButtonProps {
   isLarge?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,6 +40,7 @@ export function Button({
   isLarge = false,
   isLoading = false,
   isDisabled = false,
+  isRepeatable,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -49,6 +52,7 @@ export function Button({
       accessibilityLabel={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

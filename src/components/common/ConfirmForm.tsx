@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSheetLock } from '../../context/SheetLockContext';
 import { useAction } from '../../hooks/useAction';
 import { spacing } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -14,7 +15,10 @@ export interface ConfirmFormProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
-  /** `onClose` is called when this resolves. A rejection is shown as an error. */
+  /**
+   * The sheet cannot be closed while this is pending. `onClose` is called when
+   * it resolves, and a rejection is shown as an error.
+   */
   onConfirm(): Promise<void> | void;
   onClose(): void;
   children?: ReactNode;
@@ -38,6 +42,7 @@ export function ConfirmForm({
     await onConfirm();
     onClose();
   }, setErrorMessage);
+  useSheetLock(confirmAction.isPending);
 
   return (
     <>
@@ -56,6 +61,7 @@ export function ConfirmForm({
       <Button
         label={cancelLabel ?? t('common.cancel')}
         variant="secondary"
+        isDisabled={confirmAction.isPending}
         onPress={onClose}
       />
     </>

@@ -17,6 +17,8 @@ interface IconButtonProps {
   color?: ColorName;
   /** For use over a map. */
   isFloating?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +28,7 @@ export function IconButton({
   onPress,
   color,
   isFloating = false,
+  isRepeatable,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -33,6 +36,7 @@ export function IconButton({
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../context/RuntimeContext';
 import { useCommunityCamera } from '../../community/useCommunityCamera';
 import { useCommunityRoutes } from '../../community/useCommunityRoutes';
 import { useCommunityShapes } from '../../community/useCommunityShapes';
@@ -10,6 +9,7 @@ import { spacing } from '../../styles/theme';
 import type { Bounds, Coordinate } from '../../types/geo';
 import { getRouteId } from '../../utils/lineId';
 import { IconButton } from '../common/IconButton';
+import { AppMap } from '../map/AppMap';
 import { StatusBarScrim } from '../map/StatusBarScrim';
 import { CoverageCard } from './CoverageCard';
 import { MapBanner } from './MapBanner';
@@ -29,7 +29,6 @@ export function CommunityMap({
   topInset,
 }: CommunityMapProps): ReactElement {
   const { t } = useTranslation();
-  const { MapView } = useRuntime().services;
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const [cardHeight, setCardHeight] = useState(0);
   const [moderation, setModeration] = useState<ModerationRequest | null>(null);
@@ -44,7 +43,7 @@ export function CommunityMap({
   return (
     // View flattening would reparent the map when `aria-hidden` changes, and Android would recreate it.
     <View collapsable={false} aria-hidden={!isVisible} style={styles.container}>
-      <MapView
+      <AppMap
         accessibilityLabel={t('community.map.label')}
         camera={camera}
         lines={lines}
@@ -66,6 +65,7 @@ export function CommunityMap({
               {routes.length > 0 && (
                 <IconButton
                   isFloating
+                  isRepeatable
                   icon="map-marker-path"
                   accessibilityLabel={t('community.map.nextRoute')}
                   onPress={selectNextRoute}

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../context/RuntimeContext';
 import {
   calculateHistoryBounds,
   calculateLocalBounds,
@@ -15,6 +14,7 @@ import { spacing } from '../../styles/theme';
 import type { PrayerMarker, SavedWalk } from '../../types/walk';
 import { getRouteId } from '../../utils/lineId';
 import { IconButton } from '../common/IconButton';
+import { AppMap } from '../map/AppMap';
 import { MyMapTotals } from './MyMapTotals';
 import { WalkRow } from './WalkRow';
 
@@ -28,7 +28,6 @@ export function MyMap({
   walks: readonly SavedWalk[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { MapView } = useRuntime().services;
   const today = useToday();
   const openWalk = useOpenWalk();
   const isLargeText = useIsLargeText();
@@ -67,7 +66,7 @@ export function MyMap({
 
   return (
     <View style={styles.container}>
-      <MapView
+      <AppMap
         accessibilityLabel={t('history.myMap.mapLabel')}
         camera={camera}
         lines={lines}
