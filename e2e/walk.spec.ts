@@ -200,20 +200,18 @@ test.describe('sharing on Summary', () => {
     });
   });
 
-  test('stays off when the profile becomes public meanwhile', async ({
+  test('is on after turning public from its link', async ({
     page,
     phone,
     createAccount,
   }) => {
     await recordWalk(phone, await createAccount());
 
-    await page.evaluate(() =>
-      window.preview.runtime.session.updateProfile({
-        route_visibility: 'public_named',
-      }),
-    );
+    await pressButton(page, /Your routes are Private/);
+    await page.getByRole('radio', { name: /^Public anonymous/ }).click();
+    await pressButton(page, /ready to save/);
 
-    await expect(getShareSwitch(page)).not.toBeChecked();
+    await expect(getShareSwitch(page)).toBeChecked();
   });
 
   test('starts off for a walk that reached the 12-hour limit', async ({
@@ -248,7 +246,7 @@ test.describe('sharing on Summary', () => {
     });
   });
 
-  test('keeps the walk, unshared, after a kill between Finish and Save', async ({
+  test('keeps the switch off after a kill between Finish and Save', async ({
     page,
     phone,
     createAccount,
@@ -257,7 +255,8 @@ test.describe('sharing on Summary', () => {
       routeVisibility: 'public_anonymous',
     });
     await recordWalk(phone, account);
-    // Summary shows before Finish is stored. Writes are ordered, so this one ends after it.
+    await getShareSwitch(page).click();
+    // The switch changes before it is stored. Writes are ordered, so this one ends after it.
     await page.evaluate(() => window.preview.runtime.recorder.setNote(null));
 
     await phone.restartApp();

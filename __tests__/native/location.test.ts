@@ -43,20 +43,20 @@ test('rounds a fractional timestamp and reads a negative speed as unknown', () =
 });
 
 test.each([
-  [1, 'permissionDenied'],
-  [2, 'unavailable'],
-])('reports error code %d as %s', (code, expectedError) => {
-  const { phone, listener } = startWatch();
+  [1, true, ['permissionDenied']],
+  [1, false, ['unavailable']],
+  [2, false, ['unavailable']],
+  [2, true, []],
+  [3, true, []],
+])(
+  'reports error code %d, when isLocationEnabled is %s, as %j',
+  async (code, isLocationEnabled, expectedErrors) => {
+    const { phone, listener } = startWatch();
+    phone.state.isLocationEnabled = isLocationEnabled;
 
-  phone.emitEvent('geolocationError', { code });
+    phone.emitEvent('geolocationError', { code });
+    await jest.advanceTimersByTimeAsync(0);
 
-  expect(listener.onError).toHaveBeenCalledWith(expectedError);
-});
-
-test('does not report a temporary loss of signal as an error', () => {
-  const { phone, listener } = startWatch();
-
-  phone.emitEvent('geolocationError', { code: 3 });
-
-  expect(listener.onError).not.toHaveBeenCalled();
-});
+    expect(listener.onError.mock.calls.flat()).toEqual(expectedErrors);
+  },
+);

@@ -2,6 +2,7 @@ import {
   MAX_SEGMENT_COUNT,
   MAX_WALK_DURATION_MS,
 } from '../../src/domain/walkLimits';
+import { flushPromises } from '../support/flushPromises';
 import {
   createTestRecorder,
   expectBetween,
@@ -186,6 +187,21 @@ describe('finish', () => {
       expect(await storage.getAllKeys()).toEqual([]);
     },
   );
+
+  test('stores no edit that is made while the draft is being removed', async () => {
+    const { recorder, storage } = await startTestWalk();
+    await recorder.finishWalk();
+    const { removeMany } = storage;
+    storage.removeMany = keys => {
+      recorder.setNote('A still morning');
+      return removeMany(keys);
+    };
+
+    await recorder.discardWalk();
+    await flushPromises();
+
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
 });
 
 describe('12-hour limit', () => {

@@ -25,10 +25,13 @@ describe('a draft that release 1.0.0 stored', () => {
     },
   );
 
-  test('after Finish reopens finished', async () => {
+  test('after Finish reopens finished and unshared', async () => {
     const { recorder } = await restoreDraft(releasedDrafts.finished);
 
-    expect(recorder.getState().status).toBe('finished');
+    expect(recorder.getState()).toMatchObject({
+      status: 'finished',
+      shareChoice: false,
+    });
   });
 
   test.each(['active', 'paused'])(

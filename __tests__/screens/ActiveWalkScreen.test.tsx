@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Modal } from 'react-native';
 import { App } from '../../src/App';
 import { listThemePrompts } from '../../src/prayer/prompts';
 import { GALWAY, moveNorth } from '../support/walkBuilders';
@@ -162,6 +163,16 @@ describe('notices', () => {
     expect(screen.getByText(/Turas was closed/)).toBeOnTheScreen();
   });
 
+  test('does not claim a pause that the walker made before a process kill', async () => {
+    const { services } = await renderAfterOneMinute();
+    await pressButton('Pause');
+
+    await restartApp(services);
+
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+    expect(screen.queryByText(/Turas was closed/)).toBeNull();
+  });
+
   test('leads to the settings when the permission is revoked', async () => {
     const { services } = await renderAfterOneMinute();
 
@@ -215,18 +226,62 @@ describe('prayer', () => {
 
     expect(screen.getByText(/Still finding where you are/)).toBeOnTheScreen();
   });
+});
 
-  test('keeps the text of a marker whose sheet is dismissed', async () => {
-    const { runtime } = await renderAfterOneMinute();
+describe('marker sheet', () => {
+  async function renderWithTypedMarker() {
+    const app = await renderAfterOneMinute();
     await pressButton('Prayed here');
     await pressButton('Add a few words');
     await enterText('Who or what did you pray for?', 'Aoife');
+    return app;
+  }
 
-    await pressButton('Close');
+  test.each([
+    ['Done', 'Aoife'],
+    ['Close', 'Aoife'],
+    ['Cancel', null],
+  ])(
+    '%s closes it and leaves the text %j',
+    async (buttonName, expectedText) => {
+      const { runtime } = await renderWithTypedMarker();
+
+      await pressButton(buttonName);
+
+      expect(screen.queryByText('Remove marker')).toBeNull();
+      expect(runtime.recorder.getState()).toMatchObject({
+        markers: [{ text: expectedText }],
+      });
+    },
+  );
+
+  test('keeps the typed text after a process kill', async () => {
+    const { services } = await renderWithTypedMarker();
+
+    const { runtime } = await restartApp(services);
 
     expect(runtime.recorder.getState()).toMatchObject({
       markers: [{ text: 'Aoife' }],
     });
+  });
+
+  test('shows the Finish confirmation without a second modal', async () => {
+    const { services } = await renderWithTypedMarker();
+    const { instance } = screen.UNSAFE_getByType(Modal);
+
+    await act(async () => services.notifications.emitPress('finishWalk'));
+
+    expect(screen.getByText('Finish this walk?')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getByType(Modal).instance).toBe(instance);
+  });
+
+  test('returns with its text after Keep walking', async () => {
+    const { services } = await renderWithTypedMarker();
+    await act(async () => services.notifications.emitPress('finishWalk'));
+
+    await pressButton('Keep walking');
+
+    expect(screen.getByDisplayValue('Aoife')).toBeOnTheScreen();
   });
 });
 
@@ -249,6 +304,22 @@ describe('controls', () => {
 
     expect(screen.getByText('Finish this walk?')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['Keep walking', 'active'],
+    ['Close', 'paused'],
+  ])(
+    'after Pause and Finish, %s leaves the walk %s',
+    async (buttonName, expectedStatus) => {
+      const { runtime } = await renderActiveWalk();
+      await pressButton('Pause');
+      await pressButton('Finish');
+
+      await pressButton(buttonName);
+
+      expect(runtime.recorder.getState().status).toBe(expectedStatus);
+    },
+  );
 
   test('plays a haptic on Start and on Finish', async () => {
     const { services } = await renderActiveWalk();

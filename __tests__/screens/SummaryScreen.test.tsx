@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   advanceTimers,
   enterText,
@@ -80,6 +80,37 @@ test('discards the walk after confirmation', async () => {
 
   expect(screen.getByText('Start prayer walk')).toBeOnTheScreen();
   expect(runtime.walkHistory.getState().walks).toEqual([]);
+});
+
+test('shows progress until the draft is removed', async () => {
+  const { services } = await renderSummary();
+  services.storage.removeMany = () => new Promise(() => {});
+
+  await pressButton('Save walk');
+
+  expect(screen.getByRole('button', { name: 'Save walk' })).toBeBusy();
+});
+
+test('keeps the walk and says so when discarding fails', async () => {
+  const { runtime, services } = await renderSummary();
+  services.storage.setWriteError(new Error('storage is full'));
+
+  await pressButton('Discard');
+  await pressButton('Discard walk');
+
+  expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+  expect(runtime.recorder.getState().status).toBe('finished');
+});
+
+test('names the location switch, not the battery, as the cause of a gap', async () => {
+  const { services } = await renderActiveWalk();
+  act(() => services.location.emitError('unavailable'));
+  services.clock.advanceMinutes(20);
+
+  await finishWalk();
+
+  expect(screen.getByText('Location was off for a while')).toBeOnTheScreen();
+  expect(screen.queryByText(/battery/i)).toBeNull();
 });
 
 test('explains sharing to a guest instead of showing a switch', async () => {

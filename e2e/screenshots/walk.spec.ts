@@ -139,6 +139,26 @@ test('summary without a route', async ({ page, phone, captureScreen }) => {
   await captureScreen('summary-route-unavailable');
 });
 
+test('summary with a stretch left out', async ({
+  page,
+  phone,
+  captureScreen,
+}) => {
+  await phone.openAsGuest();
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 500 });
+  await phone.replayDistance({ distanceM: 1000, minutes: 1 });
+  await phone.replayDistance({ distanceM: 700 });
+  await page.evaluate(() =>
+    window.preview.phone.location.emitError('unavailable'),
+  );
+  await phone.advanceMinutes(5);
+  await finishWalk(page);
+  await captureScreen('summary-omitted-location-off', {
+    includeLargeText: true,
+  });
+});
+
 test('summary at the 12-hour limit', async ({
   page,
   phone,

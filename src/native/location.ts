@@ -1,17 +1,25 @@
 import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import { isLocationEnabled } from 'react-native-device-info';
 import type {
   LocationError,
   LocationFix,
   LocationService,
 } from '../services/location';
 
-/** Omits code 3, which Android 9 and earlier report for a temporary loss of signal. */
-const ERRORS_BY_CODE: Partial<Record<number, LocationError>> = {
-  1: 'permissionDenied',
-  2: 'unavailable',
-};
+const PERMISSION_DENIED_CODE = 1;
+
+/**
+ * Returns null for a loss of signal. `code` alone is ambiguous: the location switch
+ * gives 1 on iOS and 2 on Android, and a loss of signal gives 2 or 3.
+ */
+async function convertErrorCode(code: number): Promise<LocationError | null> {
+  if (!(await isLocationEnabled())) {
+    return 'unavailable';
+  }
+  return code === PERMISSION_DENIED_CODE ? 'permissionDenied' : null;
+}
 
 function convertPosition({
   coords,
@@ -40,8 +48,8 @@ export function createLocationService(): LocationService {
     watchLocation(listener) {
       const watchId = Geolocation.watchPosition(
         position => listener.onFix(convertPosition(position)),
-        ({ code }) => {
-          const error = ERRORS_BY_CODE[code];
+        async ({ code }) => {
+          const error = await convertErrorCode(code);
           if (error) {
             listener.onError(error);
           }

@@ -19,3 +19,4 @@ export const markerFormSchema = z.object({
   text: createTextSchema(MAX_MARKER_TEXT_LENGTH),
   isAnswered: z.boolean(),
 });
+export type MarkerFormValues = z.infer<typeof markerFormSchema>;

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../utils/store';
 import type { GpsStatus } from './types';
 
 const MAX_GOOD_ACCURACY_M = 30;
-const FIX_TIMEOUT_MS = 30_000;
+export const FIX_TIMEOUT_MS = 30_000;
 
 interface LocationWatchListener {
   onFix(fix: LocationFix): void;
@@ -45,8 +45,9 @@ export class LocationWatch {
    */
   ensureWatching(access: LocationAccess): void {
     if (access !== 'granted') {
-      this.error =
-        access === 'servicesOff' ? 'unavailable' : 'permissionDenied';
+      this.reportError(
+        access === 'servicesOff' ? 'unavailable' : 'permissionDenied',
+      );
     } else if (
       this.services.isForeground.getState() &&
       (!this.isWatching() || this.error || this.hasTimedOut())
@@ -74,11 +75,13 @@ export class LocationWatch {
         this.setStatus(isGood ? 'good' : 'weak');
         this.listener.onFix(fix);
       },
-      onError: error => {
-        this.error = error;
-        this.listener.onError();
-      },
+      onError: error => this.reportError(error),
     });
+  }
+
+  private reportError(error: LocationError): void {
+    this.error = error;
+    this.listener.onError();
   }
 
   private setStatus(status: GpsStatus): void {

@@ -1,3 +1,4 @@
+import { roundCoordinate } from '../domain/polyline';
 import { measureTrack } from '../domain/track';
 import { MAX_WALK_DURATION_MS } from '../domain/walkLimits';
 import type { Clock } from '../services/clock';
@@ -12,6 +13,7 @@ import {
 } from './draftFormat';
 import type { DraftChanges } from './draftStorage';
 import { GpsFilter } from './filter/GpsFilter';
+import { FIX_TIMEOUT_MS } from './LocationWatch';
 import type { TrackLeg } from './trackPoints';
 import type { FinishReason, RecordingState } from './types';
 import { WalkClock } from './WalkClock';
@@ -33,11 +35,14 @@ export class WalkRecording {
   private collectedHeader: DraftHeader | null = null;
   private readonly clock: WalkClock;
   private readonly track: WalkTrack;
-  /** Non-null while the walk is active. Each segment has its own. */
-  private filter: GpsFilter | null;
-  private position: Coordinate | null;
-  private wasRestored: boolean;
+  private status: RecordingState['status'];
+  /** Each segment has its own. So has each pause, where it only supplies the position. */
+  private filter = new GpsFilter();
+  private position: Coordinate | null = null;
+  private positionTimeMs = -Infinity;
   private lastFixAtMs: number;
+  /** True from a location error until the next fix. */
+  private isLocationOff = false;
   private chunkIndex: number;
   private chunkStartedAtMs: number;
   private finishedTrack: Pick<
@@ -64,10 +69,7 @@ export class WalkRecording {
       endMs,
       lastChunk?.clockOffsetMs ?? 0,
     );
-    this.wasRestored = origin === 'restored';
-    this.filter = this.wasRestored ? null : new GpsFilter();
-    this.position =
-      this.track.getProgress().lines.at(-1)?.coordinates.at(-1) ?? null;
+    this.status = origin === 'new' ? 'active' : 'paused';
     this.lastFixAtMs = endMs;
     this.chunkIndex = lastChunk ? lastChunk.index + 1 : 0;
     this.chunkStartedAtMs = endMs;
@@ -86,7 +88,7 @@ export class WalkRecording {
   }
 
   isActive(): boolean {
-    return this.filter !== null;
+    return this.status === 'active';
   }
 
   isInProgress(): boolean {
@@ -101,37 +103,35 @@ export class WalkRecording {
     return Math.floor(this.track.calculateMovingMs(this.getEndMs()) / 1000);
   }
 
-  /** Discards `fix` unless the walk is active. */
+  /** Returns null when no valid fix is recent enough to show where the walker is. */
+  getCurrentPosition(): Coordinate | null {
+    const ageMs = this.clock.getMinTimeMs() - this.positionTimeMs;
+    return ageMs < FIX_TIMEOUT_MS ? this.position : null;
+  }
+
+  /** While the walk is paused, `fix` only updates the position. */
   addFix(fix: LocationFix): void {
-    if (!this.filter) {
-      return;
+    if (this.isActive()) {
+      this.recordFix(fix);
+    } else {
+      this.filterFix(fix, this.getTimeMs() - this.track.getEndMs());
     }
-    const fixTimeMs = this.clock.observeGpsTime(fix.timeMs);
-    if (!this.hasReachedTimeLimit()) {
-      this.detectLocationGap();
-      const timeOffsetMs = Math.max(
-        0,
-        fixTimeMs - this.track.getLastSegmentStartMs(),
-      );
-      this.filter
-        .addFix({ ...fix, timeOffsetMs })
-        .forEach(leg => this.track.addLeg(leg));
-      this.position = this.filter.getPosition() ?? this.position;
-      if (this.filter.hasOmittedDistance() && !this.header.hasOmittedDistance) {
-        this.updateHeader({ hasOmittedDistance: true });
-      }
-    }
+    this.isLocationOff = false;
+  }
+
+  reportLocationOff(): void {
+    this.isLocationOff = true;
   }
 
   pauseWalk(): void {
-    if (!this.filter) {
+    if (!this.isActive()) {
       return;
     }
     this.clock.clearGpsTime();
     this.detectLocationGap();
     this.filter.getPendingLegs().forEach(leg => this.track.addLeg(leg));
     this.track.setEndMs(this.getEndMs());
-    this.filter = null;
+    this.setStatus('paused');
   }
 
   /** Finishes the walk instead at the time limit or the segment limit. */
@@ -142,8 +142,7 @@ export class WalkRecording {
     }
     this.lastFixAtMs = this.clock.getTimeMs();
     this.track.startSegment(this.lastFixAtMs);
-    this.filter = new GpsFilter();
-    this.wasRestored = false;
+    this.setStatus('active');
   }
 
   finishWalk(
@@ -167,7 +166,9 @@ export class WalkRecording {
       this.chunkIndex++;
       this.chunkStartedAtMs = endMs;
     }
-    chunks.push(this.createChunk(this.filter?.getPendingLegs() ?? []));
+    chunks.push(
+      this.createChunk(this.isActive() ? this.filter.getPendingLegs() : []),
+    );
 
     const header = this.header === this.collectedHeader ? null : this.header;
     this.collectedHeader = this.header;
@@ -176,10 +177,10 @@ export class WalkRecording {
 
   getProgress(): WalkProgress {
     const { distanceM, lines } = this.track.getProgress(
-      this.filter?.getProvisionalLegs(),
+      this.isActive() ? this.filter.getProvisionalLegs() : [],
     );
     return {
-      status: this.isActive() ? 'active' : 'paused',
+      status: this.status,
       startedAtMs: this.header.startedAtMs,
       pausedAtMs: this.isActive()
         ? null
@@ -189,7 +190,7 @@ export class WalkRecording {
       distanceM: Math.floor(distanceM),
       trackLines: lines,
       position: this.position,
-      wasRestored: this.wasRestored,
+      wasRestored: !this.isActive() && this.header.hasOpenSegment,
     };
   }
 
@@ -216,6 +217,38 @@ export class WalkRecording {
     };
   }
 
+  private setStatus(status: RecordingState['status']): void {
+    this.status = status;
+    this.filter = new GpsFilter();
+    this.updateHeader({ hasOpenSegment: this.isActive() });
+  }
+
+  private filterFix(
+    fix: LocationFix,
+    timeOffsetMs: number,
+  ): readonly TrackLeg[] {
+    const timedFix = { ...fix, timeOffsetMs: Math.max(0, timeOffsetMs) };
+    const legs = this.filter.addFix(timedFix);
+    if (this.filter.getLatestValidFix() === timedFix) {
+      this.position = roundCoordinate(fix);
+      this.positionTimeMs = this.clock.getMinTimeMs();
+    }
+    return legs;
+  }
+
+  private recordFix(fix: LocationFix): void {
+    const fixTimeMs = this.clock.observeGpsTime(fix.timeMs);
+    if (this.hasReachedTimeLimit()) {
+      return;
+    }
+    this.detectLocationGap();
+    const timeOffsetMs = fixTimeMs - this.track.getLastSegmentStartMs();
+    this.filterFix(fix, timeOffsetMs).forEach(leg => this.track.addLeg(leg));
+    if (this.filter.hasOmittedDistance() && !this.header.hasOmittedDistance) {
+      this.updateHeader({ hasOmittedDistance: true });
+    }
+  }
+
   private createChunk(pendingLegs: readonly TrackLeg[]): TrackChunk {
     return {
       formatVersion: DRAFT_FORMAT_VERSION,
@@ -240,7 +273,11 @@ export class WalkRecording {
   private detectLocationGap(): void {
     const timeMs = this.clock.getMinTimeMs();
     if (timeMs - this.lastFixAtMs >= MIN_LOCATION_GAP_MS) {
-      this.updateHeader({ hadLocationGap: true });
+      this.updateHeader(
+        this.isLocationOff
+          ? { wasLocationOff: true }
+          : { hadLocationGap: true },
+      );
     }
     this.lastFixAtMs = timeMs;
   }

@@ -37,11 +37,15 @@ export function createRecorder({
   const draftStorage = createDraftStorage(services);
   const locationWatch = new LocationWatch(services, {
     onFix: handleFix,
-    onError: publishState,
+    onError() {
+      recording?.reportLocationOff();
+      publishState();
+    },
   });
   // Only the commands that replace `recording` wait. The others apply at once.
   const enqueueCommand = pLimit(1);
   let recording: WalkRecording | null = null;
+  let isRemovingDraft = false;
   let hasStorageError = false;
   let checkpointTimeMs = 0;
   let checkpointTimer: ReturnType<typeof setTimeout> | undefined;
@@ -50,16 +54,16 @@ export function createRecorder({
     if (!recording) {
       return IDLE_STATE;
     }
-    const { finishReason, hadLocationGap, hasOmittedDistance } =
-      recording.getHeader();
-    if (finishReason) {
-      const walk = recording.getFinishedWalk();
+    const header = recording.getHeader();
+    if (header.finishReason) {
       return {
         status: 'finished',
-        walk,
-        finishReason,
-        hadLocationGap,
-        hasOmittedDistance,
+        walk: recording.getFinishedWalk(),
+        finishReason: header.finishReason,
+        hadLocationGap: header.hadLocationGap,
+        wasLocationOff: header.wasLocationOff,
+        hasOmittedDistance: header.hasOmittedDistance,
+        shareChoice: header.shareChoice,
       };
     }
     return {
@@ -96,7 +100,8 @@ export function createRecorder({
     } else if (!recording?.isInProgress()) {
       locationWatch.stopWatching();
     }
-    const pendingWrite = recording && writeCheckpoint(recording);
+    const pendingWrite =
+      recording && !isRemovingDraft && writeCheckpoint(recording);
     publishState();
     await pendingWrite;
   }
@@ -142,12 +147,14 @@ export function createRecorder({
     await commitChanges();
   }
 
-  async function removeRecording(): Promise<void> {
-    const localId = recording?.localId;
-    recording = null;
-    await commitChanges();
-    if (localId) {
+  /** Suspends checkpoints, because one that followed the removal would store the draft again. */
+  async function removeDraft(localId: string): Promise<void> {
+    isRemovingDraft = true;
+    try {
       await draftStorage.removeDraft(localId);
+      recording = null;
+    } finally {
+      isRemovingDraft = false;
     }
   }
 
@@ -219,7 +226,13 @@ export function createRecorder({
       }
     },
 
-    discardWalk: () => enqueueCommand(removeRecording),
+    discardWalk: () =>
+      enqueueCommand(async () => {
+        if (recording) {
+          await removeDraft(recording.localId);
+          await commitChanges();
+        }
+      }),
 
     saveWalk: options =>
       enqueueCommand(async () => {
@@ -227,12 +240,17 @@ export function createRecorder({
         if (state.status === 'finished') {
           await onSaveWalk(state.walk, options);
           // The walk is saved. A draft that remains only reopens Summary once.
-          await removeRecording().catch(() => {});
+          await removeDraft(state.walk.localId).catch(() => {
+            recording = null;
+          });
+          await commitChanges();
         }
       }),
 
     setNote: note =>
       updateHeader({ note: sanitizeText(note, MAX_NOTE_LENGTH) }),
+
+    setShareChoice: shareChoice => updateHeader({ shareChoice }),
 
     ...createMarkerCommands({
       getRecording: () => recording,

@@ -10,19 +10,29 @@ import { formatLocalDate } from '../utils/format';
 export const DRAFT_FORMAT_VERSION = 1;
 
 /** Everything in an unsaved walk except its track. */
-export const draftHeaderSchema = z.object({
-  formatVersion: z.literal(DRAFT_FORMAT_VERSION),
-  timeZone: z.string(),
-  localDate: z.string(),
-  localTime: z.string(),
-  startedAtMs: z.number(),
-  focus: z.string().nullable(),
-  note: z.string().nullable(),
-  markers: z.array(storedMarkerSchema),
-  hadLocationGap: z.boolean(),
-  hasOmittedDistance: z.boolean().default(false),
-  finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
-});
+export const draftHeaderSchema = z
+  .object({
+    formatVersion: z.literal(DRAFT_FORMAT_VERSION),
+    timeZone: z.string(),
+    localDate: z.string(),
+    localTime: z.string(),
+    startedAtMs: z.number(),
+    focus: z.string().nullable(),
+    note: z.string().nullable(),
+    markers: z.array(storedMarkerSchema),
+    /** True from Start or Resume until Pause or Finish. A process kill leaves it true. */
+    hasOpenSegment: z.boolean().default(false),
+    hadLocationGap: z.boolean(),
+    wasLocationOff: z.boolean().default(false),
+    hasOmittedDistance: z.boolean().default(false),
+    finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
+    shareChoice: z.boolean().nullish(),
+  })
+  // Release 1.0.0 stored no `shareChoice`, so a finished walk's may have been false.
+  .transform(header => ({
+    shareChoice: header.finishReason ? false : null,
+    ...header,
+  }));
 
 /** Pairs of variable-length numbers: each ends with a character from `?` to `^`. */
 const POLYLINE_PATTERN = /^(?:(?:[_-~]{0,5}[?-^]){2})+$/;
@@ -75,8 +85,11 @@ export function createDraftHeader(
     focus: null,
     note: null,
     markers: [],
+    hasOpenSegment: true,
     hadLocationGap: false,
+    wasLocationOff: false,
     hasOmittedDistance: false,
     finishReason: null,
+    shareChoice: null,
   };
 }

@@ -40,7 +40,8 @@ export function createMarkerCommands({
       if (!recording?.isInProgress()) {
         return null;
       }
-      const { position, markers } = recording.getProgress();
+      const position = recording.getCurrentPosition();
+      const markers = getMarkers();
       if (!position || markers.length >= MAX_MARKER_COUNT) {
         return null;
       }

@@ -23,7 +23,7 @@ export interface RecordingState {
   /** False after a restore, until the app is visible and location is permitted. */
   isWatchingLocation: boolean;
   locationError: LocationError | null;
-  /** True from a restore after a process kill until the next resume. */
+  /** True while the walk is paused because the process was killed. */
   wasRestored: boolean;
   /** True while the latest storage write has failed. Recording continues in memory. */
   hasStorageError: boolean;
@@ -36,10 +36,14 @@ export interface FinishedState {
   status: 'finished';
   walk: FinishedWalk;
   finishReason: FinishReason;
-  /** True when fixes stopped for minutes, which suggests a battery restriction. */
+  /** True when fixes stopped for minutes without an error, which suggests a battery restriction. */
   hadLocationGap: boolean;
+  /** True when fixes stopped for minutes because location or its permission was off. */
+  wasLocationOff: boolean;
   /** True when a ride or a jump was left out of the track. */
   hasOmittedDistance: boolean;
+  /** Null until the walker sets the share switch. */
+  shareChoice: boolean | null;
 }
 
 export type RecorderState = IdleState | RecordingState | FinishedState;
@@ -57,12 +61,14 @@ export interface Recorder extends ReadableStore<RecorderState> {
   pauseWalk(): Promise<void>;
   resumeWalk(): Promise<void>;
   finishWalk(): Promise<void>;
+  /** On failure it rejects and keeps the walk. */
   discardWalk(): Promise<void>;
   /** Stores the finished walk's note, so that a process kill does not lose it. */
   setNote(note: string | null): Promise<void>;
+  setShareChoice(isShared: boolean): Promise<void>;
   /** Moves the finished walk to the history. On failure it rejects and keeps the walk. */
   saveWalk(options: { isShared: boolean }): Promise<void>;
-  /** Returns null without a position, or at `MAX_MARKER_COUNT`. */
+  /** Returns null without a current position, or at `MAX_MARKER_COUNT`. */
   addMarker(): Promise<PrayerMarker | null>;
   updateMarker(markerId: string, changes: MarkerChanges): Promise<void>;
   removeMarker(markerId: string): Promise<void>;

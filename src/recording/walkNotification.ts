@@ -9,8 +9,9 @@ import type { ReadableStore } from '../utils/store';
 import type { RecorderState, RecordingState } from './types';
 
 const FINISH_PROMPT_DELAY_MS = 2 * 60 * 60_000;
-/** Each update crosses to native code and redraws the notification. */
 const MIN_UPDATE_INTERVAL_MS = 5000;
+/** For each changed text, Android posts the notification again with 3 new PendingIntents. */
+const DISTANCE_INTERVAL_MS = 60_000;
 
 interface WalkNotificationOptions {
   recorder: ReadableStore<RecorderState>;
@@ -39,6 +40,7 @@ export function connectWalkNotification({
   let previousStatus: RecorderState['status'] = 'idle';
   let shownNotification: WalkNotification | null = null;
   let updateTimeMs = 0;
+  let distanceSample: { distanceM: number; timeMs: number } | null = null;
 
   /** A failure is only logged, because the walk is recorded without notifications too. */
   function enqueueCall(callService: () => Promise<void>): void {
@@ -47,19 +49,30 @@ export function connectWalkNotification({
     );
   }
 
-  function createNotification(state: RecordingState): WalkNotification {
-    const { distanceUnit } = preferences.getState();
-    const promptTimeMs = getFinishPromptTimeMs(state) ?? Infinity;
-    return {
-      title: i18n.t('notifications.walk.title'),
-      body:
-        promptTimeMs <= clock.getTimeMs()
-          ? i18n.t('notifications.finishPrompt.body')
-          : i18n.t(`notifications.walk.${state.status}`, {
-              distance: formatDistance(state.distanceM, distanceUnit),
-            }),
-      isPaused: state.status === 'paused',
-    };
+  function sampleDistanceM({ distanceM }: RecordingState): number {
+    const timeMs = clock.getTimeMs();
+    if (
+      !distanceSample ||
+      Math.abs(timeMs - distanceSample.timeMs) >= DISTANCE_INTERVAL_MS
+    ) {
+      distanceSample = { distanceM, timeMs };
+    }
+    return distanceSample.distanceM;
+  }
+
+  function formatBody(state: RecordingState): string {
+    if ((getFinishPromptTimeMs(state) ?? Infinity) <= clock.getTimeMs()) {
+      return i18n.t('notifications.finishPrompt.body');
+    }
+    if (state.locationError) {
+      return i18n.t('notifications.walk.locationOff');
+    }
+    return i18n.t(`notifications.walk.${state.status}`, {
+      distance: formatDistance(
+        sampleDistanceM(state),
+        preferences.getState().distanceUnit,
+      ),
+    });
   }
 
   function updateNotification(): void {
@@ -76,7 +89,11 @@ export function connectWalkNotification({
       return;
     }
     updateTimeMs = clock.getTimeMs();
-    const notification = createNotification(state);
+    const notification = {
+      title: i18n.t('notifications.walk.title'),
+      body: formatBody(state),
+      isPaused: state.status === 'paused',
+    };
     if (notification.body === shownNotification?.body) {
       return;
     }
@@ -109,6 +126,7 @@ export function connectWalkNotification({
   }
 
   function handleStatusChange(state: RecorderState): void {
+    distanceSample = null;
     if (isRecordingState(state)) {
       updateNotification();
     } else {
@@ -125,6 +143,8 @@ export function connectWalkNotification({
       previousStatus = state.status;
       handleStatusChange(state);
     } else if (
+      // No fix follows a location error, so its update cannot wait for one.
+      (isRecordingState(state) && state.locationError) ||
       Math.abs(clock.getTimeMs() - updateTimeMs) >= MIN_UPDATE_INTERVAL_MS
     ) {
       updateNotification();

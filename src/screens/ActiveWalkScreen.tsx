@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { FinishSheet } from '../components/walk/FinishSheet';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../components/common/BottomSheet';
+import { FinishForm } from '../components/walk/FinishForm';
 import { MarkerSheet } from '../components/walk/MarkerSheet';
 import { OverlayWalkLayout } from '../components/walk/OverlayWalkLayout';
 import { ScrollingWalkLayout } from '../components/walk/ScrollingWalkLayout';
@@ -22,9 +24,21 @@ export function ActiveWalkScreen({
   onFinishRequestChange,
   onMinimize,
 }: ActiveWalkScreenProps): ReactElement {
+  const { t } = useTranslation();
   const { recorder } = useRuntime();
   const Layout = useIsLargeText() ? ScrollingWalkLayout : OverlayWalkLayout;
   const [editedMarker, setEditedMarkerId] = useEditedMarker(state.markers);
+
+  const closeFinishSheet = (): void => onFinishRequestChange(false);
+  const finishSheet = isFinishRequested
+    ? {
+        title: t('walk.finish.title'),
+        onClose: closeFinishSheet,
+        children: (
+          <FinishForm distanceM={state.distanceM} onClose={closeFinishSheet} />
+        ),
+      }
+    : undefined;
 
   return (
     <>
@@ -34,18 +48,16 @@ export function ActiveWalkScreen({
         onFinish={() => onFinishRequestChange(true)}
         onEditMarker={setEditedMarkerId}
       />
-      {editedMarker && (
+      {editedMarker ? (
         <MarkerSheet
+          savesEachChange
           marker={editedMarker}
           editor={recorder}
+          replacement={finishSheet}
           onClose={() => setEditedMarkerId(null)}
         />
-      )}
-      {isFinishRequested && !editedMarker && (
-        <FinishSheet
-          distanceM={state.distanceM}
-          onClose={() => onFinishRequestChange(false)}
-        />
+      ) : (
+        finishSheet && <BottomSheet {...finishSheet} />
       )}
     </>
   );

@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { useRuntime } from '../context/RuntimeContext';
-import { useForegroundStore } from '../hooks/useForegroundStore';
+import type { ReactElement } from 'react';
 import type { RootScreenProps } from '../navigation/types';
+import { useCurrentWalk } from '../recording/useCurrentWalk';
 import { ActiveWalkScreen } from './ActiveWalkScreen';
 import { SummaryScreen } from './SummaryScreen';
 
@@ -9,8 +8,7 @@ export function CurrentWalkScreen({
   navigation,
   route,
 }: RootScreenProps<'CurrentWalk'>): ReactElement | null {
-  const state = useForegroundStore(useRuntime().recorder);
-  const [initialStatus] = useState(state.status);
+  const state = useCurrentWalk();
 
   switch (state.status) {
     case 'idle':
@@ -19,7 +17,6 @@ export function CurrentWalkScreen({
       return (
         <SummaryScreen
           state={state}
-          isReopened={initialStatus === 'finished'}
           onSaved={() =>
             navigation.popTo('Tabs', {
               screen: 'HistoryTab',

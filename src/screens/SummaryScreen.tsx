@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canShareWalks } from '../account/canShareWalks';
 import { Button } from '../components/common/Button';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { RowGroup } from '../components/common/RowGroup';
@@ -23,6 +22,7 @@ import { useEditedMarker } from '../prayer/useEditedMarker';
 import { useProvisionalScore } from '../walks/useProvisionalScore';
 import { useSession } from '../account/useSession';
 import { noteSchema } from '../prayer/walkTextSchemas';
+import { shouldShareWalk } from '../recording/shouldShareWalk';
 import type { FinishedState } from '../recording/types';
 import { spacing } from '../styles/theme';
 import { formatWalkStart } from '../utils/format';
@@ -30,15 +30,12 @@ import { trimToNull } from '../utils/text';
 
 interface SummaryScreenProps {
   state: FinishedState;
-  /** A reopened Summary starts unshared, because the user may have switched sharing off. */
-  isReopened: boolean;
   onSaved(): void;
   onDiscarded(): void;
 }
 
 export function SummaryScreen({
   state,
-  isReopened,
   onSaved,
   onDiscarded,
 }: SummaryScreenProps): ReactElement {
@@ -48,15 +45,10 @@ export function SummaryScreen({
   const { walk } = state;
   const score = useProvisionalScore(walk);
   const [paths] = useState(() => decodeDisplayPaths(walk.track));
-  const isProfilePublic = canShareWalks(profile);
-  // A walk that was left recording can show where the user went afterwards.
-  const isSharedByDefault =
-    isProfilePublic && !isReopened && state.finishReason === 'user';
-  const [isShareSelected, setIsShareSelected] = useState(isSharedByDefault);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
 
-  const isShared = isShareSelected && isProfilePublic && paths.length > 0;
+  const isShared = shouldShareWalk(state, profile);
   const startText = formatWalkStart(walk, services.clock.getTimeMs());
 
   const { control, handleSubmit, subscribe } = useForm({
@@ -81,8 +73,8 @@ export function SummaryScreen({
   );
 
   async function discardWalk(): Promise<void> {
-    onDiscarded();
     await recorder.discardWalk();
+    onDiscarded();
   }
 
   return (
@@ -92,6 +84,7 @@ export function SummaryScreen({
           <Button
             variant="dangerText"
             label={t('walk.summary.discard')}
+            isDisabled={saveAction.isPending}
             onPress={() => setIsConfirmingDiscard(true)}
             style={styles.discard}
           />
@@ -124,13 +117,14 @@ export function SummaryScreen({
       <NoteField control={control} name="note" isLabelHidden />
       {paths.length > 0 && (
         <RowGroup>
-          <ShareRow isShared={isShared} onChange={setIsShareSelected} />
+          <ShareRow isShared={isShared} onChange={recorder.setShareChoice} />
         </RowGroup>
       )}
       <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
 
       {editedMarker && (
         <MarkerSheet
+          savesEachChange
           marker={editedMarker}
           editor={recorder}
           onClose={() => setEditedMarkerId(null)}

@@ -9,6 +9,7 @@ export interface LocationFix extends Coordinate {
   speedMps: number | null;
 }
 
+/** `unavailable`: the phone's location switch is off. A loss of signal is not an error. */
 export type LocationError = 'permissionDenied' | 'unavailable';
 
 export interface LocationListener {

@@ -1,13 +1,12 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { MAX_MARKER_TEXT_LENGTH } from '../../config/limits';
 import type { MarkerEditor } from '../../history/createMarkerEditor';
-import { useAction } from '../../hooks/useAction';
-import { markerFormSchema } from '../../prayer/walkTextSchemas';
+import { useMarkerForm } from '../../prayer/useMarkerForm';
+import { spacing } from '../../styles/theme';
 import type { PrayerMarker } from '../../types/walk';
-import { trimToNull } from '../../utils/text';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ConfirmForm } from '../common/ConfirmForm';
@@ -18,6 +17,10 @@ import { SwitchRow } from '../common/SwitchRow';
 interface MarkerSheetProps {
   marker: PrayerMarker;
   editor: MarkerEditor;
+  /** Set it unless each edit causes an upload. */
+  savesEachChange?: boolean;
+  /** Another sheet to show for now. The form keeps its state. */
+  replacement?: ComponentProps<typeof BottomSheet>;
   onClose(): void;
 }
 
@@ -25,44 +28,32 @@ interface MarkerSheetProps {
 export function MarkerSheet({
   marker,
   editor,
+  savesEachChange = false,
+  replacement,
   onClose,
 }: MarkerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
-    resolver: standardSchemaResolver(markerFormSchema),
-    mode: 'onChange',
-    defaultValues: { text: marker.text ?? '', isAnswered: marker.isAnswered },
+  const { control, errorMessage, submitForm, cancelForm } = useMarkerForm({
+    marker,
+    savesEachChange,
+    onSave: changes => editor.updateMarker(marker.id, changes),
+    onClose,
   });
   const { field: answeredField } = useController({
     control,
     name: 'isAnswered',
   });
 
-  const saveAction = useAction(
-    handleSubmit(async ({ text, isAnswered }) => {
-      if (isDirty) {
-        await editor.updateMarker(marker.id, {
-          text: trimToNull(text),
-          isAnswered,
-        });
-      }
-      onClose();
-    }),
-    setErrorMessage,
-  );
-
   async function removeMarker(): Promise<void> {
     await editor.removeMarker(marker.id);
     onClose();
   }
 
-  // Both steps share one BottomSheet, because iOS cannot swap modals in one render.
+  // Each branch returns the same BottomSheet, because iOS cannot swap modals in one render.
+  if (replacement) {
+    return <BottomSheet {...replacement} />;
+  }
   if (isConfirmingRemoval) {
     return (
       <BottomSheet
@@ -81,10 +72,7 @@ export function MarkerSheet({
     );
   }
   return (
-    <BottomSheet
-      title={t('prayer.markers.sheetTitle')}
-      onClose={() => saveAction.runAction()}
-    >
+    <BottomSheet title={t('prayer.markers.sheetTitle')} onClose={submitForm}>
       <FormTextField
         multiline
         control={control}
@@ -100,20 +88,30 @@ export function MarkerSheet({
         onChange={answeredField.onChange}
       />
       <ErrorText message={errorMessage} />
-      <Button label={t('common.done')} onPress={saveAction.runAction} />
-      {errorMessage ? (
+      <View style={styles.actions}>
         <Button
-          variant="dangerText"
-          label={t('history.detail.unsavedConfirm')}
-          onPress={onClose}
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={cancelForm}
+          style={styles.cancel}
         />
-      ) : (
         <Button
-          variant="dangerText"
-          label={t('prayer.markers.remove')}
-          onPress={() => setIsConfirmingRemoval(true)}
+          label={t('common.done')}
+          onPress={submitForm}
+          style={styles.done}
         />
-      )}
+      </View>
+      <Button
+        variant="dangerText"
+        label={t('prayer.markers.remove')}
+        onPress={() => setIsConfirmingRemoval(true)}
+      />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  cancel: { flexGrow: 1 },
+  done: { flexGrow: 3 },
+});

@@ -33,6 +33,13 @@ export function SummaryNotices({
           message={t('walk.summary.omitted.message')}
         />
       )}
+      {state.wasLocationOff && (
+        <Banner
+          icon="crosshairs-off"
+          title={t('walk.summary.locationOff.title')}
+          message={t('walk.summary.locationOff.message')}
+        />
+      )}
       {state.hadLocationGap && (
         <Banner
           icon="battery-alert-variant-outline"

@@ -1,5 +1,3 @@
-import { roundCoordinate } from '../../domain/polyline';
-import type { Coordinate } from '../../types/geo';
 import type { TrackLeg } from '../trackPoints';
 import { FixValidator } from './FixValidator';
 import { LegBuilder } from './LegBuilder';
@@ -22,9 +20,8 @@ export class GpsFilter {
   /** Null between polylines. */
   private legBuilder: LegBuilder | null = null;
 
-  /** Returns the position of the latest valid fix. */
-  getPosition(): Coordinate | null {
-    return this.motion && roundCoordinate(this.motion.smoother.getLatestFix());
+  getLatestValidFix(): TimedFix | null {
+    return this.motion && this.motion.smoother.getLatestFix();
   }
 
   /** Returns the legs that `fix` completes or confirms. */

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import { getDisqualificationReasons } from '../../domain/scoring';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ConfirmForm } from '../common/ConfirmForm';
 
-interface FinishSheetProps {
+interface FinishFormProps {
   distanceM: number;
   onClose(): void;
 }
 
-export function FinishSheet({
+export function FinishForm({
   distanceM,
   onClose,
-}: FinishSheetProps): ReactElement {
+}: FinishFormProps): ReactElement {
   const { t } = useTranslation();
   const { recorder, services } = useRuntime();
   const reasons = getDisqualificationReasons({
@@ -25,9 +25,14 @@ export function FinishSheet({
     await recorder.finishWalk();
   }
 
+  // `ConfirmForm` also calls this after Finish, when `resumeWalk` does nothing.
+  function resumeAndClose(): void {
+    void recorder.resumeWalk();
+    onClose();
+  }
+
   return (
-    <ConfirmSheet
-      title={t('walk.finish.title')}
+    <ConfirmForm
       message={t(
         reasons.length === 0
           ? 'walk.finish.message'
@@ -36,7 +41,7 @@ export function FinishSheet({
       confirmLabel={t('walk.finish.confirm')}
       cancelLabel={t('walk.finish.cancel')}
       onConfirm={finishWalk}
-      onClose={onClose}
+      onClose={resumeAndClose}
     />
   );
 }
