@@ -11,6 +11,7 @@ import type { MapCamera, MapPin } from '../../services/map';
 import { sizes, spacing } from '../../styles/theme';
 import type { Coordinate } from '../../types/geo';
 import { IconButton } from '../common/IconButton';
+import { AppMap } from '../map/AppMap';
 import { AddMarkerButton } from './AddMarkerButton';
 import { PositionPulse } from './PositionPulse';
 

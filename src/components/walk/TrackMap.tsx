@@ -1,6 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../context/RuntimeContext';
 import { calculateBounds } from '../../domain/geometry';
 import {
   createEndpointPins,
@@ -10,6 +9,7 @@ import {
 import type { MapCamera } from '../../services/map';
 import type { Coordinate } from '../../types/geo';
 import type { PrayerMarker } from '../../types/walk';
+import { AppMap } from '../map/AppMap';
 
 export interface TrackMapProps {
   /** Must not be empty. */
@@ -30,8 +30,7 @@ export const TrackMap = memo(
     onEditMarker,
   }: TrackMapProps): ReactElement => {
     const { t } = useTranslation();
-    const { MapView } = useRuntime().services;
-    const camera = useMemo(
+      const camera = useMemo(
       (): MapCamera => ({
         type: 'bounds',
         bounds: calculateBounds(paths.flat()),
@@ -51,7 +50,7 @@ export const TrackMap = memo(
     );
 
     return (
-      <MapView
+      <AppMap
         accessibilityLabel={t('walk.route.mapLabel')}
         camera={camera}
         lines={lines}
