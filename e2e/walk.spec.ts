@@ -209,7 +209,7 @@ test.describe('sharing on Summary', () => {
 
     await pressButton(page, /Your routes are Private/);
     await page.getByRole('radio', { name: /^Public anonymous/ }).click();
-    await pressButton(page, /ready to save/);
+    await pressButton(page, 'Walk not saved yet');
 
     await expect(getShareSwitch(page)).toBeChecked();
   });
