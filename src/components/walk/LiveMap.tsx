@@ -80,7 +80,7 @@ export const LiveMap = memo(
 
     return (
       <View style={StyleSheet.absoluteFill}>
-        <services.MapView
+        <AppMap
           accessibilityLabel={t('walk.active.mapLabel')}
           camera={camera}
           lines={trackLines}
