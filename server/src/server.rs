@@ -16,7 +16,6 @@ use crate::clients::database::migrate_database;
 use crate::config::Config;
 use crate::jobs::workers::run_workers;
 use crate::routes::create_app;
-use crate::services::community::live::listen_for_events;
 use crate::state::AppState;
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
@@ -47,11 +46,11 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let http_server =
         axum::serve(listener, app).with_graceful_shutdown(shutdown.clone().cancelled_owned());
     tasks.spawn(http_server.into_future());
-    tasks.spawn(
-        shutdown
-            .clone()
-            .run_until_cancelled_owned(listen_for_events(state.clone())),
-    );
+    let event_listener = state
+        .live_updates
+        .clone()
+        .listen_for_events(state.database.clone());
+    tasks.spawn(shutdown.clone().run_until_cancelled_owned(event_listener));
     tasks.spawn(run_workers(state, shutdown.clone()));
     tasks.close();
 

@@ -4,11 +4,11 @@ use chrono::{DateTime, SubsecRound, Utc};
 use sea_orm::DatabaseConnection;
 
 use crate::clients::database::connect_database;
+use crate::clients::live_updates::LiveUpdates;
 use crate::clients::mailer::Mailer;
 use crate::clients::storage::Storage;
 use crate::config::Config;
 use crate::crypto::{PasswordHasher, Signer};
-use crate::services::community::live::LiveUpdates;
 
 pub type Clock = Arc<dyn Fn() -> DateTime<Utc> + Send + Sync>;
 

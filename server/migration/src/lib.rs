@@ -7,6 +7,7 @@ mod m20270109_000001_create_core_tables;
 mod m20270109_000002_create_community_tables;
 mod m20270109_000003_add_privacy_version;
 mod m20270109_000004_add_field_sync;
+mod m20270109_000005_add_live_topics;
 
 pub struct Migrator;
 
@@ -17,6 +18,7 @@ impl MigratorTrait for Migrator {
             Box::new(m20270109_000002_create_community_tables::Migration),
             Box::new(m20270109_000003_add_privacy_version::Migration),
             Box::new(m20270109_000004_add_field_sync::Migration),
+            Box::new(m20270109_000005_add_live_topics::Migration),
         ]
     }
 }

@@ -148,11 +148,25 @@ pub enum CommunityNotification {
     },
 }
 
+/// A community response that a client can fetch again.
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum LiveTopic {
+    Map,
+    Leaderboard,
+    Towns,
+}
+
 /// A WebSocket message from the server.
 #[derive(Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum LiveMessage {
-    Refresh,
+    /// Community data changed. At most one is sent every 3 seconds.
+    Refresh {
+        topics: Vec<LiveTopic>,
+    },
+    /// The user's own walks or profile changed, through this session or another.
+    AccountChanged,
     Heartbeat,
     Notification {
         id: Uuid,

@@ -97,6 +97,14 @@ async fn explain_missing_session(
     Ok(ApiError::AccountMissing)
 }
 
+/// Fails with [`ApiError::Unauthorized`] if the session was revoked.
+pub async fn check_session(database: &DatabaseConnection, session_id: Uuid) -> ApiResult<()> {
+    let session = session::Entity::find_by_id(session_id)
+        .one(database)
+        .await?;
+    session.map(drop).ok_or(ApiError::Unauthorized)
+}
+
 pub async fn revoke_session(state: &AppState, session_id: Uuid) -> ApiResult<()> {
     session::Entity::delete_by_id(session_id)
         .exec(&state.database)

@@ -2,7 +2,6 @@
 
 use axum::http::{Method, StatusCode};
 use futures_util::StreamExt;
-use tokio_tungstenite::tungstenite::Message;
 
 use crate::support::{
     ServerProcess, TcpProxy, TestApp, TestUser, WalkBuilder, block_uploads,
@@ -90,7 +89,8 @@ async fn live_updates_recover_from_a_database_restart() {
     user.upload_walk(WalkBuilder::new()).await;
 
     wait_until("a refresh arrives", async || {
-        socket.next().await.unwrap().unwrap() == Message::text(r#"{"type":"refresh"}"#)
+        let message = socket.next().await.unwrap().unwrap();
+        message.to_text().unwrap().contains("refresh")
     })
     .await;
 }

@@ -12,6 +12,7 @@ mod http;
 mod jobs;
 mod logging;
 mod migrations;
+mod module_graph;
 mod pages;
 mod password_changes;
 mod password_resets;

@@ -68,12 +68,17 @@ pub async fn open_live_updates(
     CONNECTION_BY_USER
         .count_request(&state, user.user_id)
         .await?;
-    let subscription = state.live_updates.subscribe()?;
+    let subscription = state
+        .live_updates
+        .subscribe()
+        .ok_or(ApiError::RateLimited {
+            retry_after_seconds: 60,
+        })?;
     Ok(upgrade
         .read_buffer_size(MAX_MESSAGE_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES)
         .on_upgrade(move |socket| {
-            LiveConnection::new(state, user, device_token, socket).serve(subscription)
+            LiveConnection::new(state, user, device_token, socket).run_until_closed(subscription)
         }))
 }

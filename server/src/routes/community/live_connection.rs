@@ -9,19 +9,25 @@ use serde_json::json;
 use tokio::time::{Instant, interval_at, timeout};
 use uuid::Uuid;
 
+use crate::clients::live_updates::{Change, LiveEvent, Subscription};
 use crate::error::{ApiError, ApiResult};
 use crate::extractors::AuthenticatedUser;
-use crate::schemas::community::{LiveClientMessage, LiveMessage};
-use crate::services::community::live::{LiveEvent, Subscription, check_session};
+use crate::schemas::community::{LiveClientMessage, LiveMessage, LiveTopic};
 use crate::services::community::notifications::{
     acknowledge_notification, list_pending_notifications,
 };
+use crate::services::sessions::check_session;
 use crate::state::AppState;
 
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
 const IDLE_TIMEOUT: Duration = Duration::from_secs(60);
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 const SESSION_REVOKED_CLOSE_CODE: u16 = 4401;
+const COMMUNITY_TOPICS: [(Change, LiveTopic); 3] = [
+    (Change::Map, LiveTopic::Map),
+    (Change::Leaderboard, LiveTopic::Leaderboard),
+    (Change::Towns, LiveTopic::Towns),
+];
 
 pub struct LiveConnection {
     state: AppState,
@@ -48,7 +54,7 @@ impl LiveConnection {
         }
     }
 
-    pub async fn serve(mut self, subscription: Subscription) {
+    pub async fn run_until_closed(mut self, subscription: Subscription) {
         let code = match self.exchange_messages(subscription).await {
             Ok(()) => close_code::NORMAL,
             Err(ApiError::Unauthorized) => SESSION_REVOKED_CLOSE_CODE,
@@ -68,7 +74,7 @@ impl LiveConnection {
 
     async fn exchange_messages(&mut self, mut subscription: Subscription) -> ApiResult<()> {
         // The session may have been revoked between authentication and subscription.
-        check_session(&self.state, self.user.session_id).await?;
+        self.check_session().await?;
         self.send_pending_notifications().await?;
 
         let mut last_received_at = Instant::now();
@@ -89,18 +95,40 @@ impl LiveConnection {
 
     async fn handle_event(&mut self, event: LiveEvent) -> ApiResult<()> {
         match event {
-            LiveEvent::CommunityChanged => self.send_message(LiveMessage::Refresh).await,
+            LiveEvent::Changed(changes) => {
+                self.send_changes(|change| changes.contains(change)).await
+            }
             LiveEvent::NotificationCreated => self.send_pending_notifications().await,
             LiveEvent::SessionRevoked { id } if id == self.user.session_id => {
                 Err(ApiError::Unauthorized)
             }
             LiveEvent::SessionRevoked { .. } => Ok(()),
             LiveEvent::EventsMissed => {
-                check_session(&self.state, self.user.session_id).await?;
+                self.check_session().await?;
                 self.send_pending_notifications().await?;
-                self.send_message(LiveMessage::Refresh).await
+                self.send_changes(|_| true).await
             }
         }
+    }
+
+    async fn send_changes(&mut self, has_changed: impl Fn(&Change) -> bool) -> ApiResult<()> {
+        let topics: Vec<_> = COMMUNITY_TOPICS
+            .into_iter()
+            .filter_map(|(change, topic)| has_changed(&change).then_some(topic))
+            .collect();
+        if !topics.is_empty() {
+            self.send_message(LiveMessage::Refresh { topics }).await?;
+        }
+        let id = self.user.user_id;
+        if has_changed(&Change::Account { id }) {
+            self.send_message(LiveMessage::AccountChanged).await?;
+        }
+        Ok(())
+    }
+
+    async fn check_session(&mut self) -> ApiResult<()> {
+        let query = check_session(&self.state.database, self.user.session_id);
+        self.state.live_updates.run_query(query).await
     }
 
     /// Any frame other than an acknowledgment only shows that the client is connected.

@@ -5,7 +5,6 @@ pub mod devices;
 mod errors;
 pub mod export;
 pub mod leaderboard;
-pub mod live;
 pub mod map;
 pub mod moderation;
 pub mod notifications;

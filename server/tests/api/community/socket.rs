@@ -1,9 +1,9 @@
+use std::collections::BTreeSet;
 use std::time::Duration;
 
 use axum_test::{TestWebSocket, WsMessage};
 use tokio::time::timeout;
 use turas_server::schemas::community::{CommunityNotification, LiveMessage};
-use turas_server::services::community::live::listen_for_events;
 use uuid::Uuid;
 
 use crate::support::{TestApp, TestUser};
@@ -15,7 +15,8 @@ impl TestApp {
     /// Returns once the listener receives database events.
     pub async fn start_event_listener(&self) {
         let mut subscription = self.state.live_updates.subscribe().unwrap();
-        tokio::spawn(listen_for_events(self.state.clone()));
+        let live_updates = self.state.live_updates.clone();
+        tokio::spawn(live_updates.listen_for_events(self.database().clone()));
         timeout(RECEIVE_TIMEOUT, subscription.receive_event())
             .await
             .unwrap();
@@ -46,14 +47,23 @@ impl LiveSocket {
         serde_json::from_slice(&self.receive_frame().await.into_data()).unwrap()
     }
 
-    /// Returns the next message that is not a heartbeat.
-    pub async fn receive_update(&mut self) -> LiveMessage {
-        loop {
-            let message = self.receive_message().await;
-            if message != LiveMessage::Heartbeat {
-                return message;
+    pub async fn wait_for_refresh(&mut self) {
+        while !matches!(self.receive_message().await, LiveMessage::Refresh { .. }) {}
+    }
+
+    /// Returns the sorted, distinct names of the refreshed topics and of the other messages.
+    pub async fn collect_updates_until_closed(&mut self) -> Vec<String> {
+        let mut names = BTreeSet::new();
+        while let WsMessage::Text(text) = self.receive_frame().await {
+            match serde_json::from_str(&text).unwrap() {
+                LiveMessage::Heartbeat => {}
+                LiveMessage::Refresh { topics } => {
+                    names.extend(topics.iter().map(|topic| format!("{topic:?}")));
+                }
+                message => names.extend([format!("{message:?}")]),
             }
         }
+        Vec::from_iter(names)
     }
 
     pub async fn receive_notification(&mut self) -> (Uuid, CommunityNotification) {
