@@ -35,3 +35,12 @@ test('starts an excerpt shortly before the match', () => {
 test('gives no excerpt when only the focus matches', () => {
   expect(findExcerpt(walk, 'laoghaire')).toBeNull();
 });
+
+test('finds a walk without a focus by its default title', () => {
+  const morningWalk = buildSavedWalk({ localTime: '08:15' });
+  const eveningWalk = buildSavedWalk({ localTime: '19:40' });
+
+  expect(searchWalks([eveningWalk, morningWalk], 'morning')).toEqual([
+    morningWalk,
+  ]);
+});

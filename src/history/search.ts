@@ -1,11 +1,20 @@
 import type { SavedWalk } from '../types/walk';
-import { normalizeForSearch } from '../utils/text';
-import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import {
+  createSearchFilter,
+  createSearchText,
+  parseSearchTerms,
+  splitWords,
+} from '../utils/search';
+import { getWalkTitle } from './walkTitle';
 
 const EXCERPT_LEADING_WORD_COUNT = 3;
 
-function splitWords(text: string): string[] {
-  return text.split(/\s+/).filter(word => word !== '');
+/** Translating a title costs more than the rest of a walk's search text. */
+const defaultTitlesByHour: string[] = [];
+
+function getCachedTitle(walk: SavedWalk): string {
+  const hour = parseInt(walk.localTime, 10);
+  return walk.focus ?? (defaultTitlesByHour[hour] ??= getWalkTitle(walk));
 }
 
 function listNoteTexts({ note, markers }: SavedWalk): string[] {
@@ -14,31 +23,25 @@ function listNoteTexts({ note, markers }: SavedWalk): string[] {
   );
 }
 
-const getSearchText = memoizeByIdentity((walk: SavedWalk) =>
-  normalizeForSearch([walk.focus, ...listNoteTexts(walk)].join(' ')),
+/** Returns the walks whose title, note and markers together contain every word of the query. */
+export const searchWalks = createSearchFilter((walk: SavedWalk) =>
+  [getCachedTitle(walk), ...listNoteTexts(walk)].join(' '),
 );
 
-/** Returns the walks whose focus, note and markers together contain every word of `query`. */
-export function searchWalks(
-  walks: readonly SavedWalk[],
-  query: string,
-): SavedWalk[] {
-  const terms = splitWords(normalizeForSearch(query));
-  return walks.filter(walk =>
-    terms.every(term => getSearchText(walk).includes(term)),
-  );
-}
-
-/** Returns the first note or marker text that matches `query`, from just before the match. */
+/** Returns a note or marker text from just before the longest term of `query` that one contains. */
 export function findExcerpt(walk: SavedWalk, query: string): string | null {
-  const terms = splitWords(normalizeForSearch(query));
-  for (const words of listNoteTexts(walk).map(splitWords)) {
-    const matchIndex = words.findIndex(word =>
-      terms.some(term => normalizeForSearch(word).includes(term)),
-    );
-    if (matchIndex >= 0) {
-      const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
-      return (startIndex > 0 ? '…' : '') + words.slice(startIndex).join(' ');
+  const terms = parseSearchTerms(query).sort(
+    (first, second) => second.length - first.length,
+  );
+  for (const term of terms) {
+    for (const words of listNoteTexts(walk).map(splitWords)) {
+      const matchIndex = words.findIndex(word =>
+        createSearchText(word).includes(term),
+      );
+      if (matchIndex >= 0) {
+        const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
+        return (startIndex > 0 ? '…' : '') + words.slice(startIndex).join(' ');
+      }
     }
   }
   return null;
