@@ -1,6 +1,6 @@
 import { i18n } from '../locales/i18n';
 import {
-  formatDistanceValue,
+  formatQuotient,
   METERS_PER_UNIT,
   type DistanceUnit,
 } from '../utils/format';
@@ -14,12 +14,11 @@ function getFractionDigits(value: number): number {
 
 /** `0.42 km²`, `5.8 km²` or `1,204 km²`. Rounds down, as distances do. */
 export function formatArea(areaM2: number, unit: DistanceUnit): string {
-  const metersPerUnit = METERS_PER_UNIT[unit];
-  // `formatDistanceValue` divides by `metersPerUnit` a second time.
-  const value = formatDistanceValue(
-    areaM2 / metersPerUnit,
-    unit,
-    getFractionDigits(areaM2 / metersPerUnit ** 2),
+  const unitAreaM2 = METERS_PER_UNIT[unit] ** 2;
+  const value = formatQuotient(
+    areaM2,
+    unitAreaM2,
+    getFractionDigits(areaM2 / unitAreaM2),
   );
   return i18n.t(`community.map.area.${unit}`, { value });
 }

@@ -1,28 +1,26 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useStore } from './useStore';
 
 /**
- * In the foreground, calls `readValue` after each render and then every
- * `intervalMs`. Renders only when the result changes.
+ * Calls `readValue` on each render, and every `intervalMs` in the foreground.
+ * Renders only when the result changes.
  */
 export function usePolledValue<Value extends string | number>(
   readValue: () => Value,
   intervalMs: number,
 ): Value {
   const isForeground = useStore(useRuntime().services.isForeground);
-  const [value, setValue] = useState(readValue);
 
-  useEffect(() => {
-    function updateValue(): void {
-      setValue(readValue());
-    }
-    if (isForeground) {
-      updateValue();
-      const timer = setInterval(updateValue, intervalMs);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const timer = isForeground
+        ? setInterval(listener, intervalMs)
+        : undefined;
       return () => clearInterval(timer);
-    }
-  });
+    },
+    [isForeground, intervalMs],
+  );
 
-  return value;
+  return useSyncExternalStore(subscribe, readValue);
 }

@@ -35,20 +35,29 @@ export function formatInteger(value: number): string {
   return integerFormat.format(value);
 }
 
-/** `2.41`. Rounds down, so that 999 m never reads as 1.00 km. */
-export function formatDistanceValue(
-  distanceM: number,
-  unit: DistanceUnit,
-  fractionDigits = 2,
+/** Formats `dividend / divisor`, rounded down. Dividing last avoids a floating-point error. */
+export function formatQuotient(
+  dividend: number,
+  divisor: number,
+  fractionDigits: number,
 ): string {
   const scale = 10 ** fractionDigits;
-  const scaledValue = Math.floor((distanceM * scale) / METERS_PER_UNIT[unit]);
+  const scaledValue = Math.floor((dividend * scale) / divisor);
   const integerPart = formatInteger(Math.floor(scaledValue / scale));
   const fractionPart = String(scaledValue % scale).padStart(
     fractionDigits,
     '0',
   );
   return fractionDigits === 0 ? integerPart : `${integerPart}.${fractionPart}`;
+}
+
+/** `2.41`. Rounds down, so that 999 m never reads as 1.00 km. */
+export function formatDistanceValue(
+  distanceM: number,
+  unit: DistanceUnit,
+  fractionDigits = 2,
+): string {
+  return formatQuotient(distanceM, METERS_PER_UNIT[unit], fractionDigits);
 }
 
 /** `2.41 km` */
