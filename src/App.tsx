@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DoubleTapBoundary } from './components/common/DoubleTapBoundary';
@@ -38,9 +38,6 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
           <QueryClientProvider client={runtime.community.queryClient}>
             <RuntimeContext value={runtime}>
               <ThemeContext value={isDark ? darkTheme : lightTheme}>
-                <StatusBar
-                  barStyle={isDark ? 'light-content' : 'dark-content'}
-                />
                 <DoubleTapBoundary>
                   <ToastProvider>
                     <ErrorBoundary>

@@ -6,7 +6,7 @@ import { findAccessibilityViolations } from './accessibility';
 import type { TestPhone } from './TestPhone';
 
 export const REGULAR_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const MAX_SCREENSHOT_ATTEMPTS = 5;
 

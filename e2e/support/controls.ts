@@ -18,3 +18,11 @@ export function pressButton(
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
+
+export function countTextLines(text: Locator): Promise<number> {
+  return text.evaluate(element => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return range.getClientRects().length;
+  });
+}

@@ -69,7 +69,12 @@ export function RootNavigator(): ReactElement {
       initialState={initialState}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: isDark ? 'light' : 'dark',
+        }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />

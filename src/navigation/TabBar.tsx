@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
-import { Touchable } from '../components/common/Touchable';
+import { Tab, TabList } from '../components/common/Tabs';
 import { createStylesHook } from '../context/ThemeContext';
 import { radii, spacing } from '../styles/theme';
 import { CurrentWalkBar } from './CurrentWalkBar';
@@ -41,17 +41,16 @@ export function TabBar({
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>
       <CurrentWalkBar />
-      <View role="tablist" style={styles.tabs}>
+      <TabList style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
           const label = t(`common.tabs.${name}`);
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'textMuted';
           return (
-            <Touchable
+            <Tab
               key={route.key}
-              role="tab"
-              aria-selected={isSelected}
+              isSelected={isSelected}
               accessibilityLabel={label}
               onPress={() => selectTab(index)}
               style={styles.tab}
@@ -67,10 +66,10 @@ export function TabBar({
               >
                 {label}
               </AppText>
-            </Touchable>
+            </Tab>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

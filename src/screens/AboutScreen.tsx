@@ -7,6 +7,7 @@ import { RowContent } from '../components/common/RowContent';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { useLegalLinks } from '../account/useLegalLinks';
+import { useRuntime } from '../context/RuntimeContext';
 import type { TabStackScreenProps } from '../navigation/types';
 import { version } from '../../package.json';
 
@@ -16,6 +17,7 @@ export function AboutScreen({
   navigation,
 }: TabStackScreenProps<'About'>): ReactElement {
   const { t } = useTranslation();
+  const { apiBaseUrl } = useRuntime().services;
   const legalLinks = useLegalLinks();
 
   return (
@@ -31,6 +33,15 @@ export function AboutScreen({
         <RowContent title={t('profile.about.points')} />
       </RowGroup>
       <RowGroup>
+        <LinkRow
+          title={t('common.contact')}
+          onPress={() =>
+            navigation.navigate('Browser', {
+              title: t('common.contact'),
+              url: `${apiBaseUrl}/contact`,
+            })
+          }
+        />
         {legalLinks.map(link => (
           <LinkRow key={link.title} {...link} />
         ))}

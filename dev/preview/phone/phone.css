@@ -31,6 +31,13 @@ div[style*='safe-area-inset'] {
   scrollbar-width: none;
 }
 
+/* A phone draws no focus ring around a text input or a sheet's backdrop. */
+input[aria-label],
+textarea[aria-label],
+[aria-modal] [aria-label='Close'] {
+  outline: none;
+}
+
 /* Blending inverts the content behind the symbols, so they show on any screen. */
 .status-bar,
 .home-indicator {

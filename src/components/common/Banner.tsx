@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -28,10 +29,10 @@ export function Banner({
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(title === undefined ? message : `${title}. ${message}`);
 
   return (
     <View
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       {!isLargeText && <Icon name={icon} color={foreground} size={20} />}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -26,6 +25,7 @@ import { createStylesHook } from '../../context/ThemeContext';
 import { radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import { DoubleTapBoundary } from './DoubleTapBoundary';
+import { ScrollArea } from './ScrollArea';
 import { Touchable } from './Touchable';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -110,14 +110,11 @@ export function BottomSheet({
                   </AppText>
                 </View>
               </GestureDetector>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
+              <ScrollArea contentContainerStyle={styles.content}>
                 <SheetLockContext value={setIsLocked}>
                   {children}
                 </SheetLockContext>
-              </ScrollView>
+              </ScrollArea>
             </Animated.View>
           </KeyboardAvoidingView>
         </DoubleTapBoundary>
@@ -130,7 +127,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     scrim: { flex: 1, backgroundColor: colors.scrim },
     fill: { flex: 1 },
-    outside: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+    outside: { flexGrow: 1 },
     sheet: {
       flexShrink: 1,
       borderTopLeftRadius: radii.sheet,

@@ -1,17 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StatusBar, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 
+/** Gives its stack screen light status bar symbols on the brand colour. */
 export function BrandStatusBar(): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
 
-  return (
-    <View style={{ height: top, backgroundColor: colors.brandSurface }}>
-      {isFocused && <StatusBar barStyle="light-content" />}
-    </View>
-  );
+  useLayoutEffect(() => {
+    navigation.setOptions({ statusBarStyle: 'light' });
+    return () =>
+      navigation.setOptions({ statusBarStyle: isDark ? 'light' : 'dark' });
+  }, [navigation, isDark]);
+
+  return <View style={{ height: top, backgroundColor: colors.brandSurface }} />;
 }

@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -9,11 +10,7 @@ interface ErrorTextProps {
 }
 
 export function ErrorText({ message }: ErrorTextProps): ReactElement | null {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

@@ -1,15 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../context/ThemeContext';
 import { spacing } from '../../styles/theme';
 import { BrandStatusBar } from './BrandStatusBar';
+import { ScrollArea } from './ScrollArea';
 
 interface ScreenProps {
   children: ReactNode;
@@ -40,13 +36,10 @@ export function Screen({
       {hero ? <BrandStatusBar /> : <View style={{ height: insets.top }} />}
       {header}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
+        <ScrollArea contentContainerStyle={styles.scrollContent}>
           {hero}
           <View style={styles.content}>{children}</View>
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { Tab, TabList } from './Tabs';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -19,33 +21,37 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  // Otherwise each segment is as wide as its label needs, so that no word breaks.
+  const hasEqualWidths = !isLargeText && !isNarrowScreen;
+
   return (
-    <View role="tablist" style={[styles.track, style]}>
+    <TabList style={[styles.track, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Tab
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            isSelected={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasEqualWidths && styles.equalSegment]}
           >
             <View style={[styles.pill, isSelected && styles.selected]}>
               <AppText
                 variant="bodyStrong"
                 color={isSelected ? 'text' : 'textMuted'}
                 align="center"
-                maxFontSizeMultiplier={1.35}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </AppText>
             </View>
-          </Touchable>
+          </Tab>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
@@ -56,7 +62,13 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radii.pill,
       backgroundColor: colors.border,
     },
-    segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+    segment: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minHeight: sizes.touchTarget,
+      padding: spacing.xs,
+    },
+    equalSegment: { flexBasis: 0 },
     pill: {
       flexGrow: 1,
       justifyContent: 'center',

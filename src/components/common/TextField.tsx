@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, sizes, spacing, typography } from '../../styles/theme';
 import { countCodePoints } from '../../utils/text';
 import { AppText } from './AppText';
@@ -36,11 +37,14 @@ export function TextField({
   trailing,
   error,
   lengthLimit,
+  placeholder,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  // A placeholder cannot wrap, so with large text it is shown above the input.
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(inputProps.value.trim());
 
@@ -61,6 +65,15 @@ export function TextField({
           )}
         </AppText>
       )}
+      {isLargeText && placeholder !== undefined && (
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={1.7}
+        >
+          {placeholder}
+        </AppText>
+      )}
       <View
         style={[
           styles.box,
@@ -77,6 +90,9 @@ export function TextField({
           aria-label={label}
           maxFontSizeMultiplier={2}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          // iOS scrolls the nearest scroll view to the caret. That must be the screen's.
+          scrollEnabled={!inputProps.multiline}
+          placeholder={isLargeText ? undefined : placeholder}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           onFocus={() => setIsFocused(true)}
@@ -128,8 +144,6 @@ const useStyles = createStylesHook(colors =>
       padding: spacing.md,
       fontSize: typography.body.fontSize,
       color: colors.text,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
     multiline: { minHeight: 80, textAlignVertical: 'top' },
   }),

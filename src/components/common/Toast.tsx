@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../context/ThemeContext';
-import { radii, spacing } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 
-/** Appears at the top, clear of the keyboard and the screen's main action. */
+const HEADER_CLEARANCE = sizes.button + spacing.lg;
+
+/** Appears below the header, clear of Back, the keyboard and the screen's main action. */
 export function Toast({ message }: { message: string }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View role="alert" style={[styles.toast, { top: top + spacing.sm }]}>
+    <View role="alert" style={[styles.toast, { top: top + HEADER_CLEARANCE }]}>
       <AppText color="background">{message}</AppText>
     </View>
   );

@@ -1,0 +1,69 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { spacing } from '../../styles/theme';
+import { IconButton } from './IconButton';
+
+/** A smaller overflow or offset hides only padding. */
+const MIN_SCROLL_DISTANCE = spacing.xl;
+const PAGE_SCROLL_FRACTION = 0.7;
+
+type ScrollAreaProps = Pick<
+  ScrollViewProps,
+  'children' | 'contentContainerStyle'
+>;
+
+/** A vertical scroll view. With large text, an arrow shows that there is more, until it is scrolled. */
+export function ScrollArea(scrollViewProps: ScrollAreaProps): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const hasOverflow = contentHeight - viewportHeight > MIN_SCROLL_DISTANCE;
+
+  return (
+    <View style={styles.area}>
+      <ScrollView
+        ref={scrollViewRef}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        onScroll={({ nativeEvent }) =>
+          setIsAtTop(nativeEvent.contentOffset.y < MIN_SCROLL_DISTANCE)
+        }
+        {...scrollViewProps}
+      />
+      {isLargeText && hasOverflow && isAtTop && (
+        <IconButton
+          isFloating
+          icon="arrow-down"
+          color="primary"
+          accessibilityLabel={t('common.scrollDown')}
+          onPress={() =>
+            scrollViewRef.current?.scrollTo({
+              y: viewportHeight * PAGE_SCROLL_FRACTION,
+            })
+          }
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, flexShrink: 1 },
+  button: { position: 'absolute', bottom: spacing.xs, alignSelf: 'center' },
+});
