@@ -1,4 +1,5 @@
 import type {
+  CommunityMessage,
   NotificationContent,
   NotificationListener,
   NotificationService,
@@ -14,7 +15,7 @@ export interface NotificationState {
   walkNotification: WalkNotification | null;
   finishPrompt: (NotificationContent & { timeMs: number }) | null;
   reminders: (NotificationContent & WeeklySchedule) | null;
-  communityNotifications: (NotificationContent & { id: string })[];
+  communityNotifications: (CommunityMessage & { id: string })[];
 }
 
 export interface FakeNotificationService

@@ -1,6 +1,6 @@
 import type { CommunityNotification } from '../api/generated';
 import { i18n } from '../locales/i18n';
-import type { NotificationContent } from '../services/notifications';
+import type { CommunityMessage } from '../services/notifications';
 import {
   formatDistance,
   formatInteger,
@@ -10,7 +10,7 @@ import {
 export function formatNotification(
   notification: CommunityNotification,
   unit: DistanceUnit,
-): NotificationContent {
+): CommunityMessage {
   switch (notification.kind) {
     case 'weekly_result': {
       const thanks = i18n.t('community.notifications.weeklyThanks', {
@@ -24,6 +24,7 @@ export function formatNotification(
       return {
         title: i18n.t('community.notifications.weeklyTitle'),
         body: notification.points > 0 ? `${thanks} ${score}` : thanks,
+        target: 'leaderboard',
       };
     }
     case 'county_completed': {
@@ -31,6 +32,7 @@ export function formatNotification(
       return {
         title: i18n.t('community.notifications.countyTitle', { county }),
         body: i18n.t('community.notifications.countyBody', { county }),
+        target: `county:${county}`,
       };
     }
     case 'town_milestone':
@@ -41,6 +43,7 @@ export function formatNotification(
         body: i18n.t('community.notifications.milestoneBody', {
           town: notification.town,
         }),
+        target: 'acrossIreland',
       };
   }
 }

@@ -12,8 +12,10 @@ export type HistoryStackParams = {
   MyMap: undefined;
 };
 
+export type CommunityView = 'map' | 'leaderboard';
+
 export type CommunityStackParams = {
-  Community: { mapCenter: Coordinate } | undefined;
+  Community: { view?: CommunityView; mapCenter?: Coordinate } | undefined;
   AcrossIreland: undefined;
   County: { county: string };
 };

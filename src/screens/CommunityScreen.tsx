@@ -8,6 +8,7 @@ import { useSession } from '../account/useSession';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function CommunityScreen({
+  navigation,
   route,
 }: TabStackScreenProps<'Community'>): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,8 @@ export function CommunityScreen({
   return (
     <CommunityViews
       key={session.profile.id}
+      view={route.params?.view ?? 'map'}
+      onViewChange={view => navigation.setParams({ view })}
       mapCenter={route.params?.mapCenter}
     />
   );

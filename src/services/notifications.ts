@@ -21,7 +21,18 @@ export type WalkAction = 'pause' | 'resume';
 
 /** The screen that a notification press opens. */
 export type NotificationTarget =
-  'walk' | 'activeWalk' | 'finishWalk' | 'community';
+  | 'walk'
+  | 'activeWalk'
+  | 'finishWalk'
+  | 'community'
+  | 'leaderboard'
+  | 'acrossIreland'
+  | `county:${string}`;
+
+export interface CommunityMessage extends NotificationContent {
+  /** Defaults to `community`. */
+  target?: NotificationTarget;
+}
 
 export interface NotificationListener {
   /** The adapter awaits the result, because it may run in a headless task. */
@@ -48,7 +59,7 @@ export interface NotificationService {
   cancelReminders(): Promise<void>;
   showCommunityNotification(
     id: string,
-    content: NotificationContent,
+    message: CommunityMessage,
   ): Promise<void>;
   addListener(listener: NotificationListener): Unsubscribe;
 }

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../utils/store';
-import type { NotificationContent } from './notifications';
+import type { CommunityMessage } from './notifications';
 
-export interface PushMessage extends NotificationContent {
+export interface PushMessage extends CommunityMessage {
   id: string;
 }
 

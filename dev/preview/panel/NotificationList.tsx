@@ -71,7 +71,7 @@ export function NotificationList({ phone }: { phone: Phone }): ReactElement {
         <NotificationCard
           key={notification.id}
           content={notification}
-          onOpen={() => emitPress('community')}
+          onOpen={() => emitPress(notification.target ?? 'community')}
         />
       ))}
     </>

@@ -1,30 +1,30 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../context/ThemeContext';
+import type { CommunityView } from '../../navigation/types';
 import { floatingShadow, sizes, spacing } from '../../styles/theme';
 import type { Coordinate } from '../../types/geo';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { CommunityMap } from './CommunityMap';
 import { LeaderboardView } from './LeaderboardView';
 
-type CommunityView = 'map' | 'leaderboard';
-
 const VIEWS: CommunityView[] = ['map', 'leaderboard'];
 
 export function CommunityViews({
+  view,
+  onViewChange,
   mapCenter,
 }: {
+  view: CommunityView;
+  onViewChange(view: CommunityView): void;
   mapCenter: Coordinate | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [view, setView] = useState<CommunityView>('map');
   const controlTop = useSafeAreaInsets().top + spacing.sm;
   const contentTop = controlTop + sizes.touchTarget + spacing.sm;
-
-  useEffect(() => setView('map'), [mapCenter]);
 
   return (
     <View style={styles.screen}>
@@ -34,7 +34,7 @@ export function CommunityViews({
           label: t(`community.views.${value}`),
         }))}
         value={view}
-        onChange={setView}
+        onChange={onViewChange}
         style={[
           styles.control,
           view === 'map' && floatingShadow,
