@@ -1,4 +1,40 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const { importX, createNodeResolver } = require('eslint-plugin-import-x');
+
+/** Each directory of src/ may import only those before it, which rules out cycles. */
+const LAYERS = [
+  'types',
+  'assets',
+  'config',
+  'locales',
+  'styles',
+  'utils',
+  'services',
+  'domain',
+  'api',
+  'context',
+  'hooks',
+  'offline',
+  'preferences',
+  'reminders',
+  'account',
+  'walks',
+  'recording',
+  'prayer',
+  'history',
+  'community',
+  'components',
+  'screens',
+  'navigation',
+  'native',
+];
+
+const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
+  target: LAYERS.slice(0, index + 1).map(lowerLayer => `src/${lowerLayer}`),
+  from: `src/${layer}`,
+  except: layer === 'navigation' ? ['./types.ts'] : [],
+  message: `Only the directories after ${layer} in LAYERS may import it.`,
+}));
 
 const DEV_IMPORTS = {
   group: ['**/dev/**'],
@@ -57,7 +93,14 @@ module.exports = [
   },
   {
     files: ['src/**'],
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [
+        createNodeResolver({ extensions: ['.ts', '.tsx'] }),
+      ],
+    },
     rules: {
+      'import-x/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
       'no-restricted-imports': [
         'error',
         { patterns: [DEV_IMPORTS, NATIVE_IMPORTS, ZOD_4_IMPORTS] },

@@ -47,7 +47,7 @@ describe('storage written in format version 1', () => {
   });
 
   test('restores the queued upload, deletion and privacy setting', () => {
-    expect(runtime.syncQueue.getState().pendingCount).toBe(3);
+    expect(runtime.unsentChanges.getState().count).toBe(3);
   });
 
   test("restores the guest's walk", async () => {

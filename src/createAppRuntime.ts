@@ -1,11 +1,8 @@
 import {
-  createAccountServices,
-  type AccountServices,
-} from './account/createAccountServices';
-import {
   createCommunityServices,
   type CommunityServices,
 } from './community/createCommunityServices';
+import { createSyncedData, type SyncedData } from './createSyncedData';
 import {
   createPreferenceStore,
   type PreferenceStore,
@@ -23,7 +20,7 @@ import { subscribeToForegrounding } from './utils/subscribeToForegrounding';
 type StartupStatus = 'loading' | 'ready' | 'failed';
 
 /** The part of the app that runs with or without a mounted screen. */
-export interface AppRuntime extends AccountServices {
+export interface AppRuntime extends SyncedData {
   services: Services;
   preferences: PreferenceStore;
   recorder: Recorder;
@@ -38,16 +35,17 @@ export interface AppRuntime extends AccountServices {
 
 export function createAppRuntime(services: Services): AppRuntime {
   const preferences = createPreferenceStore(services.storage);
-  const accountServices = createAccountServices(
+  const reminders = createReminders(services);
+  const syncedData = createSyncedData({
     services,
-    (): boolean => recorder.getState().status !== 'idle',
-  );
-  const { api, session, walkHistory } = accountServices;
+    hasUnsavedWalk: (): boolean => recorder.getState().status !== 'idle',
+    onAccountDeleted: () => reminders.updateReminders({ isEnabled: false }),
+  });
+  const { api, session, walkHistory } = syncedData;
   const recorder = createRecorder({
     services,
     onSaveWalk: walkHistory.addWalk,
   });
-  const reminders = createReminders(services);
   const community = createCommunityServices({
     services,
     session,
@@ -104,7 +102,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   });
 
   return {
-    ...accountServices,
+    ...syncedData,
     services,
     preferences,
     recorder,

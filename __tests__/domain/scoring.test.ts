@@ -10,6 +10,7 @@ test.each(scoreCases)('scores as the server does: $name', ({ walks }) => {
   const scores = scoreWalks(
     walks.map(walk => ({
       localId: walk.local_id,
+      source: 'recorded',
       localDate: walk.local_date,
       startedAtMs: Date.parse(walk.started_at),
       endedAtMs: Date.parse(walk.ended_at),

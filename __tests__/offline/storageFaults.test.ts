@@ -74,9 +74,9 @@ describe('a kill at each storage write', () => {
         await client.saveWalk();
         await client.session.signIn(credentials);
       },
-      act: client => client.walkHistory.importGuestWalks(),
+      act: client => client.session.importGuestData(),
       async assert(client) {
-        await client.walkHistory.importGuestWalks();
+        await client.session.importGuestData();
         await client.waitForSync();
         expect(client.walks).toMatchObject([
           { syncState: 'synced', points: 25 },

@@ -1,4 +1,8 @@
-import { dropRequest, respondWithError } from '../support/faultProxy';
+import {
+  dropRequest,
+  neverRespond,
+  respondWithError,
+} from '../support/faultProxy';
 import type { SyncClient } from '../support/SyncClient';
 import { NOW_MS, setUpSyncFixture } from '../support/syncFixture';
 import { DEFAULT_START_MS } from '../support/walkBuilders';
@@ -72,7 +76,7 @@ test('counts uploads, deletions and the profile change as pending', async () => 
   await client.saveWalk();
   await client.session.updateProfile({ trim_ends: false });
 
-  expect(client.syncQueue.getState().pendingCount).toBe(3);
+  expect(client.unsentChanges.getState().count).toBe(3);
 });
 
 describe('retry schedule', () => {
@@ -122,7 +126,32 @@ describe('retry schedule', () => {
   });
 });
 
+test('a reconnect replaces an upload that hangs, without waiting for its timeout', async () => {
+  const uploadStart = new Promise<void>(resolve => {
+    client.proxy.setInterceptor('PUT', (...parameters) => {
+      resolve();
+      return neverRespond(...parameters);
+    });
+  });
+  await client.saveWalk();
+  await uploadStart;
+  client.proxy.clearInterceptor();
+
+  client.isOnline.setState(false);
+  await client.goOnline();
+
+  expect(client.walks[0].syncState).toBe('synced');
+});
+
 describe('failures', () => {
+  test('logs a failed run', async () => {
+    await saveWalkWithFault(respondWithError(503, 'unavailable'));
+
+    expect(console.warn).toHaveBeenCalledWith(
+      expect.stringContaining('The sync run failed: ApiError (unavailable)'),
+    );
+  });
+
   test.each([
     [404, undefined],
     [408, 'invalid_request'],
@@ -161,7 +190,7 @@ describe('failures', () => {
       { syncState: 'failed', syncErrorCode: 'walk_too_fast' },
     ]);
     expect(client.proxy.getRequests('PUT')).toHaveLength(1);
-    expect(client.syncQueue.getState().pendingCount).toBe(1);
+    expect(client.unsentChanges.getState().count).toBe(1);
   });
 
   test('uploads a failed walk on retryWalk', async () => {
@@ -169,7 +198,7 @@ describe('failures', () => {
     expect(client.walks[0].syncErrorCode).toBe('payload_too_large');
     client.proxy.clearInterceptor();
 
-    await client.syncQueue.retryWalk(localId);
+    await client.walkHistory.retryWalk(localId);
 
     expect(client.walks).toMatchObject([
       { syncState: 'synced', syncErrorCode: null },

@@ -3,10 +3,7 @@ import {
   createMemoryStorage,
   createMemoryTokenStorage,
 } from '../../dev/standIns';
-import {
-  createAccountServices,
-  type AccountServices,
-} from '../../src/account/createAccountServices';
+import { createSyncedData, type SyncedData } from '../../src/createSyncedData';
 import type { FinishedWalk } from '../../src/types/walk';
 import { createStore } from '../../src/utils/store';
 import { startFaultProxy, type FaultProxy } from './faultProxy';
@@ -48,7 +45,7 @@ export class SyncClient {
   isOnline = createStore(true);
   isForeground = createStore(true);
   private appProcess: AppProcess = { remainingWriteCount: Infinity };
-  private services: AccountServices;
+  private services: SyncedData;
 
   static async start(serverUrl: string, timeMs: number) {
     const client = new SyncClient(await startFaultProxy(serverUrl));
@@ -76,6 +73,10 @@ export class SyncClient {
 
   get syncQueue() {
     return this.services.syncQueue;
+  }
+
+  get unsentChanges() {
+    return this.services.unsentChanges;
   }
 
   get walks() {
@@ -142,8 +143,8 @@ export class SyncClient {
   }
 
   private createServices() {
-    return createAccountServices(
-      {
+    return createSyncedData({
+      services: {
         apiBaseUrl: this.proxy.url,
         clock: this.clock,
         isOnline: this.isOnline,
@@ -151,7 +152,8 @@ export class SyncClient {
         storage: bindToProcess(this.storage, this.appProcess),
         tokenStorage: bindToProcess(this.tokenStorage, this.appProcess),
       },
-      () => false,
-    );
+      hasUnsavedWalk: () => false,
+      onAccountDeleted: async () => {},
+    });
   }
 }

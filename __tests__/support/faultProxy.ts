@@ -6,7 +6,6 @@ import {
 } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { listenOnLoopback } from '../../dev/backend/listenOnLoopback';
-import type { ErrorCode } from '../../src/api/generated';
 
 export interface ProxiedRequest {
   method: string;
@@ -35,11 +34,20 @@ export const dropResponse: Interceptor = async forwardRequest => {
   return null;
 };
 
-/** Without `code`, the body is HTML, as from a reverse proxy. */
-export function respondWithError(
-  status: number,
-  code?: ErrorCode,
+export const neverRespond: Interceptor = () => new Promise(() => {});
+
+export function replaceInResponse(
+  text: string,
+  replacement: string,
 ): Interceptor {
+  return async forwardRequest => {
+    const { status, body } = await forwardRequest();
+    return { status, body: body.replace(text, replacement) };
+  };
+}
+
+/** Without `code`, the body is HTML, as from a reverse proxy. */
+export function respondWithError(status: number, code?: string): Interceptor {
   const body = code
     ? JSON.stringify({ code, message: code })
     : '<h1>Error</h1>';

@@ -21,6 +21,8 @@ export function setUpSyncFixture() {
   let serverTimeMs: number;
 
   beforeEach(async () => {
+    // The app logs each injected fault.
+    jest.spyOn(console, 'warn').mockImplementation().mockClear();
     serverTimeMs = NOW_MS;
     mails.length = 0;
     server = await startMockServer({

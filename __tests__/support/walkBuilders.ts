@@ -71,6 +71,7 @@ export function buildSavedWalk(overrides: Partial<SavedWalk> = {}): SavedWalk {
   return {
     ...details,
     ...scoreWalk(details, []),
+    isScoreConfirmed: true,
     isShared: false,
     outline: createOutline(track),
     syncState: 'synced',

@@ -58,6 +58,17 @@ export async function createDatabaseIfMissing(databaseUrl: URL): Promise<void> {
   }
 }
 
+/** Nothing may be connected to `sourceUrl`. */
+export async function copyDatabase(
+  sourceUrl: URL,
+  targetUrl: URL,
+): Promise<void> {
+  await executeSql(
+    getDatabaseUrl('postgres'),
+    `CREATE DATABASE ${getQuotedName(targetUrl)} TEMPLATE ${getQuotedName(sourceUrl)}`,
+  );
+}
+
 export async function dropDatabase(databaseUrl: URL): Promise<void> {
   await executeSql(
     getDatabaseUrl('postgres'),

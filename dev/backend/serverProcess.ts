@@ -4,7 +4,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { CleanupStack } from './cleanupStack';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const POLL_INTERVAL_MS = 100;
 
 interface ServerProcessOptions {

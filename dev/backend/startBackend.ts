@@ -1,9 +1,10 @@
-import { spawnSync } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
+import { promisify } from 'node:util';
 import { startMockServer } from '../mockServer/startMockServer';
 import type { CleanupStack } from './cleanupStack';
 import { createDatabaseIfMissing } from './database';
 import { startS3StandIn } from './s3StandIn';
-import { startServerProcess } from './serverProcess';
+import { PROJECT_DIRECTORY, startServerProcess } from './serverProcess';
 import { startSmtpStandIn } from './smtpStandIn';
 import type { CapturedMail } from './types';
 
@@ -21,7 +22,23 @@ function getServerCommand(): string[] {
       'Rust is missing: `cargo --version` failed. Install it from https://rustup.rs, or use `npm run dev:mock`.',
     );
   }
-  return ['cargo', 'run', '--manifest-path', 'server/Cargo.toml'];
+  return ['cargo', 'run', '--manifest-path', 'server/Cargo.toml', '--'];
+}
+
+/** Runs a `turas-server` command that needs only the database. */
+export async function runServerCommand(
+  databaseUrl: URL,
+  commandArguments: string[],
+): Promise<void> {
+  const [executable, ...baseArguments] = getServerCommand();
+  await promisify(execFile)(
+    executable,
+    [...baseArguments, ...commandArguments],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...process.env, DATABASE_URL: databaseUrl.href },
+    },
+  );
 }
 
 /** Starts the Rust server with stand-ins for mail and object storage, and returns its URL. */

@@ -72,6 +72,7 @@ export class WalkTable {
     const scores = scoreWalks(
       walks.map(walk => ({
         localId: walk.local_id,
+        source: walk.source,
         localDate: walk.local_date,
         startedAtMs: Date.parse(walk.started_at),
         endedAtMs: Date.parse(walk.ended_at),

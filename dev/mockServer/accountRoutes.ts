@@ -73,6 +73,8 @@ export function createAccountRoutes(
         route_visibility: 'private',
         trim_ends: true,
         privacy_version: 0,
+        sync_generation: null,
+        awaiting_resync: false,
         created_at: formatTimestamp(getTimeMs()),
       },
       password: body.password,

@@ -59,7 +59,7 @@ function createPublicRoute(
   if (profile.route_visibility === 'private') {
     return { status: 'private', polylines: [] };
   }
-  const polylines = walk.segments.flatMap(segment => segment.polylines);
+  const polylines = (walk.segments ?? []).flatMap(segment => segment.polylines);
   return { status: polylines.length > 0 ? 'visible' : 'no_route', polylines };
 }
 

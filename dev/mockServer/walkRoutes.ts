@@ -4,8 +4,9 @@ import { z } from 'zod/v3';
 import type { Walk, WalkUpload } from '../../src/api/generated';
 import { zWalkUpload } from '../../src/api/generated/zod.gen';
 import {
+  deserializeMarker,
   deserializeSegment,
-  formatTimestamp,
+  serializeMarker,
 } from '../../src/api/walkConversion';
 import { MAX_FOCUS_LENGTH, MAX_NOTE_LENGTH } from '../../src/config/limits';
 import { measureTrack } from '../../src/domain/track';
@@ -14,6 +15,7 @@ import {
   MAX_WALK_DURATION_MS,
   MAX_WALK_SPEED_MPS,
 } from '../../src/domain/walkLimits';
+import { overlayFields } from '../../src/walks/walkFields';
 import { formatLocalStart } from '../seed/formatLocalStart';
 import { authenticateUser, type MockDatabase } from './database';
 import { createError } from './errors';
@@ -24,15 +26,25 @@ const CLOCK_TOLERANCE_MS = 5 * 60_000;
 const pathSchema = z.object({ local_id: z.string().uuid() });
 const querySchema = z.object({ cursor: z.coerce.number().int().default(0) });
 const uploadSchema = zWalkUpload.extend({
-  time_zone: timeZoneSchema,
+  time_zone: timeZoneSchema.optional(),
   focus: createFreeTextSchema(MAX_FOCUS_LENGTH),
   note: createFreeTextSchema(MAX_NOTE_LENGTH),
-  segments: zWalkUpload.shape.segments.min(1).max(MAX_SEGMENT_COUNT),
+  segments: zWalkUpload.shape.segments
+    .unwrap()
+    .min(1)
+    .max(MAX_SEGMENT_COUNT)
+    .optional(),
 });
 
-/** Derives the immutable fields from `upload`. The others have their defaults. */
 function createWalk(localId: string, upload: WalkUpload): Walk {
   const { segments, time_zone, updated_at } = upload;
+  if (!segments || !time_zone) {
+    throw createError(
+      'invalid_value',
+      'segments and time_zone are required on the first upload',
+      'segments',
+    );
+  }
   const totals = measureTrack(segments.map(deserializeSegment));
   const { localDate, localTime } = formatLocalStart(
     Date.parse(segments[0].started_at),
@@ -41,6 +53,7 @@ function createWalk(localId: string, upload: WalkUpload): Walk {
   return {
     id: randomUUID(),
     local_id: localId,
+    source: upload.source ?? 'recorded',
     time_zone,
     local_date: localDate,
     local_time: localTime,
@@ -49,15 +62,33 @@ function createWalk(localId: string, upload: WalkUpload): Walk {
     moving_seconds: totals.movingSeconds,
     distance_m: totals.distanceM,
     segments,
-    focus: null,
-    note: null,
-    markers: [],
-    shared: false,
+    focus: upload.focus ?? null,
+    note: upload.note ?? null,
+    markers: upload.markers ?? [],
+    shared: upload.shared ?? false,
+    withdrawal_id: null,
+    field_updated_at: {},
     points: 0,
     qualifying: false,
     has_daily_bonus: false,
     newly_covered_towns: [],
     updated_at,
+  };
+}
+
+/** The last request wins. Only the Rust server resolves conflicts. */
+function editWalk(walk: Walk, upload: WalkUpload): Walk {
+  const { focus = null, note = null, markers = [] } = upload;
+  const content = overlayFields(
+    { ...walk, markers: walk.markers.map(deserializeMarker) },
+    { focus, note, markers: markers.map(deserializeMarker) },
+    Object.keys(upload.field_updated_at ?? {}),
+  );
+  return {
+    ...walk,
+    ...content,
+    markers: content.markers.map(serializeMarker),
+    shared: upload.shared ?? walk.shared,
   };
 }
 
@@ -88,17 +119,6 @@ export function createWalkRoutes(
   getTimeMs: () => number,
 ): Router {
   const router = Router();
-  const appliedShareRequests = new Set<string>();
-
-  /** A request to share applies once, however often it is repeated. */
-  function resolveSharing(walk: Walk, upload: WalkUpload): boolean {
-    const requestKey = `${walk.id} ${upload.updated_at}`;
-    if (upload.shared && !appliedShareRequests.has(requestKey)) {
-      appliedShareRequests.add(requestKey);
-      return true;
-    }
-    return walk.shared && upload.shared !== false;
-  }
 
   router.get('/walks', (request, response) => {
     const { walks } = authenticateUser(database, request);
@@ -114,28 +134,12 @@ export function createWalkRoutes(
     const { walks } = authenticateUser(database, request);
     const localId = pathSchema.parse(request.params).local_id;
     const upload = uploadSchema.parse(request.body);
-    const newWalk = createWalk(localId, upload);
-    validateWalk(newWalk, getTimeMs());
-
-    const walk = walks.findWalk(localId) ?? newWalk;
-    const updatedAtMs = Date.parse(upload.updated_at);
-    if (Date.parse(walk.updated_at) > updatedAtMs) {
-      if (upload.shared === false) {
-        walks.saveWalk({ ...walk, shared: false });
-      }
-      throw createError(
-        'stale_update',
-        `updated_at must not precede ${walk.updated_at}`,
-      );
-    }
-    walks.saveWalk({
-      ...walk,
-      focus: upload.focus,
-      note: upload.note,
-      markers: upload.markers ?? walk.markers,
-      shared: resolveSharing(walk, upload),
-      updated_at: formatTimestamp(Math.min(updatedAtMs, getTimeMs())),
-    });
+    const storedWalk = walks.findWalk(localId);
+    const walk = storedWalk
+      ? editWalk(storedWalk, upload)
+      : createWalk(localId, upload);
+    validateWalk(walk, getTimeMs());
+    walks.saveWalk(walk);
     response.json(walks.getWalk(localId));
   });
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { millisecondsInHour } from 'date-fns/constants';
 import {
   dropRequest,
@@ -7,7 +8,10 @@ import {
   type Interceptor,
 } from '../../__tests__/support/faultProxy';
 import type { SyncClient } from '../../__tests__/support/SyncClient';
+import { buildMarker } from '../../__tests__/support/walkBuilders';
 import type { FinishedWalk } from '../../src/types/walk';
+import type { WalkEdit } from '../../src/walks/types';
+import type { WalkContent } from '../../src/walks/walkFields';
 import { getTimeAtHour } from './walkUploads';
 
 const FAULTS = {
@@ -24,9 +28,21 @@ const FAULTS = {
 export type Fault = keyof typeof FAULTS;
 export const FAULT_NAMES = Object.keys(FAULTS) as Fault[];
 
+export const FIELD_NAMES = [
+  'focus',
+  'note',
+  'firstMarker',
+  'secondMarker',
+] as const;
+export type Field = (typeof FIELD_NAMES)[number];
+
+type WalkAction =
+  | { type: 'toggleSharing' | 'delete'; walkIndex: number }
+  | { type: 'edit'; walkIndex: number; field: Field; isRemoval: boolean };
+
 export type Action =
   | { type: 'save'; startHour: number; isShared: boolean }
-  | { type: 'editNote' | 'toggleSharing' | 'delete'; walkIndex: number }
+  | WalkAction
   | { type: 'setClock'; offsetHours: number }
   | { type: 'restart' };
 
@@ -36,14 +52,68 @@ export interface SyncAttempt {
   killAfterWrites: number | null;
 }
 
+interface FieldEdit {
+  field: Field;
+  /** Null clears a text or removes a marker. */
+  text: string | null;
+  client: SyncClient;
+}
+
 /** What the user did to one walk, on either phone. */
 interface WalkModel {
   walk: FinishedWalk;
-  notes: string[];
-  editors: Set<SyncClient>;
+  edits: FieldEdit[];
+  sharingClients: Set<SyncClient>;
   isDeleted: boolean;
   isSharingRequested: boolean;
   shareRequestCount: number;
+}
+
+function isTextField(field: Field) {
+  return field === 'focus' || field === 'note';
+}
+
+function getMarkerId(originalWalk: WalkContent, field: Field) {
+  return originalWalk.markers[field === 'firstMarker' ? 0 : 1].id;
+}
+
+/** Returns null for an empty text or a removed marker. */
+export function readField(
+  walk: WalkContent,
+  originalWalk: WalkContent,
+  field: Field,
+) {
+  if (isTextField(field)) {
+    return walk[field];
+  }
+  return (
+    walk.markers.find(({ id }) => id === getMarkerId(originalWalk, field))
+      ?.text ?? null
+  );
+}
+
+function isEffectiveEdit(
+  walk: WalkContent,
+  originalWalk: WalkContent,
+  { field, text }: FieldEdit,
+) {
+  const currentText = readField(walk, originalWalk, field);
+  return isTextField(field) ? text !== currentText : currentText !== null;
+}
+
+function createWalkEdit(
+  walk: WalkContent,
+  originalWalk: WalkContent,
+  { field, text }: FieldEdit,
+): WalkEdit {
+  if (isTextField(field)) {
+    return { [field]: text };
+  }
+  const markerId = getMarkerId(originalWalk, field);
+  const markers = walk.markers.map(marker =>
+    marker.id === markerId ? { ...marker, text } : marker,
+  );
+  return { markers: markers.filter(marker => marker.text !== null) };
 }
 
 /** Performs user actions and faulty syncs on offline clients, and records the actions. */
@@ -52,6 +122,8 @@ export class SyncSimulation {
   private readonly clockOffsetsMs = new Map<SyncClient, number>();
 
   async performAction(client: SyncClient, action: Action) {
+    // No two actions share a millisecond, so one of any two is the later.
+    await sleep(2);
     client.clock.setTimeMs(Date.now() + (this.clockOffsetsMs.get(client) ?? 0));
     if (action.type === 'restart') {
       await client.restartApp();
@@ -60,7 +132,7 @@ export class SyncSimulation {
     } else if (action.type === 'save') {
       await this.saveWalk(client, action.startHour, action.isShared);
     } else if (client.walks.length > 0) {
-      await this.changeWalk(client, action.type, action.walkIndex);
+      await this.changeWalk(client, action);
     }
     await client.waitForSync();
   }
@@ -88,42 +160,49 @@ export class SyncSimulation {
   ) {
     const walk = await client.saveWalk({
       startedAtMs: getTimeAtHour(startHour),
+      markers: [
+        buildMarker({ text: 'First' }),
+        buildMarker({ text: 'Second' }),
+      ],
       isShared,
     });
     this.walkModels.set(walk.localId, {
       walk,
-      notes: [],
-      editors: new Set([client]),
+      edits: [],
+      sharingClients: new Set([client]),
       isDeleted: false,
       isSharingRequested: isShared,
       shareRequestCount: Number(isShared),
     });
   }
 
-  private async changeWalk(
-    client: SyncClient,
-    type: Action['type'],
-    walkIndex: number,
-  ) {
+  private async changeWalk(client: SyncClient, action: WalkAction) {
     // The order of creation is reproducible, unlike the order of random ids.
     const visibleWalks = [...this.walkModels.keys()].flatMap(
       id => client.walks.find(walk => walk.localId === id) ?? [],
     );
-    const { localId, isShared } = visibleWalks[walkIndex % visibleWalks.length];
+    const walk = visibleWalks[action.walkIndex % visibleWalks.length];
+    const { localId, isShared } = walk;
     const model = this.walkModels.get(localId)!;
-    model.editors.add(client);
 
-    if (type === 'delete') {
-      model.isDeleted = true;
-      await client.walkHistory.deleteWalk(localId);
-    } else if (type === 'toggleSharing') {
+    if (action.type === 'edit') {
+      const text = action.isRemoval ? null : `Edit ${model.edits.length}`;
+      const edit = { field: action.field, text, client };
+      if (isEffectiveEdit(walk, model.walk, edit)) {
+        model.edits.push(edit);
+        await client.walkHistory.editWalk(
+          localId,
+          createWalkEdit(walk, model.walk, edit),
+        );
+      }
+    } else if (action.type === 'toggleSharing') {
+      model.sharingClients.add(client);
       model.isSharingRequested = !isShared;
       model.shareRequestCount += Number(!isShared);
       await client.walkHistory.editWalk(localId, { isShared: !isShared });
     } else {
-      const note = `Note ${model.notes.length}`;
-      model.notes.push(note);
-      await client.walkHistory.editWalk(localId, { note });
+      model.isDeleted = true;
+      await client.walkHistory.deleteWalk(localId);
     }
   }
 }

@@ -33,10 +33,10 @@ test('a deletion whose response was lost clears the phone at the next sync', asy
 
   await client.goOnline();
 
-  await expect.poll(() => client.storage.getAllKeys()).toEqual([]);
+  await expect.poll(() => client.storage.getAllKeys()).toEqual(['session']);
 });
 
-test('a phone that did not request the deletion keeps its walks', async ({
+test("a deletion on one phone clears the account's other phones", async ({
   client,
   otherClient,
 }) => {
@@ -45,6 +45,6 @@ test('a phone that did not request the deletion keeps its walks', async ({
 
   await client.goOnline();
 
-  await expect.poll(() => client.session.getState().status).toBe('expired');
-  expect(client.walks).toMatchObject([{ syncState: 'queued' }]);
+  await expect.poll(() => client.storage.getAllKeys()).toEqual(['session']);
+  expect(client.session.getState()).toMatchObject({ wasAccountDeleted: true });
 });

@@ -6,11 +6,14 @@ import {
   listWalkChanges,
   type Walk,
 } from '../../src/api/generated';
+import { deserializeMarker } from '../../src/api/walkConversion';
 import { scoreWalks } from '../../src/domain/scoring';
 import { createAccount, type TestAccount } from '../support/testAccount';
 import { startOfflineClient } from './syncFixtures';
 import {
   FAULT_NAMES,
+  FIELD_NAMES,
+  readField,
   SyncSimulation,
   type Action,
   type SyncAttempt,
@@ -38,10 +41,19 @@ const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
     }),
   },
   {
-    weight: 10,
+    weight: 16,
     arbitrary: fc.record({
-      type: fc.constantFrom('editNote', 'toggleSharing'),
-      walkIndex: fc.nat(2),
+      type: fc.constant('edit'),
+      walkIndex: fc.nat(1),
+      field: fc.constantFrom(...FIELD_NAMES),
+      isRemoval: fc.constantFrom(true, false, false, false),
+    }),
+  },
+  {
+    weight: 6,
+    arbitrary: fc.record({
+      type: fc.constant('toggleSharing'),
+      walkIndex: fc.nat(1),
     }),
   },
   fc.record({ type: fc.constant('delete'), walkIndex: fc.nat(5) }),
@@ -67,6 +79,10 @@ const stepArbitrary: fc.Arbitrary<Step> = fc.record({
   ),
 });
 
+function isClockChange({ action }: Step) {
+  return action.type === 'setClock';
+}
+
 async function fetchServerWalks({ api }: TestAccount) {
   return (await listWalkChanges({ client: api })).data.walks;
 }
@@ -91,17 +107,40 @@ function expectServerMatchesActions(
   );
 
   for (const walk of serverWalks) {
-    const { notes, editors, isSharingRequested } = walkModels.get(
+    const { sharingClients, isSharingRequested } = walkModels.get(
       walk.local_id,
     )!;
     expect(walk.points).toBe(expectedScores.get(walk.local_id)!.points);
-    expect(notes.length > 0 ? notes : [null]).toContain(walk.note);
-    // With two editors the clocks decide. With one, its last edit must win on any clock.
-    if (editors.size === 1) {
-      expect(walk).toMatchObject({
-        note: notes.at(-1) ?? null,
-        shared: isSharingRequested,
-      });
+    // A share can lose to another phone's withdrawal that it did not know. A withdrawal never loses.
+    if (sharingClients.size === 1 || !isSharingRequested) {
+      expect(walk.shared).toBe(isSharingRequested);
+    }
+  }
+}
+
+function expectLatestEditsToWin(
+  serverWalks: Walk[],
+  { walkModels }: SyncSimulation,
+  hasWrongClock: boolean,
+) {
+  for (const serverWalk of serverWalks) {
+    const { walk, edits } = walkModels.get(serverWalk.local_id)!;
+    const content = {
+      ...serverWalk,
+      markers: serverWalk.markers.map(deserializeMarker),
+    };
+    for (const field of FIELD_NAMES) {
+      const fieldEdits = edits.filter(edit => edit.field === field);
+      const texts = [
+        readField(walk, walk, field),
+        ...fieldEdits.map(edit => edit.text),
+      ];
+      // Wrong clocks can reorder two phones' edits, but never those of one phone.
+      const isOrderKnown =
+        !hasWrongClock || new Set(fieldEdits.map(edit => edit.client)).size < 2;
+      expect(isOrderKnown ? texts.slice(-1) : texts).toContain(
+        readField(content, walk, field),
+      );
     }
   }
 }
@@ -111,11 +150,25 @@ async function expectClientMatchesServer(
   serverWalks: Walk[],
   { walkModels }: SyncSimulation,
 ) {
-  expect(client.syncQueue.getState().pendingCount).toBe(0);
+  expect(client.unsentChanges.getState().count).toBe(0);
   expect(client.walks).toHaveLength(serverWalks.length);
-  for (const { local_id: localId, note, shared, points } of serverWalks) {
+  for (const {
+    local_id: localId,
+    focus,
+    note,
+    markers,
+    shared,
+    points,
+  } of serverWalks) {
     expect(client.walks).toContainEqual(
-      expect.objectContaining({ localId, note, points, isShared: shared }),
+      expect.objectContaining({
+        localId,
+        focus,
+        note,
+        markers: markers.map(deserializeMarker),
+        points,
+        isShared: shared,
+      }),
     );
     expect(await client.walkHistory.readTrack(localId)).toEqual(
       walkModels.get(localId)!.walk.track,
@@ -148,6 +201,7 @@ async function runSteps(
 
   const serverWalks = snapshots.at(-1)!;
   expectServerMatchesActions(serverWalks, simulation);
+  expectLatestEditsToWin(serverWalks, simulation, steps.some(isClockChange));
   for (const client of clients) {
     await expectClientMatchesServer(client, serverWalks, simulation);
   }
@@ -158,7 +212,7 @@ async function runSteps(
   }
 }
 
-test('two phones converge under faults, with no walk lost, duplicated, restored or republished', async () => {
+test('two phones converge on the latest edits under faults, with no walk lost, duplicated, restored or republished', async () => {
   test.setTimeout(RUN_COUNT * RUN_TIMEOUT_MS);
   const stepsArbitrary = fc.array(stepArbitrary, {
     maxLength: 50,
@@ -166,21 +220,29 @@ test('two phones converge under faults, with no walk lost, duplicated, restored 
   });
 
   await fc.assert(
-    fc.asyncProperty(stepsArbitrary, async steps => {
-      const account = await createAccount({
-        routeVisibility: 'public_anonymous',
-      });
-      const clients = [
-        await startOfflineClient(account),
-        await startOfflineClient(account),
-      ];
-      try {
-        await runSteps(account, clients, steps);
-      } finally {
-        await Promise.all(clients.map(client => client.close()));
-        await deleteAccount({ client: account.api });
-      }
-    }),
+    fc.asyncProperty(
+      stepsArbitrary,
+      fc.boolean(),
+      async (steps, canChangeClocks) => {
+        const account = await createAccount({
+          routeVisibility: 'public_anonymous',
+        });
+        const clients = [
+          await startOfflineClient(account),
+          await startOfflineClient(account),
+        ];
+        try {
+          await runSteps(
+            account,
+            clients,
+            steps.filter(step => canChangeClocks || !isClockChange(step)),
+          );
+        } finally {
+          await Promise.all(clients.map(client => client.close()));
+          await deleteAccount({ client: account.api });
+        }
+      },
+    ),
     { seed: SEED, numRuns: RUN_COUNT, unbiased: true },
   );
 });

@@ -1,25 +1,29 @@
-import type { ApiClient } from '../api/createApiClient';
-import { GUEST_KEY_PREFIX } from '../offline/storageKeys';
-import { createSyncQueue } from '../offline/syncQueue';
-import type { SyncQueue, WalkHistory } from '../offline/types';
-import { createWalkHistory } from '../offline/walkHistory';
-import { createWalkRepository } from '../offline/walkRepository';
+import { createApiClient, type ApiClient } from '../api/createApiClient';
+import type { CollectionType, Owner } from '../offline/collection';
+import { createSyncQueue, type SyncQueue } from '../offline/syncQueue';
 import type { Services } from '../services';
-import { createStore } from '../utils/store';
+import { createStore, type ReadableStore } from '../utils/store';
 import { subscribeToForegrounding } from '../utils/subscribeToForegrounding';
-import type { ActiveAccount } from './activeAccount';
+import { endSession, syncAccount } from './accountSync';
+import { createLocalAccounts } from './localAccounts';
 import { createSession } from './session';
+import { SIGNED_OUT } from './sessionTransitions';
 import { createTokenRepository } from './tokenRepository';
-import type { Session } from './types';
+import type { ActiveSession, Session } from './types';
+import { createUnsentChanges, type UnsentChanges } from './unsentChanges';
 
 export interface AccountServices {
+  /** Sends the token of whichever account is signed in. */
   api: ApiClient;
   session: Session;
-  walkHistory: WalkHistory;
   syncQueue: SyncQueue;
+  unsentChanges: ReadableStore<UnsentChanges>;
+  /** The current account, or else `guest`. */
+  activeOwner: ReadableStore<Owner>;
+  guest: Owner;
 }
 
-export function createAccountServices(
+export interface AccountDependencies {
   services: Pick<
     Services,
     | 'apiBaseUrl'
@@ -28,37 +32,93 @@ export function createAccountServices(
     | 'isOnline'
     | 'storage'
     | 'tokenStorage'
-  >,
-  hasUnsavedWalk: () => boolean,
+  >;
+  hasUnsavedWalk(): boolean;
+  onAccountDeleted(): Promise<void>;
+}
+
+export function createAccountServices(
+  { services, hasUnsavedWalk, onAccountDeleted }: AccountDependencies,
+  collectionTypes: readonly CollectionType[],
 ): AccountServices {
-  const { clock, isForeground, isOnline, storage } = services;
-  const activeAccount = createStore<ActiveAccount | null>(null);
-  const guestWalks = createWalkRepository(storage, GUEST_KEY_PREFIX);
-  const tokens = createTokenRepository(services);
-  const syncQueue = createSyncQueue({ activeAccount, isOnline });
-  const walkHistory = createWalkHistory({
-    activeAccount,
-    guestWalks,
-    syncQueue,
-    clock,
-  });
-  const { api, session } = createSession({
-    services,
-    activeAccount,
-    guestWalks,
+  const { apiBaseUrl, isForeground, isOnline, storage, tokenStorage } =
+    services;
+  const accounts = createLocalAccounts(storage, collectionTypes);
+  const tokens = createTokenRepository(tokenStorage);
+  const activeSession = createStore<ActiveSession>(SIGNED_OUT);
+  const activeOwner = createStore(accounts.guest);
+  activeSession.subscribe(() =>
+    activeOwner.setState(
+      activeSession.getState().account?.owner ?? accounts.guest,
+    ),
+  );
+
+  const api = createClient(() => activeSession.getState().token);
+  const syncQueue = createSyncQueue(isOnline, signal =>
+    endPreviousSessions(signal).finally(() => syncActiveAccount(signal)),
+  );
+  const session = createSession({
+    api,
+    storage,
+    activeSession,
+    accounts,
     syncQueue,
     tokens,
     hasUnsavedWalk,
+    onAccountDeleted,
   });
+  subscribeToForegrounding(isForeground, syncQueue.flushSyncQueue);
 
-  function flushQueues(): void {
-    void syncQueue.flushSyncQueue();
-    void tokens.revokeQueuedTokens();
+  function createClient(
+    getToken: () => string | null,
+    signal?: AbortSignal,
+  ): ApiClient {
+    return createApiClient({
+      baseUrl: apiBaseUrl,
+      isOnline: isOnline.getState,
+      onUnauthorized: (token, error) =>
+        session.handleRejectedToken(token, error),
+      getToken,
+      signal,
+    });
   }
 
-  // While offline, a flush only cancels the retry timer.
-  isOnline.subscribe(flushQueues);
-  subscribeToForegrounding(isForeground, flushQueues);
+  /** A run keeps its token, so that its requests cannot reach another account. */
+  async function syncActiveAccount(signal: AbortSignal): Promise<void> {
+    const { account, token } = activeSession.getState();
+    if (account && token) {
+      await syncAccount(
+        createClient(() => token, signal),
+        account,
+      );
+    }
+  }
 
-  return { api, session, walkHistory, syncQueue };
+  async function endPreviousSessions(signal: AbortSignal): Promise<void> {
+    for (const { accountId, token } of (await tokens.readTokens())
+      .tokensToRevoke) {
+      const account = accountId ? await accounts.openAccount(accountId) : null;
+      const { wasAccountDeleted } = await endSession(
+        createClient(() => token, signal),
+        account,
+      );
+      if (
+        wasAccountDeleted &&
+        account &&
+        account !== activeSession.getState().account
+      ) {
+        await accounts.removeAccount(account.id);
+      }
+      await tokens.removeToken(token);
+    }
+  }
+
+  return {
+    api,
+    session,
+    syncQueue,
+    unsentChanges: createUnsentChanges(accounts, activeSession),
+    activeOwner,
+    guest: accounts.guest,
+  };
 }

@@ -1,121 +1,126 @@
-import pLimit from 'p-limit';
-import { z } from 'zod/v3';
-import type { Profile } from '../api/generated';
-import { getAccountKeyPrefix } from '../offline/storageKeys';
+import type { ApiClient } from '../api/createApiClient';
+import {
+  getProfile,
+  updateProfile,
+  type Profile,
+  type ProfileUpdate,
+} from '../api/generated';
+import type { Owner, SyncTarget } from '../offline/collection';
+import { createPersistedStore } from '../offline/persistedStore';
 import type { KeyValueStorage } from '../services/storage';
 import { parseJsonOrNull } from '../utils/parseJsonOrNull';
-import { createStore, type ReadableStore } from '../utils/store';
+import {
+  acknowledgeUpdate,
+  addQueuedUpdate,
+  isQueuedUpdateStricter,
+  mergeServerProfile,
+  profileRecordSchema,
+  profileSchema,
+  type ProfileRecord,
+} from './profileRecord';
 import type { PrivacyUpdate } from './types';
 
-// The stored format is not the generated schema, which changes with the API.
-const privacySchema = z.object({
-  route_visibility: z.enum(['public_named', 'public_anonymous', 'private']),
-  trim_ends: z.boolean(),
-});
-
-const profileRecordSchema = z.object({
-  formatVersion: z.literal(1),
-  serverProfile: privacySchema.extend({
-    id: z.string(),
-    email: z.string(),
-    display_name: z.string(),
-    privacy_version: z.number(),
-    total_points: z.number(),
-    created_at: z.string(),
-  }),
-  queuedUpdate: privacySchema
-    .partial()
-    .extend({ base_privacy_version: z.number() })
-    .nullable(),
-});
-
-type ProfileRecord = z.infer<typeof profileRecordSchema>;
-
-export interface ProfileRepository extends ReadableStore<ProfileRecord> {
+export interface ProfileRepository extends SyncTarget {
+  getState(): ProfileRecord;
   /** Returns the server's profile with the queued changes applied. */
   getProfile(): Profile;
   queueUpdate(update: PrivacyUpdate): Promise<void>;
-  /** Also dequeues the values of `sentUpdate` that have not changed since. */
-  saveServerProfile(
-    serverProfile: Profile,
-    sentUpdate?: PrivacyUpdate,
-  ): Promise<void>;
+  saveServerProfile(serverProfile: Profile): Promise<void>;
+  completeRequeue(): Promise<void>;
 }
 
-function getProfileKey(accountId: string): string {
-  return `${getAccountKeyPrefix(accountId)}profile`;
-}
-
-/** Returns the values that were queued during the request, based on the request's result. */
-function omitSentValues(
-  queuedUpdate: ProfileRecord['queuedUpdate'],
-  sentUpdate: Record<string, unknown>,
-  privacyVersion: number,
-): ProfileRecord['queuedUpdate'] {
-  const entries = Object.entries(queuedUpdate ?? {}).filter(
-    ([field, value]) => value !== sentUpdate[field],
-  );
-  return entries.length > 0
-    ? { ...Object.fromEntries(entries), base_privacy_version: privacyVersion }
-    : null;
-}
-
-export function createProfileRepository(
-  storage: KeyValueStorage,
-  initialRecord: Omit<ProfileRecord, 'formatVersion'>,
-): ProfileRepository {
-  const key = getProfileKey(initialRecord.serverProfile.id);
-  const store = createStore<ProfileRecord>({
-    formatVersion: 1,
-    ...initialRecord,
+/** `profileSchema` replaces the generated validator, which refuses a newer server's enum values. */
+export async function patchProfile(
+  api: ApiClient,
+  body: ProfileUpdate,
+): Promise<Profile> {
+  const { data } = await updateProfile({
+    client: api,
+    body,
+    responseValidator: undefined,
   });
-  const enqueueWrite = pLimit(1);
+  return profileSchema.parse(data);
+}
 
-  function updateRecord(
-    getChanges: (record: ProfileRecord) => Partial<ProfileRecord>,
+async function fetchProfile(api: ApiClient): Promise<Profile> {
+  const { data } = await getProfile({
+    client: api,
+    responseValidator: undefined,
+  });
+  return profileSchema.parse(data);
+}
+
+function createProfileRepository(
+  storage: KeyValueStorage,
+  key: string,
+  initialState: ProfileRecord,
+): ProfileRepository {
+  const { getState, subscribe, updateState } = createPersistedStore({
+    storage,
+    key,
+    schema: profileRecordSchema,
+    initialState,
+  });
+
+  function saveServerProfile(serverProfile: Profile): Promise<void> {
+    return updateState(mergeServerProfile(getState(), serverProfile));
+  }
+
+  async function sendUpdate(
+    api: ApiClient,
+    update: ProfileUpdate,
   ): Promise<void> {
-    return enqueueWrite(async () => {
-      const record = { ...store.getState(), ...getChanges(store.getState()) };
-      await storage.setItem(key, JSON.stringify(record));
-      store.setState(record);
-    });
+    const serverProfile = await patchProfile(api, update);
+    await updateState(acknowledgeUpdate(getState(), update, serverProfile));
   }
 
   return {
-    getState: store.getState,
-    subscribe: store.subscribe,
-    getProfile() {
-      const { serverProfile, queuedUpdate } = store.getState();
-      return { ...serverProfile, ...queuedUpdate };
-    },
-    queueUpdate: update =>
-      updateRecord(({ serverProfile, queuedUpdate }) => ({
-        queuedUpdate: {
-          ...queuedUpdate,
-          ...update,
-          base_privacy_version: serverProfile.privacy_version,
+    getState,
+    subscribe,
+    saveServerProfile,
+    getProfile: () => ({
+      ...getState().serverProfile,
+      ...getState().queuedUpdate,
+    }),
+    queueUpdate: update => updateState(addQueuedUpdate(getState(), update)),
+    completeRequeue: () => updateState({ isRequeueRequired: false }),
+    listPendingChanges() {
+      const { queuedUpdate } = getState();
+      if (!queuedUpdate) {
+        return [];
+      }
+      return [
+        {
+          id: 'profile',
+          privacyEffect: isQueuedUpdateStricter(getState())
+            ? 'withdraws'
+            : 'publishes',
+          isRefused: false,
+          sendChange: api => sendUpdate(api, queuedUpdate),
         },
-      })),
-    saveServerProfile: (serverProfile, sentUpdate) =>
-      updateRecord(({ queuedUpdate }) => ({
-        serverProfile,
-        queuedUpdate: sentUpdate
-          ? omitSentValues(
-              queuedUpdate,
-              sentUpdate,
-              serverProfile.privacy_version,
-            )
-          : queuedUpdate,
-      })),
+      ];
+    },
+    async downloadChanges(api) {
+      await saveServerProfile(await fetchProfile(api));
+      return false;
+    },
   };
 }
 
-/** Returns null when the stored profile of `accountId` is absent or corrupt. */
+/** Returns null when the stored profile is absent or corrupt, and there is no `serverProfile`. */
 export async function loadProfileRepository(
   storage: KeyValueStorage,
-  accountId: string,
+  owner: Owner,
+  serverProfile?: Profile,
 ): Promise<ProfileRepository | null> {
-  const json = await storage.getItem(getProfileKey(accountId));
-  const record = parseJsonOrNull(profileRecordSchema, json);
-  return record && createProfileRepository(storage, record);
+  const key = `${owner.keyPrefix}profile`;
+  const record =
+    parseJsonOrNull(profileRecordSchema, await storage.getItem(key)) ??
+    (serverProfile && {
+      formatVersion: 1,
+      serverProfile,
+      queuedUpdate: null,
+      isRequeueRequired: false,
+    });
+  return record ? createProfileRepository(storage, key, record) : null;
 }

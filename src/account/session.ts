@@ -1,228 +1,134 @@
 import pLimit from 'p-limit';
-import type { ApiError } from '../api/ApiError';
-import { createApiClient, type ApiClient } from '../api/createApiClient';
-import { updateProfile, type AuthResponse } from '../api/generated';
-import { getAccountKeyPrefix } from '../offline/storageKeys';
-import type { SyncQueue } from '../offline/types';
-import {
-  createWalkRepository,
-  type WalkRepository,
-} from '../offline/walkRepository';
-import type { Services } from '../services';
+import { hasErrorCode } from '../api/ApiError';
+import type { ApiClient } from '../api/createApiClient';
+import { deleteAccount, type AuthResponse } from '../api/generated';
+import { logError } from '../utils/logError';
 import { setStateIfChanged } from '../utils/setStateIfChanged';
-import { createStore, type Store } from '../utils/store';
-import { createAccountDeletion } from './accountDeletion';
+import { createStore } from '../utils/store';
+import type { LocalAccount } from './localAccounts';
+import { patchProfile } from './profileRepository';
 import {
-  isConnected,
-  type AccountData,
-  type ActiveAccount,
-} from './activeAccount';
-import {
-  createProfileRepository,
-  loadProfileRepository,
-  type ProfileRepository,
-} from './profileRepository';
-import {
-  readSessionRecord,
-  removeSessionRecord,
-  writeSessionRecord,
-} from './sessionRecord';
+  createSessionTransitions,
+  type TransitionDependencies,
+} from './sessionTransitions';
 import { createSignInCommands } from './signInCommands';
-import type { TokenRepository } from './tokenRepository';
-import type { Session, SessionState } from './types';
+import type { ActiveSession, Session, SessionState } from './types';
+import { UnsavedWalkError } from './UnsavedWalkError';
 
-interface SessionDependencies {
-  services: Pick<Services, 'apiBaseUrl' | 'isOnline' | 'storage'>;
-  activeAccount: Store<ActiveAccount | null>;
-  guestWalks: WalkRepository;
-  syncQueue: SyncQueue;
-  tokens: TokenRepository;
+interface SessionDependencies extends TransitionDependencies {
+  api: ApiClient;
   hasUnsavedWalk(): boolean;
 }
 
-/** The returned `api` sends the token of whichever account is signed in. */
-export function createSession({
-  services: { apiBaseUrl, isOnline, storage },
-  activeAccount,
-  guestWalks,
-  syncQueue,
-  tokens,
-  hasUnsavedWalk,
-}: SessionDependencies): { api: ApiClient; session: Session } {
-  const store = createStore<SessionState>({
-    status: 'signedOut',
-    profile: null,
-  });
-  const enqueueTransition = pLimit(1);
-  const clientOptions = {
-    baseUrl: apiBaseUrl,
-    isOnline: isOnline.getState,
-    onUnauthorized: handleRejectedToken,
+function describeSession(session: ActiveSession): SessionState {
+  if (!session.account) {
+    return {
+      status: session.status,
+      profile: null,
+      wasAccountDeleted: session.wasAccountDeleted,
+    };
+  }
+  const { account, token, isAccountMissing = false } = session;
+  return {
+    status: token ? 'signedIn' : 'expired',
+    profile: account.profile.getProfile(),
+    hasQueuedProfileUpdate: account.profile.getState().queuedUpdate !== null,
+    isAccountMissing,
   };
-  const api = createApiClient({ ...clientOptions, getToken });
-  const deletion = createAccountDeletion({
-    api,
-    storage,
-    tokens,
-    deactivateAccount: () => deactivateAccount('signedOut'),
-  });
+}
 
-  function getToken(): string | null {
-    return activeAccount.getState()?.token ?? null;
+export function createSession(dependencies: SessionDependencies): Session {
+  const { api, activeSession, accounts, syncQueue, hasUnsavedWalk } =
+    dependencies;
+  const transitions = createSessionTransitions(dependencies);
+  const store = createStore(describeSession(activeSession.getState()));
+  const enqueueTransition = pLimit(1);
+
+  function publishState(): void {
+    setStateIfChanged(store, describeSession(activeSession.getState()));
   }
 
-  function requireAccount(): ActiveAccount {
-    const account = activeAccount.getState();
+  function requireAccount(): LocalAccount {
+    const { account } = activeSession.getState();
     if (!account) {
-      const { status } = store.getState();
-      throw new Error(`expected an active account, got status ${status}`);
+      throw new Error(
+        `expected an active account, got status ${store.getState().status}`,
+      );
     }
     return account;
   }
 
-  function publishAccountState(): void {
-    const account = activeAccount.getState();
-    if (account) {
-      setStateIfChanged(store, {
-        status: isConnected(account) ? 'signedIn' : 'expired',
-        profile: account.profile.getProfile(),
-        hasQueuedProfileUpdate:
-          account.profile.getState().queuedUpdate !== null,
-      });
+  function assertCanLeaveAccount(): void {
+    if (hasUnsavedWalk()) {
+      throw new UnsavedWalkError();
     }
   }
 
-  function replaceActiveAccount(account: ActiveAccount | null): void {
-    const previousAccount = activeAccount.getState();
-    if (isConnected(previousAccount)) {
-      previousAccount.cancelRequests();
+  function isAccountMissing(): boolean {
+    const state = store.getState();
+    return state.profile !== null && state.isAccountMissing;
+  }
+
+  async function keepDataAsGuest(): Promise<void> {
+    const account = requireAccount();
+    await accounts.moveItems(account.owner, accounts.guest);
+    await transitions.enterGuestMode();
+    await accounts.removeAccount(account.id);
+  }
+
+  /** Nobody can sign in to a missing account, so leaving it would hide its walks for good. */
+  async function startSession(response: AuthResponse): Promise<void> {
+    const { profile } = store.getState();
+    const isOtherAccount =
+      profile !== null && profile.id !== response.profile.id;
+    if (
+      isOtherAccount &&
+      (isAccountMissing() || profile.email === response.profile.email)
+    ) {
+      await keepDataAsGuest();
     }
-    activeAccount.setState(account);
-    account?.profile.subscribe(publishAccountState);
-    publishAccountState();
+    await transitions.startSession(response);
   }
 
-  function activateAccount(data: AccountData, token: string | null): void {
-    if (token === null) {
-      replaceActiveAccount({ ...data, token });
-      return;
-    }
-    const abortController = new AbortController();
-    replaceActiveAccount({
-      ...data,
-      token,
-      api: createApiClient({
-        ...clientOptions,
-        getToken: () => token,
-        signal: abortController.signal,
-      }),
-      cancelRequests: () => abortController.abort(),
-    });
-  }
+  activeSession.subscribe(() => {
+    activeSession.getState().account?.profile.subscribe(publishState);
+    publishState();
+  });
 
-  /** Resolves when nothing writes to the previous account's data any more. */
-  async function deactivateAccount(
-    status: 'signedOut' | 'guest',
-  ): Promise<void> {
-    const account = activeAccount.getState();
-    await guestWalks.loadNewestWalks();
-    replaceActiveAccount(null);
-    store.setState({ status, profile: null });
-    await syncQueue.flushSyncQueue();
-    await account?.walks.loadAllWalks();
-  }
-
-  function handleRejectedToken(token: string, error: ApiError): void {
-    enqueueTransition(async () => {
-      if (token !== getToken()) {
-        return;
-      }
-      if (await deletion.isDeletionConfirmed(error)) {
-        await deletion.removeAccount(requireAccount());
-      } else {
-        activateAccount(requireAccount(), null);
-        await tokens.removeToken(token);
-      }
-    }).catch(() => {
-      // A token that stays in the keychain is rejected again at the next launch.
-    });
-  }
-
-  async function loadAccountData(
-    profile: ProfileRepository,
-  ): Promise<AccountData> {
-    const { id } = profile.getProfile();
-    const walks = createWalkRepository(storage, getAccountKeyPrefix(id));
-    await walks.loadNewestWalks();
-    return { id, profile, walks };
-  }
-
-  function startSession({ token, profile }: AuthResponse): Promise<void> {
-    return enqueueTransition(async () => {
-      const accountId = profile.id;
-      let data: AccountData | null = activeAccount.getState();
-      if (data?.id !== accountId) {
-        data = await loadAccountData(
-          (await loadProfileRepository(storage, accountId)) ??
-            createProfileRepository(storage, {
-              serverProfile: profile,
-              queuedUpdate: null,
-            }),
-        );
-      }
-      await data.profile.saveServerProfile(profile);
-      await tokens.replaceSessionToken({ accountId, token });
-      await writeSessionRecord(storage, { kind: 'account', accountId });
-      activateAccount(data, token);
-      void tokens.revokeQueuedTokens();
-    });
-  }
-
-  async function restoreSession(): Promise<void> {
-    const [record, sessionToken] = await Promise.all([
-      readSessionRecord(storage),
-      tokens.readSessionToken(),
-    ]);
-    if (record?.kind === 'deletedAccount') {
-      await deletion.removeStoredData(record.accountId);
-    }
-    const profile =
-      record?.kind === 'account' &&
-      (await loadProfileRepository(storage, record.accountId));
-    if (profile) {
-      const data = await loadAccountData(profile);
-      const isOwnToken = sessionToken?.accountId === data.id;
-      activateAccount(data, isOwnToken ? sessionToken.token : null);
-    } else {
-      await deactivateAccount(record?.kind === 'guest' ? 'guest' : 'signedOut');
-    }
-    if (sessionToken && getToken() === null) {
-      // A kill during sign-in or sign-out left the token without a session.
-      await tokens.replaceSessionToken(null);
-    }
-    void tokens.revokeQueuedTokens();
-  }
-
-  const session: Session = {
+  return {
     getState: store.getState,
     subscribe: store.subscribe,
-    getToken,
-    restoreSession: () => enqueueTransition(restoreSession),
-
-    continueAsGuest: () =>
-      enqueueTransition(async () => {
-        if (!activeAccount.getState()) {
-          await writeSessionRecord(storage, { kind: 'guest' });
-          await deactivateAccount('guest');
-        }
-      }),
+    assertCanLeaveAccount,
+    getToken: () => activeSession.getState().token,
+    restoreSession: () => enqueueTransition(transitions.restoreSession),
+    keepDataAsGuest: () => enqueueTransition(keepDataAsGuest),
 
     ...createSignInCommands({
       api,
       sessionState: store,
-      hasUnsavedWalk,
-      startSession,
+      assertCanLeaveAccount,
+      startSession: response => enqueueTransition(startSession, response),
     }),
+
+    handleRejectedToken(token, error) {
+      // A token that stays in the keychain is rejected again at the next launch.
+      enqueueTransition(transitions.handleRejectedToken, token, error).catch(
+        cause => logError('Failed to end the rejected session', cause),
+      );
+    },
+
+    continueAsGuest: () =>
+      enqueueTransition(async () => {
+        if (!activeSession.getState().account) {
+          await transitions.enterGuestMode();
+        }
+      }),
+
+    importGuestData: () =>
+      enqueueTransition(async () => {
+        await accounts.moveItems(accounts.guest, requireAccount().owner);
+        void syncQueue.flushSyncQueue();
+      }),
 
     updateProfile: update =>
       enqueueTransition(async () => {
@@ -231,13 +137,10 @@ export function createSession({
       }),
 
     async changeDisplayName(displayName) {
-      const { profile } = requireAccount();
-      const { data } = await updateProfile({
-        client: api,
-        body: { display_name: displayName },
-      });
-      if (profile === activeAccount.getState()?.profile) {
-        await profile.saveServerProfile(data);
+      const account = requireAccount();
+      const profile = await patchProfile(api, { display_name: displayName });
+      if (account === activeSession.getState().account) {
+        await account.profile.saveServerProfile(profile);
         // A sync in progress may have fetched the previous name.
         void syncQueue.flushSyncQueue();
       }
@@ -245,19 +148,32 @@ export function createSession({
 
     signOut: () =>
       enqueueTransition(async () => {
-        await removeSessionRecord(storage);
-        await deactivateAccount('signedOut');
-        await tokens.replaceSessionToken(null);
-        void tokens.revokeQueuedTokens();
+        assertCanLeaveAccount();
+        if (isAccountMissing()) {
+          await keepDataAsGuest();
+        }
+        await transitions.signOut();
       }),
 
     deleteAccount: () =>
       enqueueTransition(async () => {
+        assertCanLeaveAccount();
         const account = requireAccount();
-        await deletion.requestDeletion(account.id);
-        await deletion.removeAccount(account);
+        if (!isAccountMissing()) {
+          await requestDeletion(api);
+        }
+        await transitions.completeDeletion(account);
       }),
   };
+}
 
-  return { api, session };
+async function requestDeletion(api: ApiClient): Promise<void> {
+  try {
+    await deleteAccount({ client: api });
+  } catch (error) {
+    // An earlier request succeeded, and its response was lost.
+    if (!hasErrorCode(error, 'account_deleted')) {
+      throw error;
+    }
+  }
 }

@@ -9,9 +9,9 @@ const sessionRecordSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('account'),
     accountId: z.string(),
-    isDeletionRequested: z.boolean().optional(),
+    isAccountMissing: z.boolean().optional(),
   }),
-  // The server has deleted the account, and its local data is being removed.
+  // The server has deleted the account, and its local data is removed or being removed.
   z.object({ kind: z.literal('deletedAccount'), accountId: z.string() }),
 ]);
 

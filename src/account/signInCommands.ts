@@ -5,14 +5,17 @@ import {
   registerUser,
   type AuthResponse,
 } from '../api/generated';
+import { zAuthResponse } from '../api/generated/zod.gen';
 import type { ReadableStore } from '../utils/store';
+import { profileSchema } from './profileRecord';
 import type { Session, SessionState } from './types';
-import { UnsavedWalkError } from './UnsavedWalkError';
+
+const authResponseSchema = zAuthResponse.extend({ profile: profileSchema });
 
 interface SignInDependencies {
   api: ApiClient;
   sessionState: ReadableStore<SessionState>;
-  hasUnsavedWalk(): boolean;
+  assertCanLeaveAccount(): void;
   startSession(response: AuthResponse): Promise<void>;
 }
 
@@ -20,12 +23,15 @@ interface SignInDependencies {
 export function createSignInCommands({
   api,
   sessionState,
-  hasUnsavedWalk,
+  assertCanLeaveAccount,
   startSession,
 }: SignInDependencies): Pick<
   Session,
   'signIn' | 'createAccount' | 'resetPassword'
 > {
+  // `authResponseSchema` validates the response.
+  const options = { client: api, responseValidator: undefined };
+
   async function requestSession(
     email: string,
     sendRequest: () => Promise<{ data: AuthResponse }>,
@@ -33,23 +39,23 @@ export function createSignInCommands({
     const { profile } = sessionState.getState();
     const isOtherAccount =
       profile !== null && profile.email !== email.trim().toLowerCase();
-    if (isOtherAccount && hasUnsavedWalk()) {
-      throw new UnsavedWalkError();
+    if (isOtherAccount) {
+      assertCanLeaveAccount();
     }
     const { data } = await sendRequest();
-    await startSession(data);
+    await startSession(authResponseSchema.parse(data));
   }
 
   return {
     signIn: ({ email, password }) =>
       requestSession(email, () =>
-        logIn({ client: api, body: { email, password } }),
+        logIn({ ...options, body: { email, password } }),
       ),
 
     createAccount: ({ email, password, displayName }) =>
       requestSession(email, () =>
         registerUser({
-          client: api,
+          ...options,
           body: {
             email,
             password,
@@ -62,7 +68,7 @@ export function createSignInCommands({
     resetPassword: ({ email, code, password }) =>
       requestSession(email, () =>
         confirmPasswordReset({
-          client: api,
+          ...options,
           body: { email, code, new_password: password },
         }),
       ),

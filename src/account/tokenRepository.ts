@@ -1,52 +1,54 @@
 import pLimit from 'p-limit';
 import { z } from 'zod/v3';
-import { isTokenRejected } from '../api/ApiError';
-import { createApiClient } from '../api/createApiClient';
-import { logOut } from '../api/generated';
-import type { Services } from '../services';
+import type { TokenStorage } from '../services/storage';
 import { parseJsonOrNull } from '../utils/parseJsonOrNull';
+
+/** `accountId` stops a kill during sign-in from pairing a token with another account's walks. */
+const sessionTokenSchema = z.object({
+  accountId: z.string().nullable(),
+  token: z.string(),
+});
+
+/** Version 1.0.0 stored a token that awaits revocation without its account. */
+const bareTokenSchema = z
+  .string()
+  .transform(token => ({ accountId: null, token }));
 
 const tokenRecordSchema = z.object({
   formatVersion: z.literal(1),
-  /** `accountId` stops a kill during sign-in from pairing a token with another account's walks. */
-  session: z.object({ accountId: z.string(), token: z.string() }).nullable(),
-  tokensToRevoke: z.array(z.string()),
+  session: sessionTokenSchema.nullable(),
+  tokensToRevoke: z.array(sessionTokenSchema.or(bareTokenSchema)),
 });
 
 type TokenRecord = z.infer<typeof tokenRecordSchema>;
-type SessionToken = TokenRecord['session'];
+
+const EMPTY_RECORD: TokenRecord = {
+  formatVersion: 1,
+  session: null,
+  tokensToRevoke: [],
+};
 
 /** Keeps the current token, and those that await revocation, in the keychain. */
 export interface TokenRepository {
-  readSessionToken(): Promise<SessionToken>;
+  readTokens(): Promise<TokenRecord>;
   /** Queues the previous token for revocation. */
-  replaceSessionToken(session: SessionToken): Promise<void>;
+  replaceSessionToken(session: TokenRecord['session']): Promise<void>;
   /** Removes a token that the server no longer accepts. */
   removeToken(token: string): Promise<void>;
-  /** Never rejects: a token that could not be revoked stays queued. */
-  revokeQueuedTokens(): Promise<void>;
 }
 
-export function createTokenRepository({
-  apiBaseUrl,
-  isOnline,
-  tokenStorage,
-}: Pick<
-  Services,
-  'apiBaseUrl' | 'isOnline' | 'tokenStorage'
->): TokenRepository {
-  const client = createApiClient({ baseUrl: apiBaseUrl });
+export function createTokenRepository(
+  tokenStorage: TokenStorage,
+): TokenRepository {
   const enqueueAccess = pLimit(1);
-  const enqueueRevocation = pLimit(1);
+  let cachedRecord: TokenRecord | null = null;
 
   async function readRecord(): Promise<TokenRecord> {
-    return (
-      parseJsonOrNull(tokenRecordSchema, await tokenStorage.readToken()) ?? {
-        formatVersion: 1,
-        session: null,
-        tokensToRevoke: [],
-      }
+    cachedRecord ??= parseJsonOrNull(
+      tokenRecordSchema,
+      await tokenStorage.readToken(),
     );
+    return cachedRecord ?? EMPTY_RECORD;
   }
 
   function updateRecord(
@@ -59,45 +61,25 @@ export function createTokenRepository({
       } else {
         await tokenStorage.clearToken();
       }
+      cachedRecord = record;
     });
   }
 
-  function removeToken(token: string): Promise<void> {
-    return updateRecord(record => ({
-      ...record,
-      session: record.session?.token === token ? null : record.session,
-      tokensToRevoke: record.tokensToRevoke.filter(other => other !== token),
-    }));
-  }
-
-  async function revokeToken(token: string): Promise<void> {
-    try {
-      await logOut({ client, auth: token });
-    } catch (error) {
-      if (!isTokenRejected(error)) {
-        throw error;
-      }
-    }
-    await removeToken(token);
-  }
-
   return {
-    removeToken,
-    readSessionToken: async () => (await enqueueAccess(readRecord)).session,
+    readTokens: () => enqueueAccess(readRecord),
     replaceSessionToken: session =>
       updateRecord(record => ({
         ...record,
         session,
-        tokensToRevoke: record.tokensToRevoke.concat(
-          record.session?.token ?? [],
+        tokensToRevoke: record.tokensToRevoke.concat(record.session ?? []),
+      })),
+    removeToken: token =>
+      updateRecord(record => ({
+        ...record,
+        session: record.session?.token === token ? null : record.session,
+        tokensToRevoke: record.tokensToRevoke.filter(
+          other => other.token !== token,
         ),
       })),
-    revokeQueuedTokens: () =>
-      enqueueRevocation(async () => {
-        if (isOnline.getState()) {
-          const { tokensToRevoke } = await enqueueAccess(readRecord);
-          await Promise.all(tokensToRevoke.map(revokeToken));
-        }
-      }).catch(() => {}),
   };
 }

@@ -1,18 +1,31 @@
+import type { ApiError } from '../api/ApiError';
 import type { Profile } from '../api/generated';
 import type { ReadableStore } from '../utils/store';
+import type { LocalAccount } from './localAccounts';
 
-/**
- * - `signedOut`: the user has not chosen between an account and guest use.
- * - `expired`: the server answered 401. Walks stay visible and sync is suspended.
- */
+interface StateWithoutAccount {
+  /** `signedOut`: the user has not chosen between an account and guest use. */
+  status: 'signedOut' | 'guest';
+  /** True when the previous account was cleared because it was deleted elsewhere. */
+  wasAccountDeleted?: boolean;
+}
+
 export type SessionState =
-  | { status: 'signedOut' | 'guest'; profile: null }
+  | (StateWithoutAccount & { profile: null })
   | {
+      /** `expired`: the server answered 401. Walks stay visible and sync is suspended. */
       status: 'signedIn' | 'expired';
       /** Includes queued changes. */
       profile: Profile;
       hasQueuedProfileUpdate: boolean;
+      /** True when the server has no record of the account, as after a restore. */
+      isAccountMissing: boolean;
     };
+
+/** The account whose data the app shows. `token` is null when its session has expired. */
+export type ActiveSession =
+  | (StateWithoutAccount & { account: null; token: null })
+  | { account: LocalAccount; token: string | null; isAccountMissing?: boolean };
 
 export type PrivacyUpdate = Partial<
   Pick<Profile, 'route_visibility' | 'trim_ends'>
@@ -24,8 +37,8 @@ export interface Credentials {
 }
 
 /**
- * Methods that need the server reject with `ApiError`. Signing in to another
- * account rejects with `UnsavedWalkError` while the current one has an unsaved walk.
+ * Methods that need the server reject with `ApiError`. Leaving an account
+ * rejects with `UnsavedWalkError` while it has an unsaved walk.
  */
 export interface Session extends ReadableStore<SessionState> {
   /** Loads the stored session and its newest walks, without the network. */
@@ -39,9 +52,16 @@ export interface Session extends ReadableStore<SessionState> {
   updateProfile(update: PrivacyUpdate): Promise<void>;
   /** Needs the server, which may refuse the name. */
   changeDisplayName(displayName: string): Promise<void>;
-  /** Works offline. The account's walks stay on the phone. */
+  /** Moves the guest's data to the current account, unshared. */
+  importGuestData(): Promise<void>;
+  /** Moves the data of a missing account to the guest, and continues as the guest. */
+  keepDataAsGuest(): Promise<void>;
+  assertCanLeaveAccount(): void;
+  /** Works offline. The account's walks stay on the phone, and its withdrawals are still sent. */
   signOut(): Promise<void>;
   /** Clears the account's local data after the server confirms. */
   deleteAccount(): Promise<void>;
   getToken(): string | null;
+  /** Ends the session if `token` is still its token. */
+  handleRejectedToken(token: string, error: ApiError): void;
 }

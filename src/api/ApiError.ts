@@ -4,7 +4,8 @@ import type { ErrorCode } from './generated';
  * When no response arrives, the code is `offline` if the phone has no connection
  * and otherwise `unreachable`. `unknown` stands for a code of a newer server.
  */
-export type ApiErrorCode = ErrorCode | 'offline' | 'unreachable' | 'unknown';
+export type ApiErrorCode =
+  ErrorCode | 'account_missing' | 'offline' | 'unreachable' | 'unknown';
 
 interface ApiErrorDetails {
   code: ApiErrorCode;
@@ -46,6 +47,7 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
 export function isTokenRejected(error: unknown): boolean {
   return (
     hasErrorCode(error, 'unauthorized') ||
+    hasErrorCode(error, 'account_missing') ||
     hasErrorCode(error, 'account_deleted')
   );
 }

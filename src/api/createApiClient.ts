@@ -6,6 +6,8 @@ import { createClient, type Client } from './generated/client';
 import { zErrorBody, zErrorCode } from './generated/zod.gen';
 
 const REQUEST_TIMEOUT_MS = 20_000;
+/** The upload rate of a poor mobile connection. */
+const MIN_UPLOAD_BYTES_PER_MS = 2;
 
 /** Error codes for responses from a reverse proxy, which have no `ErrorBody`. */
 const PROXY_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
@@ -29,6 +31,13 @@ interface ApiClientOptions {
   onUnauthorized?(token: string, error: ApiError): void;
   /** Cancels the client's current and future requests. */
   signal?: AbortSignal;
+}
+
+export function calculateUploadTimeoutMs(body: object): number {
+  return (
+    REQUEST_TIMEOUT_MS +
+    Math.ceil(JSON.stringify(body).length / MIN_UPLOAD_BYTES_PER_MS)
+  );
 }
 
 export function createApiClient({
@@ -70,10 +79,13 @@ function convertToApiError(
     });
   }
   const { status, data, headers } = response;
-  const body = errorBodySchema.safeParse(data).data ?? {
-    code: PROXY_ERROR_CODES[status] ?? 'unavailable',
-    message,
-  };
-  const retryAfterSeconds = Number(headers['retry-after']) || undefined;
-  return new ApiError({ ...body, status, retryAfterSeconds });
+  const body = errorBodySchema.safeParse(data).data;
+  const code = body?.code ?? PROXY_ERROR_CODES[status] ?? 'unavailable';
+  return new ApiError({
+    code: body?.account_missing ? 'account_missing' : code,
+    message: body?.message ?? message,
+    field: body?.field,
+    status,
+    retryAfterSeconds: Number(headers['retry-after']) || undefined,
+  });
 }

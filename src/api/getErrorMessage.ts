@@ -36,6 +36,7 @@ function getApiErrorMessage(error: ApiError): string {
     case 'rate_limited':
       return getRateLimitMessage(error.retryAfterSeconds);
     case 'unauthorized':
+    case 'account_missing':
     case 'account_deleted':
       return i18n.t('common.errors.signInAgain');
     case 'invalid_credentials':

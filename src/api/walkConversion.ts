@@ -10,6 +10,7 @@ export function serializeSegment(segment: TrackSegment): Api.WalkSegment {
     started_at: formatTimestamp(segment.startedAtMs),
     ended_at: formatTimestamp(segment.endedAtMs),
     polylines: segment.polylines,
+    time_offsets_s: segment.timeOffsetsS,
   };
 }
 
@@ -18,6 +19,7 @@ export function deserializeSegment(segment: Api.WalkSegment): TrackSegment {
     startedAtMs: Date.parse(segment.started_at),
     endedAtMs: Date.parse(segment.ended_at),
     polylines: segment.polylines,
+    timeOffsetsS: segment.time_offsets_s,
   };
 }
 

@@ -10,7 +10,10 @@ export const MAX_WALK_POINTS = 200;
 export type DisqualificationReason = 'distance' | 'duration';
 
 export type ScorableWalk = WalkTotals &
-  Pick<WalkDetails, 'localId' | 'localDate' | 'startedAtMs' | 'endedAtMs'>;
+  Pick<
+    WalkDetails,
+    'localId' | 'source' | 'localDate' | 'startedAtMs' | 'endedAtMs'
+  >;
 
 export function getDisqualificationReasons({
   distanceM,
@@ -60,7 +63,9 @@ export function scoreWalks(
   let latestEndMs = -Infinity;
 
   for (const walk of [...walks].sort(compareByStart)) {
-    const isQualifying = getDisqualificationReasons(walk).length === 0;
+    const isQualifying =
+      walk.source === 'recorded' &&
+      getDisqualificationReasons(walk).length === 0;
     const earnsPoints = isQualifying && walk.startedAtMs >= latestEndMs;
     const hasDailyBonus = earnsPoints && !bonusDates.has(walk.localDate);
     if (isQualifying) {

@@ -1,4 +1,4 @@
-import type { WalkHistory } from '../offline/types';
+import type { WalkHistory } from '../walks/types';
 import type { Recorder } from '../recording/types';
 import type { SavedWalk } from '../types/walk';
 

@@ -1,4 +1,4 @@
-import type { WalkHistory } from '../offline/types';
+import type { WalkHistory } from '../walks/types';
 import type { Coordinate } from '../types/geo';
 import { logError } from '../utils/logError';
 import { decodeDisplayPaths } from './walkShapes';

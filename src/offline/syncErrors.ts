@@ -1,25 +1,27 @@
 import { HttpStatusCode } from 'axios';
-import { ApiError, type ApiErrorCode } from '../api/ApiError';
+import { ApiError } from '../api/ApiError';
 
-/** Errors that would also fail every following request. */
-const BLOCKING_CODES: ApiErrorCode[] = [
-  'offline',
-  'unreachable',
-  'unauthorized',
-  'account_deleted',
-  'rate_limited',
-  'unavailable',
+const BLOCKING_STATUSES = [
+  HttpStatusCode.Unauthorized,
+  HttpStatusCode.TooManyRequests,
+  HttpStatusCode.ServiceUnavailable,
 ];
 
-/** Returns whether the server refused one request, while others may succeed. */
-export function isRequestError(error: unknown): error is ApiError {
-  return error instanceof ApiError && !BLOCKING_CODES.includes(error.code);
+/** Returns whether every following request would fail too. Any other error concerns one item. */
+export function isBlockingError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.status === null ||
+      error.code === 'unavailable' ||
+      BLOCKING_STATUSES.includes(error.status))
+  );
 }
 
 /** Returns whether repeating the same request later cannot succeed. */
 export function isPermanentError(error: unknown): error is ApiError {
   return (
-    isRequestError(error) &&
+    error instanceof ApiError &&
+    !isBlockingError(error) &&
     error.code !== 'walk_in_future' &&
     error.status !== null &&
     error.status !== HttpStatusCode.RequestTimeout &&

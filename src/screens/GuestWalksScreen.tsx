@@ -14,13 +14,13 @@ export function GuestWalksScreen({
   route,
 }: RootScreenProps<'GuestWalks'>): ReactElement {
   const { t } = useTranslation();
-  const { walkHistory } = useRuntime();
+  const { session } = useRuntime();
   const showToast = useToast();
   const isShortScreen = useIsShortScreen();
   const { walkCount } = route.params;
 
   const importAction = useAction(async () => {
-    await walkHistory.importGuestWalks();
+    await session.importGuestData();
     showToast(t('account.guestWalks.added', { count: walkCount }));
     navigation.goBack();
   });

@@ -7,6 +7,7 @@ import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { TextField } from '../components/common/TextField';
+import { DownloadNotice } from '../components/history/DownloadNotice';
 import { WalkList } from '../components/history/WalkList';
 import { searchWalks } from '../history/search';
 import { useWalkHistory } from '../walks/useWalkHistory';
@@ -45,6 +46,7 @@ export function HistorySearchScreen(): ReactElement {
               />
             }
           />
+          <DownloadNotice />
         </View>
       }
     >
@@ -76,6 +78,7 @@ export function HistorySearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: {
+    gap: spacing.md,
     padding: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,

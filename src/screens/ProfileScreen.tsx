@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RoutesStillPublicBanner } from '../components/account/RoutesStillPublicBanner';
 import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
 import { Screen } from '../components/common/Screen';
 import { AccountInvitation } from '../components/profile/AccountInvitation';
@@ -18,6 +19,7 @@ export function ProfileScreen(): ReactElement {
     <Screen>
       <ProfileHeader profile={profile} />
       <SessionExpiredBanner />
+      <RoutesStillPublicBanner />
       <ProfileTotals />
       {profile ? (
         <VisibilitySection profile={profile} />

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../account/useSession';
 import { AuthForm } from '../components/account/AuthForm';
 import { BrandHero } from '../components/account/BrandHero';
+import { RoutesStillPublicBanner } from '../components/account/RoutesStillPublicBanner';
+import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { useRuntime } from '../context/RuntimeContext';
@@ -14,6 +17,9 @@ export function WelcomeScreen({
 }: RootScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const sessionState = useSession();
+  const wasAccountDeleted =
+    !sessionState.profile && sessionState.wasAccountDeleted;
   const canGoBack = navigation.canGoBack();
 
   const guestAction = useAction(async () => {
@@ -30,6 +36,13 @@ export function WelcomeScreen({
         />
       }
     >
+      {wasAccountDeleted && (
+        <Banner
+          icon="account-remove-outline"
+          message={t('account.accountDeleted')}
+        />
+      )}
+      <RoutesStillPublicBanner />
       <AuthForm initialMode={route.params?.mode ?? 'signIn'} />
       {canGoBack ? (
         <Button

@@ -64,8 +64,10 @@ export interface WalkScore {
 
 export type SyncState = 'local' | 'queued' | 'synced' | 'failed';
 
-/** A history entry. Its score is provisional until `syncState` is `synced`. */
+/** A history entry. */
 export interface SavedWalk extends WalkDetails, WalkScore {
+  /** False while the score is the phone's own calculation. */
+  isScoreConfirmed: boolean;
   isShared: boolean;
   /** Simplified polylines for lists. Empty when the route is unavailable. */
   outline: string[];

@@ -1,39 +1,10 @@
-import { useMemo } from 'react';
 import { scoreWalk, type ScorableWalk } from '../domain/scoring';
 import type { WalkScore } from '../types/walk';
 import { useWalkHistory } from './useWalkHistory';
+import { findScoringRange } from './walkOrder';
 
-/** Scores an unsaved walk against the history. Editing its text does not score it again. */
-export function useProvisionalScore({
-  localId,
-  localDate,
-  startedAtMs,
-  endedAtMs,
-  distanceM,
-  movingSeconds,
-}: ScorableWalk): WalkScore {
+/** Scores an unsaved walk against the history. */
+export function useProvisionalScore(walk: ScorableWalk): WalkScore {
   const { walks } = useWalkHistory();
-  return useMemo(
-    () =>
-      scoreWalk(
-        {
-          localId,
-          localDate,
-          startedAtMs,
-          endedAtMs,
-          distanceM,
-          movingSeconds,
-        },
-        walks,
-      ),
-    [
-      localId,
-      localDate,
-      startedAtMs,
-      endedAtMs,
-      distanceM,
-      movingSeconds,
-      walks,
-    ],
-  );
+  return scoreWalk(walk, walks.slice(...findScoringRange(walks, [walk])));
 }

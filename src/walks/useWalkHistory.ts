@@ -1,5 +1,5 @@
 import { useRuntime } from '../context/RuntimeContext';
-import type { WalkHistoryState } from '../offline/types';
+import type { WalkHistoryState } from './types';
 import { useStore } from '../hooks/useStore';
 
 export function useWalkHistory(): WalkHistoryState {

@@ -1,35 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../context/RuntimeContext';
 import { useSession } from '../../account/useSession';
-import { useStore, useStoreSelector } from '../../hooks/useStore';
-import { useWalkHistory } from '../../walks/useWalkHistory';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useStore } from '../../hooks/useStore';
 import { spacing } from '../../styles/theme';
-import { formatInteger } from '../../utils/format';
+import { useWalkHistory } from '../../walks/useWalkHistory';
+import { RoutesStillPublicBanner } from '../account/RoutesStillPublicBanner';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
-import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
-import { Card } from '../common/Card';
-import { ProgressBar } from '../common/ProgressBar';
+import { DownloadNotice } from './DownloadNotice';
 
-export function HistoryNotices(): ReactElement | null {
+export function HistoryNotices(): ReactElement {
   const { t } = useTranslation();
-  const { syncQueue, services } = useRuntime();
   const isExpired = useSession().status === 'expired';
-  const isOnline = useStore(services.isOnline);
+  const isOnline = useStore(useRuntime().services.isOnline);
   const { walks, unreadableCount } = useWalkHistory();
-  const progress = useStoreSelector(syncQueue, state => state.downloadProgress);
   const queuedCount = walks.filter(walk => walk.syncState === 'queued').length;
-  const isUploadDelayed = queuedCount > 0 && !isOnline && !isExpired;
 
-  if (!isExpired && !isUploadDelayed && unreadableCount === 0 && !progress) {
-    return null;
-  }
   return (
     <View style={styles.notices}>
       <SessionExpiredBanner />
-      {isUploadDelayed && (
+      <RoutesStillPublicBanner />
+      {queuedCount > 0 && !isOnline && !isExpired && (
         <Banner
           icon="cloud-off-outline"
           tone="primary"
@@ -42,28 +35,13 @@ export function HistoryNotices(): ReactElement | null {
           message={t('history.unreadable', { count: unreadableCount })}
         />
       )}
-      {progress && (
-        <Card accessible>
-          <AppText variant="label">
-            {t('history.downloading', {
-              downloaded: formatInteger(progress.downloadedCount),
-              total: formatInteger(progress.totalCount),
-            })}
-          </AppText>
-          <ProgressBar
-            fraction={progress.downloadedCount / progress.totalCount}
-          />
-          {!isOnline && (
-            <AppText variant="caption" color="textMuted">
-              {t('history.downloadWaiting')}
-            </AppText>
-          )}
-        </Card>
-      )}
+      {walks.length > 0 && <DownloadNotice />}
+      {/* Adds a gap below the last notice, and none when there is no notice. */}
+      <View />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.md, marginBottom: spacing.md },
+  notices: { gap: spacing.md },
 });

@@ -14,6 +14,7 @@ import { useWalkTextForm } from '../../history/useWalkTextForm';
 import { spacing } from '../../styles/theme';
 import type { SavedWalk } from '../../types/walk';
 import { formatWalkStart } from '../../utils/format';
+import { getScoreSyncState } from '../../walks/getScoreSyncState';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -84,7 +85,11 @@ export function WalkDetail({
       <FocusField control={control} name="focus" />
       <NoteField control={control} name="note" />
       <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
-      <PointsCard walk={walk} score={walk} syncState={walk.syncState} />
+      <PointsCard
+        walk={walk}
+        score={walk}
+        syncState={getScoreSyncState(walk)}
+      />
       <Button
         variant="dangerText"
         icon="trash-can-outline"

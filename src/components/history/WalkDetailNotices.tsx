@@ -14,9 +14,9 @@ const EXPLAINED_ERROR_CODES = [
 
 export function WalkDetailNotices({ walk }: { walk: SavedWalk }): ReactElement {
   const { t } = useTranslation();
-  const { syncQueue } = useRuntime();
+  const { walkHistory } = useRuntime();
   const navigation = useNavigation();
-  const retryAction = useAction(() => syncQueue.retryWalk(walk.localId));
+  const retryAction = useAction(() => walkHistory.retryWalk(walk.localId));
   const errorKey =
     EXPLAINED_ERROR_CODES.find(code => code === walk.syncErrorCode) ?? 'other';
 

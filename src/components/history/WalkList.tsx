@@ -2,6 +2,9 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../account/useSession';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useAction } from '../../hooks/useAction';
 import type { WalkMonth } from '../../history/months';
 import { findExcerpt } from '../../history/search';
 import { useOpenWalk } from '../../history/useOpenWalk';
@@ -37,6 +40,9 @@ export function WalkList({
   const openWalk = useOpenWalk();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const isRecorderIdle = useRecorderStatus() === 'idle';
+  const { syncQueue } = useRuntime();
+  const isSignedIn = useSession().status === 'signedIn';
+  const refreshAction = useAction(syncQueue.flushSyncQueue);
 
   useScrollToTop(listRef);
   // A walk that was just saved, and the results of a new query, are at the top.
@@ -64,6 +70,8 @@ export function WalkList({
           )}
         </View>
       )}
+      refreshing={refreshAction.isPending}
+      onRefresh={isSignedIn ? refreshAction.runAction : undefined}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useToast } from '../../context/ToastContext';
+import { useAction } from '../../hooks/useAction';
 import { useGuestWalkCount } from '../../walks/useGuestWalkCount';
 import { LinkRow } from '../common/LinkRow';
 import { RowContent } from '../common/RowContent';
@@ -14,20 +14,15 @@ type Sheet = 'signOut' | 'deleteAccount';
 
 export function AccountActions({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const { recorder } = useRuntime();
+  const { session } = useRuntime();
   const navigation = useNavigation();
-  const showToast = useToast();
   const guestWalkCount = useGuestWalkCount();
   const [sheet, setSheet] = useState<Sheet | null>(null);
 
-  /** An unsaved walk would otherwise pass to the next account. */
-  function openSheet(nextSheet: Sheet): void {
-    if (recorder.getState().status === 'idle') {
-      setSheet(nextSheet);
-    } else {
-      showToast(t('profile.account.finishWalkFirst'));
-    }
-  }
+  const openSheetAction = useAction((nextSheet: Sheet) => {
+    session.assertCanLeaveAccount();
+    setSheet(nextSheet);
+  });
 
   return (
     <>
@@ -67,13 +62,13 @@ export function AccountActions({ email }: { email: string }): ReactElement {
         <LinkRow
           icon="logout"
           title={t('profile.signOut.label')}
-          onPress={() => openSheet('signOut')}
+          onPress={() => openSheetAction.runAction('signOut')}
         />
         <LinkRow
           isDestructive
           icon="delete-outline"
           title={t('profile.deleteAccount.label')}
-          onPress={() => openSheet('deleteAccount')}
+          onPress={() => openSheetAction.runAction('deleteAccount')}
         />
       </RowGroup>
       {sheet === 'signOut' && <SignOutSheet onClose={() => setSheet(null)} />}

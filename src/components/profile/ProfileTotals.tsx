@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateTotals } from '../../history/totals';
-import { useIsHistoryLoading } from '../../walks/useIsHistoryLoading';
 import { usePreferences } from '../../preferences/usePreferences';
 import { useWalkHistory } from '../../walks/useWalkHistory';
 import { formatDistance, formatInteger } from '../../utils/format';
 import { Card } from '../common/Card';
 import { Skeleton } from '../common/Skeleton';
 import { Stat, StatGroup } from '../common/Stat';
+import { DownloadNotice } from '../history/DownloadNotice';
 
 export function ProfileTotals(): ReactElement | null {
   const { t } = useTranslation();
   const { distanceUnit } = usePreferences();
-  const { walks, isDownloadPending } = useWalkHistory();
-  const isLoading = useIsHistoryLoading();
+  const { walks, isLoading, isDownloadPending } = useWalkHistory();
 
   if (isLoading) {
     return <Skeleton heights={[82]} />;
   }
-  if (isDownloadPending && walks.length === 0) {
-    return null;
+  if (isDownloadPending) {
+    return <DownloadNotice />;
   }
   const totals = calculateTotals(walks);
   return (

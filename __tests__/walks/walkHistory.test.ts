@@ -113,7 +113,7 @@ describe('after sign-in', () => {
     await registerAccount(client);
     await client.session.updateProfile({ route_visibility: 'public_named' });
 
-    await client.walkHistory.importGuestWalks();
+    await client.session.importGuestData();
     await client.waitForSync();
 
     expect(client.walks).toMatchObject([
@@ -163,7 +163,7 @@ describe('launch with 450 walks', () => {
 
     expect(client.walks.map(walk => walk.localId)).toEqual(newestFirstIds);
     expect(getMany.mock.calls.map(([keys]) => keys.length)).toEqual([
-      200, 200, 30,
+      100, 100, 100, 100, 30,
     ]);
   });
 

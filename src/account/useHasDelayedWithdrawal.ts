@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { useRuntime } from '../context/RuntimeContext';
+import { useStoreSelector } from '../hooks/useStore';
+
+/** A withdrawal that is confirmed within this time causes no warning. */
+const WARNING_DELAY_MS = 1500;
+
+/** Returns whether routes that the user withdrew are still public. */
+export function useHasDelayedWithdrawal(): boolean {
+  const hasPublicRoutes = useStoreSelector(
+    useRuntime().unsentChanges,
+    state => state.publicWithdrawalCount > 0,
+  );
+  const [isDelayed, setIsDelayed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsDelayed(hasPublicRoutes),
+      WARNING_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [hasPublicRoutes]);
+
+  return hasPublicRoutes && isDelayed;
+}

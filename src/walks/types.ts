@@ -1,0 +1,27 @@
+import type { FinishedWalk, SavedWalk, TrackSegment } from '../types/walk';
+import type { ReadableStore } from '../utils/store';
+import type { WalkRepositoryState } from './WalkRepository';
+
+/** The walks of the current account, or else of the guest. */
+export interface WalkHistoryState extends WalkRepositoryState {
+  /** True until the account's whole history has been downloaded once. */
+  isDownloadPending: boolean;
+  /** How many changes that download has left. It is 0 before its first page. */
+  remainingDownloadCount: number;
+}
+
+export type WalkEdit = Partial<
+  Pick<SavedWalk, 'focus' | 'note' | 'isShared' | 'markers'>
+>;
+
+/** A write rejects, and changes nothing, when storage fails. */
+export interface WalkHistory extends ReadableStore<WalkHistoryState> {
+  /** Idempotent by `walk.localId`. */
+  addWalk(walk: FinishedWalk, options: { isShared: boolean }): Promise<void>;
+  editWalk(localId: string, edit: WalkEdit): Promise<void>;
+  deleteWalk(localId: string): Promise<void>;
+  /** Queues a `failed` walk again, and resolves after the attempt. */
+  retryWalk(localId: string): Promise<void>;
+  readTrack(localId: string): Promise<TrackSegment[]>;
+  countGuestWalks(): Promise<number>;
+}

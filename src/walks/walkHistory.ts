@@ -1,0 +1,121 @@
+import { canShareWalks } from '../account/canShareWalks';
+import type { AccountServices } from '../account/createAccountServices';
+import type { Clock } from '../services/clock';
+import { createStore } from '../utils/store';
+import type { WalkHistory, WalkHistoryState } from './types';
+import type { WalkCollectionType } from './walkCollection';
+import { readOrDownloadTrack } from './walkDownloads';
+import {
+  applyEdit,
+  createQueuedTombstone,
+  createWalkRecord,
+  setUploadError,
+} from './walkRecord';
+import type { WalkRepository } from './WalkRepository';
+
+export function createWalkHistory(
+  { api, session, syncQueue, activeOwner, guest }: AccountServices,
+  { getCollection }: WalkCollectionType,
+  clock: Clock,
+): WalkHistory {
+  const store = createStore(computeState());
+
+  function getRepository(): WalkRepository {
+    return getCollection(activeOwner.getState()).repository;
+  }
+
+  function computeState(): WalkHistoryState {
+    const owner = activeOwner.getState();
+    const { repository, feedPosition } = getCollection(owner);
+    const { hasHistory, remainingCount } = feedPosition.getState();
+    return {
+      ...repository.state.getState(),
+      isDownloadPending: !owner.isGuest && !hasHistory,
+      remainingDownloadCount: hasHistory ? 0 : remainingCount,
+    };
+  }
+
+  function publishState(): void {
+    store.setState(computeState());
+  }
+
+  function followActiveOwner(): void {
+    const collection = getCollection(activeOwner.getState());
+    collection.subscribe(publishState);
+    collection.feedPosition.subscribe(publishState);
+    publishState();
+  }
+
+  activeOwner.subscribe(followActiveOwner);
+  followActiveOwner();
+
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+
+    async addWalk(walk, options) {
+      const isShared =
+        options.isShared && canShareWalks(session.getState().profile);
+      await getRepository().updateWalks([
+        {
+          localId: walk.localId,
+          track: walk.track,
+          getNextValue(stored) {
+            if (stored?.kind === 'walk') {
+              // A kill just after a save reopens Summary, and the second save's choices apply.
+              return applyEdit(
+                stored,
+                { ...walk, isShared },
+                clock.getTimeMs(),
+              );
+            }
+            return stored?.kind === 'tombstone'
+              ? stored
+              : createWalkRecord(walk, isShared);
+          },
+        },
+      ]);
+      void syncQueue.flushSyncQueue();
+    },
+
+    async editWalk(localId, edit) {
+      await getRepository().updateRecord(localId, record =>
+        applyEdit(record, edit, clock.getTimeMs()),
+      );
+      void syncQueue.flushSyncQueue();
+    },
+
+    async deleteWalk(localId) {
+      if (activeOwner.getState().isGuest) {
+        await getRepository().removeWalks([localId]);
+      } else {
+        await getRepository().updateRecord(localId, createQueuedTombstone);
+        void syncQueue.flushSyncQueue();
+      }
+    },
+
+    async retryWalk(localId) {
+      await getRepository().updateRecord(localId, record =>
+        setUploadError(record, null),
+      );
+      await syncQueue.flushSyncQueue();
+    },
+
+    async readTrack(localId) {
+      const track =
+        session.getState().status === 'signedIn'
+          ? await readOrDownloadTrack(api, getRepository(), localId)
+          : await getRepository().readTrack(localId);
+      if (!track) {
+        throw new Error(`the track of walk ${localId} is absent or corrupt`);
+      }
+      return track;
+    },
+
+    async countGuestWalks() {
+      const { repository } = getCollection(guest);
+      await repository.loadAllWalks();
+      return repository.state.getState().walks.length;
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import type { Walk } from '../api/generated';
+import { deserializeMarker } from '../api/walkConversion';
+import {
+  acknowledgeEdits,
+  mergeServerTimes,
+  NO_EDITS,
+} from '../offline/fieldEdits';
+import type { WalkRecord } from './storedWalk';
+import { overlayFields } from './walkFields';
+import { getSharingChangeTimeMs } from './walkRecord';
+
+export function convertServerWalk(
+  serverWalk: Walk,
+  outline: string[],
+): WalkRecord {
+  return {
+    formatVersion: 2,
+    kind: 'walk',
+    walk: {
+      localId: serverWalk.local_id,
+      source: serverWalk.source,
+      timeZone: serverWalk.time_zone,
+      localDate: serverWalk.local_date,
+      localTime: serverWalk.local_time,
+      startedAtMs: Date.parse(serverWalk.started_at),
+      endedAtMs: Date.parse(serverWalk.ended_at),
+      movingSeconds: serverWalk.moving_seconds,
+      distanceM: serverWalk.distance_m,
+      focus: serverWalk.focus,
+      note: serverWalk.note,
+      markers: serverWalk.markers.map(deserializeMarker),
+      isShared: serverWalk.shared,
+      outline,
+      newlyCoveredTowns: serverWalk.newly_covered_towns,
+    },
+    edits: mergeServerTimes(NO_EDITS, serverWalk.field_updated_at),
+    withdrawalIds: serverWalk.withdrawal_id ? [serverWalk.withdrawal_id] : [],
+    serverScore: {
+      points: serverWalk.points,
+      isQualifying: serverWalk.qualifying,
+      hasDailyBonus: serverWalk.has_daily_bonus,
+    },
+    pendingUpload: null,
+  };
+}
+
+/** Returns `serverWalk` overlaid with the pending changes of `record`. The server resolves conflicts. */
+export function mergeServerWalk(
+  record: WalkRecord,
+  serverWalk: Walk,
+): WalkRecord {
+  const serverRecord = convertServerWalk(serverWalk, record.walk.outline);
+  const sharingSource =
+    getSharingChangeTimeMs(record) === null ? serverRecord : record;
+  return {
+    ...serverRecord,
+    walk: {
+      ...serverRecord.walk,
+      ...overlayFields(
+        serverRecord.walk,
+        record.walk,
+        record.edits.pendingFields,
+      ),
+      isShared: sharingSource.walk.isShared,
+    },
+    edits: mergeServerTimes(record.edits, serverWalk.field_updated_at),
+    withdrawalIds: sharingSource.withdrawalIds,
+    pendingUpload: record.pendingUpload,
+  };
+}
+
+/** Clears the changes that the upload of `sentRecord` carried, and keeps later ones. */
+export function acknowledgeUpload(
+  record: WalkRecord,
+  sentRecord: WalkRecord,
+): WalkRecord {
+  const edits = acknowledgeEdits(record.edits, sentRecord.edits);
+  const wasSharingSent =
+    getSharingChangeTimeMs(record) === getSharingChangeTimeMs(sentRecord);
+  const sharingChangedAtMs = wasSharingSent
+    ? null
+    : getSharingChangeTimeMs(record);
+  const isPending = edits.pendingFields.length > 0 || !wasSharingSent;
+  return {
+    ...record,
+    edits,
+    pendingUpload: isPending ? { sharingChangedAtMs, errorCode: null } : null,
+  };
+}

@@ -1,0 +1,146 @@
+import { v4 as createUuid } from 'uuid';
+import { createOutline } from '../domain/track';
+import { addEdits, NO_EDITS, requeueEdits } from '../offline/fieldEdits';
+import type { FinishedWalk } from '../types/walk';
+import {
+  CONFIRMED_TOMBSTONE,
+  QUEUED_TOMBSTONE,
+  type StoredWalk,
+  type Tombstone,
+  type WalkRecord,
+} from './storedWalk';
+import type { WalkEdit } from './types';
+import { listChangedFields } from './walkFields';
+
+function createUnsentRecord(
+  walk: Omit<WalkRecord['walk'], 'newlyCoveredTowns'>,
+): WalkRecord {
+  return {
+    formatVersion: 2,
+    kind: 'walk',
+    walk: { ...walk, newlyCoveredTowns: [] },
+    edits: NO_EDITS,
+    withdrawalIds: [],
+    serverScore: null,
+    pendingUpload: {
+      sharingChangedAtMs: walk.isShared ? walk.endedAtMs : null,
+      errorCode: null,
+    },
+  };
+}
+
+export function createWalkRecord(
+  { track, ...details }: FinishedWalk,
+  isShared: boolean,
+): WalkRecord {
+  return createUnsentRecord({
+    ...details,
+    isShared,
+    outline: createOutline(track),
+  });
+}
+
+export function copyForOtherOwner({ walk, edits }: WalkRecord): WalkRecord {
+  return {
+    ...createUnsentRecord({ ...walk, isShared: false }),
+    edits: requeueEdits(edits),
+  };
+}
+
+/** Returns null unless a change of `isShared` is pending. */
+export function getSharingChangeTimeMs({
+  pendingUpload,
+}: WalkRecord): number | null {
+  return pendingUpload?.sharingChangedAtMs ?? null;
+}
+
+function applySharing(
+  record: WalkRecord,
+  isShared: boolean,
+  nowMs: number,
+): WalkRecord {
+  if (isShared === record.walk.isShared) {
+    return record;
+  }
+  const { withdrawalIds } = record;
+  return {
+    ...record,
+    walk: { ...record.walk, isShared },
+    withdrawalIds: isShared
+      ? withdrawalIds
+      : [...(withdrawalIds ?? []), createUuid()],
+    pendingUpload: {
+      sharingChangedAtMs: Math.max(
+        nowMs,
+        (getSharingChangeTimeMs(record) ?? 0) + 1,
+      ),
+      errorCode: null,
+    },
+  };
+}
+
+function applyContent(
+  record: WalkRecord,
+  edit: WalkEdit,
+  nowMs: number,
+): WalkRecord {
+  const { focus, note, markers } = { ...record.walk, ...edit };
+  const walk = { ...record.walk, focus, note, markers };
+  const fields = listChangedFields(record.walk, walk);
+  if (fields.length === 0) {
+    return record;
+  }
+  return {
+    ...record,
+    walk,
+    edits: addEdits(record.edits, fields, nowMs),
+    pendingUpload: {
+      sharingChangedAtMs: getSharingChangeTimeMs(record),
+      errorCode: null,
+    },
+  };
+}
+
+/** Returns `record` itself when `edit` changes nothing. */
+export function applyEdit(
+  record: WalkRecord,
+  edit: WalkEdit,
+  nowMs: number,
+): WalkRecord {
+  const { isShared = record.walk.isShared } = edit;
+  return applySharing(applyContent(record, edit, nowMs), isShared, nowMs);
+}
+
+export function setUploadError(
+  record: WalkRecord,
+  errorCode: string | null,
+): WalkRecord {
+  return record.pendingUpload
+    ? { ...record, pendingUpload: { ...record.pendingUpload, errorCode } }
+    : record;
+}
+
+export function createQueuedTombstone(record: WalkRecord): Tombstone {
+  const { isShared, localDate, startedAtMs } = record.walk;
+  return {
+    ...CONFIRMED_TOMBSTONE,
+    pendingDeletion: {
+      mayBeShared: isShared || getSharingChangeTimeMs(record) !== null,
+    },
+    rescoredStart: { localDate, startedAtMs },
+  };
+}
+
+/** Queues everything that the phone knows about a walk, with the original edit times. */
+export function requeueWalk(stored: StoredWalk): StoredWalk {
+  if (stored.kind !== 'walk') {
+    return stored.kind === 'tombstone' ? QUEUED_TOMBSTONE : stored;
+  }
+  const sharingChangedAtMs =
+    getSharingChangeTimeMs(stored) ?? stored.walk.endedAtMs;
+  return {
+    ...stored,
+    edits: requeueEdits(stored.edits),
+    pendingUpload: { sharingChangedAtMs, errorCode: null },
+  };
+}
