@@ -2,6 +2,7 @@ import alea from 'alea';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { applyOffset } from '../../src/domain/geometry';
+import type { Coordinate } from '../../src/types/geo';
 import { SAMPLE_TEXTS } from './sampleTexts';
 import type { SampleWalkOptions } from './sampleWalk';
 import type { SampleWalker } from './sampleWalkers';
@@ -9,6 +10,8 @@ import type { SampleWalker } from './sampleWalkers';
 const HISTORY_DAYS = 120;
 
 export type PlannedWalk = SampleWalkOptions & {
+  start: Coordinate;
+  distanceM: number;
   localId: string;
   minutes: number;
 };

@@ -6,6 +6,7 @@ import {
   serializeMarker,
   serializeSegment,
 } from '../../src/api/walkConversion';
+import { calculateDistanceM } from '../../src/domain/geometry';
 import { encodePolyline } from '../../src/domain/polyline';
 import { measureTrack } from '../../src/domain/track';
 import type { Coordinate } from '../../src/types/geo';
@@ -35,6 +36,21 @@ export interface SampleWalkOptions {
   markers?: { text: string | null; isAnswered?: boolean }[];
 }
 
+/** Returns the time of each point of `path` at a steady pace. */
+function calculateTimeOffsetsS(
+  path: Coordinate[],
+  durationS: number,
+): number[] {
+  const offsetsM = [0];
+  for (let index = 1; index < path.length; index++) {
+    offsetsM.push(
+      offsetsM[index - 1] + calculateDistanceM(path[index - 1], path[index]),
+    );
+  }
+  const lengthM = offsetsM[path.length - 1];
+  return offsetsM.map(offsetM => Math.round((durationS * offsetM) / lengthM));
+}
+
 /** Returns a walk along the preview's streets. */
 export function createSampleWalk({
   startedAtMs,
@@ -54,8 +70,17 @@ export function createSampleWalk({
     distanceM: distanceM + ROUNDING_MARGIN_M,
     seed,
   });
-  const polylines = distanceM > 0 ? [encodePolyline(path)] : [];
-  const track = [{ startedAtMs, endedAtMs, polylines }];
+  const paths = distanceM > 0 ? [path] : [];
+  const track = [
+    {
+      startedAtMs,
+      endedAtMs,
+      polylines: paths.map(encodePolyline),
+      timeOffsetsS: paths.map(points =>
+        calculateTimeOffsetsS(points, durationMs / 1000),
+      ),
+    },
+  ];
 
   return {
     ...measureTrack(track),

@@ -2,8 +2,15 @@ import alea from 'alea';
 import { calculateDistanceM } from '../../src/domain/geometry';
 import type { Coordinate } from '../../src/types/geo';
 import { isInIreland } from './coastline';
-import { getDistricts, type District } from './districts';
-import { getDistance, getEdgeAngle, type Edge, type Point } from './plane';
+import { getDistricts, getRoads } from './districts';
+import {
+  containsPoint,
+  getDistance,
+  getEdgeAngle,
+  TOLERANCE_M,
+  type Edge,
+  type Point,
+} from './plane';
 import {
   convertToCoordinate,
   convertToPath,
@@ -11,7 +18,6 @@ import {
 } from './projection';
 import { truncatePath } from './samplePath';
 
-const TOLERANCE_M = 0.01;
 /** The preferred heading turns by this angle over a route, which forms an open loop. */
 const TOTAL_TURN_ANGLE = 1.5 * Math.PI;
 
@@ -29,30 +35,14 @@ interface RouteStep {
   distanceM: number;
 }
 
-/** The vectors from `point` to the two ends must be collinear and opposed. */
-function containsPoint(street: Edge, point: Point): boolean {
-  const startX = street[0][0] - point[0];
-  const startY = street[0][1] - point[1];
-  const endX = street[1][0] - point[0];
-  const endY = street[1][1] - point[1];
-  return (
-    startX * endX + startY * endY <= 0 &&
-    Math.abs(startX * endY - startY * endX) < TOLERANCE_M ** 2
-  );
-}
-
 function findNearestPoint(origin: Point, points: Point[]): Point {
   return points.reduce((nearest, point) =>
     getDistance(origin, point) < getDistance(origin, nearest) ? point : nearest,
   );
 }
 
-function getStreets(district: District): Edge[] {
-  return district.mainRoads.concat(district.streets);
-}
-
 function findAdjacentJunctions(junction: Point): Point[] {
-  const streetsByDistrict = getDistricts([junction]).map(getStreets);
+  const streetsByDistrict = getDistricts([junction]).map(getRoads);
   const findStreetEnds = (predicate: (street: Edge) => boolean): Point[] =>
     streetsByDistrict
       .flatMap(streets => streets.filter(predicate).flat())
@@ -93,7 +83,7 @@ export function createStreetRoute({
   const origin = convertToPoint(start);
   const point = findNearestPoint(
     origin,
-    getDistricts([origin]).flatMap(getStreets).flat(),
+    getDistricts([origin]).flatMap(getRoads).flat(),
   );
   const coordinate = convertToCoordinate(point);
   const steps = [{ point, coordinate, heading: initialHeading, distanceM: 0 }];

@@ -26,6 +26,8 @@ const MIN_BLOCK_WIDTH_M = 44;
 
 /** One cell of an infinite, deterministic street pattern. */
 export interface District {
+  column: number;
+  row: number;
   mainRoads: Edge[];
   streets: Edge[];
   parks: Point[][];
@@ -34,7 +36,7 @@ export interface District {
 
 const districtCache = new Map<string, District>();
 
-function hasRiver(column: number): boolean {
+export function hasRiver(column: number): boolean {
   return (column + RIVER_COLUMN_OFFSET) % COLUMNS_PER_RIVER === 0;
 }
 
@@ -122,6 +124,8 @@ function createDistrict(column: number, row: number): District {
     getCorner(column, row + 1, QUAY_OFFSET_M),
   ];
   const district: District = {
+    column,
+    row,
     mainRoads: getPolygonEdges(boundary),
     streets: [],
     parks: [],
@@ -139,6 +143,10 @@ function createDistrict(column: number, row: number): District {
   }
   addNeighborhoods(district, boundary, alea('district', column, row));
   return district;
+}
+
+export function getRoads(district: District): Edge[] {
+  return district.mainRoads.concat(district.streets);
 }
 
 function getIndexRange(valuesM: number[]): number[] {

@@ -2,6 +2,8 @@
 export type Point = [x: number, y: number];
 export type Edge = [start: Point, end: Point];
 
+export const TOLERANCE_M = 0.01;
+
 export function interpolatePoint([start, end]: Edge, fraction: number): Point {
   return [
     start[0] + (end[0] - start[0]) * fraction,
@@ -19,6 +21,18 @@ export function getEdgeLength(edge: Edge): number {
 
 export function getEdgeAngle([start, end]: Edge): number {
   return Math.atan2(end[1] - start[1], end[0] - start[0]);
+}
+
+/** The vectors from `point` to the two ends must be collinear and opposed. */
+export function containsPoint(street: Edge, point: Point): boolean {
+  const startX = street[0][0] - point[0];
+  const startY = street[0][1] - point[1];
+  const endX = street[1][0] - point[0];
+  const endY = street[1][1] - point[1];
+  return (
+    startX * endX + startY * endY <= 0 &&
+    Math.abs(startX * endY - startY * endX) < TOLERANCE_M ** 2
+  );
 }
 
 export function getPolygonEdges(polygon: Point[]): Edge[] {

@@ -67,7 +67,9 @@ export function addBaseMap(map: L.Map, colors: Colors): Unsubscribe {
 
   function updateLayers(): void {
     const districts = getVisibleDistricts(map);
-    const getCurves = (feature: keyof District): L.LatLng[][] =>
+    const getCurves = (
+      feature: Exclude<keyof District, 'column' | 'row'>,
+    ): L.LatLng[][] =>
       districts.flatMap(district => district[feature].map(getCurve));
     const streetWidthPx = 3.2 * 1.7 ** (map.getZoom() - 15);
 
