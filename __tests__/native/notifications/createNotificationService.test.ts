@@ -53,3 +53,17 @@ test('a Pause press that starts the Android process opens no screen', async () =
 
   expect(runtime.notificationTarget.getState()).toBeNull();
 });
+
+test('stores the target of a community message in its notification', async () => {
+  const phone = createFakePhone('android');
+  const { notifications } = phone.createServices();
+
+  await notifications.showCommunityNotification('1', {
+    ...CONTENT,
+    target: 'county:Sligo',
+  });
+
+  expect(phone.notifications.getDisplayed()[0].data).toEqual({
+    target: 'county:Sligo',
+  });
+});

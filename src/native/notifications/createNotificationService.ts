@@ -47,7 +47,7 @@ export function createNotificationService(clock: Clock): NotificationService {
         ...content,
         id: `community-${id}`,
         channel: 'community',
-        target: 'community',
+        target: content.target ?? 'community',
       }),
     addListener(listener) {
       listeners.add(listener);
