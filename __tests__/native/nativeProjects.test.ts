@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { name as appName } from '../../app.json';
+import { scripts } from '../../package.json';
 import { typography } from '../../src/styles/theme';
 
 // Nothing here compiles the projects. These tests guard the settings that the adapters rely on.
@@ -56,4 +57,14 @@ test('both projects bundle the heading font', () => {
 
   expect(androidFont.equals(font)).toBe(true);
   expect(infoPlist).toContain(`<string>${fileName}</string>`);
+});
+
+test('the android script passes its arguments to run-android', () => {
+  expect(scripts.android).toMatch(/run-android$/);
+});
+
+test('the standalone settings pass the HTTPS check of a release build', () => {
+  expect(readFileSync('dev/standalone.env', 'utf8')).toMatch(
+    /^API_BASE_URL=https:\/\//m,
+  );
 });
