@@ -159,6 +159,25 @@ test('summary with a stretch left out', async ({
   });
 });
 
+test('summary of a short shared walk', async ({
+  page,
+  phone,
+  createAccount,
+  captureScreen,
+}) => {
+  await phone.openAsAccount(
+    await createAccount({ routeVisibility: 'public_anonymous' }),
+  );
+  await startWalk(page);
+  await phone.replayDistance({ distanceM: 350 });
+  await finishWalk(page);
+  await captureScreen('summary-near-endpoints', {
+    includeLargeText: true,
+    beforeCapture: () =>
+      getVisibleText(page, /hidden start and end/).scrollIntoViewIfNeeded(),
+  });
+});
+
 test('summary at the 12-hour limit', async ({
   page,
   phone,

@@ -119,13 +119,7 @@ export function createRecorder({
 
   function handleFix(fix: LocationFix): void {
     recording?.addFix(fix);
-    const state = store.getState();
-    if (
-      state.status === 'active' ||
-      (state.status === 'paused' && state.locationError)
-    ) {
-      publishState();
-    }
+    publishState();
     void checkDeadlines();
   }
 

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { RowGroup } from '../components/common/RowGroup';
@@ -22,6 +23,7 @@ import { useEditedMarker } from '../prayer/useEditedMarker';
 import { useProvisionalScore } from '../walks/useProvisionalScore';
 import { useSession } from '../account/useSession';
 import { noteSchema } from '../prayer/walkTextSchemas';
+import { mayBeFullyTrimmed } from '../recording/mayBeFullyTrimmed';
 import { shouldShareWalk } from '../recording/shouldShareWalk';
 import type { FinishedState } from '../recording/types';
 import { spacing } from '../styles/theme';
@@ -45,6 +47,7 @@ export function SummaryScreen({
   const { walk } = state;
   const score = useProvisionalScore(walk);
   const [paths] = useState(() => decodeDisplayPaths(walk.track));
+  const [isNearEndpoints] = useState(() => mayBeFullyTrimmed(walk.track));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
 
@@ -119,6 +122,13 @@ export function SummaryScreen({
         <RowGroup>
           <ShareRow isShared={isShared} onChange={recorder.setShareChoice} />
         </RowGroup>
+      )}
+      {isShared && profile?.trim_ends && isNearEndpoints && (
+        <Banner
+          icon="eye-off-outline"
+          tone="primary"
+          message={t('walk.share.nearEndpoints')}
+        />
       )}
       <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
 

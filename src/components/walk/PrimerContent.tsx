@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { PrimerStep } from '../../recording/useLocationPrimer';
 import { spacing } from '../../styles/theme';
@@ -32,9 +33,11 @@ export function PrimerContent({ step }: { step: PrimerStep }): ReactElement {
   const { platform } = useRuntime().services;
   const isShortScreen = useIsShortScreen();
   const textKey = step === 'blocked' ? 'denied' : step;
+  const title = t(`walk.primer.${textKey}.title`);
+  useAnnouncement(title);
 
   return (
-    <View aria-live="polite" style={styles.content}>
+    <View style={styles.content}>
       {(!isShortScreen || step === 'ready') && (
         <Illustration icon={STEP_ICONS[textKey]} />
       )}
@@ -44,7 +47,7 @@ export function PrimerContent({ step }: { step: PrimerStep }): ReactElement {
           variant={isShortScreen ? 'heading' : 'title'}
           align="center"
         >
-          {t(`walk.primer.${textKey}.title`)}
+          {title}
         </AppText>
         <AppText color="textMuted" align="center">
           {t(`walk.primer.${textKey}.message`)}
