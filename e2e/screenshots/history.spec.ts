@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Route } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { getTownCoverage } from '../../src/api/generated';
+import { interruptFirstDownload } from '../interruptDownload';
 import { submitSignIn } from '../support/accountSteps';
 import { getButton, getVisibleText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -61,25 +62,33 @@ test('history during a download', async ({
   captureScreen,
 }) => {
   const account = await createAccount();
-  await phone.openAsAccount(account);
   await account.uploadWalk();
-  // Every page after the first stays pending.
-  await page.route('**/api/walks?*', () => {});
-  await page.route(
-    '**/api/walks?*',
-    async route => {
-      const changes = await (await route.fetch()).json();
-      await route.fulfill({
-        json: { ...changes, has_more: true, remaining_count: 4 },
-      });
-    },
-    { times: 1 },
-  );
-  await phone.setOnline(false);
-  await phone.setOnline(true);
+  await interruptFirstDownload(page);
+  await phone.openApp();
+  await submitSignIn(page, account);
   await phone.openTab('History');
   await expect(getVisibleText(page, /Bringing back your walks/)).toBeVisible();
-  await captureScreen('history-downloading');
+  await captureScreen('history-downloading', { includeLargeText: true });
+  await pressButton(page, 'Search walks');
+  await captureScreen('history-search-downloading', { includeLargeText: true });
+});
+
+test('history with a delayed deletion', async ({
+  page,
+  phone,
+  createAccount,
+  captureScreen,
+}) => {
+  const account = await createAccount({ routeVisibility: 'public_named' });
+  await account.uploadWalk({ isShared: true });
+  await phone.openAsAccount(account);
+  await phone.setOnline(false);
+  await phone.openTab('History');
+  await pressButton(page, /^Morning walk/);
+  await pressButton(page, 'Delete walk');
+  await pressButton(page, 'Delete');
+  await getVisibleText(page, /still public/).waitFor();
+  await captureScreen('history-still-public', { includeLargeText: true });
 });
 
 test('history with an unreadable walk', async ({

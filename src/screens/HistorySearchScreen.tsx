@@ -46,10 +46,10 @@ export function HistorySearchScreen(): ReactElement {
               />
             }
           />
-          <DownloadNotice />
         </View>
       }
     >
+      {results.length === 0 && <DownloadNotice />}
       {results.length === 0 ? (
         <StatusMessage
           icon="magnify"
@@ -61,14 +61,12 @@ export function HistorySearchScreen(): ReactElement {
           items={results}
           query={query}
           header={
-            <AppText
-              aria-live="polite"
-              variant="caption"
-              color="textMuted"
-              style={styles.count}
-            >
-              {t('history.search.resultCount', { count: results.length })}
-            </AppText>
+            <View style={styles.resultHeader}>
+              <DownloadNotice />
+              <AppText aria-live="polite" variant="caption" color="textMuted">
+                {t('history.search.resultCount', { count: results.length })}
+              </AppText>
+            </View>
           }
         />
       )}
@@ -78,10 +76,9 @@ export function HistorySearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: {
-    gap: spacing.md,
     padding: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  count: { marginBottom: spacing.sm },
+  resultHeader: { gap: spacing.md, marginBottom: spacing.sm },
 });

@@ -13,7 +13,7 @@ export function WalkDetailScreen({
   route,
 }: TabStackScreenProps<'WalkDetail'>): ReactElement | null {
   const { t } = useTranslation();
-  const { walkHistory } = useRuntime();
+  const { walkHistory, unsentChanges } = useRuntime();
   const showToast = useToast();
   const { localId } = route.params;
   const walk = useStoreSelector(walkHistory, ({ walks }) =>
@@ -26,10 +26,18 @@ export function WalkDetailScreen({
   useFocusEffect(
     useCallback(() => {
       if (isDeleted) {
-        showToast(t('history.detail.deleted'));
+        const isStillPublic =
+          unsentChanges.getState().publicWithdrawalCount > 0;
+        showToast(
+          t(
+            isStillPublic
+              ? 'history.detail.deletedShared'
+              : 'history.detail.deleted',
+          ),
+        );
         navigation.goBack();
       }
-    }, [isDeleted, navigation, showToast, t]),
+    }, [isDeleted, navigation, showToast, t, unsentChanges]),
   );
 
   if (isDeleted) {
