@@ -128,7 +128,7 @@ export async function downloadWalkPage(
   }
 
   // The cursor is stored last, so a kill repeats the page and skips nothing.
-  if (page.next_cursor !== cursor) {
+  if (page.next_cursor !== cursor || !hasHistory) {
     await feedPosition.updateState({
       cursor: page.next_cursor,
       remainingCount: page.remaining_count,
