@@ -12,6 +12,7 @@ interface ApiErrorDetails {
   message: string;
   status?: number;
   field?: string | null;
+  reason?: string;
   retryAfterSeconds?: number;
 }
 
@@ -22,6 +23,8 @@ export class ApiError extends Error {
   readonly status: number | null;
   /** The request field that the server rejected, in snake_case. */
   readonly field: string | null;
+  /** Why the server rejected `field`, where its value can be wrong in several ways. */
+  readonly reason: string | null;
   readonly retryAfterSeconds: number | null;
 
   constructor({
@@ -29,12 +32,14 @@ export class ApiError extends Error {
     message,
     status,
     field,
+    reason,
     retryAfterSeconds,
   }: ApiErrorDetails) {
     super(message);
     this.code = code;
     this.status = status ?? null;
     this.field = field ?? null;
+    this.reason = reason ?? null;
     this.retryAfterSeconds = retryAfterSeconds ?? null;
   }
 }

@@ -19,6 +19,7 @@ const errorBodySchema = zErrorBody.extend({
   code: z
     .string()
     .transform(code => zErrorCode.safeParse(code).data ?? ('unknown' as const)),
+  reason: z.string().optional(),
 });
 
 export type ApiClient = Client;
@@ -85,6 +86,7 @@ function convertToApiError(
     code: body?.account_missing ? 'account_missing' : code,
     message: body?.message ?? message,
     field: body?.field,
+    reason: body?.reason,
     status,
     retryAfterSeconds: Number(headers['retry-after']) || undefined,
   });

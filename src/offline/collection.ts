@@ -37,7 +37,12 @@ export interface Collection extends SyncTarget {
   requeueItems(): Promise<void>;
 }
 
+/** Each needs a phrase under `account.guestData.items`. */
+export type ItemKind = 'walk';
+
 export interface CollectionType {
+  itemKind: ItemKind;
+  countItems(owner: Owner): Promise<number>;
   /** Returns the same collection for the same `owner`. */
   getCollection(owner: Owner): Collection;
   /** The items arrive private and unsent. A kill may leave one with both owners, but loses none. */

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { WalkDetail } from '../components/history/WalkDetail';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
-import { useStoreSelector } from '../hooks/useStore';
+import { useStore, useStoreSelector } from '../hooks/useStore';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function WalkDetailScreen({
@@ -13,18 +13,28 @@ export function WalkDetailScreen({
   route,
 }: TabStackScreenProps<'WalkDetail'>): ReactElement | null {
   const { t } = useTranslation();
+<<<<<<< ours
   const { walkHistory, unsentChanges } = useRuntime();
+=======
+  const { activeOwner, walkHistory } = useRuntime();
+>>>>>>> theirs
   const showToast = useToast();
   const { localId } = route.params;
   const walk = useStoreSelector(walkHistory, ({ walks }) =>
     walks.find(candidate => candidate.localId === localId),
   );
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const isDeleted = walk === undefined;
+  const isMissing = walk === undefined;
+  const owner = useStore(activeOwner);
+  const [walkOwner, setWalkOwner] = useState(owner);
+  if (!isMissing && walkOwner !== owner) {
+    setWalkOwner(owner);
+  }
 
-  // The deletion may also come from another phone.
+  // Another phone may have deleted the walk. A sign-in only hides a guest's walk.
   useFocusEffect(
     useCallback(() => {
+<<<<<<< ours
       if (isDeleted) {
         const isStillPublic =
           unsentChanges.getState().publicWithdrawalCount > 0;
@@ -38,9 +48,18 @@ export function WalkDetailScreen({
         navigation.goBack();
       }
     }, [isDeleted, navigation, showToast, t, unsentChanges]),
+=======
+      if (isMissing) {
+        if (walkOwner === owner) {
+          showToast(t('history.detail.deleted'));
+        }
+        navigation.goBack();
+      }
+    }, [isMissing, navigation, owner, showToast, t, walkOwner]),
+>>>>>>> theirs
   );
 
-  if (isDeleted) {
+  if (isMissing) {
     return null;
   }
   return (

@@ -16,12 +16,16 @@ export type WalkEdit = Partial<
 
 /** A write rejects, and changes nothing, when storage fails. */
 export interface WalkHistory extends ReadableStore<WalkHistoryState> {
-  /** Idempotent by `walk.localId`. */
-  addWalk(walk: FinishedWalk, options: { isShared: boolean }): Promise<void>;
+  /** Idempotent by `walk.localId`. With `belongsToGuest`, the current account does not get the walk. */
+  addWalk(
+    walk: FinishedWalk,
+    options: { isShared: boolean; belongsToGuest?: boolean },
+  ): Promise<void>;
   editWalk(localId: string, edit: WalkEdit): Promise<void>;
   deleteWalk(localId: string): Promise<void>;
   /** Queues a `failed` walk again, and resolves after the attempt. */
   retryWalk(localId: string): Promise<void>;
   readTrack(localId: string): Promise<TrackSegment[]>;
+  readGuestWalks(): Promise<readonly SavedWalk[]>;
   countGuestWalks(): Promise<number>;
 }

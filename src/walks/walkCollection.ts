@@ -1,6 +1,7 @@
 import type { Collection, CollectionType, Owner } from '../offline/collection';
 import { RECORD_BATCH_SIZE } from '../offline/RecordStore';
 import type { KeyValueStorage } from '../services/storage';
+import type { SavedWalk } from '../types/walk';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import {
@@ -15,6 +16,7 @@ import { listWalkUploads } from './walkUploads';
 export interface WalkCollection extends Collection {
   repository: WalkRepository;
   feedPosition: FeedPositionStore;
+  readAllWalks(): Promise<readonly SavedWalk[]>;
 }
 
 export interface WalkCollectionType extends CollectionType {
@@ -35,6 +37,10 @@ function createWalkCollection(
     listPendingChanges: () => listWalkUploads(repository),
     downloadChanges: api => downloadWalkPage(api, repository, feedPosition),
     loadAllItems: () => repository.loadAllWalks(),
+    async readAllWalks() {
+      await repository.loadAllWalks();
+      return repository.state.getState().walks;
+    },
     async loadFirstItems() {
       await feedPosition.loadState();
       await repository.loadNewestWalks();
@@ -91,7 +97,11 @@ export function createWalkCollectionType(
     createWalkCollection(storage, owner),
   );
   return {
+    itemKind: 'walk',
     getCollection,
+    async countItems(owner) {
+      return (await getCollection(owner).readAllWalks()).length;
+    },
     moveItems: (source, target) =>
       moveWalks(
         getCollection(source).repository,

@@ -54,9 +54,12 @@ export function createWalkHistory(
     subscribe: store.subscribe,
 
     async addWalk(walk, options) {
+      const owner = options.belongsToGuest ? guest : activeOwner.getState();
       const isShared =
-        options.isShared && canShareWalks(session.getState().profile);
-      await getRepository().updateWalks([
+        options.isShared &&
+        !owner.isGuest &&
+        canShareWalks(session.getState().profile);
+      await getCollection(owner).repository.updateWalks([
         {
           localId: walk.localId,
           track: walk.track,
@@ -111,6 +114,8 @@ export function createWalkHistory(
       }
       return track;
     },
+
+    readGuestWalks: () => getCollection(guest).readAllWalks(),
 
     async countGuestWalks() {
       const { repository } = getCollection(guest);
