@@ -13,11 +13,7 @@ export function WalkDetailScreen({
   route,
 }: TabStackScreenProps<'WalkDetail'>): ReactElement | null {
   const { t } = useTranslation();
-<<<<<<< ours
-  const { walkHistory, unsentChanges } = useRuntime();
-=======
-  const { activeOwner, walkHistory } = useRuntime();
->>>>>>> theirs
+  const { activeOwner, unsentChanges, walkHistory } = useRuntime();
   const showToast = useToast();
   const { localId } = route.params;
   const walk = useStoreSelector(walkHistory, ({ walks }) =>
@@ -34,29 +30,18 @@ export function WalkDetailScreen({
   // Another phone may have deleted the walk. A sign-in only hides a guest's walk.
   useFocusEffect(
     useCallback(() => {
-<<<<<<< ours
-      if (isDeleted) {
+      if (!isMissing) {
+        return;
+      }
+      if (walkOwner === owner) {
         const isStillPublic =
           unsentChanges.getState().publicWithdrawalCount > 0;
         showToast(
-          t(
-            isStillPublic
-              ? 'history.detail.deletedShared'
-              : 'history.detail.deleted',
-          ),
+          t(`history.detail.${isStillPublic ? 'deletedShared' : 'deleted'}`),
         );
-        navigation.goBack();
       }
-    }, [isDeleted, navigation, showToast, t, unsentChanges]),
-=======
-      if (isMissing) {
-        if (walkOwner === owner) {
-          showToast(t('history.detail.deleted'));
-        }
-        navigation.goBack();
-      }
-    }, [isMissing, navigation, owner, showToast, t, walkOwner]),
->>>>>>> theirs
+      navigation.goBack();
+    }, [isMissing, navigation, owner, showToast, t, unsentChanges, walkOwner]),
   );
 
   if (isMissing) {
