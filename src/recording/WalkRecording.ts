@@ -187,6 +187,7 @@ export class WalkRecording {
         : this.track.getEndMs() + this.clock.getOffsetMs(),
       focus: this.header.focus,
       markers: this.header.markers,
+      belongsToGuest: this.header.belongsToGuest,
       distanceM: Math.floor(distanceM),
       trackLines: lines,
       position: this.position,

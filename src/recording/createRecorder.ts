@@ -25,7 +25,10 @@ interface RecorderOptions {
     'clock' | 'storage' | 'location' | 'permissions' | 'isForeground'
   >;
   /** Must be idempotent by `walk.localId`: a process kill can repeat it. */
-  onSaveWalk(walk: FinishedWalk, options: { isShared: boolean }): Promise<void>;
+  onSaveWalk(
+    walk: FinishedWalk,
+    options: { isShared: boolean; belongsToGuest: boolean },
+  ): Promise<void>;
 }
 
 export function createRecorder({
@@ -64,6 +67,7 @@ export function createRecorder({
         wasLocationOff: header.wasLocationOff,
         hasOmittedDistance: header.hasOmittedDistance,
         shareChoice: header.shareChoice,
+        belongsToGuest: header.belongsToGuest,
       };
     }
     return {
@@ -232,7 +236,8 @@ export function createRecorder({
       enqueueCommand(async () => {
         const state = store.getState();
         if (state.status === 'finished') {
-          await onSaveWalk(state.walk, options);
+          const { belongsToGuest } = state;
+          await onSaveWalk(state.walk, { ...options, belongsToGuest });
           // The walk is saved. A draft that remains only reopens Summary once.
           await removeDraft(state.walk.localId).catch(() => {
             recording = null;
@@ -245,6 +250,8 @@ export function createRecorder({
       updateHeader({ note: sanitizeText(note, MAX_NOTE_LENGTH) }),
 
     setShareChoice: shareChoice => updateHeader({ shareChoice }),
+
+    setBelongsToGuest: belongsToGuest => updateHeader({ belongsToGuest }),
 
     ...createMarkerCommands({
       getRecording: () => recording,

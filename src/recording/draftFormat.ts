@@ -27,6 +27,7 @@ export const draftHeaderSchema = z
     hasOmittedDistance: z.boolean().default(false),
     finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
     shareChoice: z.boolean().nullish(),
+    belongsToGuest: z.boolean().default(false),
   })
   // Release 1.0.0 stored no `shareChoice`, so a finished walk's may have been false.
   .transform(header => ({
@@ -91,5 +92,6 @@ export function createDraftHeader(
     hasOmittedDistance: false,
     finishReason: null,
     shareChoice: null,
+    belongsToGuest: false,
   };
 }

@@ -8,7 +8,12 @@ interface IdleState {
   status: 'idle';
 }
 
-export interface RecordingState {
+interface UnsavedWalkState {
+  /** True from a sign-in during a guest's walk until the walker adds it to the account. */
+  belongsToGuest: boolean;
+}
+
+export interface RecordingState extends UnsavedWalkState {
   status: 'active' | 'paused';
   startedAtMs: number;
   /** The phone's time at the pause. Null while active. */
@@ -32,7 +37,7 @@ export interface RecordingState {
 /** `interrupted`: the process was killed and the 12-hour limit passed before the next launch. */
 export type FinishReason = 'user' | 'timeLimit' | 'interrupted';
 
-export interface FinishedState {
+export interface FinishedState extends UnsavedWalkState {
   status: 'finished';
   walk: FinishedWalk;
   finishReason: FinishReason;
@@ -66,6 +71,7 @@ export interface Recorder extends ReadableStore<RecorderState> {
   /** Stores the finished walk's note, so that a process kill does not lose it. */
   setNote(note: string | null): Promise<void>;
   setShareChoice(isShared: boolean): Promise<void>;
+  setBelongsToGuest(belongsToGuest: boolean): Promise<void>;
   /** Moves the finished walk to the history. On failure it rejects and keeps the walk. */
   saveWalk(options: { isShared: boolean }): Promise<void>;
   /** Returns null without a current position, or at `MAX_MARKER_COUNT`. */
