@@ -4,6 +4,7 @@ process.env.TZ = 'Europe/Dublin';
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@exodus/bytes',
   '@react-navigation',
   '@notifee',
   '@shopify/flash-list',
