@@ -46,6 +46,11 @@ export type RootStackParams = {
   LocationPrimer: { focus: string | null };
   /** Shows Active walk while recording, and Summary once finished. */
   CurrentWalk: { isFinishRequested?: boolean } | undefined;
+  AddWalk: undefined;
+  ImportWalks: undefined;
+  EditWalk: { localId: string };
+  SendWalk: { localId: string };
+  AdjustWalk: { localId: string };
   Browser: { title: string; url: string };
 };
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { sizes, spacing } from '../../styles/theme';
+import { sizes, spacing, type ColorName } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -9,6 +9,7 @@ export interface RowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
+  iconColor?: ColorName;
   isDestructive?: boolean;
 }
 
@@ -21,6 +22,7 @@ export function RowContent({
   title,
   subtitle,
   icon,
+  iconColor = 'primary',
   isDestructive = false,
   trailing,
 }: RowProps & { trailing?: ReactNode }): ReactElement {
@@ -28,7 +30,7 @@ export function RowContent({
   return (
     <View style={styles.row}>
       {icon && !isLargeText && (
-        <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />
+        <Icon name={icon} color={isDestructive ? 'error' : iconColor} />
       )}
       <View style={styles.text}>
         <AppText color={isDestructive ? 'error' : 'text'}>{title}</AppText>

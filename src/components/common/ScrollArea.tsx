@@ -17,10 +17,13 @@ const PAGE_SCROLL_FRACTION = 0.7;
 type ScrollAreaProps = Pick<
   ScrollViewProps,
   'children' | 'contentContainerStyle'
->;
+> & { onOffsetChange?(offsetY: number): void };
 
 /** A vertical scroll view. With large text, an arrow shows that there is more, until it is scrolled. */
-export function ScrollArea(scrollViewProps: ScrollAreaProps): ReactElement {
+export function ScrollArea({
+  onOffsetChange,
+  ...scrollViewProps
+}: ScrollAreaProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -40,9 +43,10 @@ export function ScrollArea(scrollViewProps: ScrollAreaProps): ReactElement {
           setViewportHeight(nativeEvent.layout.height)
         }
         onContentSizeChange={(_, height) => setContentHeight(height)}
-        onScroll={({ nativeEvent }) =>
-          setIsAtTop(nativeEvent.contentOffset.y < MIN_SCROLL_DISTANCE)
-        }
+        onScroll={({ nativeEvent }) => {
+          setIsAtTop(nativeEvent.contentOffset.y < MIN_SCROLL_DISTANCE);
+          onOffsetChange?.(nativeEvent.contentOffset.y);
+        }}
         {...scrollViewProps}
       />
       {isLargeText && hasOverflow && isAtTop && (
