@@ -31,5 +31,6 @@ test('names the count and the latest town of a milestone', () => {
   ).toEqual({
     title: '225 towns prayed through',
     body: 'Boyle is the latest. Thank you for being part of it.',
+    target: 'acrossIreland',
   });
 });
