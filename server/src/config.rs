@@ -13,7 +13,7 @@ use url::Url;
 
 pub const MAX_BODY_BYTES: usize = 1024 * 1024;
 const MIN_SECRET_BYTES: usize = 32;
-/// Two connections are held by `LISTEN`; requests and jobs share the others.
+/// `LISTEN` holds one connection, writers may take half, and at least one is left to readers.
 const MIN_POOL_SIZE: u32 = 4;
 
 /// Does not implement `Debug`, so that its secrets cannot be logged.
@@ -32,7 +32,8 @@ pub struct Config {
     pub operator_name: String,
     pub operator_email: Address,
     pub rate_limit_multiplier: NonZeroU32,
-    pub trusted_proxy_count: usize,
+    /// `None` trusts one proxy if it connects from loopback.
+    pub trusted_proxy_count: Option<usize>,
 }
 
 impl Config {
@@ -54,7 +55,7 @@ impl Config {
             operator_name: variables.parse("OPERATOR_NAME")?,
             operator_email: variables.parse("OPERATOR_EMAIL")?,
             rate_limit_multiplier: variables.parse("RATE_LIMIT_MULTIPLIER")?,
-            trusted_proxy_count: variables.parse("TRUSTED_PROXY_COUNT")?,
+            trusted_proxy_count: variables.parse_optional("TRUSTED_PROXY_COUNT")?,
         };
         ensure!(
             config.jwt_secret.len() >= MIN_SECRET_BYTES,
@@ -104,11 +105,10 @@ impl DatabaseConfig {
 struct Variables(HashMap<String, String>);
 
 impl Variables {
-    const DEFAULTS: [(&str, &str); 4] = [
+    const DEFAULTS: [(&str, &str); 3] = [
         ("DATABASE_POOL_SIZE", "16"),
         ("LISTEN_ADDRESS", "127.0.0.1:8080"),
         ("RATE_LIMIT_MULTIPLIER", "1"),
-        ("TRUSTED_PROXY_COUNT", "0"),
     ];
 
     fn new(variables: impl IntoIterator<Item = (String, String)>) -> Self {
@@ -119,12 +119,12 @@ impl Variables {
     }
 
     fn parse<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<T> {
-        let value = self
-            .0
-            .get(name)
-            .with_context(|| format!("{name} is not set"))?;
-        value
-            .parse()
-            .map_err(|error| anyhow!("{name} is invalid: {error}"))
+        self.parse_optional(name)?
+            .with_context(|| format!("{name} is not set"))
+    }
+
+    fn parse_optional<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Option<T>> {
+        let result = self.0.get(name).map(|value| value.parse()).transpose();
+        result.map_err(|error| anyhow!("{name} is invalid: {error}"))
     }
 }

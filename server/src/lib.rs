@@ -1,6 +1,7 @@
 //! The Turas server. Requests pass from `routes` through `services` to `entities`.
 
 pub mod clients;
+pub mod concurrency;
 pub mod config;
 pub mod crypto;
 pub mod domain;

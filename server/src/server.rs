@@ -12,7 +12,7 @@ use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
-use crate::clients::database::migrate_database;
+use crate::clients::database::{connect_database, migrate_database};
 use crate::config::Config;
 use crate::jobs::workers::run_workers;
 use crate::routes::create_app;
@@ -24,9 +24,11 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let address = config.listen_address;
     let state = AppState::new(config, Arc::new(Utc::now)).await?;
-    migrate_database(&state.database)
+    let migration_database = connect_database(&state.config.database).await?;
+    migrate_database(&migration_database)
         .await
         .context("cannot migrate the database")?;
+    migration_database.close().await?;
 
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;

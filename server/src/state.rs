@@ -3,10 +3,11 @@ use std::sync::Arc;
 use chrono::{DateTime, SubsecRound, Utc};
 use sea_orm::DatabaseConnection;
 
-use crate::clients::database::connect_database;
+use crate::clients::database::connect_with_timeouts;
 use crate::clients::live_updates::LiveUpdates;
 use crate::clients::mailer::Mailer;
 use crate::clients::storage::Storage;
+use crate::concurrency::WriteLimiter;
 use crate::config::Config;
 use crate::crypto::{PasswordHasher, Signer};
 
@@ -22,6 +23,7 @@ pub struct AppState {
     pub signer: Arc<Signer>,
     pub password_hasher: PasswordHasher,
     pub live_updates: LiveUpdates,
+    pub write_limiter: Arc<WriteLimiter>,
     clock: Clock,
 }
 
@@ -33,7 +35,8 @@ impl AppState {
             signer: Arc::new(Signer::new(&config.jwt_secret)?),
             password_hasher: PasswordHasher::default(),
             live_updates: LiveUpdates::default(),
-            database: connect_database(&config.database).await?,
+            write_limiter: Arc::new(WriteLimiter::new(config.database.pool_size)),
+            database: connect_with_timeouts(&config.database).await?,
             config: Arc::new(config),
             clock,
         })

@@ -8,6 +8,9 @@ mod m20270109_000002_create_community_tables;
 mod m20270109_000003_add_privacy_version;
 mod m20270109_000004_add_field_sync;
 mod m20270109_000005_add_live_topics;
+mod m20270109_000006_add_recurring_zones;
+mod m20270109_000007_revise_towns;
+mod m20270109_000008_remove_community_lock;
 
 pub struct Migrator;
 
@@ -19,6 +22,9 @@ impl MigratorTrait for Migrator {
             Box::new(m20270109_000003_add_privacy_version::Migration),
             Box::new(m20270109_000004_add_field_sync::Migration),
             Box::new(m20270109_000005_add_live_topics::Migration),
+            Box::new(m20270109_000006_add_recurring_zones::Migration),
+            Box::new(m20270109_000007_revise_towns::Migration),
+            Box::new(m20270109_000008_remove_community_lock::Migration),
         ]
     }
 }

@@ -10,18 +10,47 @@ use sea_orm::{
 
 use crate::config::DatabaseConfig;
 
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// Keeps an insert below PostgreSQL's limit of 65,535 parameters.
+pub const INSERT_BATCH_SIZE: usize = 1_000;
+pub const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
 /// Pinging every connection before use would double the round trips of most requests.
 const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
+/// The planner overestimates coverage scans, so it would JIT-compile short queries.
+const DISABLE_JIT: &str = "SET jit = off";
+const SET_TIMEOUTS: &str = "SET lock_timeout = '5s'; SET statement_timeout = '30s';
+    SET idle_in_transaction_session_timeout = '1min'";
 
+/// For migrations and commands, whose statements may take any time.
 pub async fn connect_database(config: &DatabaseConfig) -> anyhow::Result<DatabaseConnection> {
+    create_pool(config, &[DISABLE_JIT]).await
+}
+
+/// For requests and jobs.
+pub async fn connect_with_timeouts(config: &DatabaseConfig) -> anyhow::Result<DatabaseConnection> {
+    create_pool(config, &[DISABLE_JIT, SET_TIMEOUTS]).await
+}
+
+/// Runs `setup_statements` on each new connection, because PgBouncer refuses startup parameters.
+async fn create_pool(
+    config: &DatabaseConfig,
+    setup_statements: &'static [&'static str],
+) -> anyhow::Result<DatabaseConnection> {
     let mut options = ConnectOptions::new(config.url.as_str());
     options
         .max_connections(config.pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire_if_idle_for(IDLE_TIME_BEFORE_PING)
-        // The planner overestimates coverage scans, so it would JIT-compile short map queries.
-        .map_sqlx_postgres_opts(|options| options.options([("jit", "off")]))
+        .map_sqlx_postgres_opts(|options| options.extra_float_digits(None))
+        .map_sqlx_postgres_pool_opts(move |options| {
+            options.after_connect(move |connection, _| {
+                Box::pin(async move {
+                    for &sql in setup_statements {
+                        sqlx::raw_sql(sql).execute(&mut *connection).await?;
+                    }
+                    Ok(())
+                })
+            })
+        })
         .sqlx_logging(false);
     Database::connect(options)
         .await
@@ -50,8 +79,9 @@ pub async fn begin_snapshot(database: &DatabaseConnection) -> Result<DatabaseTra
 
 /// Returns whether `error` is caused by the database's availability and not by the query.
 pub fn is_transient_error(error: &DbErr) -> bool {
-    // Connection exception, transaction rollback, insufficient resources, operator intervention.
-    const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+    // Connection exception, idle timeout, transaction rollback, insufficient resources,
+    // lock timeout, and operator intervention, which includes the statement timeout.
+    const TRANSIENT_SQLSTATE_PREFIXES: [&str; 6] = ["08", "25P03", "40", "53", "55P03", "57"];
 
     match error {
         DbErr::ConnectionAcquire(_) | DbErr::Conn(_) => true,
@@ -59,9 +89,9 @@ pub fn is_transient_error(error: &DbErr) -> bool {
             match cause.as_ref() {
                 sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut => true,
                 sqlx::Error::Database(cause) => cause.code().is_some_and(|code| {
-                    TRANSIENT_SQLSTATE_CLASSES
+                    TRANSIENT_SQLSTATE_PREFIXES
                         .iter()
-                        .any(|class| code.starts_with(class))
+                        .any(|prefix| code.starts_with(prefix))
                 }),
                 _ => false,
             }

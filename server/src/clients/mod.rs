@@ -4,3 +4,8 @@ pub mod database;
 pub mod live_updates;
 pub mod mailer;
 pub mod storage;
+
+/// The context of an error that a retry would only repeat.
+#[derive(Debug, thiserror::Error)]
+#[error("the request was refused")]
+pub struct PermanentFailure;

@@ -40,6 +40,13 @@ pub fn decode_polyline(encoded: &str) -> Result<LineString, InvalidPolyline> {
     Ok(polyline::decode_polyline(encoded, POLYLINE_PRECISION)?)
 }
 
+pub fn decode_polylines(encoded: &[String]) -> Result<Vec<LineString>, InvalidPolyline> {
+    encoded
+        .iter()
+        .map(|polyline| decode_polyline(polyline))
+        .collect()
+}
+
 fn is_final_byte(byte: &u8) -> bool {
     (b'?'..=b'^').contains(byte)
 }

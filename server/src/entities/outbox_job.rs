@@ -3,9 +3,17 @@
 use sea_orm::FromJsonQueryResult;
 use sea_orm::entity::prelude::*;
 use serde::{Deserialize, Serialize};
+use strum::{Display, EnumDiscriminants, VariantArray};
 
-#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, FromJsonQueryResult)]
+#[derive(
+    Clone, Debug, PartialEq, Serialize, Deserialize, FromJsonQueryResult, EnumDiscriminants,
+)]
 #[serde(tag = "kind", rename_all = "snake_case")]
+#[strum_discriminants(
+    name(JobKind),
+    derive(Display, VariantArray),
+    strum(serialize_all = "snake_case")
+)]
 pub enum Job {
     /// `user_id` is `None` when no account has the requested email.
     SendPasswordResetCode {
@@ -22,20 +30,14 @@ pub enum Job {
     DeleteExport {
         export_id: Uuid,
     },
+    ExpireArchives,
+    /// Enqueued by a migration that withdrew the user's routes.
+    RepublishRoutes {
+        user_id: Uuid,
+    },
+    /// Enqueued by a trigger on `towns`.
+    ReassignTowns,
     RunMaintenance,
-}
-
-impl Job {
-    /// The job's name for logs, without its payload.
-    pub fn kind(&self) -> &'static str {
-        match self {
-            Self::SendPasswordResetCode { .. } => "send_password_reset_code",
-            Self::SendDeletionConfirmation { .. } => "send_deletion_confirmation",
-            Self::BuildExport { .. } => "build_export",
-            Self::DeleteExport { .. } => "delete_export",
-            Self::RunMaintenance => "run_maintenance",
-        }
-    }
 }
 
 #[derive(Clone, Debug, PartialEq, DeriveEntityModel)]

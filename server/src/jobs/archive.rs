@@ -1,10 +1,11 @@
 //! The zip file of a data export: JSON, and one GPX file for each walk.
 
-use std::io::{Cursor, Write};
+use std::io::{self, Seek, Write};
 
 use chrono::{DateTime, TimeDelta, Utc};
 use geo::Point;
 use gpx::{Gpx, GpxVersion, Metadata, Track, TrackSegment, Waypoint};
+use tempfile::SpooledTempFile;
 use time::OffsetDateTime;
 use zip::ZipWriter;
 use zip::write::SimpleFileOptions;
@@ -13,29 +14,58 @@ use crate::domain::geometry::decode_polyline;
 use crate::schemas::account::Profile;
 use crate::schemas::walk::{PrayerMarker, Walk, WalkSegment};
 
-pub struct AccountData {
-    pub profile: Profile,
-    pub walks: Vec<Walk>,
-    pub community: serde_json::Value,
+/// A larger archive is written to a temporary file.
+const MAX_MEMORY_BYTES: usize = 32 * 1024 * 1024;
+
+/// Takes the walks in batches, so that memory does not grow with the account.
+pub struct ArchiveWriter {
+    archive: ZipWriter<SpooledTempFile>,
+    /// The elements of the array in `walks.json`.
+    walk_elements: SpooledTempFile,
+    walk_count: usize,
 }
 
-pub fn create_archive(data: &AccountData) -> anyhow::Result<Vec<u8>> {
-    let mut archive = ZipWriter::new(Cursor::new(Vec::new()));
-    let mut add_file = |name: &str, content: Vec<u8>| -> anyhow::Result<()> {
-        archive.start_file(name, SimpleFileOptions::default())?;
-        Ok(archive.write_all(&content)?)
-    };
-    add_file("profile.json", serde_json::to_vec_pretty(&data.profile)?)?;
-    add_file("walks.json", serde_json::to_vec_pretty(&data.walks)?)?;
-    add_file(
-        "community.json",
-        serde_json::to_vec_pretty(&data.community)?,
-    )?;
-    for walk in &data.walks {
-        let name = format!("walks/{}-{}.gpx", walk.local_date, walk.local_id);
-        add_file(&name, create_gpx(walk)?)?;
+impl ArchiveWriter {
+    pub fn new() -> Self {
+        Self {
+            archive: ZipWriter::new(SpooledTempFile::new(MAX_MEMORY_BYTES)),
+            walk_elements: SpooledTempFile::new(MAX_MEMORY_BYTES),
+            walk_count: 0,
+        }
     }
-    Ok(archive.finish()?.into_inner())
+
+    pub fn add_walks(mut self, walks: &[Walk]) -> anyhow::Result<Self> {
+        for walk in walks {
+            let name = format!("walks/{}-{}.gpx", walk.local_date, walk.local_id);
+            self.add_file(&name, &create_gpx(walk)?)?;
+            if self.walk_count > 0 {
+                self.walk_elements.write_all(b",\n")?;
+            }
+            self.walk_elements.write_all(&serde_json::to_vec(walk)?)?;
+            self.walk_count += 1;
+        }
+        Ok(self)
+    }
+
+    pub fn finish(
+        mut self,
+        profile: &Profile,
+        community: &serde_json::Value,
+    ) -> anyhow::Result<SpooledTempFile> {
+        self.add_file("profile.json", &serde_json::to_vec_pretty(profile)?)?;
+        self.add_file("community.json", &serde_json::to_vec_pretty(community)?)?;
+        self.add_file("walks.json", b"[\n")?;
+        self.walk_elements.rewind()?;
+        io::copy(&mut self.walk_elements, &mut self.archive)?;
+        self.archive.write_all(b"\n]\n")?;
+        Ok(self.archive.finish()?)
+    }
+
+    fn add_file(&mut self, name: &str, content: &[u8]) -> anyhow::Result<()> {
+        self.archive
+            .start_file(name, SimpleFileOptions::default())?;
+        Ok(self.archive.write_all(content)?)
+    }
 }
 
 fn create_gpx(walk: &Walk) -> anyhow::Result<Vec<u8>> {

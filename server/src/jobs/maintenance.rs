@@ -14,7 +14,7 @@ use crate::state::AppState;
 
 const SCHEDULED_RUN_RETENTION: TimeDelta = TimeDelta::days(1);
 
-/// Enqueues the current hour's job, unless this replica or another has already done so.
+/// Enqueues the current hour's jobs, unless this replica or another has already done so.
 pub async fn schedule_maintenance(state: &AppState) -> anyhow::Result<()> {
     let now = state.now();
     let run = scheduled_run::ActiveModel {
@@ -27,6 +27,7 @@ pub async fn schedule_maintenance(state: &AppState) -> anyhow::Result<()> {
         .await?;
     if inserted_count > 0 {
         enqueue_job(&transaction, Job::RunMaintenance, now).await?;
+        enqueue_job(&transaction, Job::ExpireArchives, now).await?;
     }
     Ok(transaction.commit().await?)
 }

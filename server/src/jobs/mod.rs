@@ -14,8 +14,11 @@ use chrono::TimeDelta;
 use sea_orm::DbErr;
 use uuid::Uuid;
 
+use crate::clients::PermanentFailure;
 use crate::entities::data_export;
-use crate::entities::outbox_job::{self, Job};
+use crate::entities::outbox_job::{self, Job, JobKind};
+use crate::services::community::publishing::republish_routes;
+use crate::services::community::route_towns::reassign_towns;
 use crate::services::outbox::{claim_job, delete_job, reschedule_job};
 use crate::state::AppState;
 
@@ -32,7 +35,7 @@ pub async fn run_job(state: &AppState, job_id: Uuid) -> Result<(), DbErr> {
     };
     match attempt_job(state, &job).await {
         Ok(()) => {
-            tracing::info!(kind = job.payload.kind(), "job succeeded");
+            tracing::info!(kind = %JobKind::from(&job.payload), "job succeeded");
             delete_job(&state.database, job.id).await
         }
         Err(error) => handle_failure(state, job, error).await,
@@ -41,7 +44,7 @@ pub async fn run_job(state: &AppState, job_id: Uuid) -> Result<(), DbErr> {
 
 async fn attempt_job(state: &AppState, job: &outbox_job::Model) -> anyhow::Result<()> {
     // A job that crashes the process never reaches `handle_failure`, and would be retried forever.
-    let max_attempts = get_max_attempts(&job.payload);
+    let max_attempts = get_max_attempts(JobKind::from(&job.payload));
     ensure!(
         job.attempt_count <= max_attempts,
         "the lease of attempt {max_attempts} expired"
@@ -62,6 +65,9 @@ async fn execute_job(state: &AppState, job: &Job) -> anyhow::Result<()> {
             exports::build_export(state, *user_id, *export_id).await
         }
         Job::DeleteExport { export_id } => state.storage.delete_archive(*export_id).await,
+        Job::ExpireArchives => exports::expire_archives(state).await,
+        Job::RepublishRoutes { user_id } => Ok(republish_routes(state, *user_id).await?),
+        Job::ReassignTowns => Ok(reassign_towns(&state.database).await?),
         Job::RunMaintenance => maintenance::run_maintenance(state).await,
     }
 }
@@ -71,32 +77,35 @@ async fn handle_failure(
     job: outbox_job::Model,
     error: anyhow::Error,
 ) -> Result<(), DbErr> {
-    let kind = job.payload.kind();
+    let kind = JobKind::from(&job.payload);
     let attempt_count = job.attempt_count;
-    if attempt_count < get_max_attempts(&job.payload) {
+    if attempt_count < get_max_attempts(kind) && !error.is::<PermanentFailure>() {
         tracing::warn!(
-            kind,
+            %kind,
             attempt_count,
             "job failed and will be retried: {error:#}"
         );
         let run_at = state.now() + calculate_retry_delay(attempt_count);
         return reschedule_job(&state.database, job.id, run_at).await;
     }
-    tracing::error!(kind, attempt_count, "job failed permanently: {error:#}");
+    tracing::error!(%kind, attempt_count, "job failed permanently: {error:#}");
     if let Job::BuildExport { export_id, .. } = job.payload {
         exports::finish_export(state, export_id, data_export::Status::Failed).await?;
     }
     delete_job(&state.database, job.id).await
 }
 
-fn get_max_attempts(job: &Job) -> i32 {
-    match job {
-        // About 40 minutes. The user can repeat the request, and maintenance runs every hour.
-        Job::SendPasswordResetCode { .. } | Job::BuildExport { .. } | Job::RunMaintenance => 11,
+fn get_max_attempts(kind: JobKind) -> i32 {
+    match kind {
+        // About 40 minutes. The user can repeat the request, or the job runs every hour.
+        JobKind::SendPasswordResetCode
+        | JobKind::BuildExport
+        | JobKind::ExpireArchives
+        | JobKind::RunMaintenance => 11,
         // About 3 days, which bounds how long a deleted user's email is kept.
-        Job::SendDeletionConfirmation { .. } => 400,
-        // Personal data must not stay in storage, however long an outage lasts.
-        Job::DeleteExport { .. } => i32::MAX,
+        JobKind::SendDeletionConfirmation => 400,
+        // Nothing would repeat these, however long an outage lasts.
+        JobKind::DeleteExport | JobKind::RepublishRoutes | JobKind::ReassignTowns => i32::MAX,
     }
 }
 

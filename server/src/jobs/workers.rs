@@ -1,4 +1,4 @@
-//! The two apalis workers of each replica: a scheduler that queues due jobs, and their consumer.
+//! The apalis workers of each replica: periodic tasks, and a consumer for each kind of job.
 
 use std::time::Duration;
 
@@ -7,25 +7,41 @@ use apalis_cron::{CronScheduler, Tick};
 use apalis_postgres::{Config, PostgresStorage};
 use cron::Schedule;
 use futures_util::FutureExt;
+use futures_util::future::join_all;
 use sea_orm::DbErr;
+use strum::VariantArray;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
 use super::maintenance::schedule_maintenance;
 use super::run_job;
+use crate::entities::outbox_job::JobKind;
+use crate::services::community::coverage::apply_queued_coverage_changes;
 use crate::services::outbox::dispatch_due_jobs;
 use crate::state::AppState;
 
-const QUEUE_NAME: &str = "turas";
 const EVERY_SECOND: &str = "* * * * * *";
-const MAX_CONCURRENT_JOBS: usize = 4;
+const EVERY_5_SECONDS: &str = "*/5 * * * * *";
+const MAX_CONCURRENT_JOBS_PER_KIND: usize = 2;
+/// Consumers poll, because with `LISTEN` each would hold a connection.
+const POLL_INTERVAL: Duration = Duration::from_secs(1);
 const RESTART_DELAY: Duration = Duration::from_secs(1);
 
-/// Runs both workers until `shutdown` is cancelled.
+/// Runs every worker until `shutdown` is cancelled.
 pub async fn run_workers(state: AppState, shutdown: CancellationToken) {
+    let (state, shutdown) = (&state, &shutdown);
+    let consumers = JobKind::VARIANTS.iter().map(|&kind| {
+        supervise_worker(shutdown, move || {
+            run_consumer(kind, state.clone(), shutdown.clone())
+        })
+    });
     tokio::join!(
-        supervise_worker(&shutdown, || run_scheduler(state.clone(), shutdown.clone())),
-        supervise_worker(&shutdown, || run_consumer(state.clone(), shutdown.clone())),
+        supervise_worker(shutdown, || run_scheduler(state.clone(), shutdown.clone())),
+        supervise_worker(shutdown, || run_coverage_worker(
+            state.clone(),
+            shutdown.clone()
+        )),
+        join_all(consumers),
     );
 }
 
@@ -50,17 +66,32 @@ async fn run_scheduler(state: AppState, shutdown: CancellationToken) -> anyhow::
         .backend(CronScheduler::new(EVERY_SECOND.parse::<Schedule>()?))
         .concurrency(1)
         .data(state)
-        .build(handle_tick)
+        .build(handle_scheduler_tick)
         .run_until(shutdown.cancelled_owned().map(Ok::<_, WorkerError>))
         .await?;
     Ok(())
 }
 
-async fn run_consumer(state: AppState, shutdown: CancellationToken) -> anyhow::Result<()> {
+async fn run_coverage_worker(state: AppState, shutdown: CancellationToken) -> anyhow::Result<()> {
+    WorkerBuilder::new("coverage")
+        .backend(CronScheduler::new(EVERY_5_SECONDS.parse::<Schedule>()?))
+        .concurrency(1)
+        .data(state)
+        .build(handle_coverage_tick)
+        .run_until(shutdown.cancelled_owned().map(Ok::<_, WorkerError>))
+        .await?;
+    Ok(())
+}
+
+async fn run_consumer(
+    kind: JobKind,
+    state: AppState,
+    shutdown: CancellationToken,
+) -> anyhow::Result<()> {
     // apalis refuses a name that is still registered, so each start takes a new one.
-    WorkerBuilder::new(format!("consumer-{}", Uuid::new_v4()))
-        .backend(create_queue(&state).with_pubsub())
-        .concurrency(MAX_CONCURRENT_JOBS)
+    WorkerBuilder::new(format!("{kind}-{}", Uuid::new_v4()))
+        .backend(create_queue(&state, kind).poll_with_interval(POLL_INTERVAL))
+        .concurrency(MAX_CONCURRENT_JOBS_PER_KIND)
         .data(state)
         .build(handle_job)
         .run_until(shutdown.cancelled_owned().map(Ok::<_, WorkerError>))
@@ -68,23 +99,31 @@ async fn run_consumer(state: AppState, shutdown: CancellationToken) -> anyhow::R
     Ok(())
 }
 
-fn create_queue(state: &AppState) -> PostgresStorage<Uuid> {
+fn create_queue(state: &AppState, kind: JobKind) -> PostgresStorage<Uuid> {
     let config = Config::default()
-        .queue(QUEUE_NAME)
-        .batch_size(MAX_CONCURRENT_JOBS);
+        .queue(kind.to_string())
+        .batch_size(MAX_CONCURRENT_JOBS_PER_KIND);
     PostgresStorage::new(state.database.get_postgres_connection_pool()).with_config(config)
 }
 
-async fn handle_tick(_tick: Tick, state: Data<AppState>) {
+async fn handle_scheduler_tick(_tick: Tick, state: Data<AppState>) {
     if let Err(error) = queue_due_jobs(&state).await {
         tracing::warn!("cannot queue due jobs: {error}");
     }
 }
 
+async fn handle_coverage_tick(_tick: Tick, state: Data<AppState>) {
+    if let Err(error) = apply_queued_coverage_changes(&state.database).await {
+        tracing::warn!("cannot apply coverage changes: {error}");
+    }
+}
+
 async fn queue_due_jobs(state: &AppState) -> anyhow::Result<()> {
     schedule_maintenance(state).await?;
-    let job_ids = dispatch_due_jobs(&state.database, state.now()).await?;
-    create_queue(state).push_bulk(job_ids).await?;
+    for &kind in JobKind::VARIANTS {
+        let job_ids = dispatch_due_jobs(&state.database, kind, state.now()).await?;
+        create_queue(state, kind).push_bulk(job_ids).await?;
+    }
     Ok(())
 }
 

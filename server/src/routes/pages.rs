@@ -14,6 +14,7 @@ use crate::state::AppState;
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .route("/privacy", get(get_privacy_page))
+        .route("/contact", get(get_contact_page))
         .route("/terms", get(get_terms_page))
         .route("/account-deletion", get(get_account_deletion_page))
 }
@@ -36,6 +37,12 @@ struct AccountDeletionPage<'a> {
     config: &'a Config,
 }
 
+#[derive(Template)]
+#[template(path = "pages/contact.html")]
+struct ContactPage<'a> {
+    config: &'a Config,
+}
+
 async fn get_privacy_page(State(state): State<AppState>) -> ApiResult<Html<String>> {
     render_page(PrivacyPage {
         config: &state.config,
@@ -50,6 +57,12 @@ async fn get_terms_page(State(state): State<AppState>) -> ApiResult<Html<String>
 
 async fn get_account_deletion_page(State(state): State<AppState>) -> ApiResult<Html<String>> {
     render_page(AccountDeletionPage {
+        config: &state.config,
+    })
+}
+
+async fn get_contact_page(State(state): State<AppState>) -> ApiResult<Html<String>> {
+    render_page(ContactPage {
         config: &state.config,
     })
 }

@@ -8,7 +8,7 @@ use sea_orm::{Set, SqlErr, TransactionTrait};
 use super::outbox::enqueue_job;
 use super::rate_limits::{REGISTRATION_BY_ADDRESS, REGISTRATION_BY_EMAIL};
 use super::sessions::create_session;
-use super::users::lock_user;
+use super::users::run_user_transaction;
 use crate::domain::account::{check_password, parse_display_name, parse_email};
 use crate::entities::outbox_job::Job;
 use crate::entities::user::{self, RouteVisibility};
@@ -65,16 +65,17 @@ pub async fn register_user(
 
 /// Deletes the user's row. Foreign keys and triggers delete everything that depends on it.
 pub async fn delete_account(state: &AppState, user_id: Uuid) -> ApiResult<()> {
-    let transaction = state.database.begin().await?;
-    let email = lock_user(&transaction, user_id).await?.email;
-    enqueue_job(
-        &transaction,
-        Job::SendDeletionConfirmation { email },
-        state.now(),
-    )
-    .await?;
-    user::Entity::delete_by_id(user_id)
-        .exec(&transaction)
+    run_user_transaction(state, user_id, async |transaction, user| {
+        enqueue_job(
+            transaction,
+            Job::SendDeletionConfirmation { email: user.email },
+            state.now(),
+        )
         .await?;
-    Ok(transaction.commit().await?)
+        user::Entity::delete_by_id(user_id)
+            .exec(transaction)
+            .await?;
+        Ok(())
+    })
+    .await
 }

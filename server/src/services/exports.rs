@@ -1,11 +1,11 @@
 //! Requesting a data export and reading its state. A job builds the archive.
 
 use sea_orm::prelude::*;
-use sea_orm::{DatabaseTransaction, Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, Set};
 
 use super::outbox::enqueue_job;
 use super::rate_limits::EXPORT_BY_USER;
-use super::users::lock_user;
+use super::users::run_user_transaction;
 use crate::entities::data_export::{self, Status};
 use crate::entities::outbox_job::Job;
 use crate::error::ApiResult;
@@ -16,16 +16,16 @@ use crate::state::AppState;
 pub async fn request_data_export(state: &AppState, user_id: Uuid) -> ApiResult<()> {
     EXPORT_BY_USER.count_request(state, user_id).await?;
 
-    let transaction = state.database.begin().await?;
-    lock_user(&transaction, user_id).await?;
-    if let Some(previous_export) = find_export(&transaction, user_id).await? {
-        if previous_export.status == Status::Pending {
-            return Ok(());
+    run_user_transaction(state, user_id, async |transaction, _| {
+        if let Some(previous_export) = find_export(transaction, user_id).await? {
+            if previous_export.status == Status::Pending {
+                return Ok(());
+            }
+            previous_export.delete(transaction).await?;
         }
-        previous_export.delete(&transaction).await?;
-    }
-    start_export(&transaction, user_id, state.now()).await?;
-    Ok(transaction.commit().await?)
+        Ok(start_export(transaction, user_id, state.now()).await?)
+    })
+    .await
 }
 
 /// Deletes an export that a change of the user's data has outdated. A pending one starts again.

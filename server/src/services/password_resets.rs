@@ -5,7 +5,7 @@ use std::net::IpAddr;
 use chrono::TimeDelta;
 use sea_orm::prelude::*;
 use sea_orm::sea_query::OnConflict;
-use sea_orm::{DatabaseTransaction, ExprTrait, Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, ExprTrait, Set};
 
 use super::outbox::enqueue_job;
 use super::passwords::replace_password;
@@ -13,7 +13,7 @@ use super::rate_limits::{
     LOGIN_BY_EMAIL, RESET_BY_ADDRESS, RESET_CONFIRMATION_BY_EMAIL, RESET_REQUEST_BY_EMAIL,
 };
 use super::sessions::create_session;
-use super::users::{find_user_by_email, lock_user};
+use super::users::{find_user_by_email, run_user_transaction};
 use crate::domain::account::{check_password, parse_email};
 use crate::entities::outbox_job::Job;
 use crate::entities::password_reset::{self, Column};
@@ -84,16 +84,16 @@ pub async fn confirm_password_reset(
     let user = find_user_by_email(&state.database, &email)
         .await?
         .ok_or(ApiError::InvalidResetCode)?;
-    let transaction = state.database.begin().await?;
-    let user = lock_user(&transaction, user.id).await?;
-    if !verify_reset_code(state, &transaction, user.id, &confirmation.code).await? {
-        // Commits the attempt count.
-        transaction.commit().await?;
-        return Err(ApiError::InvalidResetCode);
-    }
-    let user = replace_password(&transaction, user, new_hash, None).await?;
-    let response = create_session(state, &transaction, user).await?;
-    transaction.commit().await?;
+    let response = run_user_transaction(state, user.id, async |transaction, user| {
+        if !verify_reset_code(state, transaction, user.id, &confirmation.code).await? {
+            // An error here would roll the attempt count back.
+            return Ok(None);
+        }
+        let user = replace_password(transaction, user, new_hash, None).await?;
+        create_session(state, transaction, user).await.map(Some)
+    })
+    .await?
+    .ok_or(ApiError::InvalidResetCode)?;
     LOGIN_BY_EMAIL.reset_count(state, &email).await?;
     Ok(response)
 }

@@ -1,10 +1,10 @@
 //! Changing a password.
 
 use sea_orm::prelude::*;
-use sea_orm::{DatabaseTransaction, IntoActiveModel, QueryTrait, Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, IntoActiveModel, QueryTrait, Set};
 
 use super::rate_limits::PASSWORD_CHANGE_BY_USER;
-use super::users::{get_user, lock_user};
+use super::users::{get_user, run_user_transaction};
 use crate::domain::account::check_password;
 use crate::entities::{password_reset, session, user};
 use crate::error::{ApiError, ApiResult};
@@ -33,13 +33,14 @@ pub async fn change_password(
     }
     let new_hash = hasher.hash_password(&change.new_password).await?;
 
-    let transaction = state.database.begin().await?;
-    let user = lock_user(&transaction, user_id).await?;
-    if user.password_hash != current_hash {
-        return Err(ApiError::WrongPassword);
-    }
-    replace_password(&transaction, user, new_hash, Some(session_id)).await?;
-    Ok(transaction.commit().await?)
+    run_user_transaction(state, user_id, async |transaction, user| {
+        if user.password_hash != current_hash {
+            return Err(ApiError::WrongPassword);
+        }
+        replace_password(transaction, user, new_hash, Some(session_id)).await?;
+        Ok(())
+    })
+    .await
 }
 
 /// Also deletes the reset code, and every session except `retained_session_id`.

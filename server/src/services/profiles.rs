@@ -1,12 +1,12 @@
 //! The display name, privacy settings and total points of a user.
 
 use sea_orm::prelude::*;
-use sea_orm::{IntoActiveModel, QuerySelect, Set, TransactionTrait};
+use sea_orm::{IntoActiveModel, QuerySelect, Set};
 
 use super::community::publishing::apply_privacy_settings;
 use super::exports::invalidate_export;
 use super::rate_limits::PROFILE_UPDATE_BY_USER;
-use super::users::{get_user, lock_user};
+use super::users::{get_user, run_user_transaction};
 use crate::domain::account::parse_display_name;
 use crate::domain::privacy_settings::PrivacySettings;
 use crate::entities::user::{self, RouteVisibility};
@@ -35,35 +35,34 @@ pub async fn update_profile(
         PROFILE_UPDATE_BY_USER.count_request(state, user_id).await?;
     }
 
-    let transaction = state.database.begin().await?;
-    let previous_user = lock_user(&transaction, user_id).await?;
-    let mut changes = previous_user.clone().into_active_model();
-    if let Some(display_name) = display_name {
-        changes.display_name = Set(display_name);
-    }
-    let previous_settings = PrivacySettings {
-        route_visibility: previous_user.route_visibility,
-        trim_ends: previous_user.trim_ends,
-        version: previous_user.privacy_version,
-    };
-    let settings = previous_settings.apply_update(&update);
-    if settings != previous_settings {
-        changes.route_visibility = Set(settings.route_visibility);
-        changes.trim_ends = Set(settings.trim_ends);
-        changes.privacy_version = Set(settings.version);
-    }
-    // A visibility that the user chose after a restore needs no confirmation from a resync.
-    if update.route_visibility.is_some() && previous_settings.is_base_of(&update) {
-        changes.awaiting_resync = Set(false);
-    }
-    let user = changes.update(&transaction).await?;
-    if user != previous_user {
-        invalidate_export(&transaction, user_id, state.now()).await?;
-    }
-    apply_privacy_settings(&transaction, &previous_user, &user, state.now()).await?;
-    let profile = load_profile(&transaction, user).await?;
-    transaction.commit().await?;
-    Ok(profile)
+    run_user_transaction(state, user_id, async |transaction, previous_user| {
+        let mut changes = previous_user.clone().into_active_model();
+        if let Some(display_name) = display_name {
+            changes.display_name = Set(display_name);
+        }
+        let previous_settings = PrivacySettings {
+            route_visibility: previous_user.route_visibility,
+            trim_ends: previous_user.trim_ends,
+            version: previous_user.privacy_version,
+        };
+        let settings = previous_settings.apply_update(&update);
+        if settings != previous_settings {
+            changes.route_visibility = Set(settings.route_visibility);
+            changes.trim_ends = Set(settings.trim_ends);
+            changes.privacy_version = Set(settings.version);
+        }
+        // A visibility that the user chose after a restore needs no confirmation from a resync.
+        if update.route_visibility.is_some() && previous_settings.is_base_of(&update) {
+            changes.awaiting_resync = Set(false);
+        }
+        let user = changes.update(transaction).await?;
+        if user != previous_user {
+            invalidate_export(transaction, user_id, state.now()).await?;
+        }
+        apply_privacy_settings(transaction, &previous_user, &user, state.now()).await?;
+        Ok(load_profile(transaction, user).await?)
+    })
+    .await
 }
 
 pub async fn load_profile(

@@ -5,7 +5,7 @@ use sea_orm::sea_query::extension::postgres::PgFunc;
 use sea_orm::{IntoActiveModel, Set, TransactionTrait};
 
 use super::community::publishing::apply_privacy_settings;
-use super::users::lock_user;
+use super::users::run_user_transaction;
 use crate::entities::community::route_shape;
 use crate::entities::{data_export, password_reset, session, user};
 use crate::error::ApiResult;
@@ -43,11 +43,11 @@ pub async fn start_sync_generation(database: &DatabaseConnection) -> Result<u64,
 
 /// Shows the user's routes and name again, after a phone has sent what the backup lacked.
 pub async fn complete_resync(state: &AppState, user_id: Uuid) -> ApiResult<()> {
-    let transaction = state.database.begin().await?;
-    let previous_user = lock_user(&transaction, user_id).await?;
-    let mut changes = previous_user.clone().into_active_model();
-    changes.awaiting_resync = Set(false);
-    let user = changes.update(&transaction).await?;
-    apply_privacy_settings(&transaction, &previous_user, &user, state.now()).await?;
-    Ok(transaction.commit().await?)
+    run_user_transaction(state, user_id, async |transaction, previous_user| {
+        let mut changes = previous_user.clone().into_active_model();
+        changes.awaiting_resync = Set(false);
+        let user = changes.update(transaction).await?;
+        apply_privacy_settings(transaction, &previous_user, &user, state.now()).await
+    })
+    .await
 }

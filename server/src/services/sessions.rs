@@ -3,12 +3,12 @@
 use std::net::IpAddr;
 
 use sea_orm::prelude::*;
-use sea_orm::{DatabaseTransaction, SelectExt, Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, SelectExt, Set};
 use sha2::{Digest, Sha256};
 
 use super::profiles::load_profile;
 use super::rate_limits::{LOGIN_BY_ADDRESS, LOGIN_BY_EMAIL};
-use super::users::{find_user_by_email, lock_user};
+use super::users::{find_user_by_email, run_user_transaction};
 use crate::domain::account::parse_email;
 use crate::entities::{session, user, user_tombstone};
 use crate::error::{ApiError, ApiResult};
@@ -40,14 +40,14 @@ pub async fn log_in(
     }
     LOGIN_BY_EMAIL.reset_count(state, &email).await?;
 
-    let transaction = state.database.begin().await?;
-    // The password may have been reset during the verification.
-    if lock_user(&transaction, user.id).await?.password_hash != user.password_hash {
-        return Err(ApiError::InvalidCredentials);
-    }
-    let response = create_session(state, &transaction, user).await?;
-    transaction.commit().await?;
-    Ok(response)
+    run_user_transaction(state, user.id, async |transaction, locked_user| {
+        // The password may have been reset during the verification.
+        if locked_user.password_hash != user.password_hash {
+            return Err(ApiError::InvalidCredentials);
+        }
+        create_session(state, transaction, locked_user).await
+    })
+    .await
 }
 
 pub async fn create_session(

@@ -1,16 +1,44 @@
 //! Queries of the `users` table that several services share.
 
+use anyhow::anyhow;
 use sea_orm::prelude::*;
 use sea_orm::sea_query::LockType;
-use sea_orm::{DatabaseTransaction, QuerySelect};
+use sea_orm::{DatabaseTransaction, QuerySelect, TransactionTrait};
+use tokio::time::timeout;
 
+use super::community::coverage::CoverageChanges;
+use crate::clients::database::ACQUIRE_TIMEOUT;
 use crate::entities::user;
 use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
-/// Locks the user's row until the transaction ends.
+/// Runs `write` in a transaction that holds the user's row lock, and commits if it succeeds.
 ///
-/// Every change to a user's walks or profile takes this lock first, which serializes scoring and
-/// the change feed for that user. Fails with `AccountDeleted` if the account was just deleted.
+/// Every write of a user's data goes through here. A writer waits for its turn without a
+/// connection, and the covered area is up to date when this returns. Calls must not be nested.
+pub async fn run_user_transaction<T>(
+    state: &AppState,
+    user_id: Uuid,
+    write: impl AsyncFnOnce(&DatabaseTransaction, user::Model) -> ApiResult<T>,
+) -> ApiResult<T> {
+    let _permits = timeout(ACQUIRE_TIMEOUT, state.write_limiter.acquire(user_id))
+        .await
+        .map_err(|_| {
+            ApiError::Unavailable(anyhow!("no write permit within {ACQUIRE_TIMEOUT:?}"))
+        })?;
+    let transaction = state.database.begin().await?;
+    let user = lock_user(&transaction, user_id).await?;
+    let coverage_changes = CoverageChanges::defer(&transaction).await?;
+    let output = write(&transaction, user).await?;
+    transaction.commit().await?;
+    if let Err(error) = coverage_changes.apply(&state.database).await {
+        tracing::warn!("coverage changes stay queued: {error}");
+    }
+    Ok(output)
+}
+
+/// Locks the user's row until the transaction ends, which serializes scoring and the change feed
+/// for that user. Fails with `AccountDeleted` if the account was just deleted.
 pub async fn lock_user(transaction: &DatabaseTransaction, user_id: Uuid) -> ApiResult<user::Model> {
     user::Entity::find_by_id(user_id)
         .lock(LockType::NoKeyUpdate)

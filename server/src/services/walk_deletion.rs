@@ -1,12 +1,12 @@
 //! The idempotent deletion of a walk.
 
 use sea_orm::prelude::*;
-use sea_orm::{DatabaseTransaction, ExprTrait, SelectExt, Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, ExprTrait, SelectExt, Set};
 
 use super::exports::invalidate_export;
 use super::rate_limits::WALK_WRITE_BY_USER;
 use super::scoring::rescore_walks;
-use super::users::lock_user;
+use super::users::run_user_transaction;
 use crate::entities::{walk, walk_tombstone};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
@@ -15,27 +15,28 @@ use crate::state::AppState;
 pub async fn delete_walk(state: &AppState, user_id: Uuid, id: Uuid) -> ApiResult<()> {
     WALK_WRITE_BY_USER.count_request(state, user_id).await?;
 
-    let transaction = state.database.begin().await?;
-    lock_user(&transaction, user_id).await?;
-    let matching_walks = walk::Entity::find()
-        .filter(walk::Column::Id.eq(id).or(walk::Column::LocalId.eq(id)))
-        .all(&transaction)
-        .await?;
-    if let Some(walk) = matching_walks.iter().find(|walk| walk.user_id == user_id) {
-        // A trigger inserts the tombstone.
-        walk::Entity::delete_by_id(walk.id)
-            .exec(&transaction)
+    run_user_transaction(state, user_id, async |transaction, _| {
+        let matching_walks = walk::Entity::find()
+            .filter(walk::Column::Id.eq(id).or(walk::Column::LocalId.eq(id)))
+            .all(transaction)
             .await?;
-        rescore_walks(&transaction, user_id, walk.local_date).await?;
-        invalidate_export(&transaction, user_id, state.now()).await?;
-    } else if !has_tombstone(&transaction, user_id, id).await? {
-        if !matching_walks.is_empty() {
-            return Err(ApiError::NotFound);
+        if let Some(walk) = matching_walks.iter().find(|walk| walk.user_id == user_id) {
+            // A trigger inserts the tombstone.
+            walk::Entity::delete_by_id(walk.id)
+                .exec(transaction)
+                .await?;
+            rescore_walks(transaction, user_id, walk.local_date).await?;
+            invalidate_export(transaction, user_id, state.now()).await?;
+        } else if !has_tombstone(transaction, user_id, id).await? {
+            if !matching_walks.is_empty() {
+                return Err(ApiError::NotFound);
+            }
+            // The upload of this walk may still be in flight.
+            insert_tombstone(transaction, user_id, id).await?;
         }
-        // The upload of this walk may still be in flight.
-        insert_tombstone(&transaction, user_id, id).await?;
-    }
-    Ok(transaction.commit().await?)
+        Ok(())
+    })
+    .await
 }
 
 async fn has_tombstone(

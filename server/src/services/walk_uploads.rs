@@ -3,13 +3,13 @@
 use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
 use sea_orm::prelude::*;
-use sea_orm::{DatabaseTransaction, IntoActiveModel, QueryOrder, Set, TransactionTrait};
+use sea_orm::{DatabaseTransaction, IntoActiveModel, QueryOrder, Set};
 
-use super::community::publishing::apply_sharing;
+use super::community::publishing::{apply_new_endpoints, apply_sharing};
 use super::exports::invalidate_export;
 use super::rate_limits::WALK_WRITE_BY_USER;
 use super::scoring::rescore_walks;
-use super::users::lock_user;
+use super::users::run_user_transaction;
 use super::walks::{TrackInclusion, find_walk, load_walk};
 use crate::domain::field_edits::accept_edits;
 use crate::domain::scoring::is_qualifying;
@@ -19,7 +19,7 @@ use crate::domain::walk::{
 use crate::entities::field_times::FieldTimes;
 use crate::entities::segment::TimeOffsets;
 use crate::entities::walk::WalkSource;
-use crate::entities::{marker, segment, walk};
+use crate::entities::{marker, segment, user, walk};
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::walk::{PrayerMarker, Walk, WalkSegment, WalkUpload};
 use crate::state::AppState;
@@ -45,30 +45,31 @@ pub async fn upsert_walk(
         .transpose()?;
     WALK_WRITE_BY_USER.count_request(state, user_id).await?;
 
-    let transaction = state.database.begin().await?;
-    let user = lock_user(&transaction, user_id).await?;
-    // Read under the lock, so that clamped timestamps ascend in commit order.
-    let now = state.now();
-    let stored_walk = find_walk(&transaction, user.id, local_id).await?;
-    let is_stale = stored_walk
-        .as_ref()
-        .is_some_and(|walk| is_stale_upload(walk, &upload));
-    let was_shared = stored_walk.as_ref().is_some_and(|walk| walk.shared);
-    let walk = match (stored_walk, track) {
-        (Some(walk), _) => update_walk(&transaction, walk, upload, now).await?,
-        (None, Some(track)) => {
-            insert_walk(&transaction, user.id, local_id, upload, track, now).await?
+    let (response, is_stale) = run_user_transaction(state, user_id, async |transaction, user| {
+        // Read under the lock, so that clamped timestamps ascend in commit order.
+        let now = state.now();
+        let stored_walk = find_walk(transaction, user_id, local_id).await?;
+        let is_stale = stored_walk
+            .as_ref()
+            .is_some_and(|walk| is_stale_upload(walk, &upload));
+        let was_shared = stored_walk.as_ref().is_some_and(|walk| walk.shared);
+        let walk = match (stored_walk, track) {
+            (Some(walk), _) => update_walk(transaction, walk, upload, now).await?,
+            (None, Some(track)) => {
+                insert_walk(transaction, &user, local_id, upload, track, now).await?
+            }
+            (None, None) => {
+                let message = "segments is required on the first upload";
+                return Err(ApiError::invalid_value("segments", message));
+            }
+        };
+        if walk.shared != was_shared {
+            apply_sharing(transaction, &user, &walk, now).await?;
         }
-        (None, None) => {
-            let message = "segments is required on the first upload";
-            return Err(ApiError::invalid_value("segments", message));
-        }
-    };
-    if walk.shared != was_shared {
-        apply_sharing(&transaction, &user, &walk, now).await?;
-    }
-    let response = load_walk(&transaction, user.id, walk.local_id, track_inclusion).await?;
-    transaction.commit().await?;
+        let response = load_walk(transaction, user_id, local_id, track_inclusion).await?;
+        Ok((response, is_stale))
+    })
+    .await?;
     if is_stale {
         return Err(ApiError::StaleUpdate);
     }
@@ -92,12 +93,12 @@ fn validate_track(
 
 async fn insert_walk(
     transaction: &DatabaseTransaction,
-    user_id: Uuid,
+    user: &user::Model,
     local_id: Uuid,
     upload: WalkUpload,
     track: ValidatedTrack,
     now: DateTime<Utc>,
-) -> Result<walk::Model, DbErr> {
+) -> ApiResult<walk::Model> {
     let statistics = track.statistics;
     let shared = upload.shared.unwrap_or(false);
     let qualifying = upload.source == WalkSource::Recorded
@@ -110,7 +111,7 @@ async fn insert_walk(
     );
     let walk = walk::ActiveModel {
         id: Set(Uuid::new_v4()),
-        user_id: Set(user_id),
+        user_id: Set(user.id),
         local_id: Set(local_id),
         source: Set(upload.source),
         time_zone: Set(track.time_zone.to_string()),
@@ -134,8 +135,9 @@ async fn insert_walk(
     .await?;
     insert_segments(transaction, walk.id, track.segments).await?;
     insert_markers(transaction, walk.id, upload.markers.unwrap_or_default()).await?;
-    rescore_walks(transaction, user_id, walk.local_date).await?;
-    invalidate_export(transaction, user_id, now).await?;
+    rescore_walks(transaction, user.id, walk.local_date).await?;
+    invalidate_export(transaction, user.id, now).await?;
+    apply_new_endpoints(transaction, user, &walk, now).await?;
     Ok(walk)
 }
 

@@ -9,6 +9,11 @@ use crate::error::{ApiError, ApiResult};
 use crate::schemas::walk::Walk;
 use crate::state::AppState;
 
+const MAX_BATCH_WALK_COUNT: usize = 200;
+/// A batch ends with the walk that reaches either total.
+const TARGET_BATCH_COORDINATE_COUNT: i32 = 30_000;
+const TARGET_BATCH_DISTANCE_M: i32 = 1_000_000;
+
 /// Whether a response has the walk's `segments`.
 #[derive(Clone, Copy, PartialEq)]
 pub enum TrackInclusion {
@@ -74,4 +79,22 @@ pub async fn load_walk_contents(
         .zip(markers)
         .map(|((walk, segments), markers)| Ok(Walk::new(walk, segments, markers)?))
         .collect()
+}
+
+/// Splits `walks` so that the tracks of one batch fit in a few megabytes.
+pub fn split_into_batches(walks: &[walk::Model]) -> Vec<&[walk::Model]> {
+    let (mut walk_count, mut coordinate_count, mut distance_m) = (0, 0, 0);
+    let ends_batch = |walk: &walk::Model| {
+        walk_count += 1;
+        coordinate_count += walk.coordinate_count;
+        distance_m += walk.distance_m;
+        let is_full = walk_count == MAX_BATCH_WALK_COUNT
+            || coordinate_count >= TARGET_BATCH_COORDINATE_COUNT
+            || distance_m >= TARGET_BATCH_DISTANCE_M;
+        if is_full {
+            (walk_count, coordinate_count, distance_m) = (0, 0, 0);
+        }
+        is_full
+    };
+    walks.split_inclusive(ends_batch).collect()
 }

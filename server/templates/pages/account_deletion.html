@@ -18,7 +18,7 @@
 </section>
 <section>
   <h2>Without the app</h2>
-  <p>Write to {% include "pages/contact.html" %} from the address you signed up with. We will check that the request is yours, and delete your account within one month.</p>
+  <p>Write to {% include "pages/contact_link.html" %} from the address you signed up with. We will check that the request is yours, and delete your account within one month.</p>
   <p><a class="button" href="mailto:{{ config.operator_email }}?subject=Please%20delete%20my%20Turas%20account">Request deletion by email</a></p>
 </section>
 <section class="summary">

@@ -23,7 +23,7 @@
         <a href="terms">Terms</a>
         <a href="account-deletion">Delete your account</a>
       </nav>
-      <p>Turas is run by {{ config.operator_name }}. Write to us at {% include "pages/contact.html" %}.</p>
+      <p>Turas is run by {{ config.operator_name }}. Write to us at {% include "pages/contact_link.html" %}.</p>
     </footer>
   </body>
 </html>

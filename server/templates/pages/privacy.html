@@ -55,7 +55,7 @@
 </section>
 <section>
   <h2>Your rights</h2>
-  <p>You may see, correct, download or erase your data, and object to or restrict its use. If the app does not do what you need, write to {% include "pages/contact.html" %}.</p>
+  <p>You may see, correct, download or erase your data, and object to or restrict its use. If the app does not do what you need, write to {% include "pages/contact_link.html" %}.</p>
   <p>You may also complain to the <a href="https://www.dataprotection.ie">Data Protection Commission</a> or the <a href="https://ico.org.uk">Information Commissioner’s Office</a>.</p>
 </section>
 {% endblock %}

@@ -162,7 +162,7 @@ async fn an_archive_that_is_stored_after_the_deletion_is_deleted() {
 
     let storage = &app.state.storage;
     storage
-        .upload_archive(export_id, b"archive".to_vec())
+        .upload_archive(export_id, tempfile::spooled_tempfile(0))
         .await
         .unwrap();
     app.drain_jobs().await;

@@ -9,15 +9,8 @@ use crate::support::{
 };
 
 async fn start_behind_database_proxy(app: &TestApp) -> (ServerProcess, TcpProxy) {
-    let mut url = app.state.config.database.url.clone();
-    let proxy = TcpProxy::start(format!(
-        "{}:{}",
-        url.host().unwrap(),
-        url.port().unwrap_or(5432)
-    ))
-    .await;
-    url.set_ip_host(proxy.address.ip()).unwrap();
-    url.set_port(Some(proxy.address.port())).unwrap();
+    let proxy = TcpProxy::start(app.get_database_address()).await;
+    let url = app.create_database_url("127.0.0.1", proxy.address.port());
     (
         ServerProcess::with_variables(app, &[("DATABASE_URL", url.as_str())]).await,
         proxy,
@@ -68,10 +61,7 @@ async fn job_workers_recover_from_a_database_restart() {
 
     proxy.end_outage();
 
-    wait_until("the mail is sent", async || {
-        app.mail_server.mails().len() == 1
-    })
-    .await;
+    app.mail_server.wait_for_mail().await;
 }
 
 #[tokio::test]

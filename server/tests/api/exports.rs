@@ -1,7 +1,7 @@
 use axum::http::StatusCode;
 use chrono::TimeDelta;
 use turas_server::entities::outbox_job::Job;
-use turas_server::jobs::maintenance::run_maintenance;
+use turas_server::jobs::maintenance::{run_maintenance, schedule_maintenance};
 use turas_server::schemas::account::DataExportStatus;
 use turas_server::services::outbox::{JOB_LEASE, claim_job, enqueue_job};
 
@@ -211,4 +211,25 @@ async fn a_pending_export_still_completes_after_an_upload() {
     app.run_due_jobs().await;
 
     assert_eq!(user.get_data_export().await.status, DataExportStatus::Ready);
+}
+
+#[tokio::test]
+async fn an_archive_that_a_restored_database_lacks_is_deleted_when_it_expires() {
+    let app = TestApp::with_system_time().await;
+    let url = app.create_export(&app.register_user().await).await;
+    app.execute_sql("TRUNCATE data_exports").await;
+
+    for (elapsed_minutes, expected_status) in
+        [(23 * 60 + 30, StatusCode::OK), (35, StatusCode::NOT_FOUND)]
+    {
+        app.advance_time(TimeDelta::minutes(elapsed_minutes));
+        schedule_maintenance(&app.state).await.unwrap();
+        app.run_due_jobs().await;
+        // Concurrent tests share the bucket at TEST_S3_ENDPOINT.
+        let sql =
+            format!("DELETE FROM outbox_jobs WHERE strpos('{url}', payload ->> 'export_id') = 0");
+        app.execute_sql(&sql).await;
+
+        assert_eq!(download_file(&url).await.status(), expected_status);
+    }
 }

@@ -6,6 +6,7 @@ mod bad_input;
 mod community;
 mod config;
 mod database_outages;
+mod deployment;
 mod export_archive;
 mod exports;
 mod http;

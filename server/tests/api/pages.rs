@@ -1,6 +1,6 @@
 use crate::support::TestApp;
 
-const PAGE_PATHS: [&str; 3] = ["/privacy", "/terms", "/account-deletion"];
+const PAGE_PATHS: [&str; 4] = ["/contact", "/privacy", "/terms", "/account-deletion"];
 
 #[tokio::test]
 async fn pages_show_the_operators_contact_without_a_token() {

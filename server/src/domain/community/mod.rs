@@ -4,9 +4,8 @@ pub mod calendar;
 pub mod coverage;
 pub mod milestones;
 pub mod plane;
-pub mod privacy;
+pub mod point_index;
 pub mod shape;
+pub mod towns;
+pub mod trimming;
 pub mod viewport;
-
-#[cfg(test)]
-mod trimming_tests;

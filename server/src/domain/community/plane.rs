@@ -1,11 +1,14 @@
 //! Local equirectangular approximations. In a `Coord`, `x` is longitude and `y` is latitude.
 
-use geo::{Coord, LineString};
+use geo::{Coord, LineString, Simplify};
 
-use crate::domain::geometry::{EARTH_RADIUS_M, encode_polyline};
+use crate::domain::geometry::{EARTH_RADIUS_M, calculate_distance_m, encode_polyline};
 
 /// The length of one degree of latitude.
 pub const METERS_PER_DEGREE: f64 = EARTH_RADIUS_M * 1_f64.to_radians();
+const SAMPLE_SPACING_M: f64 = 40.0;
+/// Bounds the recursion depth and the quadratic worst case of Douglas-Peucker.
+const SIMPLIFICATION_CHUNK_SIZE: usize = 500;
 
 /// Maps `degrees` into [-180, 180].
 pub fn wrap_longitude(degrees: f64) -> f64 {
@@ -48,4 +51,32 @@ pub fn encode_points(points: impl IntoIterator<Item = Coord>) -> String {
         y: point.y,
     });
     encode_polyline(wrapped_points).expect("wrapped coordinates are in range")
+}
+
+/// Returns the vertices of `line`, and points between them at most 40 m apart.
+/// Longitudes must be unwrapped.
+pub fn sample_line(line: &LineString) -> Vec<Coord> {
+    line.lines()
+        .flat_map(|leg| {
+            let step_count = (calculate_distance_m(leg.start, leg.end) / SAMPLE_SPACING_M).ceil();
+            (0..step_count as u32)
+                .map(move |step| leg.start + leg.delta() * (f64::from(step) / step_count))
+        })
+        .chain(line.0.last().copied())
+        .collect()
+}
+
+/// Returns the ascending indices of the `points` that Douglas-Peucker simplification keeps.
+pub fn find_simplified_indices(points: &[Coord], tolerance_m: f64) -> Vec<usize> {
+    let mut indices = Vec::new();
+    for (chunk_index, chunk) in points.chunks(SIMPLIFICATION_CHUNK_SIZE).enumerate() {
+        let offsets_m: LineString = chunk
+            .iter()
+            .map(|&point| calculate_offset_m(chunk[0], point))
+            .collect();
+        let first_index = chunk_index * SIMPLIFICATION_CHUNK_SIZE;
+        let chunk_indices = offsets_m.simplify_idx(tolerance_m);
+        indices.extend(chunk_indices.iter().map(|index| first_index + index));
+    }
+    indices
 }

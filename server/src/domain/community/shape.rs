@@ -2,25 +2,18 @@
 
 use std::collections::BTreeSet;
 
-use geo::{BoundingRect, Coord, LineString, MultiLineString, Simplify};
+use geo::{BoundingRect, LineString, MultiLineString};
 use h3o::{CellIndex, LatLng};
 
-use super::{
-    coverage::COVERAGE_RESOLUTION,
-    plane::{METERS_PER_DEGREE, unwrap_line},
-    privacy::{PrivacyZone, trim_route},
-    viewport::BoundingBox,
-};
-use crate::domain::geometry::{calculate_distance_m, calculate_length_m};
+use super::coverage::COVERAGE_RESOLUTION;
+use super::plane::{find_simplified_indices, sample_line};
+use super::trimming::ZoneSet;
+use super::viewport::BoundingBox;
+use crate::domain::geometry::calculate_length_m;
 
 const MAX_DETAIL_POINT_COUNT: usize = 500;
 const MAX_OVERVIEW_POINT_COUNT: usize = 40;
 const INITIAL_TOLERANCE_M: f64 = 4.0;
-/// Bounds the recursion depth and the quadratic worst case of Douglas-Peucker.
-const SIMPLIFICATION_CHUNK_SIZE: usize = 500;
-const SAMPLE_SPACING_M: f64 = 40.0;
-/// The limit of the map projection. Planar trimming is also inaccurate nearer to the poles.
-const MAX_LATITUDE: f64 = 85.06;
 
 #[derive(Debug)]
 pub struct RouteShape {
@@ -28,34 +21,21 @@ pub struct RouteShape {
     /// A coarser version of `lines`, for views that hold many routes.
     pub overview_lines: Vec<LineString>,
     pub bounds: BoundingBox,
-    pub samples: Vec<Coord>,
     pub cells: BTreeSet<CellIndex>,
 }
 
-/// Returns `None` when no part of `route` lies outside `zones`.
-pub fn build_route_shape(route: &[LineString], zones: &[PrivacyZone]) -> Option<RouteShape> {
-    let reference_lng = route.iter().flatten().next()?.x;
-    let unwrapped_lines: Vec<_> = route
-        .iter()
-        .filter(|line| line.coords().all(|point| point.y.abs() <= MAX_LATITUDE))
-        .map(|line| unwrap_line(line, reference_lng))
-        .collect();
-
-    let lines = simplify_route(
-        trim_route(&unwrapped_lines, zones),
-        zones,
-        MAX_DETAIL_POINT_COUNT,
-    );
-    let samples: Vec<_> = lines.iter().flat_map(sample_line).collect();
+/// Returns `None` when no part of `track_lines` lies outside `zones`.
+pub fn build_route_shape(track_lines: &[LineString], zones: &ZoneSet) -> Option<RouteShape> {
+    let lines = simplify_route(zones.clip_lines(track_lines), zones, MAX_DETAIL_POINT_COUNT);
     Some(RouteShape {
         bounds: MultiLineString(lines.clone()).bounding_rect()?.into(),
         overview_lines: simplify_route(lines.clone(), zones, MAX_OVERVIEW_POINT_COUNT),
-        cells: samples
+        cells: lines
             .iter()
+            .flat_map(sample_line)
             .flat_map(|point| LatLng::new(point.y, point.x))
             .map(|point| point.to_cell(COVERAGE_RESOLUTION))
             .collect(),
-        samples,
         lines,
     })
 }
@@ -64,7 +44,7 @@ pub fn build_route_shape(route: &[LineString], zones: &[PrivacyZone]) -> Option<
 /// chord that replaces a curve around a zone can cross that zone.
 fn simplify_route(
     lines: Vec<LineString>,
-    zones: &[PrivacyZone],
+    zones: &ZoneSet,
     max_point_count: usize,
 ) -> Vec<LineString> {
     let max_line_count = max_point_count / 4;
@@ -76,7 +56,7 @@ fn simplify_route(
             .map(|line| simplify_line(line, tolerance_m))
             .collect();
         if lines.iter().flatten().count() <= max_point_count {
-            return keep_longest_lines(trim_route(&lines, zones), max_line_count);
+            return keep_longest_lines(zones.clip_lines(&lines), max_line_count);
         }
         tolerance_m *= 1.5;
     }
@@ -91,27 +71,6 @@ fn keep_longest_lines(mut lines: Vec<LineString>, max_line_count: usize) -> Vec<
 }
 
 fn simplify_line(line: &LineString, tolerance_m: f64) -> LineString {
-    line.0
-        .chunks(SIMPLIFICATION_CHUNK_SIZE)
-        .flat_map(|chunk| {
-            let lng_scale = chunk[0].y.to_radians().cos();
-            let projected: LineString = chunk
-                .iter()
-                .map(|point| (point.x * lng_scale, point.y))
-                .collect();
-            let indices = projected.simplify_idx(tolerance_m / METERS_PER_DEGREE);
-            indices.into_iter().map(|index| chunk[index])
-        })
-        .collect()
-}
-
-/// Returns the vertices of `line`, and points between them at most 40 m apart.
-fn sample_line(line: &LineString) -> impl Iterator<Item = Coord> {
-    line.lines()
-        .flat_map(|leg| {
-            let step_count = (calculate_distance_m(leg.start, leg.end) / SAMPLE_SPACING_M).ceil();
-            (0..step_count as u32)
-                .map(move |step| leg.start + leg.delta() * (f64::from(step) / step_count))
-        })
-        .chain(line.0.last().copied())
+    let indices = find_simplified_indices(&line.0, tolerance_m);
+    indices.into_iter().map(|index| line[index]).collect()
 }

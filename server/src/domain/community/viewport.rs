@@ -33,6 +33,18 @@ impl BoundingBox {
         .into()
     }
 
+    /// Returns the box, and if it crosses the antimeridian, also its copy one turn to the west.
+    pub fn list_wrapped_copies(self) -> impl Iterator<Item = Self> {
+        let copy = Self {
+            west: self.west - 360.0,
+            east: self.east - 360.0,
+            ..self
+        };
+        [self]
+            .into_iter()
+            .chain((self.east > 180.0).then_some(copy))
+    }
+
     pub fn get_height_m(&self) -> f64 {
         (self.north - self.south) * METERS_PER_DEGREE
     }

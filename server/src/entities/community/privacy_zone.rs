@@ -10,6 +10,8 @@ pub struct Model {
     pub user_id: Uuid,
     pub lat: f64,
     pub lng: f64,
+    /// A recurring zone also trims the routes that call at it.
+    pub is_recurring: bool,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

@@ -1,4 +1,4 @@
-//! The trimmed geometry of a public route. Triggers derive coverage and towns from it.
+//! The trimmed geometry of a public route. Triggers count its cells towards the covered area.
 
 use sea_orm::entity::prelude::*;
 
@@ -16,8 +16,6 @@ pub struct Model {
     pub overview_polylines: Vec<String>,
     pub polylines: Vec<String>,
     pub cells: Vec<i64>,
-    pub sample_lats: Vec<f32>,
-    pub sample_lngs: Vec<f32>,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

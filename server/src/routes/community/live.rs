@@ -38,7 +38,7 @@ pub async fn register_device(
     user: AuthenticatedUser,
     Json(registration): Json<DeviceRegistration>,
 ) -> ApiResult<StatusCode> {
-    devices::register_device(&state.database, user.user_id, registration).await?;
+    devices::register_device(&state, user.user_id, registration).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

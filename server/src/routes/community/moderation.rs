@@ -26,7 +26,7 @@ pub async fn create_report(
     Json(request): Json<ReportRequest>,
 ) -> ApiResult<StatusCode> {
     REPORT_BY_USER.count_request(&state, user.user_id).await?;
-    moderation::create_report(&state.database, user.user_id, request).await?;
+    moderation::create_report(&state, user.user_id, request).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -58,7 +58,7 @@ pub async fn block_walker(
     user: AuthenticatedUser,
     Path(walker_handle): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
-    moderation::block_walker(&state.database, user.user_id, walker_handle).await?;
+    moderation::block_walker(&state, user.user_id, walker_handle).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -75,7 +75,7 @@ pub async fn unblock_walker(
     user: AuthenticatedUser,
     Path(walker_handle): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
-    moderation::unblock_walker(&state.database, user.user_id, walker_handle).await?;
+    moderation::unblock_walker(&state, user.user_id, walker_handle).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -92,6 +92,6 @@ pub async fn hide_route(
     user: AuthenticatedUser,
     Path(route_id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
-    moderation::hide_route(&state.database, user.user_id, route_id).await?;
+    moderation::hide_route(&state, user.user_id, route_id).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -1,15 +1,14 @@
 use sea_orm::ActiveValue::Set;
 use sea_orm::sea_query::OnConflict;
-use sea_orm::{
-    ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder, QuerySelect, QueryTrait,
-};
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, QueryOrder, QuerySelect, QueryTrait};
 use uuid::Uuid;
 
-use super::errors::map_missing_reference;
 use crate::domain::validation::{InvalidValue, check_length};
 use crate::entities::community::device;
 use crate::error::ApiResult;
 use crate::schemas::community::DeviceRegistration;
+use crate::services::users::run_user_transaction;
+use crate::state::AppState;
 
 const MAX_TOKEN_LENGTH: usize = 512;
 const MAX_DEVICES_PER_USER: u64 = 20;
@@ -27,7 +26,7 @@ pub fn check_device_token(field: &'static str, token: &str) -> Result<(), Invali
 
 /// Stores the device, and deletes the user's oldest ones beyond 20.
 pub async fn register_device(
-    database: &DatabaseConnection,
+    state: &AppState,
     user_id: Uuid,
     registration: DeviceRegistration,
 ) -> ApiResult<()> {
@@ -43,21 +42,22 @@ pub async fn register_device(
         community_enabled: Set(registration.community_enabled),
         ..Default::default()
     };
-    device::Entity::insert(device)
-        .on_conflict(on_switch_change)
-        .exec_without_returning(database)
-        .await
-        .map_err(map_missing_reference)?;
-
     let excess_ids = device::Entity::find()
         .select_only()
         .column(device::Column::Id)
         .filter(device::Column::UserId.eq(user_id))
         .order_by_desc(device::Column::ChangedAt)
         .offset(MAX_DEVICES_PER_USER);
-    device::Entity::delete_many()
-        .filter(device::Column::Id.in_subquery(excess_ids.into_query()))
-        .exec(database)
-        .await?;
-    Ok(())
+    run_user_transaction(state, user_id, async |transaction, _| {
+        device::Entity::insert(device)
+            .on_conflict(on_switch_change)
+            .exec_without_returning(transaction)
+            .await?;
+        device::Entity::delete_many()
+            .filter(device::Column::Id.in_subquery(excess_ids.into_query()))
+            .exec(transaction)
+            .await?;
+        Ok(())
+    })
+    .await
 }

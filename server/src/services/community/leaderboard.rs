@@ -2,12 +2,12 @@ use chrono::NaiveDate;
 use sea_orm::sea_query::{Expr, ExprTrait, Func};
 use sea_orm::{
     ActiveEnum, ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
-    QueryTrait,
 };
 use uuid::Uuid;
 
+use super::moderation::select_blocked_user_ids;
 use crate::entities::community::leaderboard_row::{self, LeaderboardPeriod};
-use crate::entities::community::{active_block, score_count};
+use crate::entities::community::score_count;
 use crate::error::ApiResult;
 use crate::schemas::community::{Leaderboard, LeaderboardRow, clamp_to_i32};
 
@@ -26,14 +26,10 @@ pub async fn get_leaderboard(
     let in_period = Expr::col("period")
         .eq(ActiveEnum::as_enum(&period))
         .and(Expr::col("period_start").eq(period_start));
-    let blocked_user_ids = active_block::Entity::find()
-        .select_only()
-        .column(active_block::Column::BlockedUserId)
-        .filter(active_block::Column::UserId.eq(user_id));
 
     let top_rows = leaderboard_row::Entity::find()
         .filter(in_period.clone())
-        .filter(leaderboard_row::Column::UserId.not_in_subquery(blocked_user_ids.into_query()))
+        .filter(leaderboard_row::Column::UserId.not_in_subquery(select_blocked_user_ids(user_id)))
         .order_by_desc(leaderboard_row::Column::Points)
         .order_by_asc(leaderboard_row::Column::Tiebreaker)
         .limit(MAX_ROW_COUNT);

@@ -4,16 +4,20 @@ use anyhow::Context;
 use chrono::NaiveDate;
 use geo::{Coord, LineString};
 use h3o::CellIndex;
+use sea_orm::prelude::*;
+use sea_orm::sea_query::{Asterisk, Func, Query, SelectStatement};
 use sea_orm::{
-    ConnectionTrait, DatabaseConnection, DbBackend, FromQueryResult, Statement, raw_sql,
+    Condition, ExprTrait, JoinType, Order, QueryOrder, QuerySelect, QueryTrait, raw_sql,
 };
-use uuid::Uuid;
 
+use super::moderation::select_blocked_user_ids;
 use crate::domain::community::coverage::{
     CellCounts, calculate_area_m2, find_cell_ranges, is_centered_in, merge_cells_for_drawing,
 };
 use crate::domain::community::plane::encode_points;
 use crate::domain::community::viewport::BoundingBox;
+use crate::entities::community::route_shape::{self, Column};
+use crate::entities::community::{hidden_route, named_walker};
 use crate::error::ApiResult;
 use crate::schemas::community::{CommunityRoute, CommunityRoutes, CoverageCell, clamp_to_i32};
 
@@ -25,13 +29,11 @@ const MAX_DETAILED_ROUTE_COUNT: i64 = 40;
 const MAX_DETAILED_HEIGHT_M: f64 = 3_000.0;
 /// Above this count, scanning all routes by date finds the newest sooner than sorting the matches.
 const DENSE_ROUTE_COUNT: i64 = 3_000;
-
-const SPARSE_ROUTE_SOURCE: &str =
-    "SELECT * FROM find_route_shapes(box(point($1, $2), point($3, $4)))";
-const DENSE_ROUTE_SOURCE: &str = "
-    SELECT * FROM route_shapes
-    WHERE north >= $2 AND south <= $4
-        AND (east >= $1 AND west <= $3 OR east >= $1 + 360 OR west <= $3 - 360)";
+/// Routes of one date are ordered by their random id, which reveals no time of day.
+const NEWEST_FIRST: [(Column, Order); 2] = [
+    (Column::WalkedOn, Order::Desc),
+    (Column::RouteId, Order::Desc),
+];
 
 pub struct MapRequest {
     pub viewer_id: Uuid,
@@ -61,28 +63,69 @@ pub async fn get_community_routes(
     })
 }
 
-async fn count_routes(database: &DatabaseConnection, request: &MapRequest) -> ApiResult<i64> {
-    let BoundingBox {
-        west,
-        south,
-        east,
-        north,
-    } = request.viewport;
-    let statement = raw_sql!(
-        Postgres,
-        "SELECT count(*)
-         FROM find_route_shapes(box(point({west}, {south}), point({east}, {north})))
-         WHERE walked_on >= {request.window_start}"
-    );
-    let row = database
-        .query_one_raw(statement)
-        .await?
-        .context("count(*) returned no row")?;
-    Ok(row.try_get_by("count")?)
+/// Finds the routes in the viewport through the spatial index.
+fn select_by_position(viewport: BoundingBox) -> SelectStatement {
+    let create_point = |lng: f64, lat: f64| Func::cust("point").arg(lng).arg(lat);
+    let area = Func::cust("box")
+        .arg(create_point(viewport.west, viewport.south))
+        .arg(create_point(viewport.east, viewport.north));
+    Query::select()
+        .from_function(
+            Func::cust("find_route_shapes").arg(area),
+            route_shape::Entity,
+        )
+        .take()
 }
 
-/// Returns the number of routes, and the newest 300 that the viewer has not hidden or blocked.
-/// Routes of one date are ordered by their random id, which reveals no time of day.
+/// Finds the same routes as [`select_by_position`], by filtering the index on the date.
+fn select_by_date(viewport: BoundingBox) -> SelectStatement {
+    let overlaps_longitudes = Condition::any()
+        .add(
+            Column::East
+                .gte(viewport.west)
+                .and(Column::West.lte(viewport.east)),
+        )
+        .add(Column::East.gte(viewport.west + 360.0))
+        .add(Column::West.lte(viewport.east - 360.0));
+    Query::select()
+        .from(route_shape::Entity)
+        .and_where(Column::North.gte(viewport.south))
+        .and_where(Column::South.lte(viewport.north))
+        .cond_where(overlaps_longitudes)
+        .take()
+}
+
+async fn count_routes(database: &DatabaseConnection, request: &MapRequest) -> ApiResult<i64> {
+    let query = select_by_position(request.viewport)
+        .expr(Func::count(Expr::col(Asterisk)))
+        .and_where(Column::WalkedOn.gte(request.window_start))
+        .take();
+    let row = database.query_one(&query).await?;
+    Ok(row.context("count(*) returned no row")?.try_get_by(0)?)
+}
+
+/// Selects the newest 300 routes that the viewer has not hidden or blocked.
+fn select_newest_route_ids(request: &MapRequest, route_count: i64) -> SelectStatement {
+    let hidden_route_ids = hidden_route::Entity::find()
+        .select_only()
+        .column(hidden_route::Column::RouteId)
+        .filter(hidden_route::Column::UserId.eq(request.viewer_id));
+    let mut routes = if route_count > DENSE_ROUTE_COUNT {
+        select_by_date(request.viewport)
+    } else {
+        select_by_position(request.viewport)
+    };
+    routes
+        .column(Column::RouteId)
+        .and_where(Column::WalkedOn.gte(request.window_start))
+        .and_where(Column::RouteId.not_in_subquery(hidden_route_ids.into_query()))
+        .and_where(Column::UserId.not_in_subquery(select_blocked_user_ids(request.viewer_id)))
+        .order_by_columns(NEWEST_FIRST)
+        .limit(MAX_ROUTE_COUNT as u64)
+        .take()
+}
+
+/// Returns the number of routes, and the newest of them.
 async fn load_routes(
     database: &DatabaseConnection,
     request: &MapRequest,
@@ -91,45 +134,27 @@ async fn load_routes(
     let is_detailed = route_count <= MAX_DETAILED_ROUTE_COUNT
         || request.viewport.get_height_m() <= MAX_DETAILED_HEIGHT_M;
     let polyline_column = if is_detailed {
-        "polylines"
+        Column::Polylines
     } else {
-        "overview_polylines"
+        Column::OverviewPolylines
     };
-    let source = if route_count > DENSE_ROUTE_COUNT {
-        DENSE_ROUTE_SOURCE
-    } else {
-        SPARSE_ROUTE_SOURCE
-    };
-    let sql = format!(
-        "WITH newest AS (
-             SELECT route_id, walked_on FROM ({source}) AS matches
-             WHERE walked_on >= $5
-                 AND route_id NOT IN (SELECT route_id FROM hidden_routes WHERE user_id = $6)
-                 AND user_id NOT IN (SELECT blocked_user_id FROM active_blocks WHERE user_id = $6)
-             ORDER BY walked_on DESC, route_id DESC
-             LIMIT {MAX_ROUTE_COUNT}
-         )
-         SELECT route_id, display_name, walker_handle, user_id = $6 AS is_current_user,
-             {polyline_column} AS polylines
-         FROM newest JOIN route_shapes USING (route_id) LEFT JOIN named_walkers USING (user_id)
-         ORDER BY newest.walked_on DESC, route_id DESC"
-    );
-    let BoundingBox {
-        west,
-        south,
-        east,
-        north,
-    } = request.viewport;
-    let values = [
-        west.into(),
-        south.into(),
-        east.into(),
-        north.into(),
-        request.window_start.into(),
-        request.viewer_id.into(),
-    ];
-    let statement = Statement::from_sql_and_values(DbBackend::Postgres, sql, values);
-    let routes = CommunityRoute::find_by_statement(statement)
+    let walker = route_shape::Entity::belongs_to(named_walker::Entity)
+        .from(Column::UserId)
+        .to(named_walker::Column::UserId);
+    let routes = route_shape::Entity::find()
+        .select_only()
+        .column(Column::RouteId)
+        .columns([
+            named_walker::Column::DisplayName,
+            named_walker::Column::WalkerHandle,
+        ])
+        .column_as(Column::UserId.eq(request.viewer_id), "is_current_user")
+        .column_as(polyline_column, "polylines")
+        .join(JoinType::LeftJoin, walker.into())
+        .filter(Column::RouteId.in_subquery(select_newest_route_ids(request, route_count)))
+        .order_by_desc(Column::WalkedOn)
+        .order_by_desc(Column::RouteId)
+        .into_model::<CommunityRoute>()
         .all(database)
         .await?;
     let is_complete = routes.len() < MAX_ROUTE_COUNT;

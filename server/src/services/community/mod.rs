@@ -1,8 +1,8 @@
-//! Database triggers maintain leaderboard totals, coverage and towns, so that they also stay
-//! correct after SQL in a console. These services write route shapes and read the aggregates.
+//! These services write the rows that a walk contributes, and read the aggregates. Triggers keep
+//! the counts, so that those also stay correct after SQL in a console.
 
+pub mod coverage;
 pub mod devices;
-mod errors;
 pub mod export;
 pub mod leaderboard;
 pub mod map;
@@ -10,5 +10,9 @@ pub mod moderation;
 pub mod notifications;
 pub mod public_route;
 pub mod publishing;
+pub mod route_towns;
 pub mod shapes;
 pub mod towns;
+pub mod tracks;
+pub mod trimming;
+mod zones;

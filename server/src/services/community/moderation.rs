@@ -1,25 +1,26 @@
 //! Reports, blocks and hidden routes.
 
 use sea_orm::ActiveValue::{NotSet, Set};
-use sea_orm::sea_query::OnConflict;
-use sea_orm::{ColumnTrait, DatabaseConnection, EntityTrait, QueryFilter, QueryOrder};
-use uuid::Uuid;
+use sea_orm::prelude::*;
+use sea_orm::sea_query::{OnConflict, SelectStatement};
+use sea_orm::{QueryOrder, QuerySelect, QueryTrait, SqlErr};
 
-use super::errors::map_missing_reference;
 use crate::entities::community::{active_block, block, hidden_route, named_walker, report};
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::community::{BlockedWalker, ReportRequest};
+use crate::services::users::run_user_transaction;
+use crate::state::AppState;
 
 /// Stores a report. Repeating one changes nothing.
 pub async fn create_report(
-    database: &DatabaseConnection,
+    state: &AppState,
     user_id: Uuid,
     request: ReportRequest,
 ) -> ApiResult<()> {
     let reported_user_id = match (request.route_id, request.walker_handle) {
         (Some(_), _) => None,
         (None, Some(handle)) => Some(
-            find_named_user_id(database, handle)
+            find_named_user_id(&state.database, handle)
                 .await?
                 .ok_or(ApiError::NotFound)?,
         ),
@@ -37,12 +38,15 @@ pub async fn create_report(
         reported_user_id: Set(reported_user_id),
         reason: Set(request.reason),
     };
-    report::Entity::insert(report)
-        .on_conflict(OnConflict::new().do_nothing().to_owned())
-        .exec_without_returning(database)
-        .await
-        .map_err(map_missing_reference)?;
-    Ok(())
+    insert_if_missing(state, user_id, report).await
+}
+
+pub fn select_blocked_user_ids(user_id: Uuid) -> SelectStatement {
+    active_block::Entity::find()
+        .select_only()
+        .column(active_block::Column::BlockedUserId)
+        .filter(active_block::Column::UserId.eq(user_id))
+        .into_query()
 }
 
 pub async fn list_blocked_walkers(
@@ -63,12 +67,8 @@ pub async fn list_blocked_walkers(
         .collect())
 }
 
-pub async fn block_walker(
-    database: &DatabaseConnection,
-    user_id: Uuid,
-    walker_handle: Uuid,
-) -> ApiResult<()> {
-    let blocked_user_id = find_named_user_id(database, walker_handle)
+pub async fn block_walker(state: &AppState, user_id: Uuid, walker_handle: Uuid) -> ApiResult<()> {
+    let blocked_user_id = find_named_user_id(&state.database, walker_handle)
         .await?
         .ok_or(ApiError::NotFound)?;
     if blocked_user_id == user_id {
@@ -77,44 +77,51 @@ pub async fn block_walker(
             "walker_handle must not be the caller's",
         ));
     }
-    block::Entity::insert(block::ActiveModel {
+    let block = block::ActiveModel {
         user_id: Set(user_id),
         blocked_user_id: Set(blocked_user_id),
-    })
-    .on_conflict_do_nothing()
-    .exec_without_returning(database)
-    .await
-    .map_err(map_missing_reference)?;
-    Ok(())
+    };
+    insert_if_missing(state, user_id, block).await
 }
 
-pub async fn unblock_walker(
-    database: &DatabaseConnection,
-    user_id: Uuid,
-    walker_handle: Uuid,
-) -> ApiResult<()> {
-    if let Some(blocked_user_id) = find_named_user_id(database, walker_handle).await? {
+pub async fn unblock_walker(state: &AppState, user_id: Uuid, walker_handle: Uuid) -> ApiResult<()> {
+    let Some(blocked_user_id) = find_named_user_id(&state.database, walker_handle).await? else {
+        return Ok(());
+    };
+    run_user_transaction(state, user_id, async |transaction, _| {
         block::Entity::delete_by_id((user_id, blocked_user_id))
-            .exec(database)
+            .exec(transaction)
             .await?;
-    }
-    Ok(())
+        Ok(())
+    })
+    .await
 }
 
-pub async fn hide_route(
-    database: &DatabaseConnection,
-    user_id: Uuid,
-    route_id: Uuid,
-) -> ApiResult<()> {
-    hidden_route::Entity::insert(hidden_route::ActiveModel {
+pub async fn hide_route(state: &AppState, user_id: Uuid, route_id: Uuid) -> ApiResult<()> {
+    let hidden_route = hidden_route::ActiveModel {
         user_id: Set(user_id),
         route_id: Set(route_id),
+    };
+    insert_if_missing(state, user_id, hidden_route).await
+}
+
+/// Fails with 404 if `row` references a missing route or user.
+async fn insert_if_missing<A: ActiveModelTrait>(
+    state: &AppState,
+    user_id: Uuid,
+    row: A,
+) -> ApiResult<()> {
+    let statement = A::Entity::insert(row)
+        .on_conflict(OnConflict::new().do_nothing().to_owned())
+        .into_query();
+    run_user_transaction(state, user_id, async |transaction, _| {
+        let result = transaction.execute(&statement).await;
+        result.map(drop).map_err(|error| match error.sql_err() {
+            Some(SqlErr::ForeignKeyConstraintViolation(_)) => ApiError::NotFound,
+            _ => error.into(),
+        })
     })
-    .on_conflict_do_nothing()
-    .exec_without_returning(database)
     .await
-    .map_err(map_missing_reference)?;
-    Ok(())
 }
 
 async fn find_named_user_id(

@@ -9,7 +9,7 @@ use sea_orm::{
 use serde_json::json;
 use uuid::Uuid;
 
-use super::shapes::INSERT_BATCH_SIZE;
+use crate::clients::database::INSERT_BATCH_SIZE;
 use crate::domain::community::calendar::get_completed_week_start;
 use crate::entities::community::leaderboard_row::{self, LeaderboardPeriod};
 use crate::entities::community::{

@@ -1,14 +1,17 @@
 //! Tells the owner of a walk which part of it other users see.
 
-use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
+use anyhow::anyhow;
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, SelectExt};
 use uuid::Uuid;
 
 use crate::clients::database::begin_snapshot;
 use crate::domain::community::calendar::{PUBLIC_DAYS, get_window_start};
 use crate::entities::community::{route, route_shape};
+use crate::entities::outbox_job::{self, JobKind};
 use crate::entities::walk;
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::community::{PublicRoute, PublicRouteStatus};
+use crate::services::outbox::select_jobs;
 use crate::services::users::get_user;
 use crate::state::AppState;
 
@@ -37,6 +40,8 @@ pub async fn get_public_route(
         }
         None => None,
     };
+    let republication =
+        select_jobs(JobKind::RepublishRoutes).filter(outbox_job::Column::UserId.eq(user_id));
 
     let status = if !user.is_public() {
         PublicRouteStatus::Private
@@ -51,6 +56,10 @@ pub async fn get_public_route(
             status: PublicRouteStatus::Visible,
             polylines: shape.polylines,
         });
+    } else if republication.exists(&snapshot).await? {
+        return Err(ApiError::Unavailable(anyhow!(
+            "the user's routes await republication"
+        )));
     } else if user.trim_ends && walk.distance_m > 0 {
         PublicRouteStatus::FullyTrimmed
     } else {

@@ -1,48 +1,67 @@
-//! Adds routes to the community map and removes them. Callers hold the lock on the user's row.
-
-use std::collections::HashMap;
+//! Adds routes to the community map and removes them.
+//!
+//! Callers that pass a transaction hold the user's row lock, and commit soon afterwards, because
+//! [`announce_newly_covered_towns`] can take a lock that all users share.
 
 use chrono::{DateTime, Utc};
-use sea_orm::ActiveValue::Set;
-use sea_orm::{
-    ActiveModelTrait, ColumnTrait, DatabaseConnection, DatabaseTransaction, EntityTrait,
-    IntoActiveModel, QueryFilter, raw_sql,
-};
-use uuid::Uuid;
+use sea_orm::prelude::*;
+use sea_orm::{DatabaseTransaction, QuerySelect, QueryTrait, TransactionTrait, raw_sql};
 
-use super::shapes::{INSERT_BATCH_SIZE, build_shape_rows};
+use super::coverage::CoverageChanges;
+use super::shapes::write_shapes;
 use super::towns::announce_newly_covered_towns;
+use super::trimming::{backfill_zones, find_calling_walks, register_tracks};
 use crate::domain::community::calendar::{PUBLIC_DAYS, get_window_start};
 use crate::entities::community::{route, route_shape};
 use crate::entities::{user, walk};
 use crate::error::ApiResult;
+use crate::services::users::run_user_transaction;
+use crate::state::AppState;
+
+/// Adds a new walk's endpoints to the account, and trims again each walk that this affects.
+/// No other event changes a stored walk's trimming.
+pub async fn apply_new_endpoints(
+    transaction: &DatabaseTransaction,
+    user: &user::Model,
+    walk: &walk::Model,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    let recurring_zones = register_tracks(transaction, user.id, std::slice::from_ref(walk)).await?;
+    if user.is_public() {
+        let other_walks = select_shared_walks(user.id, now).filter(walk::Column::Id.ne(walk.id));
+        let calling_walks = find_calling_walks(transaction, other_walks, recurring_zones).await?;
+        write_shapes(transaction, user, &calling_walks).await?;
+    }
+    Ok(())
+}
 
 /// Publishes or withdraws a walk whose `shared` flag changed, and stores the towns that it newly
-/// covers.
+/// covers. A trigger removes each of those when the route stops covering it.
 pub async fn apply_sharing(
     transaction: &DatabaseTransaction,
     user: &user::Model,
     walk: &walk::Model,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
+    if !walk.shared {
+        let route_id = route::Entity::find()
+            .select_only()
+            .column(route::Column::Id)
+            .filter(route::Column::WalkId.eq(walk.id));
+        let condition = route_shape::Column::RouteId.in_subquery(route_id.into_query());
+        return delete_shapes(transaction, condition).await;
+    }
     if !user.is_public() || walk.local_date < get_window_start(now, PUBLIC_DAYS) {
         return Ok(());
     }
-    if !walk.shared {
-        let route = route::Entity::find().filter(route::Column::WalkId.eq(walk.id));
-        if let Some(route) = route.one(transaction).await? {
-            route_shape::Entity::delete_by_id(route.id)
-                .exec(transaction)
-                .await?;
-        }
-        return Ok(());
-    }
-    let shapes = build_shape_rows(transaction, user, std::slice::from_ref(walk)).await?;
-    let towns = insert_shapes(transaction, shapes, now).await?;
-    if towns != walk.newly_covered_towns {
-        let mut changes = walk.clone().into_active_model();
-        changes.newly_covered_towns = Set(towns);
-        changes.update(transaction).await?;
+    let route_ids = write_shapes(transaction, user, std::slice::from_ref(walk)).await?;
+    let towns = announce_newly_covered_towns(transaction, route_ids, now).await?;
+    if !towns.is_empty() {
+        walk::Entity::update_many()
+            .col_expr(walk::Column::NewlyCoveredTowns, Expr::value(towns))
+            .filter(walk::Column::Id.eq(walk.id))
+            .exec(transaction)
+            .await?;
     }
     Ok(())
 }
@@ -57,75 +76,60 @@ pub async fn apply_privacy_settings(
     if previous_user.is_public() == user.is_public() && previous_user.trim_ends == user.trim_ends {
         return Ok(());
     }
-    // Built before the deletion, which takes the community lock.
-    let mut shapes = HashMap::new();
-    if user.is_public() {
-        let walks = walk::Entity::find()
-            .filter(walk::Column::UserId.eq(user.id))
-            .filter(walk::Column::Shared.eq(true))
-            .filter(walk::Column::LocalDate.gte(get_window_start(now, PUBLIC_DAYS)))
-            .all(transaction)
-            .await?;
-        shapes = build_shape_rows(transaction, user, &walks).await?;
+    if !user.is_public() {
+        return delete_shapes(transaction, route_shape::Column::UserId.eq(user.id)).await;
     }
-    route_shape::Entity::delete_many()
-        .filter(route_shape::Column::UserId.eq(user.id))
-        .exec(transaction)
-        .await?;
-    insert_shapes(transaction, shapes, now).await?;
+    let walks = select_shared_walks(user.id, now).all(transaction).await?;
+    let route_ids = write_shapes(transaction, user, &walks).await?;
+    announce_newly_covered_towns(transaction, route_ids, now).await?;
     Ok(())
 }
 
-/// Reclaims space. Queries exclude expired routes whether or not this has run.
+/// Publishes the routes that a migration withdrew, without announcing their towns again.
+pub async fn republish_routes(state: &AppState, user_id: Uuid) -> ApiResult<()> {
+    run_user_transaction(state, user_id, async |transaction, user| {
+        backfill_zones(transaction, user_id).await?;
+        if user.is_public() {
+            let walks = select_shared_walks(user_id, state.now())
+                .all(transaction)
+                .await?;
+            write_shapes(transaction, &user, &walks).await?;
+        }
+        let statement = raw_sql!(
+            Postgres,
+            "SELECT prune_newly_covered_towns(routes.id)
+             FROM routes JOIN walks ON walks.id = walk_id WHERE user_id = {user_id}"
+        );
+        transaction.execute_raw(statement).await?;
+        Ok(())
+    })
+    .await
+}
+
+/// Queries exclude expired routes whether or not this has run.
 pub async fn delete_expired_shapes(
     database: &DatabaseConnection,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    route_shape::Entity::delete_many()
-        .filter(route_shape::Column::WalkedOn.lt(get_window_start(now, PUBLIC_DAYS)))
-        .exec(database)
-        .await?;
-    Ok(())
+    let transaction = database.begin().await?;
+    let coverage_changes = CoverageChanges::defer(&transaction).await?;
+    let is_expired = route_shape::Column::WalkedOn.lt(get_window_start(now, PUBLIC_DAYS));
+    delete_shapes(&transaction, is_expired).await?;
+    transaction.commit().await?;
+    coverage_changes.apply(database).await
 }
 
-/// Inserts the shapes of the routes that are not moderated. Returns the newly covered towns.
-pub async fn insert_shapes(
-    transaction: &DatabaseTransaction,
-    mut shapes_by_walk_id: HashMap<Uuid, route_shape::ActiveModel>,
-    now: DateTime<Utc>,
-) -> ApiResult<Vec<String>> {
-    if shapes_by_walk_id.is_empty() {
-        return Ok(Vec::new());
-    }
-    let walk_ids: Vec<Uuid> = shapes_by_walk_id.keys().copied().collect();
-    // The update changes nothing, and makes RETURNING include the existing routes.
-    let upsert = raw_sql!(
-        Postgres,
-        "INSERT INTO routes (walk_id) SELECT unnest({walk_ids})
-         ON CONFLICT (walk_id) DO UPDATE SET moderated = false WHERE NOT routes.moderated
-         RETURNING *"
-    );
-    let routes = route::Entity::find()
-        .from_raw_sql(upsert)
-        .all(transaction)
-        .await?;
+fn select_shared_walks(user_id: Uuid, now: DateTime<Utc>) -> Select<walk::Entity> {
+    walk::Entity::find()
+        .filter(walk::Column::UserId.eq(user_id))
+        .filter(walk::Column::Shared.eq(true))
+        .filter(walk::Column::LocalDate.gte(get_window_start(now, PUBLIC_DAYS)))
+}
 
-    for batch in routes.chunks(INSERT_BATCH_SIZE) {
-        let rows = batch.iter().filter_map(|route| {
-            let shape = shapes_by_walk_id.remove(&route.walk_id)?;
-            Some(route_shape::ActiveModel {
-                route_id: Set(route.id),
-                ..shape
-            })
-        });
-        route_shape::Entity::insert_many(rows)
-            .exec_without_returning(transaction)
-            .await?;
-    }
-    announce_newly_covered_towns(
-        transaction,
-        routes.iter().map(|route| route.id).collect(),
-        now,
-    )
-    .await
+async fn delete_shapes(transaction: &DatabaseTransaction, condition: Expr) -> ApiResult<()> {
+    route_shape::Entity::delete_many()
+        .filter(condition)
+        .exec(transaction)
+        .await?;
+    Ok(())
 }

@@ -40,9 +40,11 @@ impl TestApp {
                 ("county", &county),
                 ("lat", &position.y),
                 ("lng", &position.x),
+                ("radius_m", &1500),
             ],
         );
         self.execute_sql(&sql).await;
+        self.run_due_jobs().await;
     }
 }
 
@@ -182,6 +184,7 @@ async fn deleted_town_returns_its_routes_to_the_next_nearest() {
 
     app.execute_sql("DELETE FROM towns WHERE name = 'Newtown' AND county = 'Galway'")
         .await;
+    app.run_due_jobs().await;
 
     assert_eq!(owner.list_covered_towns().await, ["Athenry"]);
 }

@@ -1,5 +1,6 @@
 mod consistency;
 mod console;
+mod contention;
 mod leaderboard;
 mod live;
 mod map;
@@ -8,6 +9,7 @@ mod notifications;
 mod privacy;
 mod public_route;
 mod recomputation;
+pub mod recurring_zones;
 mod socket;
 pub mod support;
 mod towns;

@@ -4,17 +4,17 @@ use std::collections::BTreeSet;
 
 use chrono::{Days, NaiveDate};
 use geo::Coord;
-use sea_orm::{ColumnTrait, EntityTrait, ModelTrait, QueryFilter, QueryOrder};
+use sea_orm::{ColumnTrait, EntityTrait, ModelTrait, QueryFilter};
 use turas_server::domain::community::coverage::calculate_area_m2;
-use turas_server::domain::community::privacy::{PrivacyZone, assign_zones};
+use turas_server::domain::community::plane::{encode_points, sample_line};
 use turas_server::domain::community::shape::{RouteShape, build_route_shape};
-use turas_server::domain::geometry::calculate_distance_m;
-use turas_server::entities::community::privacy_zone;
+use turas_server::domain::community::trimming::{PrivacyZone, Track, ZoneSet};
+use turas_server::domain::geometry::{calculate_distance_m, decode_polyline};
+use turas_server::entities::community::{privacy_zone, town};
 use turas_server::entities::{segment, user, walk};
-use turas_server::schemas::community::Town;
 use uuid::Uuid;
 
-use super::support::{HOME_BBOX, ISLAND_BBOX, decode_lines};
+use super::support::{HOME, HOME_BBOX, ISLAND_BBOX};
 use crate::support::{TestApp, TestUser};
 
 /// Requires that every walk is one polyline within `HOME_BBOX`.
@@ -42,12 +42,18 @@ pub async fn assert_aggregates_match_walks(app: &TestApp, viewer: &TestUser) {
         }
     }
 
-    let mut towns = viewer.list_towns().await;
-    towns.retain(|town| town.covered || town.county == "Galway");
+    let nearby_towns = town::Entity::find()
+        .filter(town::Column::Lat.between(HOME.y - 0.1, HOME.y + 0.1))
+        .filter(town::Column::Lng.between(HOME.x - 0.1, HOME.x + 0.1))
+        .all(app.database())
+        .await
+        .unwrap();
     let expected_town_ids: BTreeSet<_> = filter_shapes(90)
-        .flat_map(|shape| &shape.samples)
-        .filter_map(|&sample| find_covered_town_id(&towns, sample))
+        .flat_map(|shape| shape.lines.clone())
+        .flat_map(|line| sample_line(&decode_polyline(&encode_points(line)).unwrap()))
+        .filter_map(|sample| find_covered_town_id(&nearby_towns, sample))
         .collect();
+    let towns = viewer.list_towns().await;
     let town_ids = towns.iter().filter(|town| town.covered).map(|town| town.id);
     assert_eq!(town_ids.collect::<BTreeSet<_>>(), expected_town_ids);
 }
@@ -74,7 +80,9 @@ async fn assert_totals_match_walks(app: &TestApp) {
                  SELECT (user_id, period, period_start, points, distance_m, walks, rank)::text
                  FROM leaderboard_rows
                  UNION ALL
-                 SELECT score_counts::text FROM score_counts
+                 SELECT (period, period_start, points, sum(walker_count), sum(distance_km))::text
+                 FROM score_counts GROUP BY period, period_start, points
+                 HAVING sum(walker_count) <> 0 OR sum(distance_km) <> 0
              )
              (TABLE expected EXCEPT TABLE actual) UNION ALL (TABLE actual EXCEPT TABLE expected)",
         )
@@ -98,47 +106,38 @@ async fn recompute_shapes(app: &TestApp) -> Vec<(NaiveDate, RouteShape)> {
             .all(app.database())
             .await
             .unwrap();
-        let lines = decode_lines(&segments[0].polylines);
-        let endpoints = [lines[0][0], *lines[0].0.last().unwrap()];
-        let zones = find_zones(app, walk.user_id, &endpoints).await;
-        shapes.extend(build_route_shape(&lines, &zones).map(|shape| (walk.local_date, shape)));
+        let track = Track::new(&[segments[0].clone().into()]).unwrap();
+        let zones = find_zones(app, walk.user_id, &track).await;
+        shapes
+            .extend(build_route_shape(&track.lines, &zones).map(|shape| (walk.local_date, shape)));
     }
     shapes
 }
 
-async fn find_zones(app: &TestApp, user_id: Uuid, endpoints: &[Coord]) -> Vec<PrivacyZone> {
+async fn find_zones(app: &TestApp, user_id: Uuid, track: &Track) -> ZoneSet {
     let user = user::Entity::find_by_id(user_id)
         .one(app.database())
         .await
         .unwrap()
         .unwrap();
     if !user.trim_ends {
-        return Vec::new();
+        return ZoneSet::default();
     }
     let rows = privacy_zone::Entity::find()
         .filter(privacy_zone::Column::UserId.eq(user_id))
-        .order_by_asc(privacy_zone::Column::Id)
         .all(app.database())
         .await
         .unwrap();
-    let zones = rows.iter().map(|row| PrivacyZone {
-        center: (row.lng, row.lat).into(),
-    });
-    assign_zones(endpoints, &mut zones.collect())
+    let account_zones: ZoneSet = rows.into_iter().map(PrivacyZone::from).collect();
+    account_zones.select_for_track(track).unwrap()
 }
 
-fn find_covered_town_id(towns: &[Town], sample: Coord) -> Option<i32> {
-    // Samples are stored in single precision.
-    let point = Coord::from([sample.x, sample.y].map(|degrees| f64::from(degrees as f32)));
+fn find_covered_town_id(towns: &[town::Model], point: Coord) -> Option<i32> {
+    let measure_distance_m =
+        |town: &town::Model| calculate_distance_m(point, (town.lng, town.lat).into());
     towns
         .iter()
-        .map(|town| {
-            (
-                town.id,
-                calculate_distance_m(point, (town.lng, town.lat).into()),
-            )
-        })
-        .filter(|&(_, distance_m)| distance_m <= 1500.0)
-        .min_by(|a, b| a.1.total_cmp(&b.1))
-        .map(|(id, _)| id)
+        .filter(|town| measure_distance_m(town) <= town.radius_m.into())
+        .min_by_key(|town| (measure_distance_m(town).to_bits(), town.id))
+        .map(|town| town.id)
 }

@@ -1,8 +1,8 @@
 use chrono::TimeDelta;
-use geo::{Coord, LineString};
+use geo::{Coord, Densify, LineString};
 use serde_json::json;
 use turas_server::domain::community::plane::translate_point;
-use turas_server::domain::geometry::decode_polyline;
+use turas_server::domain::geometry::{EARTH, calculate_distance_m, decode_polylines};
 use turas_server::schemas::community::{
     CommunityRoutes, Leaderboard, PublicRoute, Town, TownCoverage,
 };
@@ -12,10 +12,10 @@ use crate::support::{START_TIME, TestApp, TestUser, WalkBuilder};
 
 /// The position of the town of Athenry, which has no other town within 5 km.
 pub const HOME: Coord = Coord {
-    x: -8.74306,
-    y: 53.29639,
+    x: -8.7489,
+    y: 53.3039,
 };
-pub const HOME_BBOX: &str = "-8.78,53.275,-8.69,53.325";
+pub const HOME_BBOX: &str = "-8.786,53.282,-8.696,53.332";
 pub const ISLAND_BBOX: &str = "-11,51,-5,56";
 
 /// Returns points at (east, north) offsets from `origin`.
@@ -38,10 +38,22 @@ pub fn create_past_walk(origin: Coord, age_days: i64) -> WalkBuilder {
 }
 
 pub fn decode_lines(polylines: &[String]) -> Vec<LineString> {
-    polylines
+    decode_polylines(polylines).unwrap()
+}
+
+pub fn measure_min_distance_m(polylines: &[String], target: Coord) -> f64 {
+    decode_lines(polylines)
         .iter()
-        .map(|polyline| decode_polyline(polyline).unwrap())
-        .collect()
+        .flat_map(|line| EARTH.densify(line, 5.0))
+        .map(|point| calculate_distance_m(point, target))
+        .reduce(f64::min)
+        .expect("polylines is not empty")
+}
+
+#[track_caller]
+pub fn assert_trimmed_around(polylines: &[String], endpoint: Coord) {
+    let distance_m = measure_min_distance_m(polylines, endpoint);
+    assert!((200.0..=301.0).contains(&distance_m), "{distance_m}");
 }
 
 impl TestApp {
@@ -108,6 +120,14 @@ impl TestUser {
             .filter(|town| town.covered)
             .map(|town| town.name)
             .collect()
+    }
+
+    pub async fn assert_nothing_public_near(&self, center: Coord) {
+        let [min, max] = [-80.0, 80.0].map(|offset_m| translate_point(center, offset_m, offset_m));
+        let map = self
+            .get_map(&format!("{},{},{},{}", min.x, min.y, max.x, max.y))
+            .await;
+        assert_eq!((map.route_count, map.covered_area_m2), (0, 0.0));
     }
 
     /// Asserts that this user sees no route, covered area or covered town.

@@ -10,6 +10,7 @@ use turas_server::clients::database::migrate_database;
 use turas_server::config::Config;
 use turas_server::routes::create_app;
 use turas_server::state::AppState;
+use url::Url;
 use uuid::Uuid;
 
 use super::bind_loopback;
@@ -101,6 +102,19 @@ impl TestApp {
 
     pub fn database(&self) -> &DatabaseConnection {
         &self.state.database
+    }
+
+    pub fn get_database_address(&self) -> String {
+        let url = &self.state.config.database.url;
+        format!("{}:{}", url.host().unwrap(), url.port().unwrap_or(5432))
+    }
+
+    /// Returns the URL of this database through a proxy at `host` and `port`.
+    pub fn create_database_url(&self, host: &str, port: u16) -> Url {
+        let mut url = self.state.config.database.url.clone();
+        url.set_host(Some(host)).unwrap();
+        url.set_port(Some(port)).unwrap();
+        url
     }
 
     pub fn now(&self) -> DateTime<Utc> {

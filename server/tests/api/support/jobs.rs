@@ -2,20 +2,32 @@
 
 use axum::http::StatusCode;
 use chrono::TimeDelta;
+use strum::VariantArray;
+use turas_server::entities::outbox_job::JobKind;
 use turas_server::jobs::run_job;
 use turas_server::services::outbox::dispatch_due_jobs;
+use uuid::Uuid;
 
 use super::{TestApp, TestUser};
 
 impl TestApp {
     /// Makes one attempt at each job that is due.
     pub async fn run_due_jobs(&self) {
-        for job_id in dispatch_due_jobs(self.database(), self.now())
-            .await
-            .unwrap()
-        {
+        for job_id in self.dispatch_due_jobs().await {
             run_job(&self.state, job_id).await.unwrap();
         }
+    }
+
+    pub async fn dispatch_due_jobs(&self) -> Vec<Uuid> {
+        let mut job_ids = Vec::new();
+        for &kind in JobKind::VARIANTS {
+            job_ids.extend(
+                dispatch_due_jobs(self.database(), kind, self.now())
+                    .await
+                    .unwrap(),
+            );
+        }
+        job_ids
     }
 
     /// Advances the clock from retry to retry until no job is left.

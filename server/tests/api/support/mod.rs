@@ -7,6 +7,7 @@ mod operations;
 mod server_process;
 mod storage_server;
 mod tcp_proxy;
+mod tls_proxy;
 mod user;
 mod user_lock;
 mod walk_builder;
@@ -24,6 +25,7 @@ pub use self::database::TestDatabase;
 pub use self::operations::list_operations;
 pub use self::server_process::ServerProcess;
 pub use self::tcp_proxy::TcpProxy;
+pub use self::tls_proxy::{TlsNegotiation, TlsProxy};
 pub use self::user::{NEW_PASSWORD, PASSWORD, TestUser};
 pub use self::user_lock::{block_uploads, wait_for_blocked_upload};
 pub use self::walk_builder::WalkBuilder;
@@ -67,7 +69,7 @@ pub async fn download_file(url: &str) -> reqwest::Response {
     create_http_client().get(url).send().await.unwrap()
 }
 
-async fn bind_loopback() -> TcpListener {
+pub async fn bind_loopback() -> TcpListener {
     TcpListener::bind("127.0.0.1:0").await.unwrap()
 }
 

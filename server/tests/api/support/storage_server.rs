@@ -5,11 +5,17 @@ use axum::Router;
 use axum::body::Bytes;
 use axum::extract::State;
 use axum::http::{Method, StatusCode, Uri};
+use chrono::{DateTime, Utc};
 
 use super::bind_loopback;
 use super::tcp_proxy::TcpProxy;
 
-type ObjectStore = Arc<Mutex<HashMap<String, Bytes>>>;
+type ObjectStore = Arc<Mutex<HashMap<String, StoredObject>>>;
+
+struct StoredObject {
+    body: Bytes,
+    stored_at: DateTime<Utc>,
+}
 
 /// The S3 server at `TEST_S3_ENDPOINT`, or else an in-memory one that checks no signature.
 pub struct StorageServer {
@@ -68,14 +74,38 @@ async fn handle_object_request(
 ) -> Result<Bytes, StatusCode> {
     let mut objects = objects.lock().unwrap();
     match method {
-        Method::PUT => objects.insert(uri.path().to_owned(), body),
+        Method::PUT => objects.insert(
+            uri.path().to_owned(),
+            StoredObject {
+                body,
+                stored_at: Utc::now(),
+            },
+        ),
         Method::DELETE => objects.remove(uri.path()),
+        _ if uri
+            .query()
+            .is_some_and(|query| query.contains("list-type=2")) =>
+        {
+            return Ok(format_listing(&objects).into());
+        }
         _ => {
             return objects
                 .get(uri.path())
-                .cloned()
+                .map(|object| object.body.clone())
                 .ok_or(StatusCode::NOT_FOUND);
         }
     };
     Ok(Bytes::new())
+}
+
+fn format_listing(objects: &HashMap<String, StoredObject>) -> String {
+    let entries = objects.iter().map(|(path, object)| {
+        let (_bucket, key) = path[1..].split_once('/').unwrap();
+        let time = object.stored_at;
+        format!("<Contents><Key>{key}</Key><LastModified>{time:?}</LastModified></Contents>")
+    });
+    format!(
+        "<ListBucketResult>{}</ListBucketResult>",
+        String::from_iter(entries)
+    )
 }

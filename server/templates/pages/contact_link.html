@@ -1,0 +1,1 @@
+<a href="mailto:{{ config.operator_email }}">{{ config.operator_email }}</a>
