@@ -11,6 +11,7 @@ mod m20270109_000005_add_live_topics;
 mod m20270109_000006_add_recurring_zones;
 mod m20270109_000007_revise_towns;
 mod m20270109_000008_remove_community_lock;
+mod m20270109_000010_create_streets;
 
 pub struct Migrator;
 
@@ -25,6 +26,7 @@ impl MigratorTrait for Migrator {
             Box::new(m20270109_000006_add_recurring_zones::Migration),
             Box::new(m20270109_000007_revise_towns::Migration),
             Box::new(m20270109_000008_remove_community_lock::Migration),
+            Box::new(m20270109_000010_create_streets::Migration),
         ]
     }
 }
