@@ -23,7 +23,7 @@
   <ul>
     <li>your email address, display name, settings and a scrambled form of your password;</li>
     <li>your saved walks: the route, times, time zone, points, prayer focus, note and markers;</li>
-    <li>the areas around your starts, finishes and long pauses that we hide from other walkers;</li>
+    <li>the areas around your starts, finishes and long stops, on every walk, that we hide from other walkers;</li>
     <li>reports you make, walkers you block and routes you hide;</li>
     <li>a random code for your phone, to deliver community notifications.</li>
   </ul>
@@ -41,7 +41,8 @@
     <li><strong>Public with name:</strong> the same routes, with your display name.</li>
   </ul>
   <p>The leaderboard shows your points, whole kilometres and number of walks, even if you choose Private. It shows your name only if you choose Public with name.</p>
-  <p>Trimming hides at least the first and last 200 m of a shared route. It may not hide a house that stands on its own, so think before you share a walk from your door.</p>
+  <p>Trimming hides at least the first and last 200 m of a shared route, and any long stop. Once two of your walks have started or finished at one place, it also hides your calls there on other walks. It may not hide a house that stands on its own, so think before you share a walk from your door.</p>
+  <p>We never show the time of a walk. But someone who keeps watching can see when your route appears, which is usually soon after you finish. They can also match it to the leaderboard row that changed at the same moment, even if you are anonymous.</p>
 </section>
 <section>
   <h2>Why we keep it</h2>
