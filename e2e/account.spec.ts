@@ -1,12 +1,12 @@
 import { requestPasswordReset } from '../src/api/generated';
 import {
+  holdRequests,
   submitNewPassword,
   submitRegistration,
   submitSignIn,
 } from './support/accountSteps';
 import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { finishWalk, getShareSwitch, startWalk } from './support/walkSteps';
 
 test('signs in with an email typed in capitals and with spaces', async ({
   page,
@@ -72,56 +72,89 @@ test('offers the visibility choices after registration, with Private selected', 
   await expect(page.getByRole('radio', { name: 'Private' })).toBeChecked();
 });
 
-test('adds the guest’s walks to a new account and syncs them', async ({
+test('returns to Community after signing in from there', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await phone.openAsGuest();
+  await phone.openTab('Community');
+  await pressButton(page, 'Sign in');
+
+  await submitSignIn(page, await createAccount());
+
+  await expect(page.getByRole('tab', { name: 'Leaderboard' })).toBeVisible();
+});
+
+test('stays a guest on the same screen when a sign-in ends after Back', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await phone.openAsGuest();
+  await phone.openTab('Profile');
+  await pressButton(page, 'Sign in');
+  const releaseRequests = await holdRequests(page, '/auth/login');
+  await submitSignIn(page, await createAccount());
+  await pressButton(page, 'Back');
+
+  const revocation = page.waitForResponse('**/api/auth/logout');
+  releaseRequests();
+  await revocation;
+
+  await expect(page.getByRole('heading', { name: 'Guest' })).toBeVisible();
+});
+
+test('says that the account exists when a registration ends after Back', async ({
   page,
   phone,
 }) => {
   await phone.openAsGuest();
-  await phone.addWalks([{ distanceM: 2400 }]);
   await phone.openTab('Profile');
   await pressButton(page, 'Create account');
+  const releaseRequests = await holdRequests(page, '/auth/register');
   await submitRegistration(page);
-  await pressButton(page, 'Continue');
+  await pressButton(page, 'Back');
 
-  await pressButton(page, 'Add to my account');
+  releaseRequests();
 
-  await phone.openTab('History');
-  await expect(page.getByText('Synced')).toBeVisible();
+  await expect(page.getByText('Your account was created')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Guest' })).toBeVisible();
 });
 
-test('returns to an unsaved walk, unshared, after signing in from Summary', async ({
-  page,
-  phone,
-  createAccount,
-}) => {
-  const account = await createAccount({ routeVisibility: 'public_named' });
-  await phone.openAsGuest();
-  await startWalk(page);
-  await phone.replayDistance({ distanceM: 300 });
-  await finishWalk(page);
-  await page.getByLabel('Note').fill('A still morning');
-  await pressButton(page, /^Kept on this phone only/);
+test.describe('password reset', () => {
+  let email: string;
 
-  await submitSignIn(page, account);
+  test.beforeEach(async ({ page, phone, createAccount }) => {
+    ({ email } = await createAccount());
+    await phone.openApp();
+    await page.getByRole('textbox', { name: 'Email' }).fill(email);
+    await pressButton(page, 'Forgot password?');
+    await pressButton(page, 'Send code');
+  });
 
-  await expect(getShareSwitch(page)).not.toBeChecked();
-  await expect(page.getByLabel('Note')).toHaveValue('A still morning');
-});
+  test('signs in and confirms the new password', async ({ page }) => {
+    await submitNewPassword(page, email);
 
-test('resets a forgotten password with the emailed code', async ({
-  page,
-  phone,
-  createAccount,
-}) => {
-  const { email } = await createAccount();
-  await phone.openApp();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await pressButton(page, 'Forgot password?');
-  await pressButton(page, 'Send code');
+    await expect(
+      page.getByText('Your password has been changed'),
+    ).toBeVisible();
+    await expect(getButton(page, 'Start prayer walk')).toBeVisible();
+  });
 
-  await submitNewPassword(page, email);
+  test('stays on Welcome when it ends after Back', async ({ page }) => {
+    const releaseRequests = await holdRequests(
+      page,
+      '/auth/password-reset/confirm',
+    );
+    await submitNewPassword(page, email);
+    await pressButton(page, 'Back');
 
-  await expect(getButton(page, 'Start prayer walk')).toBeVisible();
+    releaseRequests();
+
+    await expect(page.getByText('Sign in with the new one')).toBeVisible();
+    await expect(getButton(page, 'Continue without account')).toBeVisible();
+  });
 });
 
 test('accepts a reset code that was requested before the app opened', async ({

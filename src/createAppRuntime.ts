@@ -39,6 +39,8 @@ export function createAppRuntime(services: Services): AppRuntime {
   const syncedData = createSyncedData({
     services,
     hasUnsavedWalk: (): boolean => recorder.getState().status !== 'idle',
+    setUnsavedWalkOwner: (owner): Promise<void> =>
+      recorder.setBelongsToGuest(owner.isGuest),
     onAccountDeleted: () => reminders.updateReminders({ isEnabled: false }),
   });
   const { api, session, walkHistory } = syncedData;

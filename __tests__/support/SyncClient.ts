@@ -153,6 +153,7 @@ export class SyncClient {
         tokenStorage: bindToProcess(this.tokenStorage, this.appProcess),
       },
       hasUnsavedWalk: () => false,
+      setUnsavedWalkOwner: async () => {},
       onAccountDeleted: async () => {},
     });
   }

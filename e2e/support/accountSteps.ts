@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Credentials } from '../../src/account/types';
+import { changePassword } from '../../src/api/generated';
 import { pressButton } from './controls';
 import { readMail } from './readMail';
+import type { TestAccount } from './testAccount';
 
 async function fillCredentials(page: Page, { email, password }: Credentials) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -31,4 +33,36 @@ export async function submitNewPassword(page: Page, email: string) {
   await page.getByLabel('Six-digit code').fill(code);
   await page.getByLabel('New password', { exact: true }).fill('a new password');
   await pressButton(page, 'Set new password');
+}
+
+export async function submitPasswordChange(page: Page, password: string) {
+  await page.getByLabel('Current password').fill(password);
+  await page.getByLabel('New password', { exact: true }).fill('a new password');
+  await pressButton(page, 'Set new password');
+}
+
+export async function confirmAccountDeletion(page: Page) {
+  await page.getByLabel('To confirm, type DELETE').fill('delete ');
+  await pressButton(page, 'Delete everything');
+}
+
+/** Revokes the session of every phone, and keeps the password. */
+export async function revokeSessions({ api, password }: TestAccount) {
+  await changePassword({
+    client: api,
+    body: { current_password: password, new_password: password },
+  });
+}
+
+/** Delays the requests to `path` until the returned function is called. */
+export async function holdRequests(page: Page, path: string) {
+  let releaseRequests = () => {};
+  const release = new Promise<void>(resolve => {
+    releaseRequests = resolve;
+  });
+  await page.route(`**/api${path}`, async route => {
+    await release;
+    await route.continue();
+  });
+  return releaseRequests;
 }

@@ -34,11 +34,13 @@ export interface AccountDependencies {
     | 'tokenStorage'
   >;
   hasUnsavedWalk(): boolean;
+  /** Does nothing without an unsaved walk. */
+  setUnsavedWalkOwner(owner: Owner): Promise<void>;
   onAccountDeleted(): Promise<void>;
 }
 
 export function createAccountServices(
-  { services, hasUnsavedWalk, onAccountDeleted }: AccountDependencies,
+  { services, ...callbacks }: AccountDependencies,
   collectionTypes: readonly CollectionType[],
 ): AccountServices {
   const { apiBaseUrl, isForeground, isOnline, storage, tokenStorage } =
@@ -64,8 +66,7 @@ export function createAccountServices(
     accounts,
     syncQueue,
     tokens,
-    hasUnsavedWalk,
-    onAccountDeleted,
+    ...callbacks,
   });
   subscribeToForegrounding(isForeground, syncQueue.flushSyncQueue);
 

@@ -1,6 +1,11 @@
 import pLimit from 'p-limit';
 import type { Profile } from '../api/generated';
-import type { Collection, CollectionType, Owner } from '../offline/collection';
+import type {
+  Collection,
+  CollectionType,
+  ItemKind,
+  Owner,
+} from '../offline/collection';
 import { removeKeysByPrefix } from '../offline/prefixedKeys';
 import { getAccountKeyPrefix, GUEST_KEY_PREFIX } from '../offline/storageKeys';
 import type { KeyValueStorage } from '../services/storage';
@@ -18,6 +23,11 @@ export interface LocalAccount {
   collections: Collection[];
 }
 
+export interface ItemCount {
+  kind: ItemKind;
+  count: number;
+}
+
 /** The state lists the open accounts. Each is opened once, so that its data has one writer. */
 export interface LocalAccounts extends ReadableStore<readonly LocalAccount[]> {
   guest: Owner;
@@ -28,6 +38,7 @@ export interface LocalAccounts extends ReadableStore<readonly LocalAccount[]> {
     serverProfile?: Profile,
   ): Promise<LocalAccount | null>;
   removeAccount(accountId: string): Promise<void>;
+  countItems(owner: Owner): Promise<ItemCount[]>;
   moveItems(source: Owner, target: Owner): Promise<void>;
 }
 
@@ -99,6 +110,13 @@ export function createLocalAccounts(
         }
         await removeKeysByPrefix(storage, getAccountKeyPrefix(accountId));
       }),
+    countItems: owner =>
+      Promise.all(
+        collectionTypes.map(async type => ({
+          kind: type.itemKind,
+          count: await type.countItems(owner),
+        })),
+      ),
     async moveItems(source, target) {
       for (const type of collectionTypes) {
         await type.moveItems(source, target);

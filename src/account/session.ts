@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { hasErrorCode } from '../api/ApiError';
 import type { ApiClient } from '../api/createApiClient';
 import { deleteAccount, type AuthResponse } from '../api/generated';
+import type { Owner } from '../offline/collection';
 import { logError } from '../utils/logError';
 import { setStateIfChanged } from '../utils/setStateIfChanged';
 import { createStore } from '../utils/store';
@@ -18,6 +19,7 @@ import { UnsavedWalkError } from './UnsavedWalkError';
 interface SessionDependencies extends TransitionDependencies {
   api: ApiClient;
   hasUnsavedWalk(): boolean;
+  setUnsavedWalkOwner(owner: Owner): Promise<void>;
 }
 
 function describeSession(session: ActiveSession): SessionState {
@@ -38,8 +40,15 @@ function describeSession(session: ActiveSession): SessionState {
 }
 
 export function createSession(dependencies: SessionDependencies): Session {
-  const { api, activeSession, accounts, syncQueue, hasUnsavedWalk } =
-    dependencies;
+  const {
+    api,
+    activeSession,
+    accounts,
+    syncQueue,
+    tokens,
+    hasUnsavedWalk,
+    setUnsavedWalkOwner,
+  } = dependencies;
   const transitions = createSessionTransitions(dependencies);
   const store = createStore(describeSession(activeSession.getState()));
   const enqueueTransition = pLimit(1);
@@ -87,7 +96,16 @@ export function createSession(dependencies: SessionDependencies): Session {
     ) {
       await keepDataAsGuest();
     }
+    if (!activeSession.getState().account) {
+      // The walk stays the guest's until `importGuestData`, also after a kill.
+      await setUnsavedWalkOwner(accounts.guest);
+    }
     await transitions.startSession(response);
+  }
+
+  async function discardToken(token: string): Promise<void> {
+    await tokens.discardToken(token);
+    void syncQueue.flushSyncQueue();
   }
 
   activeSession.subscribe(() => {
@@ -107,6 +125,7 @@ export function createSession(dependencies: SessionDependencies): Session {
       api,
       sessionState: store,
       assertCanLeaveAccount,
+      discardToken,
       startSession: response => enqueueTransition(startSession, response),
     }),
 
@@ -124,9 +143,13 @@ export function createSession(dependencies: SessionDependencies): Session {
         }
       }),
 
+    countGuestItems: () => accounts.countItems(accounts.guest),
+
     importGuestData: () =>
       enqueueTransition(async () => {
-        await accounts.moveItems(accounts.guest, requireAccount().owner);
+        const { owner } = requireAccount();
+        await accounts.moveItems(accounts.guest, owner);
+        await setUnsavedWalkOwner(owner);
         void syncQueue.flushSyncQueue();
       }),
 

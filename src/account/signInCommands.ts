@@ -8,7 +8,7 @@ import {
 import { zAuthResponse } from '../api/generated/zod.gen';
 import type { ReadableStore } from '../utils/store';
 import { profileSchema } from './profileRecord';
-import type { Session, SessionState } from './types';
+import type { Session, SessionState, SignInOptions } from './types';
 
 const authResponseSchema = zAuthResponse.extend({ profile: profileSchema });
 
@@ -17,6 +17,7 @@ interface SignInDependencies {
   sessionState: ReadableStore<SessionState>;
   assertCanLeaveAccount(): void;
   startSession(response: AuthResponse): Promise<void>;
+  discardToken(token: string): Promise<void>;
 }
 
 /** The requests that exchange credentials for a session. */
@@ -25,17 +26,19 @@ export function createSignInCommands({
   sessionState,
   assertCanLeaveAccount,
   startSession,
+  discardToken,
 }: SignInDependencies): Pick<
   Session,
   'signIn' | 'createAccount' | 'resetPassword'
 > {
   // `authResponseSchema` validates the response.
-  const options = { client: api, responseValidator: undefined };
+  const requestOptions = { client: api, responseValidator: undefined };
 
   async function requestSession(
     email: string,
+    options: SignInOptions | undefined,
     sendRequest: () => Promise<{ data: AuthResponse }>,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const { profile } = sessionState.getState();
     const isOtherAccount =
       profile !== null && profile.email !== email.trim().toLowerCase();
@@ -43,19 +46,25 @@ export function createSignInCommands({
       assertCanLeaveAccount();
     }
     const { data } = await sendRequest();
-    await startSession(authResponseSchema.parse(data));
+    const response = authResponseSchema.parse(data);
+    if (options?.isCancelled?.()) {
+      await discardToken(response.token);
+      return false;
+    }
+    await startSession(response);
+    return true;
   }
 
   return {
-    signIn: ({ email, password }) =>
-      requestSession(email, () =>
-        logIn({ ...options, body: { email, password } }),
+    signIn: ({ email, password }, options) =>
+      requestSession(email, options, () =>
+        logIn({ ...requestOptions, body: { email, password } }),
       ),
 
-    createAccount: ({ email, password, displayName }) =>
-      requestSession(email, () =>
+    createAccount: ({ email, password, displayName }, options) =>
+      requestSession(email, options, () =>
         registerUser({
-          ...options,
+          ...requestOptions,
           body: {
             email,
             password,
@@ -65,10 +74,10 @@ export function createSignInCommands({
         }),
       ),
 
-    resetPassword: ({ email, code, password }) =>
-      requestSession(email, () =>
+    resetPassword: ({ email, code, password }, options) =>
+      requestSession(email, options, () =>
         confirmPasswordReset({
-          ...options,
+          ...requestOptions,
           body: { email, code, new_password: password },
         }),
       ),

@@ -33,6 +33,8 @@ export interface TokenRepository {
   readTokens(): Promise<TokenRecord>;
   /** Queues the previous token for revocation. */
   replaceSessionToken(session: TokenRecord['session']): Promise<void>;
+  /** Queues a token that no session uses for revocation. */
+  discardToken(token: string): Promise<void>;
   /** Removes a token that the server no longer accepts. */
   removeToken(token: string): Promise<void>;
 }
@@ -72,6 +74,11 @@ export function createTokenRepository(
         ...record,
         session,
         tokensToRevoke: record.tokensToRevoke.concat(record.session ?? []),
+      })),
+    discardToken: token =>
+      updateRecord(record => ({
+        ...record,
+        tokensToRevoke: [...record.tokensToRevoke, { accountId: null, token }],
       })),
     removeToken: token =>
       updateRecord(record => ({

@@ -1,7 +1,7 @@
 import type { ApiError } from '../api/ApiError';
 import type { Profile } from '../api/generated';
 import type { ReadableStore } from '../utils/store';
-import type { LocalAccount } from './localAccounts';
+import type { ItemCount, LocalAccount } from './localAccounts';
 
 interface StateWithoutAccount {
   /** `signedOut`: the user has not chosen between an account and guest use. */
@@ -36,6 +36,25 @@ export interface Credentials {
   password: string;
 }
 
+export interface Registration extends Credentials {
+  displayName: string;
+}
+
+export interface PasswordReset extends Credentials {
+  code: string;
+}
+
+export interface SignInOptions {
+  /** Checked when the response arrives. If true, its token is revoked and the session stays as it is. */
+  isCancelled?(): boolean;
+}
+
+/** Resolves to whether a session started. */
+export type SignInCommand<Details = Credentials> = (
+  details: Details,
+  options?: SignInOptions,
+) => Promise<boolean>;
+
 /**
  * Methods that need the server reject with `ApiError`. Leaving an account
  * rejects with `UnsavedWalkError` while it has an unsaved walk.
@@ -44,15 +63,17 @@ export interface Session extends ReadableStore<SessionState> {
   /** Loads the stored session and its newest walks, without the network. */
   restoreSession(): Promise<void>;
   continueAsGuest(): Promise<void>;
-  signIn(credentials: Credentials): Promise<void>;
-  createAccount(details: Credentials & { displayName: string }): Promise<void>;
-  /** Sets `details.password` with an emailed code, and signs in. */
-  resetPassword(details: Credentials & { code: string }): Promise<void>;
+  signIn: SignInCommand;
+  createAccount: SignInCommand<Registration>;
+  /** Sets `password` with an emailed code, and signs in. */
+  resetPassword: SignInCommand<PasswordReset>;
   /** Applies `update` on the phone and queues it for the server. */
   updateProfile(update: PrivacyUpdate): Promise<void>;
   /** Needs the server, which may refuse the name. */
   changeDisplayName(displayName: string): Promise<void>;
-  /** Moves the guest's data to the current account, unshared. */
+  /** Counts the guest's saved items of every kind. */
+  countGuestItems(): Promise<ItemCount[]>;
+  /** Moves the guest's data, with an unsaved walk, to the current account. Saved walks arrive unshared. */
   importGuestData(): Promise<void>;
   /** Moves the data of a missing account to the guest, and continues as the guest. */
   keepDataAsGuest(): Promise<void>;

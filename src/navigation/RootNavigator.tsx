@@ -13,7 +13,7 @@ import type { AppRuntime } from '../createAppRuntime';
 import { useStoreSelector } from '../hooks/useStore';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { CurrentWalkScreen } from '../screens/CurrentWalkScreen';
-import { GuestWalksScreen } from '../screens/GuestWalksScreen';
+import { GuestDataScreen } from '../screens/GuestDataScreen';
 import { LocationPrimerScreen } from '../screens/LocationPrimerScreen';
 import { PasswordResetScreen } from '../screens/PasswordResetScreen';
 import { VisibilitySetupScreen } from '../screens/VisibilitySetupScreen';
@@ -82,7 +82,7 @@ export function RootNavigator(): ReactElement {
           name="VisibilitySetup"
           component={VisibilitySetupScreen}
         />
-        <Stack.Screen name="GuestWalks" component={GuestWalksScreen} />
+        <Stack.Screen name="GuestData" component={GuestDataScreen} />
         <Stack.Screen
           name="LocationPrimer"
           component={LocationPrimerScreen}

@@ -41,7 +41,7 @@ export type RootStackParams = {
   Welcome: { mode?: AuthMode } | undefined;
   PasswordReset: { email: string };
   VisibilitySetup: undefined;
-  GuestWalks: { walkCount: number };
+  GuestData: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   LocationPrimer: { focus: string | null };
   /** Shows Active walk while recording, and Summary once finished. */

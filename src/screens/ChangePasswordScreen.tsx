@@ -8,28 +8,26 @@ import {
   existingPasswordSchema,
   newPasswordSchema,
 } from '../account/fieldSchemas';
+import { useCloseScreen } from '../account/useCloseScreen';
 import { PasswordField } from '../components/account/PasswordField';
+import { SignedInScreen } from '../components/account/SignedInScreen';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { ErrorText } from '../components/common/ErrorText';
-import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 import { useFormSubmit } from '../hooks/useFormSubmit';
-import type { TabStackScreenProps } from '../navigation/types';
 
 const schema = z.object({
   current_password: existingPasswordSchema,
   new_password: newPasswordSchema,
 });
 
-export function ChangePasswordScreen({
-  navigation,
-}: TabStackScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { api } = useRuntime();
   const showToast = useToast();
+  const closeScreen = useCloseScreen();
   const form = useForm({
     resolver: standardSchemaResolver(schema),
     defaultValues: { current_password: '', new_password: '' },
@@ -40,19 +38,16 @@ export function ChangePasswordScreen({
     async body => {
       await changePassword({ client: api, body });
       showToast(t('account.changePassword.done'));
-      navigation.goBack();
+      // The screen stays open if the user has switched tabs meanwhile.
+      form.reset();
+      closeScreen();
     },
     { wrong_password: 'current_password' },
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('account.changePassword.title')}
-          onBack={navigation.goBack}
-        />
-      }
+    <SignedInScreen
+      title={t('account.changePassword.title')}
       footer={
         <Button
           label={t('account.reset.submit')}
@@ -78,6 +73,6 @@ export function ChangePasswordScreen({
         onSubmitEditing={submitForm}
       />
       <ErrorText message={form.formState.errors.root?.message} />
-    </Screen>
+    </SignedInScreen>
   );
 }

@@ -16,7 +16,8 @@ export function ProfileScreen(): ReactElement {
   const { profile } = useSession();
 
   return (
-    <Screen>
+    // The key closes an open sheet when another account signs in.
+    <Screen key={profile?.id}>
       <ProfileHeader profile={profile} />
       <SessionExpiredBanner />
       <RoutesStillPublicBanner />

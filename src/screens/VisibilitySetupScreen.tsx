@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCloseScreen } from '../account/useCloseScreen';
 import type { RouteVisibility } from '../api/generated';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
@@ -13,20 +14,18 @@ import {
 import { useRuntime } from '../context/RuntimeContext';
 import { useAction } from '../hooks/useAction';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
-import type { RootScreenProps } from '../navigation/types';
 
-export function VisibilitySetupScreen({
-  navigation,
-}: RootScreenProps<'VisibilitySetup'>): ReactElement {
+export function VisibilitySetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const closeScreen = useCloseScreen();
   const isShortScreen = useIsShortScreen();
   const [selectedVisibility, setSelectedVisibility] =
     useState<RouteVisibility>('private');
 
   const continueAction = useAction(async () => {
     await session.updateProfile({ route_visibility: selectedVisibility });
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -11,8 +11,8 @@ import {
   existingPasswordSchema,
   newPasswordSchema,
 } from '../../account/fieldSchemas';
+import { useSignIn } from '../../account/useSignIn';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useEnterApp } from '../../account/useEnterApp';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { i18n } from '../../locales/i18n';
 import type { AuthMode } from '../../navigation/types';
@@ -52,7 +52,7 @@ export function AuthForm({
   const { t } = useTranslation();
   const { session } = useRuntime();
   const navigation = useNavigation();
-  const enterApp = useEnterApp();
+  const { createAccount, signIn } = useSignIn();
   const [mode, setMode] = useState(initialMode);
   const isNewAccount = mode === 'createAccount';
 
@@ -71,12 +71,7 @@ export function AuthForm({
 
   const submitForm = useFormSubmit(
     form,
-    async ({ displayName, email, password }) => {
-      await (isNewAccount
-        ? session.createAccount({ displayName, email, password })
-        : session.signIn({ email, password }));
-      await enterApp({ isNewAccount });
-    },
+    isNewAccount ? createAccount : signIn,
     {
       display_name: 'displayName',
       email: 'email',

@@ -4,10 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 import { newPasswordSchema, resetCodeSchema } from '../../account/fieldSchemas';
-import { useRuntime } from '../../context/RuntimeContext';
+import { useSignIn } from '../../account/useSignIn';
 import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
-import { useEnterApp } from '../../account/useEnterApp';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -27,9 +26,8 @@ export function ResetConfirmForm({
   onSendCode,
 }: ResetConfirmFormProps): ReactElement {
   const { t } = useTranslation();
-  const { session } = useRuntime();
   const showToast = useToast();
-  const enterApp = useEnterApp();
+  const { resetPassword } = useSignIn();
   const form = useForm({
     resolver: standardSchemaResolver(schema),
     defaultValues: { code: '', password: '' },
@@ -37,10 +35,7 @@ export function ResetConfirmForm({
 
   const submitForm = useFormSubmit(
     form,
-    async values => {
-      await session.resetPassword({ email, ...values });
-      await enterApp({ isNewAccount: false });
-    },
+    values => resetPassword({ email, ...values }),
     { invalid_reset_code: 'code' },
   );
 

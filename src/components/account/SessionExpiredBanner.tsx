@@ -1,45 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../account/useSession';
-import { useRuntime } from '../../context/RuntimeContext';
-import { useAction } from '../../hooks/useAction';
+import { useSessionRecovery } from '../../account/useSessionRecovery';
 import { Banner } from '../common/Banner';
 
 export function SessionExpiredBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { session } = useRuntime();
   const state = useSession();
-  const keepWalksAction = useAction(async () => {
-    await session.keepDataAsGuest();
-    navigation.navigate('Welcome', { mode: 'createAccount' });
-  });
+  const recovery = useSessionRecovery();
 
-  if (state.status !== 'expired') {
+  if (!recovery || !state.profile) {
     return null;
   }
   if (state.isAccountMissing) {
-    return (
-      <Banner
-        icon="account-alert-outline"
-        title={t('account.accountMissing.title')}
-        message={t('account.accountMissing.message')}
-        action={{
-          label: t('account.accountMissing.action'),
-          onPress: keepWalksAction.runAction,
-        }}
-      />
-    );
+    return <Banner icon="account-alert-outline" {...recovery} />;
   }
   return (
     <Banner
       icon="account-alert-outline"
       message={t('account.sessionExpired')}
-      action={{
-        label: t('common.signIn'),
-        onPress: () => navigation.navigate('Welcome'),
-      }}
+      action={recovery.action}
     />
   );
 }

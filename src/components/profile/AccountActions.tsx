@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatGuestItems } from '../../account/guestData';
+import { useGuestData } from '../../account/useGuestData';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
-import { useGuestWalkCount } from '../../walks/useGuestWalkCount';
 import { LinkRow } from '../common/LinkRow';
 import { RowContent } from '../common/RowContent';
 import { RowGroup } from '../common/RowGroup';
@@ -16,7 +17,7 @@ export function AccountActions({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const navigation = useNavigation();
-  const guestWalkCount = useGuestWalkCount();
+  const guestData = useGuestData();
   const [sheet, setSheet] = useState<Sheet | null>(null);
 
   const openSheetAction = useAction((nextSheet: Sheet) => {
@@ -32,16 +33,14 @@ export function AccountActions({ email }: { email: string }): ReactElement {
           title={t('profile.account.email')}
           subtitle={email}
         />
-        {guestWalkCount > 0 && (
+        {guestData && guestData.totalCount > 0 && (
           <LinkRow
             icon="cloud-upload-outline"
-            title={t('profile.account.guestWalks')}
-            subtitle={t('profile.account.guestWalkCount', {
-              count: guestWalkCount,
+            title={t('profile.account.guestData', {
+              items: formatGuestItems(guestData),
             })}
-            onPress={() =>
-              navigation.navigate('GuestWalks', { walkCount: guestWalkCount })
-            }
+            subtitle={t('profile.account.guestDataSubtitle')}
+            onPress={() => navigation.navigate('GuestData')}
           />
         )}
         <LinkRow

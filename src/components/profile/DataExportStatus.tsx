@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useDataExport } from '../../account/useDataExport';
 import type { DataExport } from '../../api/generated';
+import { getErrorMessage } from '../../api/getErrorMessage';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
-import { useWalkHistory } from '../../walks/useWalkHistory';
 import { formatDateTime } from '../../utils/format';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
+import { Skeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 
 const STATUS_ICONS: Record<DataExport['status'], IconName> = {
@@ -18,19 +20,27 @@ const STATUS_ICONS: Record<DataExport['status'], IconName> = {
   failed: 'alert-outline',
 };
 
-interface DataExportStatusProps {
-  dataExport: DataExport;
-  onRequest(): Promise<void>;
-}
-
-export function DataExportStatus({
-  dataExport,
-  onRequest,
-}: DataExportStatusProps): ReactElement {
+export function DataExportStatus(): ReactElement {
   const { t } = useTranslation();
   const { clock } = useRuntime().services;
-  const { walks } = useWalkHistory();
-  const requestAction = useAction(onRequest);
+  const { dataExport, error, hasUnsentChanges, reloadExport, requestExport } =
+    useDataExport();
+  const requestAction = useAction(requestExport);
+
+  if (error) {
+    return (
+      <StatusMessage
+        icon="cloud-off-outline"
+        title={t('profile.export.loadError')}
+        message={getErrorMessage(error)}
+        action={{ label: t('common.retry'), onPress: reloadExport }}
+      />
+    );
+  }
+  if (!dataExport) {
+    return <Skeleton heights={[220, 56]} />;
+  }
+
   const {
     status,
     download_url: downloadUrl,
@@ -41,7 +51,7 @@ export function DataExportStatus({
 
   return (
     <>
-      {walks.some(walk => walk.syncState !== 'synced') && (
+      {hasUnsentChanges && (
         <Banner
           icon="cloud-upload-outline"
           message={t('profile.export.unsynced')}

@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../account/useSession';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { normalizeForSearch } from '../../utils/text';
+import { SignedInSheet } from '../account/SignedInSheet';
+import { ConfirmForm } from '../common/ConfirmForm';
+import { TextField } from '../common/TextField';
 
 export function DeleteAccountSheet({
   onClose,
@@ -11,7 +15,12 @@ export function DeleteAccountSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const state = useSession();
   const showToast = useToast();
+  const [typedText, setTypedText] = useState('');
+  const keyword = t('profile.deleteAccount.keyword');
+  // A missing account exists only on this phone.
+  const isAccountMissing = state.profile !== null && state.isAccountMissing;
 
   async function deleteAccount(): Promise<void> {
     await session.deleteAccount();
@@ -19,13 +28,31 @@ export function DeleteAccountSheet({
   }
 
   return (
-    <ConfirmSheet
-      isDestructive
+    <SignedInSheet
       title={t('profile.deleteAccount.title')}
-      message={t('profile.deleteAccount.message')}
-      confirmLabel={t('profile.deleteAccount.confirm')}
-      onConfirm={deleteAccount}
+      isSessionRequired={!isAccountMissing}
       onClose={onClose}
-    />
+    >
+      <ConfirmForm
+        isDestructive
+        message={t('profile.deleteAccount.message')}
+        confirmLabel={t('profile.deleteAccount.confirm')}
+        isConfirmDisabled={
+          normalizeForSearch(typedText) !== normalizeForSearch(keyword)
+        }
+        onConfirm={deleteAccount}
+        onClose={onClose}
+      >
+        <TextField
+          label={t('profile.deleteAccount.prompt', { keyword })}
+          value={typedText}
+          onChangeText={setTypedText}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="done"
+        />
+      </ConfirmForm>
+    </SignedInSheet>
   );
 }

@@ -7,7 +7,7 @@ import { displayNameSchema } from '../../account/fieldSchemas';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { DisplayNameField } from '../account/DisplayNameField';
-import { BottomSheet } from '../common/BottomSheet';
+import { SignedInSheet } from '../account/SignedInSheet';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
 
@@ -39,7 +39,7 @@ export function EditNameSheet({
   );
 
   return (
-    <BottomSheet title={t('profile.editName')} onClose={onClose}>
+    <SignedInSheet title={t('profile.editName')} onClose={onClose}>
       <DisplayNameField
         control={form.control}
         name="displayName"
@@ -57,6 +57,6 @@ export function EditNameSheet({
         label={t('common.cancel')}
         onPress={onClose}
       />
-    </BottomSheet>
+    </SignedInSheet>
   );
 }
