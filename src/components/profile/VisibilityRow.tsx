@@ -12,7 +12,7 @@ export const ROUTE_VISIBILITIES: RouteVisibility[] = [
 
 const ICONS: Record<RouteVisibility, IconName> = {
   public_named: 'earth',
-  public_anonymous: 'incognito',
+  public_anonymous: 'account-outline',
   private: 'lock-outline',
 };
 
