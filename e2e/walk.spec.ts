@@ -154,6 +154,22 @@ test('keeps Finish readable and reachable at 200% text on a 320-wide phone', asy
   await finishWalk(page);
 });
 
+test('shows no totals on the Walk tab until the history is downloaded', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await page.route(/\/api\/walks/, route => route.abort());
+  await phone.openAsAccount(await createAccount());
+  await expect(getVisibleText(page, 'Retry')).toBeVisible();
+  await expect(getVisibleText(page, 'In prayer')).toBeHidden();
+
+  await page.unrouteAll();
+  await getVisibleText(page, 'Retry').click();
+
+  await expect(getVisibleText(page, 'In prayer')).toBeVisible();
+});
+
 test.describe('sharing on Summary', () => {
   async function recordWalk(phone: TestPhone, account: TestAccount) {
     await phone.openAsAccount(account);

@@ -2,7 +2,7 @@ import alea from 'alea';
 import { createFakeServices } from '../../dev/standIns';
 import { applyOffset } from '../../src/domain/geometry';
 import { createRecorder } from '../../src/recording/createRecorder';
-import { GALWAY } from './walkBuilders';
+import { GALWAY, generateLineFixes } from './walkBuilders';
 import { flushPromises } from './flushPromises';
 
 /** Returns a seeded source of standard normal values (Box-Muller). */
@@ -63,6 +63,17 @@ function createMotionSimulator({ clock, location }, start = GALWAY) {
     shiftPhoneTime(durationMs) {
       clock.advanceMs(durationMs);
       gpsOffsetMs -= durationMs;
+    },
+    /** Emits the fixes of a walk north at 1 m/s together, after its last second. */
+    emitLateFixes(durationSeconds) {
+      const fixes = generateLineFixes({
+        start: position,
+        startMs: clock.getTimeMs(),
+        durationSeconds,
+        speedMps: 1,
+      });
+      clock.advanceMs(durationSeconds * 1000);
+      fixes.slice(1).forEach(location.emitFix);
     },
     /** Emits a fix now and after each interval. The default is north at 1 m/s. */
     simulateMotion({

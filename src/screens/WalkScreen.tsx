@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
+import { DownloadNotice } from '../components/history/DownloadNotice';
 import { CurrentWalkCard } from '../components/walk/CurrentWalkCard';
 import { DailyPrayerCard } from '../components/walk/DailyPrayerCard';
 import { FocusPicker } from '../components/walk/FocusPicker';
@@ -29,7 +30,7 @@ export function WalkScreen(): ReactElement {
   const isFocused = useIsFocused();
   const isLargeText = useIsLargeText();
   const { showsPrayerPrompts } = usePreferences();
-  const { walks } = useWalkHistory();
+  const { walks, isDownloadPending } = useWalkHistory();
   const status = useRecorderStatus();
   const today = useToday();
   const walkDates = useMemo(
@@ -74,14 +75,23 @@ export function WalkScreen(): ReactElement {
         )
       }
     >
-      <Greeting today={today} streakDayCount={streakDayCount} />
+      <Greeting
+        today={today}
+        streakDayCount={isDownloadPending ? 0 : streakDayCount}
+      />
       <SessionExpiredBanner />
       {status !== 'idle' && isFocused && <CurrentWalkCard />}
       {showsPrayerPrompts && <DailyPrayerCard today={today} />}
-      <TodayCard
-        totals={calculateTotals(walks.filter(walk => walk.localDate === today))}
-        weekDays={listWeekDays(walkDates, today)}
-      />
+      {isDownloadPending ? (
+        <DownloadNotice />
+      ) : (
+        <TodayCard
+          totals={calculateTotals(
+            walks.filter(walk => walk.localDate === today),
+          )}
+          weekDays={listWeekDays(walkDates, today)}
+        />
+      )}
       {status === 'idle' && <FocusPicker control={control} walks={walks} />}
     </Screen>
   );
