@@ -20,8 +20,8 @@ pub fn create_app(state: AppState) -> Router {
     let router = Router::from(create_router())
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
-        .with_state(state);
-    middleware::apply_middleware(router)
+        .with_state(state.clone());
+    middleware::apply_middleware(middleware::apply_user_limits(router, &state))
 }
 
 pub fn create_openapi() -> OpenApi {
