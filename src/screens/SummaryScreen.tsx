@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SeparateWalkBanner } from '../components/account/SeparateWalkBanner';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
@@ -17,6 +18,7 @@ import { WalkMapCard } from '../components/walk/WalkMapCard';
 import { ShareRow } from '../components/walk/ShareRow';
 import { SummaryNotices } from '../components/walk/SummaryNotices';
 import { useRuntime } from '../context/RuntimeContext';
+import { useToast } from '../context/ToastContext';
 import { decodeDisplayPaths } from '../history/walkShapes';
 import { useAction } from '../hooks/useAction';
 import { useEditedMarker } from '../prayer/useEditedMarker';
@@ -43,9 +45,12 @@ export function SummaryScreen({
 }: SummaryScreenProps): ReactElement {
   const { t } = useTranslation();
   const { recorder, services } = useRuntime();
-  const { profile } = useSession();
-  const { walk } = state;
-  const score = useProvisionalScore(walk);
+  const sessionState = useSession();
+  const showToast = useToast();
+  const { walk, belongsToGuest } = state;
+  const isKeptSeparate = belongsToGuest && sessionState.profile !== null;
+  const profile = belongsToGuest ? null : sessionState.profile;
+  const score = useProvisionalScore(walk, { belongsToGuest });
   const [paths] = useState(() => decodeDisplayPaths(walk.track));
   const [isNearEndpoints] = useState(() => mayBeFullyTrimmed(walk.track));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -71,6 +76,9 @@ export function SummaryScreen({
   const saveAction = useAction(
     handleSubmit(async () => {
       await recorder.saveWalk({ isShared });
+      if (isKeptSeparate) {
+        showToast(t('account.guestData.savedSeparately'));
+      }
       onSaved();
     }),
   );
@@ -109,6 +117,7 @@ export function SummaryScreen({
         }
         title={t('walk.summary.title')}
       />
+      {isKeptSeparate && <SeparateWalkBanner />}
       <SummaryNotices state={state} />
       <WalkMapCard walk={walk} paths={paths} onEditMarker={setEditedMarkerId} />
       <PointsCard
@@ -118,7 +127,7 @@ export function SummaryScreen({
         syncState={profile ? 'queued' : 'local'}
       />
       <NoteField control={control} name="note" isLabelHidden />
-      {paths.length > 0 && (
+      {paths.length > 0 && !isKeptSeparate && (
         <RowGroup>
           <ShareRow isShared={isShared} onChange={recorder.setShareChoice} />
         </RowGroup>
