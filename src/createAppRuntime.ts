@@ -53,6 +53,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     session,
     api,
     preferences,
+    onAccountChange: syncedData.syncQueue.flushSyncQueue,
   });
   const startupStatus = createStore<StartupStatus>('loading');
   const notificationTarget = createStore<NotificationTarget | null>(null);

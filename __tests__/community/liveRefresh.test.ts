@@ -22,7 +22,7 @@ async function observeQuery() {
 test('refetches an observed query on a refresh message', async () => {
   const { emitMessage, queryFn } = await observeQuery();
 
-  await emitMessage({ type: 'refresh' });
+  await emitMessage({ type: 'refresh', topics: ['towns'] });
 
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
@@ -40,7 +40,7 @@ test('defers the refetch of a query until it is observed again', async () => {
   const { emitMessage, observer, queryFn, unsubscribe } = await observeQuery();
   unsubscribe();
 
-  await emitMessage({ type: 'refresh' });
+  await emitMessage({ type: 'refresh', topics: ['towns'] });
   expect(queryFn).not.toHaveBeenCalled();
 
   observer.subscribe(() => {});
@@ -51,7 +51,7 @@ test('merges a burst of messages into one immediate and one delayed refetch', as
   const { emitMessage, queryFn } = await observeQuery();
 
   for (let index = 0; index < 20; index++) {
-    await emitMessage({ type: 'refresh' });
+    await emitMessage({ type: 'refresh', topics: ['towns'] });
   }
   expect(queryFn).toHaveBeenCalledTimes(1);
 
@@ -63,9 +63,35 @@ test('does not restart a refetch that is slower than the interval', async () => 
   const { emitMessage, queryFn } = await observeQuery();
   queryFn.mockReturnValue(new Promise(() => {}));
 
-  await emitMessage({ type: 'refresh' });
-  await emitMessage({ type: 'refresh' });
+  await emitMessage({ type: 'refresh', topics: ['towns'] });
+  await emitMessage({ type: 'refresh', topics: ['towns'] });
   await jest.advanceTimersByTimeAsync(2 * MIN_REFRESH_INTERVAL_MS);
 
   expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [['map', 'leaderboard'], 0],
+  [['topic_of_a_newer_server', 'towns'], 1],
+  [undefined, 1],
+])(
+  'on the topics %j, refetches the towns %d times',
+  async (topics, expectedCount) => {
+    const { getSocket, queryFn } = await observeQuery();
+
+    getSocket().emitMessage(JSON.stringify({ type: 'refresh', topics }));
+    await flushPromises();
+
+    expect(queryFn).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('reports an account change on its message and on each connection', async () => {
+  const { emitMessage, getSocket, onAccountChange } =
+    await createSignedInCommunity();
+
+  getSocket().emitOpen();
+  await emitMessage({ type: 'account_changed' });
+
+  expect(onAccountChange).toHaveBeenCalledTimes(2);
 });

@@ -46,6 +46,7 @@ export function createTestCommunity({
     };
   };
   const preferences = createPreferenceStore(storage);
+  const onAccountChange = jest.fn();
   const community = createCommunityServices({
     services: usesSocketGateway
       ? { ...services, pushGateway: undefined }
@@ -53,6 +54,7 @@ export function createTestCommunity({
     session: { ...sessionStore, getToken },
     api,
     preferences,
+    onAccountChange,
   });
   const getSocket = () => services.sockets[services.sockets.length - 1];
 
@@ -60,6 +62,7 @@ export function createTestCommunity({
     ...community,
     services,
     preferences,
+    onAccountChange,
     server,
     getSocket,
     signIn(accountId = 'first') {

@@ -26,6 +26,8 @@ interface CommunityDependencies {
   session: ReadableSession;
   api: ApiClient;
   preferences: PreferenceStore;
+  /** Called when another phone may have changed the account's data. */
+  onAccountChange(): void;
 }
 
 /** Must be called before `session` is restored, because it reacts to changes only. */
@@ -34,14 +36,17 @@ export function createCommunityServices({
   session,
   api,
   preferences,
+  onAccountChange,
 }: CommunityDependencies): CommunityServices {
   const queryClient = createQueryClient(services);
-  connectCachePersistence({ queryClient, session, storage: services.storage });
+  connectCachePersistence({ ...services, queryClient, session });
 
   const connection = createLiveConnection(services, session);
   connectLiveRefresh(connection, queryClient);
   connection.addListener(({ type }) => {
-    if (type === 'sessionRevoked') {
+    if (type === 'account_changed' || type === 'connected') {
+      onAccountChange();
+    } else if (type === 'sessionRevoked') {
       getProfile({ client: api }).catch(() => {
         // The expected 401 makes the API client expire the session.
       });

@@ -1,4 +1,5 @@
-import type { LiveClientMessage, LiveMessage } from '../api/generated';
+import { z } from 'zod/v3';
+import type { LiveClientMessage } from '../api/generated';
 import { zLiveMessage } from '../api/generated/zod.gen';
 import type { Services } from '../services';
 import type { Socket } from '../services/socket';
@@ -9,8 +10,18 @@ import type { ReadableSession } from './types';
 
 export const SESSION_REVOKED_CLOSE_CODE = 4401;
 
+/** A newer server may name unknown topics, and an older one names none. */
+const liveMessageSchema = z
+  .object({
+    type: z.literal('refresh'),
+    topics: z.array(z.string()).optional(),
+  })
+  .or(zLiveMessage);
+
 export type LiveEvent =
-  LiveMessage | { type: 'connected' } | { type: 'sessionRevoked' };
+  | z.infer<typeof liveMessageSchema>
+  | { type: 'connected' }
+  | { type: 'sessionRevoked' };
 
 export interface LiveConnection {
   addListener(listener: (event: LiveEvent) => void): Unsubscribe;
@@ -38,7 +49,7 @@ export function createLiveConnection(
 
   function handleMessage(text: string): void {
     // A newer server may send message types that this version does not know.
-    const message = parseJsonOrNull(zLiveMessage, text);
+    const message = parseJsonOrNull(liveMessageSchema, text);
     if (message?.type === 'heartbeat') {
       sendMessage({ type: 'heartbeat' });
     } else if (message) {

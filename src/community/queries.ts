@@ -18,6 +18,10 @@ export const ROUTE_WINDOW_DAYS = 90;
 /** Queries under this key are persisted, and are invalidated by live updates. */
 export const COMMUNITY_QUERY_KEY = ['community'] as const;
 export const ROUTES_QUERY_KEY = [...COMMUNITY_QUERY_KEY, 'routes'] as const;
+export const LEADERBOARD_QUERY_KEY = [
+  ...COMMUNITY_QUERY_KEY,
+  'leaderboard',
+] as const;
 
 export interface Snapshot<Data> {
   data: Data;
@@ -54,7 +58,7 @@ export function createLeaderboardQuery(
 ): CommunityQuery<Leaderboard> {
   return {
     // Omits `timeZone`, so that the stored copy is still found after travel.
-    queryKey: [...COMMUNITY_QUERY_KEY, 'leaderboard', period],
+    queryKey: [...LEADERBOARD_QUERY_KEY, period],
     sendRequest: options =>
       getLeaderboard({ ...options, query: { period, time_zone: timeZone } }),
   };
