@@ -5,6 +5,7 @@ import {
 } from '../src/api/generated';
 import { calculateDistanceM } from '../src/domain/geometry';
 import { decodePolyline } from '../src/domain/polyline';
+import { submitSignIn } from './support/accountSteps';
 import {
   allocateLocation,
   createWalker,
@@ -75,16 +76,7 @@ test('acceptance check 9: a second account sees an anonymous route without its f
   }
 });
 
-test('asks a guest to sign in', async ({ page, phone }) => {
-  await phone.openAsGuest();
-  await phone.openTab('Community');
-
-  await pressButton(page, 'Sign in');
-
-  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
-});
-
-test('asks for sign-in when another phone revokes the session', async ({
+test('asks for sign-in when another phone revokes the session, and then returns', async ({
   page,
   phone,
 }) => {
@@ -98,6 +90,9 @@ test('asks for sign-in when another phone revokes the session', async ({
   await expect(
     page.getByRole('heading', { name: 'Please sign in again' }),
   ).toBeVisible();
+  await pressButton(page, 'Sign in');
+  await submitSignIn(page, { ...viewer, password: 'a new password' });
+  await expect(page.getByText('Covered in this view')).toBeVisible();
 });
 
 test('draws a newly shared route while the map is open', async ({
@@ -132,7 +127,7 @@ test('removes the name from an open card when its walker becomes anonymous', asy
   await expect(page.getByText(walker.displayName)).toBeHidden();
 });
 
-test('keeps the previous routes while those of a new viewport load', async ({
+test('keeps the previous routes, but not their figures, while a new viewport loads', async ({
   page,
   phone,
 }) => {
@@ -143,6 +138,8 @@ test('keeps the previous routes while those of a new viewport load', async ({
 
   await Promise.all([page.waitForRequest(ROUTES_URL), panMap(phone)]);
 
+  await expect(page.getByText('Updating…')).toBeVisible();
+  await expect(page.getByText('km²')).toBeHidden();
   await expect(phone.map.getLines('community')).not.toHaveCount(0);
 });
 
@@ -184,7 +181,7 @@ test('loads the routes on Retry after a server error', async ({
   await disableLiveUpdates(page);
   await page.route(ROUTES_URL, route => route.fulfill({ status: 503 }));
   await openMapAt(phone, start);
-  await expect(page.getByText('Couldn’t load')).toBeVisible();
+  await expect(page.getByText('Turas isn’t answering')).toBeVisible();
   const retryButton = getButton(page, 'Retry');
   await retryButton.hover();
 
@@ -192,4 +189,59 @@ test('loads the routes on Retry after a server error', async ({
   await retryButton.click();
 
   await expect(phone.map.getLines('community')).not.toHaveCount(0);
+});
+
+test('does not blame the phone when the server is down', async ({
+  page,
+  phone,
+}) => {
+  await page.route(ROUTES_URL, route => route.abort('connectionrefused'));
+
+  await openMapAt(phone, allocateLocation());
+
+  await expect(page.getByText('Turas isn’t answering')).toBeVisible();
+  await expect(page.getByText('offline')).toBeHidden();
+});
+
+test.describe('with a stored copy of a route', () => {
+  test.beforeEach(async ({ phone }) => {
+    const start = allocateLocation();
+    await createWalker(start, 'public_named');
+    await disableLiveUpdates(phone.page);
+    await openMapAt(phone, start);
+    await restartOffline(phone);
+  });
+
+  test('labels the copy while a slow request replaces it', async ({
+    page,
+    phone,
+  }) => {
+    await page.route(ROUTES_URL, () => {});
+    await phone.setOnline(true);
+    await phone.restartApp();
+
+    await phone.openTab('Community');
+
+    await expect(page.getByText('Updating…')).toBeVisible();
+    await expect(page.getByText(/Last updated: Today/)).toBeVisible();
+  });
+
+  test('labels its figures at large text', async ({ page, phone }) => {
+    await phone.setFontScale(2);
+
+    await phone.openTab('Community');
+
+    await expect(page.getByText(/^Last view: .* · 1\swalk$/)).toBeVisible();
+  });
+
+  test('draws nothing after 7 days', async ({ page, phone }) => {
+    await phone.advanceMinutes(7 * 24 * 60 + 1);
+
+    await phone.openTab('Community');
+
+    await expect(
+      page.getByText('This will load once you have a connection'),
+    ).toBeVisible();
+    await expect(phone.map.getLines('community')).toHaveCount(0);
+  });
 });

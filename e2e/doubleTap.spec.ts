@@ -188,6 +188,36 @@ test('accepts a quick tap on the adjacent control', async ({ page, phone }) => {
   await expect(tabs[1]).toHaveAttribute('aria-selected', 'true');
 });
 
+test('counts each quick tap on a next button', async ({ page, phone }) => {
+  const markers = [{ text: null }];
+  await phone.openAsGuest();
+  await phone.addWalks([0, 1, 2, 3].map(daysAgo => ({ daysAgo, markers })));
+  await phone.openTab('History');
+  await pressButton(page, 'My map');
+  await expect(page.getByText('Markers', { exact: true })).toBeVisible();
+  await phone.map.getPins('prayer').getByText('4').click();
+  const point = await locateControl(getButton(page, 'Next marker'));
+
+  await tapPoints(page, [point, point, point], 150);
+
+  await expect(page.getByText('Marker 4 of 4')).toBeVisible();
+});
+
+test('keeps the sheet open that a double tap on a pin opens', async ({
+  page,
+  phone,
+}) => {
+  await phone.openAsGuest();
+  await phone.addWalks([{ focus: 'Schools', markers: [{ text: null }] }]);
+  await phone.openTab('History');
+  await pressButton(page, /Schools/);
+  await pressButton(page, 'Enlarge map');
+
+  await doubleTapControl(phone.map.getPins('prayer'));
+
+  await expect(page.getByLabel('Who or what did you pray for?')).toBeVisible();
+});
+
 test('does not focus a field that appears under the second tap', async ({
   page,
   phone,

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
+import { lightTheme } from '../src/styles/theme';
 import {
   allocateLocation,
+  chooseRouteAction,
   createWalker,
   openLeaderboard,
   openMapAt,
@@ -42,7 +44,7 @@ async function sendReport(page: Page, reason: string) {
 
 test('reports a route', async ({ page, phone }) => {
   await openRouteCard(phone, 'public_anonymous');
-  await pressButton(page, 'Report');
+  await chooseRouteAction(page, 'Report this route');
 
   expect(await sendReport(page, 'It shows someone’s home')).toEqual({
     route_id: expect.any(String),
@@ -59,9 +61,10 @@ test('offers Report and Hide without a tap on the map', async ({
   await openMapAt(phone, start);
 
   await pressButton(page, 'Select the next route');
+  await pressButton(page, 'More options');
 
-  await expect(getButton(page, 'Report')).toBeVisible();
-  await expect(getButton(page, 'Hide')).toBeVisible();
+  await expect(getButton(page, 'Report this route')).toBeVisible();
+  await expect(getButton(page, 'Hide this route')).toBeVisible();
 });
 
 test('reports a name from the leaderboard', async ({ page, phone }) => {
@@ -79,7 +82,7 @@ test('keeps the chosen reason when a report fails offline', async ({
   phone,
 }) => {
   await openRouteCard(phone, 'public_anonymous');
-  await pressButton(page, 'Report');
+  await chooseRouteAction(page, 'Report this route');
   const reason = page.getByRole('radio', { name: 'Something else' });
   await reason.click();
   await phone.setOnline(false);
@@ -96,7 +99,7 @@ test('hides an anonymous route, also in the offline copy', async ({
 }) => {
   await openRouteCard(phone, 'public_anonymous');
 
-  await pressButton(page, 'Hide');
+  await chooseRouteAction(page, 'Hide this route');
   await pressButton(page, 'Hide route');
   await expect(page.getByText('The route is hidden')).toBeVisible();
   await restartOffline(phone);
@@ -111,7 +114,7 @@ test('hides the routes of a blocked walker until they are unblocked', async ({
   phone,
 }) => {
   const { displayName } = await openRouteCard(phone, 'public_named');
-  await pressButton(page, 'Block');
+  await chooseRouteAction(page, 'Block this walker');
   await pressButton(page, 'Block walker');
   await expect(page.getByText(`${displayName} is blocked`)).toBeVisible();
   await expect(page.getByText('No shared walks here yet')).toBeVisible();
@@ -125,12 +128,45 @@ test('hides the routes of a blocked walker until they are unblocked', async ({
   await expect(phone.map.getLines('community')).not.toHaveCount(0);
 });
 
-test('blocks a walker from the leaderboard', async ({ page, phone }) => {
+test('removes a blocked walker from the leaderboard although the refresh fails', async ({
+  page,
+  phone,
+}) => {
   const { displayName } = await openWalkerMenu(phone);
+  await page.route('**/api/leaderboard*', route => route.abort());
 
   await pressButton(page, 'Block this walker');
   await pressButton(page, 'Block walker');
 
   await expect(page.getByText(`${displayName} is blocked`)).toBeVisible();
   await expect(page.getByRole('button', { name: displayName })).toBeHidden();
+});
+
+test('removes a blocked walker’s routes although the refresh never answers', async ({
+  page,
+  phone,
+}) => {
+  const { displayName } = await openRouteCard(phone, 'public_named');
+  await page.route('**/api/community/routes*', () => {});
+
+  await chooseRouteAction(page, 'Block this walker');
+  await pressButton(page, 'Block walker');
+
+  await expect(page.getByText(`${displayName} is blocked`)).toBeVisible();
+  await expect(phone.map.getLines('community')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: displayName })).toBeHidden();
+});
+
+test('opens a route’s card in gold, with reporting behind a menu', async ({
+  page,
+  phone,
+}) => {
+  await openRouteCard(phone, 'public_named');
+
+  await expect(page.getByText('pray for this walker')).toBeVisible();
+  await expect(getButton(page, /Report|Block/)).toHaveCount(0);
+  await expect(phone.map.getLines('selected').first()).toHaveAttribute(
+    'stroke',
+    lightTheme.colors.brandGold,
+  );
 });

@@ -1,12 +1,17 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { createFakeServices } from '../../dev/standIns';
 import { IRELAND_BOUNDS } from '../../src/config/irelandBounds';
-import { createRoutesQuery } from '../../src/community/queries';
+import { createRoutesQuery, TOWNS_QUERY } from '../../src/community/queries';
 import {
   createSignedInCommunity,
   createTestCommunity,
 } from '../support/testCommunity';
 
 const { queryKey } = createRoutesQuery(IRELAND_BOUNDS);
-const SNAPSHOT = { data: { route_count: 3 }, fetchedAtMs: 1000 };
+const SNAPSHOT = {
+  data: { route_count: 3 },
+  fetchedAtMs: createFakeServices().clock.getTimeMs(),
+};
 
 jest.useFakeTimers();
 
@@ -34,14 +39,28 @@ test('restores community data after a restart', async () => {
   expect(queryClient.getQueryData(queryKey)).toEqual(SNAPSHOT);
 });
 
-test('restores a copy that is a month old', async () => {
-  const community = await createCommunityWithSnapshot();
-  jest.setSystemTime(Date.now() + 30 * 24 * 3_600_000);
+test.each([
+  { name: 'routes', key: queryKey, ageDays: 6.9, isKept: true },
+  { name: 'routes', key: queryKey, ageDays: 7.1, isKept: false },
+  { name: 'towns', key: TOWNS_QUERY.queryKey, ageDays: 30, isKept: true },
+])(
+  'keeps $name that are $ageDays days old in storage: $isKept',
+  async ({ key, ageDays, isKept }) => {
+    const community = await createSignedInCommunity();
+    community.queryClient.setQueryData(key, {
+      data: 'old copy',
+      fetchedAtMs: SNAPSHOT.fetchedAtMs - ageDays * millisecondsInDay,
+    });
 
-  const { queryClient } = await restartApp(community);
+    const { storage } = (await restartApp(community)).services;
+    await waitForThrottledWrite();
 
-  expect(queryClient.getQueryData(queryKey)).toEqual(SNAPSHOT);
-});
+    const [storageKey] = await storage.getAllKeys();
+    expect((await storage.getItem(storageKey))!.includes('old copy')).toBe(
+      isKept,
+    );
+  },
+);
 
 test('keeps the stored copy when a refetch fails', async () => {
   const community = await createCommunityWithSnapshot();

@@ -6,6 +6,7 @@ import {
 } from '../../dev/mockServer/startMockServer';
 import { createFakeServices } from '../../dev/standIns';
 import { CORK } from '../../dev/streets/cities';
+import { createSquareBounds } from '../../src/community/mapCamera';
 import { IRELAND_BOUNDS } from '../../src/config/irelandBounds';
 import { createStore, type Store } from '../../src/utils/store';
 import { renderApp } from '../support/renderApp';
@@ -18,6 +19,8 @@ import {
 
 // The default of 1 s is too short for HTTP requests on a loaded machine.
 configure({ asyncUtilTimeout: 30_000 });
+
+const TOWN_VIEWPORT = createSquareBounds(GALWAY, 2000);
 
 let server: MockServer;
 let isOnline: Store<boolean>;
@@ -45,7 +48,7 @@ async function renderCommunityMap() {
       }),
   });
   await pressControl('tab', 'Community');
-  await act(async () => getMapProps().onBoundsChange!(IRELAND_BOUNDS));
+  await act(async () => getMapProps().onBoundsChange!(TOWN_VIEWPORT));
   await screen.findByText(/km²/);
   await screen.findByLabelText(/\d+ of \d+ towns/);
 
@@ -96,7 +99,7 @@ test('passes identical lines to the map when a pan returns the same routes', asy
   const previousLines = getMapProps().lines!;
 
   await act(async () =>
-    getMapProps().onBoundsChange!({ ...IRELAND_BOUNDS, north: 56 }),
+    getMapProps().onBoundsChange!(createSquareBounds(GALWAY, 3000)),
   );
   await waitFor(() => expect(getMapProps().lines).not.toBe(previousLines));
 

@@ -54,3 +54,17 @@ test('shows the empty state when no walk has a route', async () => {
 
   expect(screen.getByText('Your map is waiting')).toBeOnTheScreen();
 });
+
+test('steps through the markers of a pin', async () => {
+  const markers = ['Work for Aoife', 'Seán’s exams'].map((text, index) =>
+    buildMarker({ text, createdAtMs: buildMarker().createdAtMs + index }),
+  );
+  const { getMapProps } = await renderHistory([buildFinishedWalk({ markers })]);
+  await pressButton('My map');
+  act(() => getMapProps().onPinPress!(getMapProps().pins![0].id));
+
+  await pressButton('Next marker');
+
+  expect(screen.getByText('Marker 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('Prayed here: Seán’s exams')).toBeOnTheScreen();
+});

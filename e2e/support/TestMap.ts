@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { MapLine, MapPin } from '../../src/services/map';
+import type { MapDot, MapLine, MapPin } from '../../src/services/map';
 
 /** The map on the visible screen. */
 export class TestMap {
@@ -17,8 +17,8 @@ export class TestMap {
     return this.container.locator(`.map-pin.${variant}`);
   }
 
-  getAreas(): Locator {
-    return this.container.locator('.map-area');
+  getDots(variant: MapDot['variant']): Locator {
+    return this.container.locator(`.map-dot.${variant}`);
   }
 
   /** Taps the middle of the part of `line` that is in view and that nothing covers. */

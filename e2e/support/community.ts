@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Coordinate } from '../../src/types/geo';
+import { pressButton } from './controls';
 import { expect, test } from './fixtures';
 import { createAccount, type TestAccount } from './testAccount';
 import type { TestPhone } from './TestPhone';
@@ -34,7 +35,7 @@ export async function openMapAt(
   const viewer = await createWalker(start, 'private');
   await phone.openAsAccount(viewer);
   await phone.openTab('Community');
-  await phone.page.getByText(/Covered in this view|Couldn’t load/).waitFor();
+  await phone.page.getByText(/Covered in this view|isn’t answering/).waitFor();
   return viewer;
 }
 
@@ -88,4 +89,12 @@ export async function restartOffline(phone: TestPhone): Promise<void> {
     )
     .toBe(true);
   await phone.restartApp();
+}
+
+export async function chooseRouteAction(
+  page: Page,
+  action: string,
+): Promise<void> {
+  await pressButton(page, 'More options');
+  await pressButton(page, action);
 }

@@ -2,17 +2,21 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { getAccountKeyPrefix } from '../offline/storageKeys';
-import type { KeyValueStorage } from '../services/storage';
+import type { Services } from '../services';
 import { logError } from '../utils/logError';
+import { subscribeToForegrounding } from '../utils/subscribeToForegrounding';
 import { COMMUNITY_QUERY_KEY } from './queries';
+import { removeExpiredRoutes } from './routeCache';
 import type { ReadableSession } from './types';
 
 /** A stored cache with another version is discarded. Increment it when a response changes shape. */
 const FORMAT_VERSION = '1';
 
-interface CacheDependencies {
+interface CacheDependencies extends Pick<
+  Services,
+  'clock' | 'isForeground' | 'storage'
+> {
   queryClient: QueryClient;
-  storage: KeyValueStorage;
   session: ReadableSession;
 }
 
@@ -22,7 +26,7 @@ function logStorageError(error: unknown): void {
 
 /** Returns a function that stops persisting and removes the stored cache. */
 function startPersistence(
-  { queryClient, storage }: CacheDependencies,
+  { queryClient, clock, isForeground, storage }: CacheDependencies,
   accountId: string,
 ): () => void {
   let isStopped = false;
@@ -49,11 +53,15 @@ function startPersistence(
         matchQuery({ queryKey: COMMUNITY_QUERY_KEY }, query),
     },
   });
-  restoration.catch(logStorageError);
+  const removeExpired = (): void =>
+    removeExpiredRoutes(queryClient, clock.getTimeMs());
+  restoration.then(removeExpired, logStorageError);
+  const stopExpiry = subscribeToForegrounding(isForeground, removeExpired);
 
   return () => {
     isStopped = true;
     unsubscribe();
+    stopExpiry();
     // Also cancels a throttled write, which could otherwise follow account deletion.
     Promise.resolve(persister.removeClient()).catch(logStorageError);
   };

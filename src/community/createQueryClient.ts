@@ -9,7 +9,7 @@ import type { ReadableStore, Unsubscribe } from '../utils/store';
 import { COMMUNITY_QUERY_KEY, TOWNS_QUERY } from './queries';
 import { evictOldViewports } from './routeCache';
 
-/** Three consecutive screens show the towns, and share one download. */
+/** Consecutive screens show the towns, and share one download. */
 const TOWNS_STALE_TIME_MS = 60_000;
 
 function observeStore(

@@ -13,6 +13,19 @@ const MIN_VIEW_RADIUS_M = 800;
 /** Shows about 4 km across, which includes a town's 1.5 km coverage radius. */
 const TOWN_ZOOM = 13;
 
+function listCorners(center: Coordinate, radiusM: number): Coordinate[] {
+  return [-radiusM, radiusM].map(offsetM =>
+    applyOffset(center, { x: offsetM, y: offsetM }),
+  );
+}
+
+export function createSquareBounds(
+  center: Coordinate,
+  radiusM: number,
+): Bounds {
+  return calculateBounds(listCorners(center, radiusM));
+}
+
 /** Frames `latestRoute`, or Ireland when it is empty. */
 export function calculateDefaultBounds(
   latestRoute: readonly Coordinate[],
@@ -21,10 +34,10 @@ export function calculateDefaultBounds(
     return IRELAND_BOUNDS;
   }
   const center = getBoundsCenter(calculateBounds(latestRoute));
-  const corners = [-MIN_VIEW_RADIUS_M, MIN_VIEW_RADIUS_M].map(offsetM =>
-    applyOffset(center, { x: offsetM, y: offsetM }),
-  );
-  return calculateBounds([...latestRoute, ...corners]);
+  return calculateBounds([
+    ...latestRoute,
+    ...listCorners(center, MIN_VIEW_RADIUS_M),
+  ]);
 }
 
 export function createTownCamera(center: Coordinate): MapCamera {

@@ -1,4 +1,5 @@
 import type { Town } from '../api/generated';
+import type { Coordinate } from '../types/geo';
 import { normalizeForSearch } from '../utils/text';
 
 export interface TownProgress {
@@ -23,6 +24,10 @@ export function sortByName<Item extends { name: string }>(
         Number(first.key > second.key) - Number(first.key < second.key),
     )
     .map(({ item }) => item);
+}
+
+export function getTownCenter({ lat, lng }: Town): Coordinate {
+  return { latitude: lat, longitude: lng };
 }
 
 export function calculateTownProgress(towns: readonly Town[]): TownProgress {

@@ -1,11 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
-import { calculateDefaultBounds, createTownCamera } from './mapCamera';
+import { useMemo, useState } from 'react';
+import { calculateDefaultBounds } from './mapCamera';
 import { findCachedRoutes } from './routeCache';
 import { useRuntime } from '../context/RuntimeContext';
 import { decodePolyline } from '../domain/polyline';
 import type { MapCamera } from '../services/map';
-import type { Coordinate } from '../types/geo';
 import { useStoreSelector } from '../hooks/useStore';
 
 interface CommunityCamera {
@@ -15,10 +14,8 @@ interface CommunityCamera {
   resetCamera(): void;
 }
 
-/** Follows the latest walk until the user pans or `townCenter` changes. */
-export function useCommunityCamera(
-  townCenter: Coordinate | undefined,
-): CommunityCamera {
+/** Follows the latest walk until the user pans. */
+export function useCommunityCamera(): CommunityCamera {
   const { services, walkHistory } = useRuntime();
   const queryClient = useQueryClient();
   const latestOutline = useStoreSelector(
@@ -36,18 +33,15 @@ export function useCommunityCamera(
   );
   const [fixedCamera, setFixedCamera] = useState<MapCamera | null>(() => {
     // Offline, the default viewport may have no stored routes.
-    const bounds = findCachedRoutes(queryClient, null)?.data.bounds;
+    const bounds = findCachedRoutes(queryClient, {
+      nowMs: services.clock.getTimeMs(),
+      acceptsInvalidated: true,
+    })?.data.bounds;
     return bounds && !services.isOnline.getState()
       ? { type: 'bounds', bounds }
       : null;
   });
   const camera = fixedCamera ?? defaultCamera;
-
-  useEffect(() => {
-    if (townCenter) {
-      setFixedCamera(createTownCamera(townCenter));
-    }
-  }, [townCenter]);
 
   return {
     camera,

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { IRELAND_BOUNDS } from '../config/irelandBounds';
+import { useRuntime } from '../context/RuntimeContext';
 import { createRoutesQuery, type ViewportRoutes } from './queries';
-import { findCachedRoutes } from './routeCache';
+import { findCachedRoutes, isExpired } from './routeCache';
 import type { Bounds } from '../types/geo';
 import {
   useCommunityQuery,
@@ -19,14 +20,22 @@ export function useCommunityRoutes(
   isEnabled: boolean,
 ): CommunityRoutesResult {
   const queryClient = useQueryClient();
+  const nowMs = useRuntime().services.clock.getTimeMs();
   const result = useCommunityQuery(
     createRoutesQuery(bounds ?? IRELAND_BOUNDS),
     isEnabled && bounds !== null,
   );
 
-  return {
-    ...result,
-    snapshot: result.snapshot ?? findCachedRoutes(queryClient, bounds),
-    matchesViewport: result.snapshot !== undefined,
-  };
+  if (bounds === null) {
+    return { ...result, snapshot: undefined, matchesViewport: false };
+  }
+  if (result.snapshot && !isExpired(result.snapshot, nowMs)) {
+    return { ...result, matchesViewport: true };
+  }
+  const snapshot = findCachedRoutes(queryClient, {
+    nowMs,
+    bounds,
+    acceptsInvalidated: result.failure !== null,
+  });
+  return { ...result, snapshot, matchesViewport: false };
 }

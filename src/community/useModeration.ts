@@ -7,8 +7,8 @@ import {
   unblockWalker,
   type ReportRequest,
 } from '../api/generated';
+import { applyBlock, applyHiddenRoute, applyUnblock } from './cacheEdits';
 import type { NamedWalker } from './namedWalker';
-import { COMMUNITY_QUERY_KEY } from './queries';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 
@@ -26,15 +26,6 @@ export function useModeration(): Moderation {
   const queryClient = useQueryClient();
   const showToast = useToast();
 
-  function refreshQueries(): Promise<void> {
-    // A stored copy would show the hidden content again.
-    queryClient.removeQueries({
-      queryKey: COMMUNITY_QUERY_KEY,
-      type: 'inactive',
-    });
-    return queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY });
-  }
-
   return {
     async sendReport(report) {
       await createReport({ client, body: report });
@@ -42,17 +33,19 @@ export function useModeration(): Moderation {
     },
     async hideRoute(routeId) {
       await hideRoute({ client, path: { route_id: routeId } });
-      await refreshQueries();
+      await applyHiddenRoute(queryClient, routeId);
       showToast(t('community.moderation.hidden'));
     },
-    async blockWalker({ walker_handle, display_name: name }) {
+    async blockWalker(walker) {
+      const { walker_handle, display_name: name } = walker;
       await blockWalker({ client, path: { walker_handle } });
-      await refreshQueries();
+      await applyBlock(queryClient, walker);
       showToast(t('community.moderation.blocked', { name }));
     },
-    async unblockWalker({ walker_handle, display_name: name }) {
+    async unblockWalker(walker) {
+      const { walker_handle, display_name: name } = walker;
       await unblockWalker({ client, path: { walker_handle } });
-      await refreshQueries();
+      await applyUnblock(queryClient, walker);
       showToast(t('community.blockedWalkers.unblocked', { name }));
     },
   };

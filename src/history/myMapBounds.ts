@@ -1,41 +1,51 @@
 import { calculateBounds, calculateDistanceM } from '../domain/geometry';
 import type { Bounds, Coordinate } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
-import { getLineBounds, getOutlineLines } from './walkShapes';
+import { forEachInBatches } from '../utils/forEachInBatches';
+import { getOutlineLines } from './walkShapes';
 
 /** How many of the newest walks determine the first frame of My map. */
 export const RECENT_WALK_COUNT = 30;
+/** Keeps each batch of work under 50 ms without a JIT compiler. */
+export const WALK_BATCH_SIZE = 50;
 const LOCAL_AREA_RADIUS_M = 4000;
 
 export function hasMapShapes(walk: SavedWalk): boolean {
   return walk.outline.length > 0 || walk.markers.length > 0;
 }
 
-function listExtremePoints(walk: SavedWalk): Coordinate[] {
-  const corners = getOutlineLines(walk)
-    .map(getLineBounds)
-    .flatMap(({ west, south, east, north }) => [
-      { latitude: south, longitude: west },
-      { latitude: north, longitude: east },
-    ]);
-  return [...corners, ...walk.markers];
+function listCorners(walk: SavedWalk): Coordinate[] {
+  const { west, south, east, north } = calculateBounds([
+    ...getOutlineLines(walk).flatMap(line => line.coordinates),
+    ...walk.markers,
+  ]);
+  return [
+    { latitude: south, longitude: west },
+    { latitude: north, longitude: east },
+  ];
 }
 
 /** `walks` must not be empty, and each must satisfy `hasMapShapes`. */
-export function calculateHistoryBounds(walks: readonly SavedWalk[]): Bounds {
-  return calculateBounds(walks.flatMap(listExtremePoints));
+export async function calculateHistoryBounds(
+  walks: readonly SavedWalk[],
+): Promise<Bounds> {
+  const corners: Coordinate[] = [];
+  await forEachInBatches(walks, walk => corners.push(...listCorners(walk)), {
+    batchSize: WALK_BATCH_SIZE,
+  });
+  return calculateBounds(corners);
 }
 
 /** As `calculateHistoryBounds`, for the recent walks near `walks[0]`, so that streets are visible. */
 export function calculateLocalBounds(walks: readonly SavedWalk[]): Bounds {
-  const [origin] = listExtremePoints(walks[0]);
-  return calculateHistoryBounds(
+  const [origin] = listCorners(walks[0]);
+  return calculateBounds(
     walks
       .slice(0, RECENT_WALK_COUNT)
+      .map(listCorners)
       .filter(
-        walk =>
-          calculateDistanceM(origin, listExtremePoints(walk)[0]) <=
-          LOCAL_AREA_RADIUS_M,
-      ),
+        ([corner]) => calculateDistanceM(origin, corner) <= LOCAL_AREA_RADIUS_M,
+      )
+      .flat(),
   );
 }

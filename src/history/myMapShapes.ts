@@ -1,31 +1,30 @@
-import { doBoundsIntersect } from '../domain/geometry';
-import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
+import { createHighlightLines, MAX_PLAIN_LINES } from '../domain/mapLayout';
+import type { MapLine } from '../services/map';
 import type { Bounds } from '../types/geo';
-import type { PrayerMarker, SavedWalk } from '../types/walk';
-import { getRouteId } from '../utils/lineId';
+import type { SavedWalk } from '../types/walk';
+import { forEachInBatches } from '../utils/forEachInBatches';
+import { thinByCell } from '../utils/geoGrid';
+import { createLineId, getRouteId } from '../utils/lineId';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
-import { yieldToEventLoop } from '../utils/yieldToEventLoop';
-import { createCoverageSelector } from './coverageSelector';
-import { RECENT_WALK_COUNT } from './myMapBounds';
-import { createMarkerPin, getLineBounds, getOutlineLines } from './walkShapes';
+import { createCoverageGrid } from './coverageGrid';
+import { createLoopBuilder } from './coverageLoops';
+import { RECENT_WALK_COUNT, WALK_BATCH_SIZE } from './myMapBounds';
+import { getOutlineLines } from './walkShapes';
 
-/** Below `MAX_MAP_LINES`, because a full route can have more lines than its outline. */
-const MAX_OUTLINE_LINES = 256;
-/** More pins than this would hide the routes. */
-const MAX_MARKER_PINS = 64;
-const WALK_BATCH_SIZE = 200;
+const MAX_JOINED_LINES = 120;
+const MAX_SEPARATE_LINES = MAX_PLAIN_LINES - MAX_JOINED_LINES;
+const JOINED_ROUTE_ID = 'joined';
 const MAX_THICK_LINE_COUNT = 12;
 /** About 50 km. In a taller viewport a route is a dot, which a thin line would not show. */
 const MAX_THIN_LINE_LATITUDE_SPAN = 0.45;
 
-/** Lines keyed by the `localId` of their walk. */
+/** Lines keyed by the `localId` of their walk, or by `JOINED_ROUTE_ID`. */
 export type LinesByWalk = ReadonlyMap<string, readonly MapLine[]>;
 
 const getThinLine = memoizeByIdentity((line: MapLine): MapLine => ({
   ...line,
   variant: 'community',
 }));
-const getMarkerPin = memoizeByIdentity(createMarkerPin);
 
 function groupByWalk(lines: readonly MapLine[]): LinesByWalk {
   const linesByWalk = new Map<string, MapLine[]>();
@@ -41,35 +40,85 @@ export function listRecentOutlineLines(
   walks: readonly SavedWalk[],
 ): LinesByWalk {
   const lines = walks.slice(0, RECENT_WALK_COUNT).flatMap(getOutlineLines);
-  return groupByWalk(lines.slice(0, MAX_OUTLINE_LINES));
+  return groupByWalk(lines.slice(0, MAX_PLAIN_LINES));
 }
 
-/** Yields between batches, so that taps are handled meanwhile. Stops early once `signal` is aborted. */
+async function joinLines(
+  lines: readonly MapLine[],
+  cellSizeM: number,
+  signal?: AbortSignal,
+): Promise<MapLine[]> {
+  const builder = createLoopBuilder(cellSizeM);
+  await forEachInBatches(lines, line => builder.addPath(line.coordinates), {
+    batchSize: WALK_BATCH_SIZE,
+    signal,
+  });
+  const loops = builder
+    .listLoops()
+    .sort((first, second) => second.length - first.length);
+  return thinByCell(loops, loop => loop[0], {
+    cellSizeM,
+    maxCount: MAX_JOINED_LINES,
+  }).map((coordinates, index) => ({
+    id: createLineId(JOINED_ROUTE_ID, index),
+    coordinates,
+    variant: 'route',
+  }));
+}
+
+/**
+ * Returns lines for every street of `walks` in `viewport`. Above the line limit
+ * it omits the repeats, and then joins the outlines that add the least.
+ */
 export async function selectOutlineLines(
   walks: readonly SavedWalk[],
   viewport: Bounds,
   signal?: AbortSignal,
 ): Promise<LinesByWalk> {
-  const selector = createCoverageSelector<MapLine>(viewport, MAX_OUTLINE_LINES);
-  for (let index = 0; index < walks.length && !signal?.aborted; index++) {
-    for (const line of getOutlineLines(walks[index])) {
-      if (doBoundsIntersect(getLineBounds(line), viewport)) {
-        selector.addShape(line, line.coordinates);
-      }
-    }
-    if ((index + 1) % WALK_BATCH_SIZE === 0) {
-      await yieldToEventLoop();
+  const grid = createCoverageGrid(viewport);
+  let entries: { line: MapLine; newCellCount: number }[] = [];
+
+  function addLine(line: MapLine): void {
+    const newCellCount = grid.addPath(line.coordinates);
+    if (newCellCount !== null) {
+      entries.push({ line, newCellCount });
     }
   }
-  return groupByWalk(selector.selectShapes());
+
+  await forEachInBatches(
+    walks,
+    walk => getOutlineLines(walk).forEach(addLine),
+    {
+      batchSize: WALK_BATCH_SIZE,
+      signal,
+    },
+  );
+  if (entries.length > MAX_PLAIN_LINES) {
+    entries = entries.filter(({ newCellCount }) => newCellCount > 0);
+  }
+  const lines = entries.map(({ line }) => line);
+  if (lines.length <= MAX_PLAIN_LINES) {
+    return groupByWalk(lines);
+  }
+  const excessLines = new Set(
+    entries
+      .sort((first, second) => second.newCellCount - first.newCellCount)
+      .slice(MAX_SEPARATE_LINES)
+      .map(({ line }) => line),
+  );
+  return groupByWalk([
+    // A constant order keeps the map from moving its native views after each pan.
+    ...lines.filter(line => !excessLines.has(line)),
+    ...(await joinLines([...excessLines], grid.cellSizeM, signal)),
+  ]);
 }
 
-/** Replaces each walk's outline with its full route, while the total fits `MAX_MAP_LINES`. */
+/** Replaces each walk's outline with its full route, while the total fits `MAX_PLAIN_LINES`. */
 export function mergeFullTracks(
   outlines: LinesByWalk,
   fullTracks: LinesByWalk,
 ): MapLine[] {
-  let remainingCount = MAX_MAP_LINES - [...outlines.values()].flat().length;
+  let remainingCount = MAX_PLAIN_LINES - [...outlines.values()].flat().length;
   return [...outlines].flatMap(([localId, outlineLines]) => {
     const routeLines = fullTracks.get(localId) ?? outlineLines;
     const addedCount = routeLines.length - outlineLines.length;
@@ -90,33 +139,8 @@ export function styleLines(
   const isCrowded =
     lines.length > MAX_THICK_LINE_COUNT &&
     viewport.north - viewport.south <= MAX_THIN_LINE_LATITUDE_SPAN;
-  return lines.map(line => {
-    if (getRouteId(line.id) === selectedWalkId) {
-      return { ...line, variant: 'selected' };
-    }
-    return isCrowded ? getThinLine(line) : line;
-  });
-}
-
-export function selectMarkerPins(
-  walks: readonly SavedWalk[],
-  viewport: Bounds,
-): MapPin[] {
-  const selector = createCoverageSelector<PrayerMarker>(
-    viewport,
-    MAX_MARKER_PINS,
-  );
-  for (const marker of walks.flatMap(walk => walk.markers)) {
-    const { latitude, longitude } = marker;
-    const point = {
-      west: longitude,
-      south: latitude,
-      east: longitude,
-      north: latitude,
-    };
-    if (doBoundsIntersect(point, viewport)) {
-      selector.addShape(marker, [marker]);
-    }
-  }
-  return selector.selectShapes().map(getMarkerPin);
+  return [
+    ...(isCrowded ? lines.map(getThinLine) : lines),
+    ...createHighlightLines(lines, selectedWalkId),
+  ];
 }

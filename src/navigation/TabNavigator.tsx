@@ -15,6 +15,8 @@ import { HistoryScreen } from '../screens/HistoryScreen';
 import { HistorySearchScreen } from '../screens/HistorySearchScreen';
 import { MyMapScreen } from '../screens/MyMapScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
+import { TownScreen } from '../screens/TownScreen';
+import { TownSearchScreen } from '../screens/TownSearchScreen';
 import { WalkDetailScreen } from '../screens/WalkDetailScreen';
 import { WalkScreen } from '../screens/WalkScreen';
 import { TabBar } from './TabBar';
@@ -55,6 +57,8 @@ function CommunityNavigator(): ReactElement {
         component={AcrossIrelandScreen}
       />
       <CommunityStack.Screen name="County" component={CountyScreen} />
+      <CommunityStack.Screen name="TownSearch" component={TownSearchScreen} />
+      <CommunityStack.Screen name="Town" component={TownScreen} />
     </CommunityStack.Navigator>
   );
 }

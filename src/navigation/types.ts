@@ -3,7 +3,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Coordinate } from '../types/geo';
+import type { Town } from '../api/generated';
 
 export type HistoryStackParams = {
   History: undefined;
@@ -15,9 +15,11 @@ export type HistoryStackParams = {
 export type CommunityView = 'map' | 'leaderboard';
 
 export type CommunityStackParams = {
-  Community: { view?: CommunityView; mapCenter?: Coordinate } | undefined;
+  Community: { view: CommunityView } | undefined;
   AcrossIreland: undefined;
+  TownSearch: undefined;
   County: { county: string };
+  Town: { town: Town };
 };
 
 export type ProfileStackParams = {

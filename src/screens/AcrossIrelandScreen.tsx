@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ROUTE_WINDOW_DAYS, TOWNS_QUERY } from '../community/queries';
+import { TOWNS_QUERY } from '../community/queries';
 import { listCounties } from '../community/townProgress';
-import { AppText } from '../components/common/AppText';
+import { LinkRow } from '../components/common/LinkRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { CountyRow } from '../components/community/CountyRow';
 import { IslandSummary } from '../components/community/IslandSummary';
@@ -18,26 +18,38 @@ export function AcrossIrelandScreen({
   const towns = result.snapshot?.data.towns;
   const counties = useMemo(() => listCounties(towns ?? []), [towns]);
 
+  function openCounty(county: string): void {
+    navigation.navigate('County', { county });
+  }
+
   return (
     <TownsLayout
       title={t('community.ireland.title')}
-      hero={<IslandSummary towns={towns} counties={counties} />}
+      hero={
+        <IslandSummary
+          towns={towns}
+          counties={counties}
+          onCountyPress={openCounty}
+        />
+      }
       result={result}
     >
+      <RowGroup>
+        <LinkRow
+          icon="magnify"
+          title={t('community.search.label')}
+          onPress={() => navigation.navigate('TownSearch')}
+        />
+      </RowGroup>
       <RowGroup title={t('community.ireland.counties')}>
         {counties.map(county => (
           <CountyRow
             key={county.name}
             county={county}
-            onPress={() =>
-              navigation.navigate('County', { county: county.name })
-            }
+            onPress={() => openCounty(county.name)}
           />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="textMuted">
-        {t('community.ireland.explanation', { days: ROUTE_WINDOW_DAYS })}
-      </AppText>
     </TownsLayout>
   );
 }

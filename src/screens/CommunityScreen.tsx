@@ -27,7 +27,6 @@ export function CommunityScreen({
       key={session.profile.id}
       view={route.params?.view ?? 'map'}
       onViewChange={view => navigation.setParams({ view })}
-      mapCenter={route.params?.mapCenter}
     />
   );
 }

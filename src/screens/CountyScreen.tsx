@@ -7,6 +7,7 @@ import { CountySummary } from '../components/community/CountySummary';
 import { TownGroup } from '../components/community/TownGroup';
 import { TownsLayout } from '../components/community/TownsLayout';
 import { useCommunityQuery } from '../community/useCommunityQuery';
+import { useUncountedWalks } from '../community/useUncountedWalks';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function CountyScreen({
@@ -21,29 +22,47 @@ export function CountyScreen({
     () => sortByName(filterByCounty(allTowns ?? [], county)),
     [allTowns, county],
   );
+  const uncountedWalks = useUncountedWalks(towns);
 
-  function showTownOnMap({ lat, lng }: Town): void {
-    navigation.popTo('Community', {
-      mapCenter: { latitude: lat, longitude: lng },
-    });
+  function openTown(town: Town): void {
+    navigation.navigate('Town', { town });
   }
 
   return (
     <TownsLayout
       // A zero-width space lets "Derry/Londonderry" wrap at its slash.
       title={county.replace('/', '/\u200b')}
-      hero={<CountySummary towns={towns} />}
+      hero={
+        allTowns &&
+        towns.length > 0 && (
+          <CountySummary
+            allTowns={allTowns}
+            towns={towns}
+            onTownPress={openTown}
+          />
+        )
+      }
       result={result}
     >
       <TownGroup
+        title={t('community.ireland.uncounted')}
+        towns={towns.filter(town => uncountedWalks.has(town.id))}
+        getSubtitle={town =>
+          t(`community.town.uncounted.${uncountedWalks.get(town.id)!.reason}`)
+        }
+        onTownPress={openTown}
+      />
+      <TownGroup
         title={t('community.ireland.uncovered')}
-        towns={towns.filter(town => !town.covered)}
-        onTownPress={showTownOnMap}
+        towns={towns.filter(
+          town => !town.covered && !uncountedWalks.has(town.id),
+        )}
+        onTownPress={openTown}
       />
       <TownGroup
         title={t('community.ireland.covered')}
         towns={towns.filter(town => town.covered)}
-        onTownPress={showTownOnMap}
+        onTownPress={openTown}
       />
     </TownsLayout>
   );

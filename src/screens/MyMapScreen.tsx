@@ -17,7 +17,7 @@ export function MyMapScreen({
   const { walks } = useWalkHistory();
   const mappedWalks = useMemo(() => walks.filter(hasMapShapes), [walks]);
   const header = (
-    <ScreenHeader title={t('history.myMap.title')} onBack={navigation.goBack} />
+    <ScreenHeader title={t('myMap.title')} onBack={navigation.goBack} />
   );
 
   if (mappedWalks.length > 0) {
@@ -33,8 +33,8 @@ export function MyMapScreen({
         skeletonHeights={SKELETON_HEIGHTS}
         emptyState={{
           icon: 'map-outline',
-          title: t('history.myMap.emptyTitle'),
-          message: t('history.myMap.emptyMessage'),
+          title: t('myMap.emptyTitle'),
+          message: t('myMap.emptyMessage'),
         }}
       />
     </Screen>

@@ -2,7 +2,7 @@ import type { Bounds, Coordinate } from '../types/geo';
 
 /** Each shape is a native view on a phone, so a map draws no more than these. */
 export const MAX_MAP_LINES = 400;
-export const MAX_MAP_AREAS = 150;
+export const MAX_MAP_DOTS = 400;
 export const MAX_MAP_PINS = 210;
 
 export type MapCamera =
@@ -15,21 +15,25 @@ export interface MapLine {
   /**
    * `hidden` is the part of the user's own route that others do not see.
    * `halo` is a wide translucent line under a community route.
+   * `casing` is the dark edge under a `selected` line.
    */
-  variant: 'route' | 'hidden' | 'halo' | 'community' | 'selected';
+  variant: 'route' | 'hidden' | 'halo' | 'community' | 'casing' | 'selected';
 }
 
 export interface MapPin {
   id: string;
   coordinate: Coordinate;
-  variant: 'start' | 'end' | 'position' | 'prayer' | 'answeredPrayer';
+  variant: 'start' | 'end' | 'position' | 'prayer' | 'answeredPrayer' | 'town';
+  /** The number of prayer markers that the pin stands for, when there are several. */
+  count?: number;
 }
 
-export interface MapArea {
+/** Stands for a town or a route that is too small to see. A dot with other values needs another `id`. */
+export interface MapDot {
   id: string;
-  coordinates: Coordinate[];
-  /** From 0 to 1. */
-  intensity: number;
+  center: Coordinate;
+  radiusM: number;
+  variant: 'town' | 'route';
 }
 
 export interface MapPadding {
@@ -44,7 +48,7 @@ export interface MapViewProps {
   camera: MapCamera;
   lines?: readonly MapLine[];
   pins?: readonly MapPin[];
-  areas?: readonly MapArea[];
+  dots?: readonly MapDot[];
   /** The space that floating cards cover. */
   padding?: MapPadding;
   /** Defaults to true. */

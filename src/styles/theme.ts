@@ -32,6 +32,7 @@ const lightColors = {
   mapPark: '#D2E6D3',
   mapWater: '#BBDCE6',
   mapRoad: '#FFFFFF',
+  mapGold: '#B57A00',
 };
 
 export type Colors = typeof lightColors;
@@ -57,6 +58,7 @@ const darkColors: Colors = {
   mapPark: '#13261F',
   mapWater: '#0F2C39',
   mapRoad: '#263538',
+  mapGold: '#F4C25B',
 };
 
 export interface Theme {

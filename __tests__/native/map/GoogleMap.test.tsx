@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import MapView, { Marker, Polygon, Polyline } from 'react-native-maps';
+import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 import {
-  type MapArea,
+  type MapDot,
   type MapPin,
-  MAX_MAP_AREAS,
+  MAX_MAP_DOTS,
   MAX_MAP_LINES,
   MAX_MAP_PINS,
 } from '../../../src/services/map';
@@ -28,7 +28,7 @@ jest.mock('react-native-maps', () => {
     },
     PROVIDER_GOOGLE: 'google',
     Marker: jest.fn(),
-    Polygon: jest.fn(),
+    Circle: jest.fn(),
     Polyline: jest.fn(),
   };
 });
@@ -42,8 +42,8 @@ function buildPin(id: string): MapPin {
   return { id, variant: 'prayer', coordinate: GALWAY };
 }
 
-function buildArea(id: string): MapArea {
-  return { id, intensity: 1, coordinates: buildMapLine(id).coordinates };
+function buildDot(id: string): MapDot {
+  return { id, variant: 'town', center: GALWAY, radiusM: 100 };
 }
 
 function buildShapes(count: number) {
@@ -51,7 +51,7 @@ function buildShapes(count: number) {
   return {
     lines: ids.map(id => buildMapLine(id)),
     pins: ids.map(buildPin),
-    areas: ids.map(buildArea),
+    dots: ids.map(buildDot),
   };
 }
 
@@ -79,7 +79,7 @@ test('draws no more shapes than the limits', () => {
   renderNativeMap(buildShapes(1000));
 
   expect(screen.UNSAFE_getAllByType(Polyline)).toHaveLength(MAX_MAP_LINES);
-  expect(screen.UNSAFE_getAllByType(Polygon)).toHaveLength(MAX_MAP_AREAS);
+  expect(screen.UNSAFE_getAllByType(Circle)).toHaveLength(MAX_MAP_DOTS);
   expect(screen.UNSAFE_getAllByType(Marker)).toHaveLength(MAX_MAP_PINS);
 });
 
@@ -96,7 +96,7 @@ test('renders only the changed shape again, even with a new camera and new callb
   });
 
   expect(Polyline).toHaveBeenCalledTimes(1);
-  expect(Polygon).not.toHaveBeenCalled();
+  expect(Circle).not.toHaveBeenCalled();
   expect(Marker).not.toHaveBeenCalled();
 });
 
@@ -240,4 +240,15 @@ test('a press on a line does not count as a press on the map', () => {
   expect(callbacks.onLinePress).toHaveBeenCalledWith('route');
   expect(callbacks.onMapPress).not.toHaveBeenCalled();
   expect(stopPropagation).toHaveBeenCalled();
+});
+
+test('rasterises a pin again when its count changes', () => {
+  const { updateProps } = renderNativeMap({
+    pins: [{ ...buildPin('1'), count: 2 }],
+  });
+  act(() => jest.runOnlyPendingTimers());
+
+  updateProps({ pins: [{ ...buildPin('1'), count: 3 }] });
+
+  expect(screen.UNSAFE_getByType(Marker).props.tracksViewChanges).toBe(true);
 });

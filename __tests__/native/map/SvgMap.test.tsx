@@ -5,7 +5,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import MapView from 'react-native-maps';
-import { G, Polyline } from 'react-native-svg';
+import { Circle, G, Polyline } from 'react-native-svg';
 import {
   getBoundsCenter,
   getLongitudeSpan,
@@ -141,4 +141,14 @@ test('a tap away from every shape is a press on the map', () => {
   tapMap({ x: 10, y: 10 });
 
   expect(onMapPress).toHaveBeenCalledTimes(1);
+});
+
+test('draws a dot of 200 m with a radius of 140 points', () => {
+  renderNativeMap({
+    dots: [{ id: 'town', variant: 'town', center: GALWAY, radiusM: 200 }],
+  });
+
+  const [scale] = screen.UNSAFE_getByType(SvgMapShapes).findByType(G)
+    .props.transform;
+  expect(screen.UNSAFE_getByType(Circle).props.r * scale).toBeCloseTo(140, 0);
 });

@@ -2,7 +2,7 @@ import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTheme } from '../../../src/context/ThemeContext';
 import {
-  MAX_MAP_AREAS,
+  MAX_MAP_DOTS,
   MAX_MAP_LINES,
   MAX_MAP_PINS,
   type MapLine,
@@ -15,7 +15,7 @@ import {
   getVisibleBounds,
   moveCamera,
 } from './leafletGeometry';
-import { AreaShape, LineShape, PinShape } from './MapShapes';
+import { DotShape, LineShape, PinShape } from './MapShapes';
 
 const LINE_PRESS_TOLERANCE_PX = 16;
 
@@ -50,7 +50,7 @@ export function MapContent({
   camera,
   lines = [],
   pins = [],
-  areas = [],
+  dots = [],
   padding = { top: 0, bottom: 0 },
   ...handlers
 }: MapViewProps & { map: L.Map }): ReactElement {
@@ -107,8 +107,8 @@ export function MapContent({
 
   return (
     <>
-      {areas.slice(0, MAX_MAP_AREAS).map(area => (
-        <AreaShape key={area.id} map={map} area={area} />
+      {dots.slice(0, MAX_MAP_DOTS).map(dot => (
+        <DotShape key={dot.id} map={map} dot={dot} />
       ))}
       {lines.slice(0, MAX_MAP_LINES).map(line => (
         <LineShape key={line.id} map={map} line={line} />

@@ -6,11 +6,11 @@ import {
   MapPinIcon,
 } from '../../../src/components/map/MapPinIcon';
 import {
-  getAreaColor,
+  getDotStyle,
   getLineStyle,
 } from '../../../src/components/map/mapShapeStyles';
 import { useTheme } from '../../../src/context/ThemeContext';
-import type { MapArea, MapLine, MapPin } from '../../../src/services/map';
+import type { MapDot, MapLine, MapPin } from '../../../src/services/map';
 import { convertToLatLng } from './leafletGeometry';
 
 // The Playwright fixtures locate shapes by the class names that are set here.
@@ -32,21 +32,23 @@ export function LineShape({ map, line }: { map: L.Map; line: MapLine }): null {
   return null;
 }
 
-export function AreaShape({ map, area }: { map: L.Map; area: MapArea }): null {
+export function DotShape({ map, dot }: { map: L.Map; dot: MapDot }): null {
   const { colors } = useTheme();
   useEffect(() => {
-    const layer = L.polygon(area.coordinates.map(convertToLatLng), {
-      className: 'map-area',
-      fillColor: getAreaColor(area.intensity, colors),
+    const { fillColor, strokeColor } = getDotStyle(dot.variant, colors);
+    const layer = L.circle(convertToLatLng(dot.center), {
+      className: `map-dot ${dot.variant}`,
+      radius: dot.radiusM,
+      fillColor,
       fillOpacity: 1,
-      stroke: false,
+      color: strokeColor,
+      weight: 1,
       interactive: false,
-    });
-    layer.addTo(map).bringToBack();
+    }).addTo(map);
     return () => {
       layer.remove();
     };
-  }, [map, area, colors]);
+  }, [map, dot, colors]);
   return null;
 }
 
@@ -80,7 +82,7 @@ export function PinShape({ map, pin, onPress }: PinShapeProps): ReactElement {
   }, [map, pin, element, isPressable]);
 
   return createPortal(
-    <MapPinIcon variant={pin.variant} colors={colors} />,
+    <MapPinIcon variant={pin.variant} count={pin.count} colors={colors} />,
     element,
   );
 }

@@ -2,17 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { fitIslandFrame } from '../../community/islandPaths';
 import { TOWNS_QUERY } from '../../community/queries';
 import { calculateTownProgress } from '../../community/townProgress';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useCommunityQuery } from '../../community/useCommunityQuery';
 import { radii, spacing } from '../../styles/theme';
+import { formatInteger } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { getRowLabel } from '../common/RowContent';
 import { Touchable } from '../common/Touchable';
 import { IslandMap } from './IslandMap';
+
+const THUMBNAIL_FRAME = fitIslandFrame({ width: 52, height: 52 });
+const COMPACT_THUMBNAIL_FRAME = fitIslandFrame({ width: 28, height: 28 });
 
 export function AcrossIrelandLink({
   isCompact,
@@ -23,12 +28,16 @@ export function AcrossIrelandLink({
   const styles = useStyles();
   const navigation = useNavigation();
   const towns = useCommunityQuery(TOWNS_QUERY).snapshot?.data.towns;
-  const { fraction, ...counts } = calculateTownProgress(towns ?? []);
+  const { fraction, coveredCount, townCount } = calculateTownProgress(
+    towns ?? [],
+  );
   const title = t('community.ireland.title');
   const subtitle = towns
-    ? t('community.ireland.progress', counts)
+    ? t('community.ireland.progress', {
+        coveredCount: formatInteger(coveredCount),
+        townCount: formatInteger(townCount),
+      })
     : t('community.ireland.invitation');
-  const thumbnailSize = isCompact ? 36 : 60;
 
   return (
     <Touchable
@@ -36,15 +45,10 @@ export function AcrossIrelandLink({
       onPress={() => navigation.navigate('AcrossIreland')}
       style={[styles.link, isCompact && styles.compactLink]}
     >
-      <View
-        style={[
-          styles.thumbnail,
-          { width: thumbnailSize, height: thumbnailSize },
-        ]}
-      >
+      <View style={styles.thumbnail}>
         <IslandMap
           towns={towns}
-          height={thumbnailSize - spacing.sm}
+          frame={isCompact ? COMPACT_THUMBNAIL_FRAME : THUMBNAIL_FRAME}
           dotSize={1.2}
         />
       </View>
@@ -80,8 +84,7 @@ const useStyles = createStylesHook(colors =>
     },
     compactLink: { paddingVertical: spacing.sm },
     thumbnail: {
-      alignItems: 'center',
-      justifyContent: 'center',
+      padding: spacing.xs,
       borderRadius: radii.input,
       backgroundColor: colors.brandSurface,
     },

@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Leaderboard, LeaderboardPeriod } from '../../api/generated';
+import { formatRoundedDistance } from '../../community/formatRoundedDistance';
 import { usePreferences } from '../../preferences/usePreferences';
 import { spacing } from '../../styles/theme';
-import {
-  formatDistance,
-  formatInteger,
-  METERS_PER_UNIT,
-} from '../../utils/format';
+import { formatInteger, METERS_PER_UNIT } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { BrandPanel } from '../common/BrandPanel';
 import { BrandFigure } from './BrandFigure';
@@ -32,7 +29,7 @@ export function CommunityTotal({
         {t(`community.leaderboard.together.${period}`)}
       </AppText>
       <BrandFigure
-        value={formatDistance(distanceM, distanceUnit, 0)}
+        value={formatRoundedDistance(distanceM, distanceUnit)}
         color="onBrandSurface"
         suffix={t('community.leaderboard.walkers', {
           count: leaderboard.walker_count,

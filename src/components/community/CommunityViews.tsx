@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCommunityCamera } from '../../community/useCommunityCamera';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useMapControlInsets } from '../../hooks/useMapControlInsets';
 import type { CommunityView } from '../../navigation/types';
-import { floatingShadow, sizes, spacing } from '../../styles/theme';
-import type { Coordinate } from '../../types/geo';
+import { floatingShadow, spacing } from '../../styles/theme';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { CommunityMap } from './CommunityMap';
+import { CoverageCard } from './CoverageCard';
 import { LeaderboardView } from './LeaderboardView';
 
 const VIEWS: CommunityView[] = ['map', 'leaderboard'];
@@ -15,16 +16,14 @@ const VIEWS: CommunityView[] = ['map', 'leaderboard'];
 export function CommunityViews({
   view,
   onViewChange,
-  mapCenter,
 }: {
   view: CommunityView;
   onViewChange(view: CommunityView): void;
-  mapCenter: Coordinate | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const controlTop = useSafeAreaInsets().top + spacing.sm;
-  const contentTop = controlTop + sizes.touchTarget + spacing.sm;
+  const { controlTop, contentTop } = useMapControlInsets();
+  const { camera, freezeCamera, resetCamera } = useCommunityCamera();
 
   return (
     <View style={styles.screen}>
@@ -44,8 +43,11 @@ export function CommunityViews({
       {/* Stays mounted under the leaderboard, which preserves its position. */}
       <CommunityMap
         isVisible={view === 'map'}
-        mapCenter={mapCenter}
+        camera={camera}
         topInset={contentTop}
+        onUserPan={freezeCamera}
+        onRecenter={resetCamera}
+        renderCard={result => <CoverageCard result={result} />}
       />
       {view === 'leaderboard' && (
         <View

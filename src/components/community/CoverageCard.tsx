@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatArea } from '../../community/formatArea';
 import { ROUTE_WINDOW_DAYS } from '../../community/queries';
 import type { CommunityRoutesResult } from '../../community/useCommunityRoutes';
@@ -16,7 +16,7 @@ import { Skeleton } from '../common/Skeleton';
 import { Stat, StatGroup } from '../common/Stat';
 import { AcrossIrelandLink } from './AcrossIrelandLink';
 
-interface CoverageCardProps extends Pick<ViewProps, 'onLayout'> {
+interface CoverageCardProps {
   result: CommunityRoutesResult;
 }
 
@@ -32,7 +32,8 @@ function CoverageStats({
   const isLargeText = useIsLargeText();
   const data = snapshot?.data;
 
-  if (!data) {
+  // Another viewport's figures are shown only when this one's cannot be loaded.
+  if (!data || !(matchesViewport || failure)) {
     const height =
       typography[variant].lineHeight + typography.caption.lineHeight;
     return <Skeleton heights={[height]} />;
@@ -44,7 +45,12 @@ function CoverageStats({
   if (isLargeText) {
     return (
       <AppText variant="label">
-        {t('community.map.summary', { area, count, formattedCount })}
+        {t(
+          matchesViewport
+            ? 'community.map.summary'
+            : 'community.map.lastViewSummary',
+          { area, count, formattedCount },
+        )}
       </AppText>
     );
   }
@@ -54,9 +60,9 @@ function CoverageStats({
         variant={variant}
         value={area}
         label={
-          failure && !matchesViewport
-            ? t('community.map.coveredInLastView')
-            : t('community.map.covered')
+          matchesViewport
+            ? t('community.map.covered')
+            : t('community.map.coveredInLastView')
         }
       />
       <Stat
@@ -68,16 +74,13 @@ function CoverageStats({
   );
 }
 
-export function CoverageCard({
-  result,
-  onLayout,
-}: CoverageCardProps): ReactElement {
+export function CoverageCard({ result }: CoverageCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   const isCompact = useIsShortScreen() || isLargeText;
   const hasStats = result.snapshot !== undefined || result.failure === null;
 
   return (
-    <Card isFloating onLayout={onLayout} style={styles.card}>
+    <Card isFloating style={styles.card}>
       {hasStats && (
         <>
           <View style={styles.stats}>

@@ -1,13 +1,11 @@
-import { memo, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { Town } from '../../api/generated';
 import {
-  buildCoastlinePath,
   buildTownsPath,
-  ISLAND_HEIGHT_KM,
-  ISLAND_VIEW_BOX,
-  ISLAND_WIDTH_KM,
+  getCoastlinePath,
+  type IslandFrame,
 } from '../../community/islandPaths';
 import { useTheme } from '../../context/ThemeContext';
 
@@ -21,33 +19,37 @@ const UNCOVERED_TOWN_SCALE = 0.6;
 
 interface IslandMapProps {
   towns: readonly Town[] | undefined;
-  height: number;
+  frame: IslandFrame;
   /** The diameter of a covered town, in points. */
   dotSize: number;
+  /** Replaces the plain island under the towns. */
+  land?: ReactNode;
 }
 
 /** Decorative, for the brand surface. Its view count does not depend on `towns`. */
 export const IslandMap = memo(
-  ({ towns = [], height, dotSize }: IslandMapProps) => {
+  ({ towns = [], frame, dotSize, land }: IslandMapProps) => {
     const { colors } = useTheme();
-    const [coastlinePath] = useState(buildCoastlinePath);
+    const { width, height, origin, pointsPerKm } = frame;
     const coveredPath = buildTownsPath(towns.filter(town => town.covered));
-    const pointsPerKm = height / ISLAND_HEIGHT_KM;
+    const uncoveredPath = buildTownsPath(towns.filter(town => !town.covered));
     const dotSizeKm = dotSize / pointsPerKm;
 
     return (
       <View aria-hidden>
         <Svg
-          width={ISLAND_WIDTH_KM * pointsPerKm}
+          width={width}
           height={height}
-          viewBox={ISLAND_VIEW_BOX}
+          viewBox={`${origin.x} ${origin.y} ${width / pointsPerKm} ${height / pointsPerKm}`}
         >
-          <Path d={coastlinePath} fill={colors.illustrationFront} />
+          {land ?? (
+            <Path d={getCoastlinePath()} fill={colors.illustrationFront} />
+          )}
           <G fill="none" strokeLinecap="round">
             <Path
-              d={buildTownsPath(towns.filter(town => !town.covered))}
+              d={uncoveredPath}
               stroke={colors.brandTeal}
-              strokeOpacity={0.55}
+              strokeOpacity={land ? 0.7 : 0.3}
               strokeWidth={dotSizeKm * UNCOVERED_TOWN_SCALE}
             />
             {COVERED_TOWN_LAYERS.map(({ scale, opacity }) => (

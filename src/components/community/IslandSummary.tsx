@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { Town } from '../../api/generated';
+import { fitIslandFrame } from '../../community/islandPaths';
 import { ROUTE_WINDOW_DAYS } from '../../community/queries';
 import type { CountyProgress } from '../../community/townProgress';
-import { spacing } from '../../styles/theme';
 import { IslandMap } from './IslandMap';
+import { TownPicker } from './TownPicker';
 import { TownTotal } from './TownTotal';
 
 const ISLAND_HEIGHT_FRACTION = 0.42;
@@ -14,14 +15,20 @@ const DOT_SIZE_FRACTION = 0.012;
 interface IslandSummaryProps {
   towns: readonly Town[] | undefined;
   counties: readonly CountyProgress[];
+  onCountyPress(county: string): void;
 }
 
 export function IslandSummary({
   towns,
   counties,
+  onCountyPress,
 }: IslandSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const height = useWindowDimensions().height * ISLAND_HEIGHT_FRACTION;
+  const { width, height } = useWindowDimensions();
+  const frame = useMemo(
+    () => fitIslandFrame({ width, height: height * ISLAND_HEIGHT_FRACTION }),
+    [width, height],
+  );
   const reachedCount = counties.filter(
     county => county.coveredCount > 0,
   ).length;
@@ -33,14 +40,19 @@ export function IslandSummary({
   );
 
   return (
-    <View style={styles.summary}>
-      <View style={styles.island}>
+    <>
+      <TownPicker
+        accessibilityLabel={t('community.ireland.islandLabel')}
+        towns={towns ?? []}
+        frame={frame}
+        onTownPress={town => onCountyPress(town.county)}
+      >
         <IslandMap
           towns={towns}
-          height={height}
-          dotSize={height * DOT_SIZE_FRACTION}
+          frame={frame}
+          dotSize={frame.height * DOT_SIZE_FRACTION}
         />
-      </View>
+      </TownPicker>
       {towns && (
         <TownTotal
           towns={towns}
@@ -49,11 +61,6 @@ export function IslandSummary({
           }
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: spacing.xs, paddingBottom: spacing.lg },
-  island: { alignItems: 'center' },
-});

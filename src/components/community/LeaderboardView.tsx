@@ -9,8 +9,8 @@ import { useCommunityQuery } from '../../community/useCommunityQuery';
 import { spacing } from '../../styles/theme';
 import { StatusMessage } from '../common/StatusMessage';
 import { CommunityTotal } from './CommunityTotal';
-import { FailureBanner } from './FailureBanner';
 import { ModerationSheet, type ModerationRequest } from './ModerationSheet';
+import { OldCopyBanner } from './OldCopyBanner';
 import { PeriodPicker } from './PeriodPicker';
 import { PinnedRanking } from './PinnedRanking';
 import { QueryPlaceholder } from './QueryPlaceholder';
@@ -58,7 +58,7 @@ export function LeaderboardView(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <PeriodPicker period={period} onChange={setPeriod} />
-            {leaderboard && <FailureBanner result={result} />}
+            <OldCopyBanner result={result} />
             {leaderboard && rows.length > 0 && (
               <CommunityTotal period={period} leaderboard={leaderboard} />
             )}

@@ -3,20 +3,25 @@ import { useTranslation } from 'react-i18next';
 import type { CommunityRoutesResult } from '../../community/useCommunityRoutes';
 import { floatingShadow } from '../../styles/theme';
 import { Banner } from '../common/Banner';
-import { FailureBanner } from './FailureBanner';
+import { describeFailure } from './describeFailure';
+import { OldCopyBanner } from './OldCopyBanner';
 
-/** The offline, error or empty state of the map. */
+/** The offline, error, updating or empty state of the map. */
 export function MapBanner({
   result,
+  showsEmptyState,
 }: {
   result: CommunityRoutesResult;
-}): ReactElement | null {
+  showsEmptyState: boolean;
+}): ReactElement {
   const { t } = useTranslation();
+  const { snapshot, failure, isUpdating, matchesViewport } = result;
+  const isCurrent = matchesViewport && !failure && !isUpdating;
 
-  if (result.failure) {
-    return <FailureBanner result={result} style={floatingShadow} />;
+  if (failure && !snapshot) {
+    return <Banner {...describeFailure(failure, t)} style={floatingShadow} />;
   }
-  if (result.matchesViewport && result.snapshot?.data.route_count === 0) {
+  if (showsEmptyState && isCurrent && snapshot?.data.route_count === 0) {
     return (
       <Banner
         icon="shoe-print"
@@ -27,5 +32,5 @@ export function MapBanner({
       />
     );
   }
-  return null;
+  return <OldCopyBanner result={result} style={floatingShadow} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CommunityRoute, ReportReason } from '../../api/generated';
@@ -17,14 +17,66 @@ const WALKER_REASONS: ReportReason[] = [
   'other',
 ];
 
-export type ModerationRequest =
-  | { kind: 'walkerMenu' | 'reportWalker' | 'blockWalker'; walker: NamedWalker }
+const MENU_ICONS = {
+  reportWalker: 'message-alert-outline',
+  reportRoute: 'message-alert-outline',
+  blockWalker: 'account-cancel-outline',
+  hideRoute: 'eye-off-outline',
+} as const;
+
+type ActionRequest =
+  | { kind: 'reportWalker' | 'blockWalker'; walker: NamedWalker }
   | { kind: 'reportRoute' | 'hideRoute'; route: CommunityRoute };
+
+export type ModerationRequest =
+  | ActionRequest
+  | { kind: 'walkerMenu'; walker: NamedWalker }
+  | { kind: 'routeMenu'; route: CommunityRoute };
+
+function listMenuRequests(request: ModerationRequest): ActionRequest[] {
+  if ('walker' in request) {
+    const { walker } = request;
+    return [
+      { kind: 'reportWalker', walker },
+      { kind: 'blockWalker', walker },
+    ];
+  }
+  const { route } = request;
+  return [
+    { kind: 'reportRoute', route },
+    isNamedWalker(route)
+      ? { kind: 'blockWalker', walker: route }
+      : { kind: 'hideRoute', route },
+  ];
+}
 
 interface ModerationSheetProps {
   request: ModerationRequest;
   /** Receives the next step, or null to close the sheet. */
   onChange(request: ModerationRequest | null): void;
+}
+
+function ModerationMenu({
+  request,
+  onChange,
+}: ModerationSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View>
+      {listMenuRequests(request).map((item, index) => (
+        <Fragment key={item.kind}>
+          {index > 0 && <Divider />}
+          <LinkRow
+            icon={MENU_ICONS[item.kind]}
+            title={t(`community.moderation.${item.kind}`)}
+            isDestructive={item.kind === 'blockWalker'}
+            onPress={() => onChange(item)}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
 }
 
 function ModerationStep({
@@ -40,22 +92,8 @@ function ModerationStep({
 
   switch (request.kind) {
     case 'walkerMenu':
-      return (
-        <View>
-          <LinkRow
-            icon="message-alert-outline"
-            title={t('community.moderation.reportWalker')}
-            onPress={() => onChange({ ...request, kind: 'reportWalker' })}
-          />
-          <Divider />
-          <LinkRow
-            isDestructive
-            icon="account-cancel-outline"
-            title={t('community.moderation.blockWalker')}
-            onPress={() => onChange({ ...request, kind: 'blockWalker' })}
-          />
-        </View>
-      );
+    case 'routeMenu':
+      return <ModerationMenu request={request} onChange={onChange} />;
     case 'reportWalker':
       return (
         <ReportForm
@@ -109,7 +147,9 @@ export function ModerationSheet({
 
   return (
     <BottomSheet
-      title={t(`community.moderation.titles.${request.kind}`, { name })}
+      title={t(`community.moderation.titles.${request.kind}`, {
+        name: name ?? t('common.anonymousWalker'),
+      })}
       onClose={() => onChange(null)}
     >
       <ModerationStep request={request} onChange={onChange} />

@@ -40,8 +40,9 @@ export function PinnedRanking({
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     card: {
-      marginHorizontal: spacing.md,
+      marginHorizontal: spacing.lg,
       marginVertical: spacing.sm,
+      paddingHorizontal: spacing.md,
       paddingVertical: 0,
       borderColor: colors.primary,
       backgroundColor: colors.primaryContainer,

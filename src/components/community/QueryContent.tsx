@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { CommunityQueryResult } from '../../community/useCommunityQuery';
 import { useSession } from '../../account/useSession';
-import { FailureBanner } from './FailureBanner';
+import { OldCopyBanner } from './OldCopyBanner';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { SignInPrompt } from './SignInPrompt';
 
@@ -30,7 +30,7 @@ export function QueryContent({
   }
   return (
     <>
-      <FailureBanner result={result} />
+      <OldCopyBanner result={result} />
       {children}
     </>
   );

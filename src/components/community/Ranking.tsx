@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../account/useSession';
 import type { LeaderboardRow } from '../../api/generated';
+import { formatRoundedDistance } from '../../community/formatRoundedDistance';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePreferences } from '../../preferences/usePreferences';
 import { spacing } from '../../styles/theme';
-import {
-  formatDistance,
-  formatInteger,
-  METERS_PER_UNIT,
-} from '../../utils/format';
+import { formatDistance, formatInteger } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Touchable } from '../common/Touchable';
@@ -31,6 +29,7 @@ export function Ranking({
   onPress,
 }: RankingProps): ReactElement {
   const { t } = useTranslation();
+  const { profile } = useSession();
   const { distanceUnit } = usePreferences();
   const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
@@ -39,14 +38,15 @@ export function Ranking({
   const rank = formatInteger(row.rank);
   const points = formatInteger(row.points);
   const name = row.is_current_user
-    ? t('community.leaderboard.you')
+    ? (profile?.display_name ?? null)
     : row.display_name;
-  const title = name ?? t('common.anonymousWalker');
+  const title = row.is_current_user
+    ? t('community.leaderboard.you')
+    : (name ?? t('common.anonymousWalker'));
   const totals = t('community.leaderboard.totals', {
-    distance:
-      row.distance_m < METERS_PER_UNIT[distanceUnit]
-        ? t(`community.leaderboard.underOneUnit.${distanceUnit}`)
-        : formatDistance(row.distance_m, distanceUnit, 0),
+    distance: row.is_current_user
+      ? formatDistance(row.distance_m, distanceUnit)
+      : formatRoundedDistance(row.distance_m, distanceUnit),
     count: row.walks,
     formattedCount: formatInteger(row.walks),
   });
@@ -68,7 +68,10 @@ export function Ranking({
         {rank}
       </AppText>
       {!isLargeText && !isNarrowScreen && (
-        <Avatar name={name} tone={isTopRank ? 'highlight' : 'primary'} />
+        <Avatar
+          name={name}
+          tone={isTopRank || row.is_current_user ? 'highlight' : 'primary'}
+        />
       )}
       <View style={[styles.details, isInline && styles.inlineDetails]}>
         <View style={isInline && styles.details}>

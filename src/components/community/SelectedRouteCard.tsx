@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CommunityRoute } from '../../api/generated';
-import { isNamedWalker } from '../../community/namedWalker';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { Chip } from '../common/Chip';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import type { ModerationRequest } from './ModerationSheet';
 
@@ -25,12 +25,15 @@ export function SelectedRouteCard({
 }: SelectedRouteCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
-    <Card isFloating style={styles.card}>
-      <View style={styles.header}>
-        {!isLargeText && <Avatar name={route.display_name} tone="highlight" />}
-        <View style={styles.text}>
+    <Card isFloating>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
+        {!isLargeText && !isNarrowScreen && (
+          <Avatar name={route.display_name} tone="highlight" />
+        )}
+        <View style={!isLargeText && styles.text}>
           <AppText
             role="heading"
             variant="subheading"
@@ -46,34 +49,29 @@ export function SelectedRouteCard({
             </AppText>
           )}
         </View>
-        <IconButton
-          icon="close"
-          color="textMuted"
-          accessibilityLabel={t('common.close')}
-          onPress={onClose}
-          style={styles.closeButton}
-        />
-      </View>
-      {!route.is_current_user && (
-        <View style={styles.actions}>
-          <Chip
-            icon="message-alert-outline"
-            label={t('community.moderation.report')}
-            onPress={() => onModerate({ kind: 'reportRoute', route })}
-          />
-          {isNamedWalker(route) ? (
-            <Chip
-              icon="account-cancel-outline"
-              label={t('community.moderation.block')}
-              onPress={() => onModerate({ kind: 'blockWalker', walker: route })}
-            />
-          ) : (
-            <Chip
-              icon="eye-off-outline"
-              label={t('community.moderation.hide')}
-              onPress={() => onModerate({ kind: 'hideRoute', route })}
+        <View style={[styles.buttons, isLargeText && styles.stackedButtons]}>
+          {!route.is_current_user && (
+            <IconButton
+              icon="dots-vertical"
+              color="textMuted"
+              accessibilityLabel={t('community.moderation.openMenu')}
+              onPress={() => onModerate({ kind: 'routeMenu', route })}
             />
           )}
+          <IconButton
+            icon="close"
+            color="textMuted"
+            accessibilityLabel={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+      </View>
+      {!route.is_current_user && !isLargeText && (
+        <View style={styles.invitation}>
+          <Icon name="hands-pray" color="highlight" size={20} />
+          <AppText style={styles.text}>
+            {t('community.map.routeInvitation')}
+          </AppText>
         </View>
       )}
     </Card>
@@ -81,9 +79,14 @@ export function SelectedRouteCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedHeader: { flexDirection: 'column-reverse' },
+  stackedButtons: { alignSelf: 'flex-end', marginTop: -spacing.md },
   text: { flex: 1 },
-  closeButton: { alignSelf: 'flex-start', marginHorizontal: -spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  buttons: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    marginHorizontal: -spacing.md,
+  },
+  invitation: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

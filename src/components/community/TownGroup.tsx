@@ -1,64 +1,50 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Town } from '../../api/generated';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { sizes, spacing } from '../../styles/theme';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { getRowLabel } from '../common/RowContent';
 import { RowGroup } from '../common/RowGroup';
-import { Touchable } from '../common/Touchable';
+import { TextLink } from '../common/TextLink';
+import { TownRow } from './TownRow';
+
+/** A county can have over 100 towns, which would be slow to open and would hide the next group. */
+const MAX_UNCOLLAPSED_COUNT = 25;
+const COLLAPSED_COUNT = 15;
 
 interface TownGroupProps {
   title: string;
   towns: readonly Town[];
+  getSubtitle?(town: Town): string;
   onTownPress(town: Town): void;
 }
 
 export function TownGroup({
   title,
   towns,
+  getSubtitle,
   onTownPress,
 }: TownGroupProps): ReactElement | null {
-  const isLargeText = useIsLargeText();
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isExpanded && towns.length > MAX_UNCOLLAPSED_COUNT;
 
   if (towns.length === 0) {
     return null;
   }
   return (
     <RowGroup title={title}>
-      {towns.map(town => (
-        <Touchable
+      {(isCollapsed ? towns.slice(0, COLLAPSED_COUNT) : towns).map(town => (
+        <TownRow
           key={town.id}
-          accessibilityLabel={getRowLabel({
-            title: town.name,
-            subtitle: title,
-          })}
-          onPress={() => onTownPress(town)}
-          style={styles.row}
-        >
-          {!isLargeText && (
-            <Icon
-              name={town.covered ? 'check-circle' : 'map-marker-outline'}
-              color={town.covered ? 'highlight' : 'primary'}
-            />
-          )}
-          <View style={styles.name}>
-            <AppText>{town.name}</AppText>
-          </View>
-          <Icon name="chevron-right" color="textMuted" />
-        </Touchable>
+          town={town}
+          subtitle={getSubtitle?.(town)}
+          onPress={onTownPress}
+        />
       ))}
+      {isCollapsed && (
+        <TextLink
+          label={t('community.ireland.showAll', { townCount: towns.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  name: { flex: 1, paddingVertical: spacing.sm },
-});

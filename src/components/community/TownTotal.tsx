@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Town } from '../../api/generated';
 import { calculateTownProgress } from '../../community/townProgress';
 import { spacing } from '../../styles/theme';
+import { formatInteger } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { BrandFigure } from './BrandFigure';
 
@@ -19,9 +20,11 @@ export function TownTotal({ towns, caption }: TownTotalProps): ReactElement {
   return (
     <View accessible style={styles.total}>
       <BrandFigure
-        value={String(coveredCount)}
+        value={formatInteger(coveredCount)}
         color="brandGold"
-        suffix={t('community.ireland.progressSuffix', { townCount })}
+        suffix={t('community.ireland.progressSuffix', {
+          townCount: formatInteger(townCount),
+        })}
       />
       <AppText variant="caption" color="onBrandSurfaceMuted">
         {caption}
@@ -31,5 +34,5 @@ export function TownTotal({ towns, caption }: TownTotalProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  total: { flexShrink: 1, gap: spacing.xs },
+  total: { gap: spacing.xs, padding: spacing.lg, paddingTop: spacing.sm },
 });

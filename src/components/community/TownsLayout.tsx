@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ROUTE_WINDOW_DAYS } from '../../community/queries';
 import { createStylesHook } from '../../context/ThemeContext';
 import type { CommunityQueryResult } from '../../community/useCommunityQuery';
 import { spacing } from '../../styles/theme';
+import { AppText } from '../common/AppText';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { QueryContent } from './QueryContent';
@@ -23,6 +26,7 @@ export function TownsLayout({
   result,
   children,
 }: TownsLayoutProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   // Without data, the hero would push the failure message off the screen.
@@ -41,7 +45,12 @@ export function TownsLayout({
       }
       hero={<View style={styles.hero}>{showsHero && hero}</View>}
     >
-      <QueryContent result={result}>{children}</QueryContent>
+      <QueryContent result={result}>
+        {children}
+        <AppText variant="caption" color="textMuted">
+          {t('community.ireland.explanation', { days: ROUTE_WINDOW_DAYS })}
+        </AppText>
+      </QueryContent>
     </Screen>
   );
 }
@@ -51,7 +60,6 @@ const useStyles = createStylesHook(colors =>
     header: { backgroundColor: colors.brandSurface },
     hero: {
       marginBottom: spacing.sm,
-      paddingHorizontal: spacing.lg,
       backgroundColor: colors.brandSurface,
     },
   }),

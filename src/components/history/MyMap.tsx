@@ -5,21 +5,25 @@ import {
   calculateHistoryBounds,
   calculateLocalBounds,
 } from '../../history/myMapBounds';
-import { selectMarkerPins, styleLines } from '../../history/myMapShapes';
+import { createClusterPin } from '../../history/myMapClusters';
+import { styleLines } from '../../history/myMapShapes';
+import { useMyMapShapes } from '../../history/useMyMapShapes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useMyMapLines } from '../../history/useMyMapLines';
-import { useOpenWalk } from '../../history/useOpenWalk';
-import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../styles/theme';
 import type { PrayerMarker, SavedWalk } from '../../types/walk';
 import { getRouteId } from '../../utils/lineId';
+import { useWalkHistory } from '../../walks/useWalkHistory';
 import { IconButton } from '../common/IconButton';
 import { AppMap } from '../map/AppMap';
+import { DownloadNotice } from './DownloadNotice';
+import { MyMapCard } from './MyMapCard';
 import { MyMapTotals } from './MyMapTotals';
-import { WalkRow } from './WalkRow';
 
 /** Fits the first camera, which is set before the card has been measured. */
 const ESTIMATED_CARD_HEIGHT = 128;
+
+/** `ids` holds the id of a walk, or those of a pin's markers. */
+const NO_SELECTION: { ids: string[]; index: number } = { ids: [], index: 0 };
 
 /** `walks` must not be empty, and each must have a route or a marker. */
 export function MyMap({
@@ -28,63 +32,66 @@ export function MyMap({
   walks: readonly SavedWalk[];
 }): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
-  const openWalk = useOpenWalk();
   const isLargeText = useIsLargeText();
+  const { isDownloadPending } = useWalkHistory();
+  // With large text, the totals would cover the map.
+  const showsSummary = isDownloadPending || !isLargeText;
   const [camera, setCamera] = useState(() => ({
     type: 'bounds' as const,
     bounds: calculateLocalBounds(walks),
   }));
   const [viewport, setViewport] = useState(camera.bounds);
-  const [totalsHeight, setTotalsHeight] = useState(ESTIMATED_CARD_HEIGHT);
+  const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_CARD_HEIGHT);
   const [showsMarkers, setShowsMarkers] = useState(true);
-  // The id of a walk or of a marker.
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selection, setSelection] = useState(NO_SELECTION);
 
+  const selectedId = selection.ids.at(selection.index);
   const isSelectedMarker = (marker: PrayerMarker): boolean =>
     marker.id === selectedId;
-  const selectedWalk = walks.find(
-    walk => walk.localId === selectedId || walk.markers.some(isSelectedMarker),
-  );
-  const selectedMarker = selectedWalk?.markers.find(isSelectedMarker);
-  const routeLines = useMyMapLines(walks, viewport);
+  const selectedWalk = selectedId
+    ? walks.find(
+        walk =>
+          walk.localId === selectedId || walk.markers.some(isSelectedMarker),
+      )
+    : undefined;
+  const { lines: routeLines, clusters } = useMyMapShapes(walks, viewport);
   const lines = useMemo(
     () => styleLines(routeLines, viewport, selectedWalk?.localId),
     [routeLines, viewport, selectedWalk],
   );
-  const pins = useMemo(
-    () => selectMarkerPins(walks, viewport),
-    [walks, viewport],
-  );
+  const pins = useMemo(() => clusters.map(createClusterPin), [clusters]);
 
-  function describeMarker({ text, isAnswered }: PrayerMarker): string {
-    const status = t(
-      isAnswered ? 'prayer.markers.answered' : 'prayer.markers.add',
-    );
-    return text === null ? status : `${status}: ${text}`;
+  function selectPin(pinId: string): void {
+    const cluster = clusters.find(([{ marker }]) => marker.id === pinId) ?? [];
+    setSelection({ ids: cluster.map(({ marker }) => marker.id), index: 0 });
   }
 
   return (
     <View style={styles.container}>
       <AppMap
-        accessibilityLabel={t('history.myMap.mapLabel')}
+        accessibilityLabel={t('myMap.mapLabel')}
         camera={camera}
         lines={lines}
         pins={showsMarkers ? pins : undefined}
         // Ignores the card of a selected walk, because new padding moves the camera.
-        padding={{ top: 0, bottom: isLargeText ? 0 : totalsHeight }}
+        padding={{ top: 0, bottom: showsSummary ? summaryHeight : 0 }}
         onBoundsChange={setViewport}
-        onLinePress={lineId => setSelectedId(getRouteId(lineId))}
-        onPinPress={setSelectedId}
-        onMapPress={() => setSelectedId(null)}
+        onLinePress={lineId =>
+          setSelection({ ids: [getRouteId(lineId)], index: 0 })
+        }
+        onPinPress={selectPin}
+        onMapPress={() => setSelection(NO_SELECTION)}
       />
       <View style={styles.buttons}>
         <IconButton
           isFloating
           icon="fit-to-screen-outline"
-          accessibilityLabel={t('history.myMap.showAll')}
-          onPress={() =>
-            setCamera({ type: 'bounds', bounds: calculateHistoryBounds(walks) })
+          accessibilityLabel={t('myMap.showAll')}
+          onPress={async () =>
+            setCamera({
+              type: 'bounds',
+              bounds: await calculateHistoryBounds(walks),
+            })
           }
         />
         {pins.length > 0 && (
@@ -93,9 +100,7 @@ export function MyMap({
             icon={showsMarkers ? 'map-marker' : 'map-marker-off-outline'}
             color={showsMarkers ? 'highlight' : 'text'}
             accessibilityLabel={t(
-              showsMarkers
-                ? 'history.myMap.hideMarkers'
-                : 'history.myMap.showMarkers',
+              showsMarkers ? 'myMap.hideMarkers' : 'myMap.showMarkers',
             )}
             onPress={() => setShowsMarkers(!showsMarkers)}
           />
@@ -103,21 +108,25 @@ export function MyMap({
       </View>
       {selectedWalk && (
         <View style={styles.card}>
-          <WalkRow
-            isFloating
+          <MyMapCard
             walk={selectedWalk}
-            today={today}
-            excerpt={selectedMarker && describeMarker(selectedMarker)}
-            onPress={openWalk}
+            marker={selectedWalk.markers.find(isSelectedMarker)}
+            markerIndex={selection.index}
+            markerCount={selection.ids.length}
+            onMarkerIndexChange={index => setSelection({ ...selection, index })}
           />
         </View>
       )}
-      {!selectedWalk && !isLargeText && (
+      {!selectedWalk && showsSummary && (
         <View
-          onLayout={event => setTotalsHeight(event.nativeEvent.layout.height)}
+          onLayout={event => setSummaryHeight(event.nativeEvent.layout.height)}
           style={styles.card}
         >
-          <MyMapTotals walks={walks} />
+          {isDownloadPending ? (
+            <DownloadNotice />
+          ) : (
+            <MyMapTotals walks={walks} />
+          )}
         </View>
       )}
     </View>

@@ -33,13 +33,13 @@ export const MyMapTotals = memo(
             value={formatInteger(walks.length)}
           />
           <Stat
-            label={t('history.myMap.prayers', { count: markerCount })}
+            label={t('myMap.markers', { count: markerCount })}
             value={formatInteger(markerCount)}
             color="highlight"
           />
         </StatGroup>
         <AppText variant="caption" color="textMuted">
-          {t('history.myMap.hint')}
+          {t('myMap.hint')}
         </AppText>
       </Card>
     );

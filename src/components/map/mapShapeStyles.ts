@@ -1,4 +1,4 @@
-import type { MapLine } from '../../services/map';
+import type { MapDot, MapLine } from '../../services/map';
 import type { Colors } from '../../styles/theme';
 
 export interface LineStyle {
@@ -29,11 +29,18 @@ export function getLineStyle(
     case 'community':
       // Translucent, so that streets walked often look stronger.
       return { color: addAlpha(colors.primary, 0.6), width: 3 };
+    case 'casing':
+      return { color: colors.brandSurface, width: 9 };
     case 'selected':
-      return { color: colors.highlight, width: 6 };
+      return { color: colors.brandGold, width: 5 };
   }
 }
 
-export function getAreaColor(intensity: number, colors: Colors): string {
-  return addAlpha(colors.primary, 0.06 + 0.4 * intensity);
+export function getDotStyle(
+  variant: MapDot['variant'],
+  colors: Colors,
+): { fillColor: string; strokeColor: string } {
+  return variant === 'town'
+    ? { fillColor: colors.brandGold, strokeColor: colors.mapGold }
+    : { fillColor: colors.primary, strokeColor: colors.primary };
 }

@@ -2,6 +2,7 @@ import account from './account.json';
 import common from './common.json';
 import community from './community.json';
 import history from './history.json';
+import myMap from './myMap.json';
 import notifications from './notifications.json';
 import prayer from './prayer.json';
 import profile from './profile.json';
@@ -12,6 +13,7 @@ export const en = {
   common,
   community,
   history,
+  myMap,
   notifications,
   prayer,
   profile,

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
 import { wrapLongitude } from '../../domain/geometry';
 import type { Bounds } from '../../types/geo';
-import { GoogleArea, GoogleLine, GooglePin } from './GoogleMapShapes';
+import { GoogleDot, GoogleLine, GooglePin } from './GoogleMapShapes';
 import { buildGoogleMapStyle } from './googleMapStyle';
 import { calculateVisibleBounds, type CameraPosition } from './mapCamera';
 import type { MapRendererProps } from './types';
@@ -28,7 +28,7 @@ export function GoogleMap({
   padding,
   lines,
   pins,
-  areas,
+  dots,
   onBoundsChange,
   onUserPan,
   onLinePress,
@@ -96,15 +96,15 @@ export function GoogleMap({
         }
       }}
     >
-      {areas.map(area => (
-        <GoogleArea key={area.id} area={area} />
+      {dots.map(dot => (
+        <GoogleDot key={dot.id} dot={dot} />
       ))}
       {lines.map(line => (
         <GoogleLine key={line.id} line={line} onPress={onLinePress} />
       ))}
       {pins.map(pin => (
         <GooglePin
-          key={`${pin.id}-${pin.variant}`}
+          key={`${pin.id}-${pin.variant}-${pin.count}`}
           pin={pin}
           onPress={onPinPress}
         />

@@ -1,12 +1,9 @@
 import { memo, useEffect, useState } from 'react';
-import { Marker, Polygon, Polyline } from 'react-native-maps';
+import { Circle, Marker, Polyline } from 'react-native-maps';
 import { MapPinIcon } from '../../components/map/MapPinIcon';
-import {
-  getAreaColor,
-  getLineStyle,
-} from '../../components/map/mapShapeStyles';
+import { getDotStyle, getLineStyle } from '../../components/map/mapShapeStyles';
 import { useTheme } from '../../context/ThemeContext';
-import type { MapArea, MapLine, MapPin } from '../../services/map';
+import type { MapDot, MapLine, MapPin } from '../../services/map';
 import { LINE_Z_INDEXES } from './lineOrder';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -20,22 +17,18 @@ interface GoogleLineProps {
 }
 
 interface GooglePinProps {
-  /** The icon is rasterised once, so a new `variant` needs a new key. */
+  /** The icon is rasterised once, so a new `variant` or `count` needs a new key. */
   pin: MapPin;
   onPress(pinId: string): void;
 }
 
-export const GoogleArea = memo(({ area }: { area: MapArea }) => {
-  const { colors } = useTheme();
-  return (
-    <Polygon
-      coordinates={area.coordinates}
-      fillColor={getAreaColor(area.intensity, colors)}
-      strokeColor="transparent"
-      strokeWidth={0}
-    />
-  );
-});
+export const GoogleDot = memo(({ dot }: { dot: MapDot }) => (
+  <Circle
+    center={dot.center}
+    radius={dot.radiusM}
+    {...getDotStyle(dot.variant, useTheme().colors)}
+  />
+));
 
 export const GoogleLine = memo(({ line, onPress }: GoogleLineProps) => {
   const { color, width } = getLineStyle(line.variant, useTheme().colors);
@@ -72,7 +65,7 @@ export const GooglePin = memo(({ pin, onPress }: GooglePinProps) => {
       stopPropagation
       onPress={() => onPress(pin.id)}
     >
-      <MapPinIcon variant={pin.variant} colors={colors} />
+      <MapPinIcon variant={pin.variant} count={pin.count} colors={colors} />
     </Marker>
   );
 });

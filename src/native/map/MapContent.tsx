@@ -3,7 +3,7 @@ import { useTheme } from '../../context/ThemeContext';
 import {
   type MapCamera,
   type MapViewProps,
-  MAX_MAP_AREAS,
+  MAX_MAP_DOTS,
   MAX_MAP_LINES,
   MAX_MAP_PINS,
 } from '../../services/map';
@@ -30,7 +30,7 @@ export function MapContent({
   camera,
   lines = [],
   pins = [],
-  areas = [],
+  dots = [],
   padding = { top: 0, bottom: 0 },
   ...callbacks
 }: MapContentProps): ReactElement {
@@ -71,7 +71,7 @@ export function MapContent({
         .filter(line => line.coordinates.length > 1)
         .slice(-MAX_MAP_LINES)}
       pins={pins.slice(-MAX_MAP_PINS)}
-      areas={areas.slice(-MAX_MAP_AREAS)}
+      dots={dots.slice(-MAX_MAP_DOTS)}
       onUserPan={onUserPan}
       onBoundsChange={onBoundsChange}
       onLinePress={onLinePress}

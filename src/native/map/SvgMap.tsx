@@ -31,7 +31,7 @@ export function SvgMap({
   padding,
   lines,
   pins,
-  areas,
+  dots,
   onBoundsChange,
   onUserPan,
   onLinePress,
@@ -115,7 +115,7 @@ export function SvgMap({
       <View collapsable={false} pointerEvents="box-only" style={styles.map}>
         <Svg width="100%" height="100%">
           <G transform={`translate(${centerX} ${centerY})`}>
-            <SvgMapShapes lines={lines} areas={areas} position={position} />
+            <SvgMapShapes lines={lines} dots={dots} position={position} />
           </G>
         </Svg>
         {pins.map(pin => {
@@ -125,7 +125,11 @@ export function SvgMap({
               key={pin.id}
               style={[styles.pin, { left: centerX + x, top: centerY + y }]}
             >
-              <MemoizedPinIcon variant={pin.variant} colors={colors} />
+              <MemoizedPinIcon
+                variant={pin.variant}
+                count={pin.count}
+                colors={colors}
+              />
             </View>
           );
         })}

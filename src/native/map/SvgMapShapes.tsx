@@ -1,11 +1,10 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { G, Polyline } from 'react-native-svg';
+import { Circle, G, Polyline } from 'react-native-svg';
 import irelandOutline from '../../assets/ireland-outline.json';
-import {
-  getAreaColor,
-  getLineStyle,
-} from '../../components/map/mapShapeStyles';
+import { getDotStyle, getLineStyle } from '../../components/map/mapShapeStyles';
 import { useTheme } from '../../context/ThemeContext';
+import { applyOffset } from '../../domain/geometry';
+import type { MapDot } from '../../services/map';
 import type { Coordinate } from '../../types/geo';
 import { LINE_ORDER } from './lineOrder';
 import { type CameraPosition, projectCoordinate } from './mapCamera';
@@ -42,20 +41,43 @@ const SvgShape = memo(
   },
 );
 
+const SvgDot = memo(
+  ({ dot, projection }: { dot: MapDot; projection: CameraPosition }) => {
+    const { fillColor, strokeColor } = getDotStyle(
+      dot.variant,
+      useTheme().colors,
+    );
+    const center = projectCoordinate(dot.center, projection);
+    const edge = projectCoordinate(
+      applyOffset(dot.center, { x: 0, y: dot.radiusM }),
+      projection,
+    );
+    return (
+      <Circle
+        cx={center.x}
+        cy={center.y}
+        r={center.y - edge.y}
+        fill={fillColor}
+        stroke={strokeColor}
+      />
+    );
+  },
+);
+
 function roundToStep(degrees: number): number {
   return (
     Math.round(degrees / PROJECTION_STEP_DEGREES) * PROJECTION_STEP_DEGREES
   );
 }
 
-interface SvgMapShapesProps extends Pick<MapRendererProps, 'lines' | 'areas'> {
+interface SvgMapShapesProps extends Pick<MapRendererProps, 'lines' | 'dots'> {
   position: CameraPosition;
 }
 
 /** Draws `position.center` at (0, 0). */
 export function SvgMapShapes({
   lines,
-  areas,
+  dots,
   position,
 }: SvgMapShapesProps): ReactElement {
   const { colors } = useTheme();
@@ -83,14 +105,11 @@ export function SvgMapShapes({
           />
         </G>
       )}
-      {areas.map(area => (
-        <SvgShape
-          key={area.id}
-          coordinates={area.coordinates}
-          projection={projection}
-          fill={getAreaColor(area.intensity, colors)}
-        />
-      ))}
+      <G strokeWidth={1 / scale}>
+        {dots.map(dot => (
+          <SvgDot key={dot.id} dot={dot} projection={projection} />
+        ))}
+      </G>
       {LINE_ORDER.map(variant => {
         const { color, width } = getLineStyle(variant, colors);
         return (

@@ -1,0 +1,82 @@
+import type { Town } from '../api/generated';
+import { locateTown, type IslandFrame, type Point } from './islandPaths';
+
+const MAX_LABEL_COUNT = 12;
+/** An upper estimate for the `small` text variant, in points. */
+const CHARACTER_WIDTH = 7.5;
+const LABEL_HEIGHT = 16;
+const DOT_RADIUS = 3;
+const LABEL_GAP = 6;
+
+export interface TownLabel {
+  town: Town;
+  left: number;
+  top: number;
+  width: number;
+}
+
+/** Each label reserves the dot below it too. */
+function doLabelsOverlap(first: TownLabel, second: TownLabel): boolean {
+  return (
+    Math.abs(first.top - second.top) < LABEL_HEIGHT + 2 * LABEL_GAP &&
+    first.left < second.left + second.width &&
+    second.left < first.left + first.width
+  );
+}
+
+function doesLabelCover(
+  { left, top, width }: TownLabel,
+  { x, y }: Point,
+): boolean {
+  return (
+    x > left &&
+    x < left + width &&
+    y > top - DOT_RADIUS &&
+    y < top + LABEL_HEIGHT + DOT_RADIUS
+  );
+}
+
+function getPriority({ name, county, covered }: Town): number {
+  return name === county ? 2 : Number(covered);
+}
+
+/** Places a name above as many of `towns` as fit: the county's namesake, then the covered ones. */
+export function placeTownLabels(
+  towns: readonly Town[],
+  frame: IslandFrame,
+): TownLabel[] {
+  const labels: TownLabel[] = [];
+  const coveredPoints = towns
+    .filter(town => town.covered)
+    .map(town => locateTown(town, frame));
+  const candidates = [...towns].sort(
+    (first, second) => getPriority(second) - getPriority(first),
+  );
+  for (const town of candidates) {
+    const { x, y } = locateTown(town, frame);
+    const width = town.name.length * CHARACTER_WIDTH + 2 * LABEL_GAP;
+    const label = {
+      town,
+      width,
+      left: x - width / 2,
+      top: y - LABEL_HEIGHT - LABEL_GAP,
+    };
+    const isInside =
+      label.left >= 0 && label.top >= 0 && label.left + width <= frame.width;
+    if (
+      isInside &&
+      !labels.some(other => doLabelsOverlap(label, other)) &&
+      !coveredPoints.some(point => doesLabelCover(label, point))
+    ) {
+      labels.push(label);
+    }
+  }
+  return labels.slice(0, MAX_LABEL_COUNT);
+}
+
+export function findLabelledTown(
+  labels: readonly TownLabel[],
+  point: Point,
+): Town | undefined {
+  return labels.find(label => doesLabelCover(label, point))?.town;
+}

@@ -1,0 +1,110 @@
+import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useRuntime } from '../context/RuntimeContext';
+import { measureViewport } from '../domain/mapLayout';
+import type { MapLine } from '../services/map';
+import type { Bounds } from '../types/geo';
+import type { SavedWalk } from '../types/walk';
+import { clusterMarkers, type MarkerCluster } from './myMapClusters';
+import {
+  listRecentOutlineLines,
+  mergeFullTracks,
+  selectOutlineLines,
+  type LinesByWalk,
+} from './myMapShapes';
+import { readDisplayPaths } from './readDisplayPaths';
+import { createTrackLines } from './walkShapes';
+
+const MAX_STREET_LEVEL_HEIGHT_M = 1500;
+const TRACK_BATCH_SIZE = 24;
+
+interface Selection {
+  outlines: LinesByWalk;
+  clusters: MarkerCluster[];
+  /** The walks whose outline is too coarse for the viewport. */
+  detailedWalkIds: string[];
+}
+
+async function selectShapes(
+  walks: readonly SavedWalk[],
+  viewport: Bounds,
+  signal: AbortSignal,
+): Promise<Selection> {
+  const [outlines, clusters] = await Promise.all([
+    selectOutlineLines(walks, viewport, signal),
+    clusterMarkers(walks, viewport, signal),
+  ]);
+  const { heightM } = measureViewport(viewport);
+  const isStreetLevel = heightM <= MAX_STREET_LEVEL_HEIGHT_M;
+  // An outline has a fixed number of points, so the longest walks have the coarsest ones.
+  const detailedWalkIds = walks
+    .filter(walk => walk.distanceM > heightM && outlines.has(walk.localId))
+    .sort((first, second) => second.distanceM - first.distanceM)
+    .slice(0, isStreetLevel ? undefined : TRACK_BATCH_SIZE)
+    .map(walk => walk.localId);
+  return { outlines, clusters, detailedWalkIds };
+}
+
+function useFullTracks(localIds: readonly string[]): LinesByWalk {
+  const { walkHistory } = useRuntime();
+  const [tracks, setTracks] = useState<LinesByWalk>(new Map());
+
+  // Each stored batch runs this again, until no track is missing.
+  useEffect(() => {
+    const missingIds = localIds.filter(localId => !tracks.has(localId));
+    let isCurrent = true;
+
+    async function readBatch(): Promise<void> {
+      const nextTracks = new Map(
+        [...tracks].filter(([localId]) => localIds.includes(localId)),
+      );
+      // One at a time, so that taps are handled between the reads.
+      for (const localId of missingIds.slice(0, TRACK_BATCH_SIZE)) {
+        const paths = await readDisplayPaths(walkHistory, localId);
+        if (!isCurrent) {
+          return;
+        }
+        nextTracks.set(localId, createTrackLines(localId, paths));
+      }
+      startTransition(() => setTracks(nextTracks));
+    }
+
+    if (missingIds.length > 0) {
+      void readBatch();
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [walkHistory, localIds, tracks]);
+
+  return tracks;
+}
+
+/** Returns the recent outlines at once, then all that is in `viewport`, with full routes at street level. */
+export function useMyMapShapes(
+  walks: readonly SavedWalk[],
+  viewport: Bounds,
+): { lines: MapLine[]; clusters: MarkerCluster[] } {
+  const [{ outlines, clusters, detailedWalkIds }, setSelection] =
+    useState<Selection>(() => ({
+      outlines: listRecentOutlineLines(walks),
+      clusters: [],
+      detailedWalkIds: [],
+    }));
+  const fullTracks = useFullTracks(detailedWalkIds);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    void selectShapes(walks, viewport, controller.signal).then(selection => {
+      if (!controller.signal.aborted) {
+        startTransition(() => setSelection(selection));
+      }
+    });
+    return () => controller.abort();
+  }, [walks, viewport]);
+
+  const lines = useMemo(
+    () => mergeFullTracks(outlines, fullTracks),
+    [outlines, fullTracks],
+  );
+  return { lines, clusters };
+}

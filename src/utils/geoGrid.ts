@@ -1,0 +1,38 @@
+import type { Coordinate } from '../types/geo';
+
+const METERS_PER_DEGREE = 111_320;
+/** Exceeds the column count for cells of 1 m or more. */
+const ROW_KEY_STEP = 2 ** 26;
+const CELL_GROWTH_FACTOR = 1.25;
+
+/** Identifies the cell of `coordinate` in a worldwide grid of squares. */
+export function getCellKey(
+  { latitude, longitude }: Coordinate,
+  cellSizeM: number,
+): number {
+  const sizeDegrees = cellSizeM / METERS_PER_DEGREE;
+  const row = Math.floor(latitude / sizeDegrees);
+  const longitudeScale = Math.cos((row * sizeDegrees * Math.PI) / 180);
+  return (
+    row * ROW_KEY_STEP + Math.floor((longitude * longitudeScale) / sizeDegrees)
+  );
+}
+
+/** Keeps the first of `items` in each cell, and enlarges the cells until at most `maxCount` remain. */
+export function thinByCell<Item>(
+  items: readonly Item[],
+  getCoordinate: (item: Item) => Coordinate,
+  { cellSizeM, maxCount }: { cellSizeM: number; maxCount: number },
+): Item[] {
+  const occupiedCells = new Set<number>();
+  const keptItems = items.filter(item => {
+    const key = getCellKey(getCoordinate(item), cellSizeM);
+    return !occupiedCells.has(key) && occupiedCells.add(key);
+  });
+  return keptItems.length <= maxCount
+    ? keptItems
+    : thinByCell(keptItems, getCoordinate, {
+        cellSizeM: cellSizeM * CELL_GROWTH_FACTOR,
+        maxCount,
+      });
+}
