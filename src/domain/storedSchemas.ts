@@ -10,11 +10,26 @@ export const storedMarkerSchema = z.object({
   isAnswered: z.boolean(),
 }) satisfies z.ZodType<PrayerMarker>;
 
+/** Checks a path's values in one pass. A schema for each value takes over 50 ms for a long walk. */
+function createPointValuesSchema<Value>(
+  isValid: (value: unknown) => boolean,
+): z.ZodType<Value[][] | undefined> {
+  return z
+    .array(
+      z.custom<Value[]>(
+        values => Array.isArray(values) && values.every(isValid),
+      ),
+    )
+    .optional();
+}
+
 export const storedSegmentSchema = z.object({
   startedAtMs: z.number(),
   endedAtMs: z.number(),
   polylines: z.array(z.string()),
-  timeOffsetsS: z.array(z.array(z.number())).optional(),
-  accuraciesM: z.array(z.array(z.number())).optional(),
-  speedsMps: z.array(z.array(z.number().nullable())).optional(),
+  timeOffsetsS: createPointValuesSchema<number>(Number.isFinite),
+  accuraciesM: createPointValuesSchema<number>(Number.isFinite),
+  speedsMps: createPointValuesSchema<number | null>(
+    value => value === null || Number.isFinite(value),
+  ),
 }) satisfies z.ZodType<TrackSegment>;
