@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   '@notifee',
   '@shopify/flash-list',
   'csv-parse',
+  'saxen',
   'standard-navigation',
   'uuid',
 ];
