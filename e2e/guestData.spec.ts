@@ -28,6 +28,7 @@ test('adds the guest’s walks to a new account and syncs them', async ({
 
   await pressButton(page, 'Add to my account');
 
+  await pressButton(page, 'Not now');
   await phone.openTab('History');
   await expect(page.getByText('Synced')).toBeVisible();
 });

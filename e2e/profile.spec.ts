@@ -87,6 +87,21 @@ test('changes the display name', async ({ page, phone, createAccount }) => {
   ).toBeVisible();
 });
 
+test('says why the server refuses a display name', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await phone.openAsAccount(await createAccount());
+  await phone.openTab('Profile');
+  await pressButton(page, 'Edit display name');
+
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Y\u043Eu');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('alert')).toContainText('looks like “You”');
+});
+
 test('warns about unsynced walks before signing out', async ({
   page,
   phone,

@@ -2,7 +2,7 @@ import {
   displayNameSchema,
   emailSchema,
   newPasswordSchema,
-  resetCodeSchema,
+  mailedCodeSchema,
 } from '../../src/account/fieldSchemas';
 
 test('collapses the spaces in a display name', () => {
@@ -38,6 +38,6 @@ test.each([
   );
 });
 
-test('accepts a reset code typed with spaces', () => {
-  expect(resetCodeSchema.parse(' 123 456 ')).toBe('123456');
+test('accepts a code typed with spaces', () => {
+  expect(mailedCodeSchema.parse(' 123 456 ')).toBe('123456');
 });

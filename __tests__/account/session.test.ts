@@ -86,7 +86,7 @@ describe('signing in', () => {
     const { email } = CREDENTIALS;
     await client.session.signOut();
     await requestPasswordReset({ client: client.api, body: { email } });
-    const [code] = fixture.mails[0].text.match(/\d{6}/)!;
+    const [code] = fixture.mails.at(-1)!.text.match(/\d{6}/)!;
 
     await client.session.resetPassword({
       email,

@@ -50,3 +50,21 @@ test.each([
     expect(getErrorMessage(error)).toContain(expected);
   },
 );
+
+test.each([
+  ['length', 'too short'],
+  ['no_letters', 'one letter'],
+  ['unsupported_characters', 'hidden or unusual character'],
+  ['reserved', 'Anonymous walker'],
+  ['offensive', 'could offend'],
+  ['reason_of_a_newer_server', 'can’t be used'],
+])('a name refused with reason %s says "%s"', (reason, expected) => {
+  const error = new ApiError({
+    code: 'invalid_value',
+    message: '',
+    field: 'display_name',
+    reason,
+  });
+
+  expect(getErrorMessage(error)).toContain(expected);
+});

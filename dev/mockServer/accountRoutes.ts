@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { z } from 'zod/v3';
 import {
@@ -17,6 +17,8 @@ import {
 import { formatTimestamp } from '../../src/api/walkConversion';
 import type { CapturedMail } from '../backend/types';
 import {
+  assertEmailIsUnused,
+  assertPasswordMatches,
   authenticateUser,
   getBearerToken,
   revokeSessions,
@@ -25,7 +27,9 @@ import {
   type MockDatabase,
   type MockUser,
 } from './database';
+import { createEmailRoutes, sendEmailCode } from './emailRoutes';
 import { createError } from './errors';
+import { sendCode } from './sendCode';
 import { WalkTable } from './WalkTable';
 
 const normalizedEmailSchema = z.string().trim().toLowerCase();
@@ -58,17 +62,17 @@ export function createAccountRoutes(
   getTimeMs: () => number,
   onMail?: (mail: CapturedMail) => void,
 ): Router {
-  const router = Router();
+  const router = Router().use(createEmailRoutes(database, onMail));
 
   router.post('/auth/register', (request, response) => {
     const body = registrationSchema.parse(request.body);
-    if (database.usersByEmail.has(body.email)) {
-      throw createError('email_taken', 'email is already registered', 'email');
-    }
+    assertEmailIsUnused(database, body.email);
     const user: MockUser = {
       profile: {
         id: randomUUID(),
         email: body.email,
+        email_confirmed: false,
+        pending_email: null,
         display_name: body.display_name,
         route_visibility: 'private',
         trim_ends: true,
@@ -79,9 +83,13 @@ export function createAccountRoutes(
       },
       password: body.password,
       resetCode: null,
+      emailCode: null,
       walks: new WalkTable(),
     };
     database.usersByEmail.set(body.email, user);
+    if (body.send_email_code) {
+      sendEmailCode(user, onMail);
+    }
     response.status(201).json(startSession(database, user));
   });
 
@@ -107,12 +115,10 @@ export function createAccountRoutes(
     const body = resetRequestSchema.parse(request.body);
     const user = database.usersByEmail.get(body.email);
     if (user) {
-      user.resetCode = String(randomInt(100_000, 1_000_000));
-      onMail?.({
-        to: body.email,
-        subject: 'Your Turas password reset code',
-        text: `Your code is ${user.resetCode}.`,
-      });
+      user.resetCode = sendCode(
+        { to: body.email, subject: 'Your Turas password reset code' },
+        onMail,
+      );
     }
     response.sendStatus(204);
   });
@@ -152,13 +158,7 @@ export function createAccountRoutes(
   router.post('/me/password', (request, response) => {
     const user = authenticateUser(database, request);
     const body = passwordChangeSchema.parse(request.body);
-    if (body.current_password !== user.password) {
-      throw createError(
-        'wrong_password',
-        'current_password is incorrect',
-        'current_password',
-      );
-    }
+    assertPasswordMatches(user, body.current_password);
     user.password = body.new_password;
     revokeSessions(database, user, getBearerToken(request));
     response.sendStatus(204);

@@ -8,6 +8,7 @@ export interface MockUser {
   profile: Omit<Profile, 'total_points'>;
   password: string;
   resetCode: string | null;
+  emailCode: string | null;
   walks: WalkTable;
 }
 
@@ -32,6 +33,25 @@ export function authenticateUser(
     throw createError('account_deleted', "the token's account was deleted");
   }
   return user;
+}
+
+export function assertEmailIsUnused(
+  database: MockDatabase,
+  email: string,
+): void {
+  if (database.usersByEmail.has(email)) {
+    throw createError('email_taken', 'email is already registered', 'email');
+  }
+}
+
+export function assertPasswordMatches(user: MockUser, password: string): void {
+  if (password !== user.password) {
+    throw createError(
+      'wrong_password',
+      'current_password is incorrect',
+      'current_password',
+    );
+  }
 }
 
 export function serializeProfile({ profile, walks }: MockUser): Profile {

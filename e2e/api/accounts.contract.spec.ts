@@ -1,12 +1,14 @@
 import { expect } from '@playwright/test';
 import {
   changePassword,
+  confirmEmail,
   confirmPasswordReset,
   deleteAccount,
   getProfile,
   logIn,
   logOut,
   registerUser,
+  requestEmailChange,
   requestPasswordReset,
   updateProfile,
 } from '../../src/api/generated';
@@ -32,6 +34,27 @@ describeForEachServer(() => {
       route_visibility: 'private',
       trim_ends: true,
       total_points: 0,
+    });
+  });
+
+  test('changes the email with the code sent to the new one', async ({
+    server,
+    client,
+    account,
+  }) => {
+    const { email } = buildRegistration();
+    await requestEmailChange({
+      client,
+      body: { email, current_password: account.password },
+    });
+    const [code] = (await server.readMail(email)).text.match(/\d{6}/)!;
+
+    const { data } = await confirmEmail({ client, body: { code } });
+
+    expect(data).toMatchObject({
+      email,
+      email_confirmed: true,
+      pending_email: null,
     });
   });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
-import { getButton, pressButton } from '../support/controls';
+import { getButton, getVisibleText, pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 
 function scrollToHeading(page: Page, name: string) {
@@ -34,6 +34,43 @@ test('longest name, expired session and queued change', async ({
   await page.getByRole('radio', { name: 'Public anonymous' }).click();
   await page.getByText('Your change is waiting').waitFor();
   await captureScreen('profile-expired');
+});
+
+test('missing account', async ({ page, phone, captureScreen }) => {
+  await phone.openAsAccount(TEST_LOGINS.empty);
+  await page.route('**/api/**', route =>
+    route.fulfill({
+      status: 401,
+      json: { code: 'unauthorized', message: '', account_missing: true },
+    }),
+  );
+  await phone.restartApp();
+  await phone.openTab('Profile');
+  await captureScreen('profile-account-missing', { includeLargeText: true });
+});
+
+test('routes that are still public', async ({
+  page,
+  phone,
+  createAccount,
+  captureScreen,
+}) => {
+  await phone.openAsAccount(
+    await createAccount({ routeVisibility: 'public_named' }),
+  );
+  await phone.setOnline(false);
+  await phone.openTab('Profile');
+  await page.getByRole('radio', { name: 'Private' }).click();
+  await captureScreen('profile-still-public', {
+    includeLargeText: true,
+    beforeCapture: () =>
+      getVisibleText(page, /still public/).scrollIntoViewIfNeeded(),
+  });
+
+  await pressButton(page, 'Sign out');
+  await captureScreen('profile-sheet-sign-out-public', {
+    includeLargeText: true,
+  });
 });
 
 test.describe('signed in', () => {
@@ -72,7 +109,7 @@ test.describe('signed in', () => {
     };
     for (const [name, opener] of Object.entries(openers)) {
       await opener.click();
-      await captureScreen(`profile-sheet-${name}`);
+      await captureScreen(`profile-sheet-${name}`, { includeLargeText: true });
       await pressButton(page, 'Cancel');
     }
   });

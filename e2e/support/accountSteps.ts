@@ -6,6 +6,12 @@ import { pressButton } from './controls';
 import { readMail } from './readMail';
 import type { TestAccount } from './testAccount';
 
+export const REGISTRATION_PASSWORD = 'a long password';
+
+export function createUniqueEmail() {
+  return `walker-${randomUUID().slice(0, 8)}@turas.test`;
+}
+
 async function fillCredentials(page: Page, { email, password }: Credentials) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
@@ -18,19 +24,35 @@ export async function submitSignIn(page: Page, credentials: Credentials) {
 
 export async function submitRegistration(
   page: Page,
-  email = `${randomUUID()}@turas.test`,
+  email = createUniqueEmail(),
 ) {
   await page.getByRole('tab', { name: 'Create account' }).click();
   await page.getByLabel('Display name').fill('Foyle Pilgrim');
-  await fillCredentials(page, { email, password: 'a long password' });
+  await fillCredentials(page, { email, password: REGISTRATION_PASSWORD });
   await page.getByRole('checkbox', { name: 'I agree' }).click();
   await pressButton(page, 'Create account');
 }
 
-/** Uses the code in the latest mail to `email`. */
+export async function readCode(email: string, subjectPattern: RegExp) {
+  const { text } = await readMail(email, subjectPattern);
+  return text.match(/\b\d{6}\b/)![0];
+}
+
+export async function submitEmailCode(page: Page, email: string) {
+  await page
+    .getByLabel('Six-digit code')
+    .fill(await readCode(email, /Confirm/));
+  await pressButton(page, 'Confirm');
+}
+
+export async function submitEmailChange(page: Page, details: Credentials) {
+  await page.getByLabel('New email').fill(details.email);
+  await page.getByLabel('Your Turas password').fill(details.password);
+  await pressButton(page, 'Send code');
+}
+
 export async function submitNewPassword(page: Page, email: string) {
-  const [code] = (await readMail(email)).text.match(/\b\d{6}\b/)!;
-  await page.getByLabel('Six-digit code').fill(code);
+  await page.getByLabel('Six-digit code').fill(await readCode(email, /reset/));
   await page.getByLabel('New password', { exact: true }).fill('a new password');
   await pressButton(page, 'Set new password');
 }

@@ -9,6 +9,7 @@ use utoipa::ToSchema;
 
 use crate::clients::database::is_transient_error;
 use crate::config::MAX_BODY_BYTES;
+use crate::domain::names::{InvalidName, NameRefusal};
 use crate::domain::validation::InvalidValue;
 use crate::domain::walk::InvalidWalk;
 
@@ -47,6 +48,10 @@ pub struct ErrorBody {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub field: Option<String>,
+    /// With `invalid_value`: why a name was refused.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub reason: Option<NameRefusal>,
     /// With `unauthorized`: the token's account neither exists nor was deleted, as after a restore.
     #[serde(default, skip_serializing_if = "std::ops::Not::not")]
     pub account_missing: bool,
@@ -84,6 +89,8 @@ pub enum ApiError {
     #[error("the walk was deleted")]
     WalkDeleted,
     #[error(transparent)]
+    InvalidName(#[from] InvalidName),
+    #[error(transparent)]
     InvalidWalk(#[from] InvalidWalk),
     #[error("the request body must have at most {MAX_BODY_BYTES} bytes")]
     PayloadTooLarge,
@@ -107,7 +114,9 @@ impl ApiError {
         const UNPROCESSABLE: StatusCode = StatusCode::UNPROCESSABLE_ENTITY;
         match self {
             Self::InvalidRequest { status, .. } => (*status, ErrorCode::InvalidRequest),
-            Self::InvalidValue { .. } | Self::InvalidWalk(InvalidWalk::Malformed(_)) => {
+            Self::InvalidValue { .. }
+            | Self::InvalidName(_)
+            | Self::InvalidWalk(InvalidWalk::Malformed(_)) => {
                 (UNPROCESSABLE, ErrorCode::InvalidValue)
             }
             Self::InvalidWalk(InvalidWalk::InFuture { .. }) => {
@@ -141,6 +150,7 @@ impl ApiError {
     fn field(&self) -> Option<&str> {
         match self {
             Self::InvalidValue { field, .. } => field.as_deref(),
+            Self::InvalidName(error) => Some(error.value.field),
             Self::InvalidWalk(_) => Some("segments"),
             Self::WrongPassword => Some("current_password"),
             Self::EmailTaken => Some("email"),
@@ -173,6 +183,10 @@ impl IntoResponse for ApiError {
             code,
             message: self.to_string(),
             field: self.field().map(str::to_owned),
+            reason: match &self {
+                Self::InvalidName(error) => Some(error.reason),
+                _ => None,
+            },
             account_missing: matches!(self, Self::AccountMissing),
         };
         let mut response = (status, Json(body)).into_response();

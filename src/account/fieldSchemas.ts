@@ -7,6 +7,7 @@ import {
 } from '../config/limits';
 import { i18n } from '../locales/i18n';
 import { countCodePoints, normalizeForSearch } from '../utils/text';
+import type { Credentials } from './types';
 
 const DISPLAY_NAME_RANGE = {
   minLength: MIN_DISPLAY_NAME_LENGTH,
@@ -36,7 +37,7 @@ export const displayNameSchema = z
     name =>
       normalizeForSearch(name) !==
       normalizeForSearch(i18n.t('common.anonymousWalker')),
-    i18n.t('account.errors.displayNameRefused'),
+    i18n.t('account.errors.name.reserved'),
   );
 
 /** Catches typing mistakes. The server decides whether the address is valid. */
@@ -56,7 +57,19 @@ export const newPasswordSchema = z
     i18n.t('account.errors.passwordLength', PASSWORD_RANGE),
   );
 
-export const resetCodeSchema = z
+export const mailedCodeSchema = z
   .string()
   .transform(code => code.replace(/[\s-]/g, ''))
   .refine(code => /^\d{6}$/.test(code), i18n.t('account.errors.code'));
+
+export function createEmailChangeSchema(
+  currentEmail: string | undefined,
+): z.ZodType<Credentials> {
+  return z.object({
+    email: emailSchema.refine(
+      email => email.toLowerCase() !== currentEmail,
+      i18n.t('account.errors.emailUnchanged'),
+    ),
+    password: existingPasswordSchema,
+  });
+}

@@ -2,6 +2,7 @@ import type { RootStackParams } from '../navigation/types';
 
 export interface RootRoute {
   name: keyof RootStackParams;
+  params?: object;
 }
 
 const SIGN_IN_SCREENS: RootRoute['name'][] = ['Welcome', 'PasswordReset'];

@@ -16,6 +16,8 @@ const privacySchema = z.object({
 export const profileSchema = privacySchema.extend({
   id: z.string(),
   email: z.string(),
+  email_confirmed: z.boolean().default(false),
+  pending_email: z.string().nullable().default(null),
   display_name: z.string(),
   privacy_version: z.number(),
   sync_generation: z.string().nullable().default(null),

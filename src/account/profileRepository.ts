@@ -29,21 +29,17 @@ export interface ProfileRepository extends SyncTarget {
   completeRequeue(): Promise<void>;
 }
 
-/** `profileSchema` replaces the generated validator, which refuses a newer server's enum values. */
-export async function patchProfile(
-  api: ApiClient,
-  body: ProfileUpdate,
-): Promise<Profile> {
-  const { data } = await updateProfile({
-    client: api,
-    body,
-    responseValidator: undefined,
-  });
-  return profileSchema.parse(data);
-}
+export type ProfileRequest = (options: {
+  client: ApiClient;
+  responseValidator: undefined;
+}) => Promise<{ data: Profile }>;
 
-async function fetchProfile(api: ApiClient): Promise<Profile> {
-  const { data } = await getProfile({
+/** `profileSchema` replaces the generated validator, which refuses a newer server's enum values. */
+export async function requestProfile(
+  api: ApiClient,
+  sendRequest: ProfileRequest,
+): Promise<Profile> {
+  const { data } = await sendRequest({
     client: api,
     responseValidator: undefined,
   });
@@ -70,7 +66,9 @@ function createProfileRepository(
     api: ApiClient,
     update: ProfileUpdate,
   ): Promise<void> {
-    const serverProfile = await patchProfile(api, update);
+    const serverProfile = await requestProfile(api, options =>
+      updateProfile({ ...options, body: update }),
+    );
     await updateState(acknowledgeUpdate(getState(), update, serverProfile));
   }
 
@@ -101,7 +99,9 @@ function createProfileRepository(
       ];
     },
     async downloadChanges(api) {
-      await saveServerProfile(await fetchProfile(api));
+      await saveServerProfile(
+        await requestProfile(api, options => getProfile(options)),
+      );
       return false;
     },
   };

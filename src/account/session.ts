@@ -7,7 +7,7 @@ import { logError } from '../utils/logError';
 import { setStateIfChanged } from '../utils/setStateIfChanged';
 import { createStore } from '../utils/store';
 import type { LocalAccount } from './localAccounts';
-import { patchProfile } from './profileRepository';
+import { createProfileCommands } from './profileCommands';
 import {
   createSessionTransitions,
   type TransitionDependencies,
@@ -159,15 +159,7 @@ export function createSession(dependencies: SessionDependencies): Session {
         void syncQueue.flushSyncQueue();
       }),
 
-    async changeDisplayName(displayName) {
-      const account = requireAccount();
-      const profile = await patchProfile(api, { display_name: displayName });
-      if (account === activeSession.getState().account) {
-        await account.profile.saveServerProfile(profile);
-        // A sync in progress may have fetched the previous name.
-        void syncQueue.flushSyncQueue();
-      }
-    },
+    ...createProfileCommands(dependencies),
 
     signOut: () =>
       enqueueTransition(async () => {

@@ -70,6 +70,7 @@ export function createSignInCommands({
             password,
             display_name: displayName,
             accepted_terms: true,
+            send_email_code: true,
           },
         }),
       ),

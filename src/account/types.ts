@@ -71,6 +71,11 @@ export interface Session extends ReadableStore<SessionState> {
   updateProfile(update: PrivacyUpdate): Promise<void>;
   /** Needs the server, which may refuse the name. */
   changeDisplayName(displayName: string): Promise<void>;
+  /** Mails a code to `details.email`, which becomes the profile's `pending_email`. */
+  requestEmailChange(details: Credentials): Promise<void>;
+  cancelEmailChange(): Promise<void>;
+  /** Confirms `pending_email`, or else the current email. */
+  confirmEmail(code: string): Promise<void>;
   /** Counts the guest's saved items of every kind. */
   countGuestItems(): Promise<ItemCount[]>;
   /** Moves the guest's data, with an unsaved walk, to the current account. Saved walks arrive unshared. */

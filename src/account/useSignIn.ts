@@ -7,8 +7,6 @@ import { getRoutesAfterSignIn, type RootRoute } from './getRoutesAfterSignIn';
 import { readGuestData } from './guestData';
 import type { Credentials, PasswordReset, Registration } from './types';
 
-const REGISTRATION_STEPS: RootRoute[] = [{ name: 'VisibilitySetup' }];
-
 interface SignInActions {
   signIn(credentials: Credentials): Promise<void>;
   createAccount(registration: Registration): Promise<void>;
@@ -24,10 +22,14 @@ export function useSignIn(): SignInActions {
   const { session } = runtime;
   const options = { isCancelled: () => !navigation.isFocused() };
 
-  async function enterApp(setupSteps: RootRoute[] = []): Promise<void> {
+  async function enterApp({ isNewAccount = false } = {}): Promise<void> {
     const { totalCount } = await readGuestData(runtime);
-    const steps =
-      totalCount > 0 ? setupSteps.concat({ name: 'GuestData' }) : setupSteps;
+    const steps: RootRoute[] = totalCount > 0 ? [{ name: 'GuestData' }] : [];
+    if (isNewAccount) {
+      steps.unshift({ name: 'VisibilitySetup' });
+      // Last, because the system may end the app while the user reads the mail.
+      steps.push({ name: 'ConfirmEmail', params: { isCodeSent: true } });
+    }
     navigation.reset({
       routes: getRoutesAfterSignIn(navigation.getState().routes, steps),
     });
@@ -41,7 +43,7 @@ export function useSignIn(): SignInActions {
     },
     async createAccount(registration) {
       if (await session.createAccount(registration, options)) {
-        await enterApp(REGISTRATION_STEPS);
+        await enterApp({ isNewAccount: true });
       } else {
         showToast(t('account.createdWithoutSignIn'));
       }

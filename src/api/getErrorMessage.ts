@@ -3,13 +3,20 @@ import { StorageWriteError } from '../services/storage';
 import { logError } from '../utils/logError';
 import { UserFacingError } from '../utils/UserFacingError';
 import { ApiError } from './ApiError';
+import { zNameRefusal } from './generated/zod.gen';
 
-function getInvalidValueMessage(field: ApiError['field']): string {
+function getInvalidValueMessage({ field, reason }: ApiError): string {
+  const nameRefusal = zNameRefusal.safeParse(reason).data;
+  if (nameRefusal) {
+    return i18n.t(`account.errors.name.${nameRefusal}`);
+  }
   switch (field) {
     case 'email':
       return i18n.t('account.errors.email');
+    case 'code':
+      return i18n.t('account.errors.invalidCode');
     case 'display_name':
-      return i18n.t('account.errors.displayNameRefused');
+      return i18n.t('account.errors.name.other');
     default:
       return i18n.t('common.errors.server');
   }
@@ -48,7 +55,7 @@ function getApiErrorMessage(error: ApiError): string {
     case 'invalid_reset_code':
       return i18n.t('account.errors.invalidCode');
     case 'invalid_value':
-      return getInvalidValueMessage(error.field);
+      return getInvalidValueMessage(error);
     default:
       return i18n.t('common.errors.server');
   }

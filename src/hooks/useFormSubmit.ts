@@ -5,7 +5,10 @@ import { useAction } from './useAction';
 
 /** Maps an API error code, or the request field of an invalid value, to a form field. */
 type ErrorFields<Values extends FieldValues> = Partial<
-  Record<ApiError['code'] | 'email' | 'display_name', FieldPath<Values>>
+  Record<
+    ApiError['code'] | 'code' | 'email' | 'display_name',
+    FieldPath<Values>
+  >
 >;
 
 /** Returns a submit handler that reports a failure on its field, or else as the `root` error. */

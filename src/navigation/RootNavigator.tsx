@@ -12,6 +12,8 @@ import { useTheme } from '../context/ThemeContext';
 import type { AppRuntime } from '../createAppRuntime';
 import { useStoreSelector } from '../hooks/useStore';
 import { BrowserScreen } from '../screens/BrowserScreen';
+import { ChangeEmailScreen } from '../screens/ChangeEmailScreen';
+import { ConfirmEmailScreen } from '../screens/ConfirmEmailScreen';
 import { CurrentWalkScreen } from '../screens/CurrentWalkScreen';
 import { GuestDataScreen } from '../screens/GuestDataScreen';
 import { LocationPrimerScreen } from '../screens/LocationPrimerScreen';
@@ -83,6 +85,8 @@ export function RootNavigator(): ReactElement {
           component={VisibilitySetupScreen}
         />
         <Stack.Screen name="GuestData" component={GuestDataScreen} />
+        <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <Stack.Screen
           name="LocationPrimer"
           component={LocationPrimerScreen}

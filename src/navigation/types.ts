@@ -44,6 +44,8 @@ export type RootStackParams = {
   PasswordReset: { email: string };
   VisibilitySetup: undefined;
   GuestData: undefined;
+  ConfirmEmail: { isCodeSent: boolean } | undefined;
+  ChangeEmail: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   LocationPrimer: { focus: string | null };
   /** Shows Active walk while recording, and Summary once finished. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ConfirmEmailBanner } from '../components/account/ConfirmEmailBanner';
 import { RoutesStillPublicBanner } from '../components/account/RoutesStillPublicBanner';
 import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
 import { Screen } from '../components/common/Screen';
@@ -22,6 +23,7 @@ export function ProfileScreen(): ReactElement {
       <SessionExpiredBanner />
       <RoutesStillPublicBanner />
       <ProfileTotals />
+      <ConfirmEmailBanner />
       {profile ? (
         <VisibilitySection profile={profile} />
       ) : (

@@ -12,6 +12,7 @@ mod m20270109_000006_add_recurring_zones;
 mod m20270109_000007_revise_towns;
 mod m20270109_000008_remove_community_lock;
 mod m20270109_000010_create_streets;
+mod m20270109_000011_add_email_confirmation;
 
 pub struct Migrator;
 
@@ -27,6 +28,7 @@ impl MigratorTrait for Migrator {
             Box::new(m20270109_000007_revise_towns::Migration),
             Box::new(m20270109_000008_remove_community_lock::Migration),
             Box::new(m20270109_000010_create_streets::Migration),
+            Box::new(m20270109_000011_add_email_confirmation::Migration),
         ]
     }
 }

@@ -3,9 +3,9 @@
 pub mod community;
 pub mod data_export;
 pub mod field_times;
+pub mod mailed_code;
 pub mod marker;
 pub mod outbox_job;
-pub mod password_reset;
 pub mod rate_limit_counter;
 pub mod scheduled_run;
 pub mod segment;

@@ -19,6 +19,13 @@ pub enum Job {
     SendPasswordResetCode {
         user_id: Option<Uuid>,
     },
+    SendEmailConfirmationCode {
+        user_id: Uuid,
+    },
+    SendEmailChangeNotice {
+        previous_email: String,
+    },
+    SendReportReminder,
     SendDeletionConfirmation {
         email: String,
     },

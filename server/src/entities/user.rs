@@ -15,6 +15,16 @@ pub enum RouteVisibility {
     Private,
 }
 
+#[derive(Clone, Copy, Debug, PartialEq, Eq, EnumIter, DeriveActiveEnum)]
+#[sea_orm(rs_type = "String", db_type = "Text", rename_all = "snake_case")]
+pub enum EmailStatus {
+    /// No confirmation code has been requested.
+    Unchecked,
+    /// A confirmation code was requested and not entered, so a stranger may have received it.
+    Unconfirmed,
+    Confirmed,
+}
+
 #[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
 #[sea_orm(table_name = "users")]
 pub struct Model {
@@ -22,6 +32,9 @@ pub struct Model {
     pub id: Uuid,
     #[sea_orm(unique)]
     pub email: String,
+    pub email_status: EmailStatus,
+    /// Replaces `email` when it is confirmed.
+    pub pending_email: Option<String>,
     pub password_hash: String,
     pub display_name: String,
     pub route_visibility: RouteVisibility,
@@ -35,6 +48,14 @@ pub struct Model {
 }
 
 impl Model {
+    /// Returns the address that a confirmation code is sent to, if any needs one.
+    pub fn email_to_confirm(&self) -> Option<&str> {
+        let is_confirmed = self.email_status == EmailStatus::Confirmed;
+        self.pending_email
+            .as_deref()
+            .or((!is_confirmed).then_some(&self.email))
+    }
+
     /// Returns whether other users may see this user's shared routes.
     pub fn is_public(&self) -> bool {
         self.route_visibility != RouteVisibility::Private && !self.awaiting_resync

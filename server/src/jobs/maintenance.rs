@@ -8,7 +8,7 @@ use sea_orm::{Set, TransactionTrait};
 use super::community::run_hourly_tasks;
 use crate::crypto::SESSION_LIFETIME;
 use crate::entities::outbox_job::Job;
-use crate::entities::{data_export, password_reset, rate_limit_counter, scheduled_run, session};
+use crate::entities::{data_export, mailed_code, rate_limit_counter, scheduled_run, session};
 use crate::services::outbox::enqueue_job;
 use crate::state::AppState;
 
@@ -28,6 +28,7 @@ pub async fn schedule_maintenance(state: &AppState) -> anyhow::Result<()> {
     if inserted_count > 0 {
         enqueue_job(&transaction, Job::RunMaintenance, now).await?;
         enqueue_job(&transaction, Job::ExpireArchives, now).await?;
+        enqueue_job(&transaction, Job::SendReportReminder, now).await?;
     }
     Ok(transaction.commit().await?)
 }
@@ -36,8 +37,7 @@ pub async fn run_maintenance(state: &AppState) -> anyhow::Result<()> {
     let database = &state.database;
     let now = state.now();
     delete_rows_until::<data_export::Entity>(database, data_export::Column::ExpiresAt, now).await?;
-    delete_rows_until::<password_reset::Entity>(database, password_reset::Column::ExpiresAt, now)
-        .await?;
+    delete_rows_until::<mailed_code::Entity>(database, mailed_code::Column::ExpiresAt, now).await?;
     delete_rows_until::<rate_limit_counter::Entity>(
         database,
         rate_limit_counter::Column::ExpiresAt,

@@ -58,6 +58,13 @@ async fn execute_job(state: &AppState, job: &Job) -> anyhow::Result<()> {
             user_id: Some(user_id),
         } => mail::send_password_reset_code(state, *user_id).await,
         Job::SendPasswordResetCode { user_id: None } => Ok(()),
+        Job::SendEmailConfirmationCode { user_id } => {
+            mail::send_email_confirmation_code(state, *user_id).await
+        }
+        Job::SendEmailChangeNotice { previous_email } => {
+            mail::send_email_change_notice(state, previous_email).await
+        }
+        Job::SendReportReminder => mail::send_report_reminder(state).await,
         Job::SendDeletionConfirmation { email } => {
             mail::send_deletion_confirmation(state, email).await
         }
@@ -99,11 +106,13 @@ fn get_max_attempts(kind: JobKind) -> i32 {
     match kind {
         // About 40 minutes. The user can repeat the request, or the job runs every hour.
         JobKind::SendPasswordResetCode
+        | JobKind::SendEmailConfirmationCode
+        | JobKind::SendReportReminder
         | JobKind::BuildExport
         | JobKind::ExpireArchives
         | JobKind::RunMaintenance => 11,
         // About 3 days, which bounds how long a deleted user's email is kept.
-        JobKind::SendDeletionConfirmation => 400,
+        JobKind::SendDeletionConfirmation | JobKind::SendEmailChangeNotice => 400,
         // Nothing would repeat these, however long an outage lasts.
         JobKind::DeleteExport | JobKind::RepublishRoutes | JobKind::ReassignTowns => i32::MAX,
     }

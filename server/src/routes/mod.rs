@@ -2,6 +2,7 @@
 
 mod auth;
 pub mod community;
+mod email;
 mod health;
 mod middleware;
 mod openapi;
@@ -35,5 +36,6 @@ fn create_router() -> OpenApiRouter<AppState> {
         .merge(health::create_router())
         .merge(pages::create_router())
         .merge(profile::create_router())
+        .merge(email::create_router())
         .merge(walks::create_router())
 }

@@ -4,11 +4,11 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use crate::error::{ApiResult, ErrorBody};
-use crate::extractors::{AuthenticatedUser, Json};
+use crate::extractors::{AuthenticatedUser, ClientAddress, Json};
 use crate::schemas::account::{
     DataExport, DataExportStatus, PasswordChange, Profile, ProfileUpdate,
 };
-use crate::services::{accounts, exports, passwords, profiles, restore};
+use crate::services::{accounts, exports, passwords, profiles, restore, sign_in_limits};
 use crate::state::AppState;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -26,9 +26,13 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 )]
 async fn get_profile(
     State(state): State<AppState>,
+    ClientAddress(address): ClientAddress,
     user: AuthenticatedUser,
 ) -> ApiResult<Json<Profile>> {
-    profiles::get_profile(&state, user.user_id).await.map(Json)
+    let profile = profiles::get_profile(&state, user.user_id).await?;
+    // Every sync sends this request.
+    sign_in_limits::remember_network(&state, &profile.email, address).await?;
+    Ok(Json(profile))
 }
 
 /// Change the display name or privacy settings

@@ -16,6 +16,9 @@ pub struct RegisterRequest {
     pub display_name: String,
     /// Must be true.
     pub accepted_terms: bool,
+    /// Does what `POST /me/email-code` does.
+    #[serde(default)]
+    pub send_email_code: bool,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -34,6 +37,10 @@ pub struct AuthResponse {
 pub struct Profile {
     pub id: Uuid,
     pub email: String,
+    pub email_confirmed: bool,
+    /// Replaces `email` when its code is entered.
+    #[schema(required)]
+    pub pending_email: Option<String>,
     pub display_name: String,
     pub route_visibility: RouteVisibility,
     pub trim_ends: bool,
@@ -61,6 +68,19 @@ pub struct ProfileUpdate {
     /// reveal more are ignored.
     #[schema(nullable = false)]
     pub base_privacy_version: Option<i32>,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct EmailChange {
+    /// The new address.
+    pub email: String,
+    pub current_password: String,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct EmailConfirmation {
+    /// The 6 digits from the mail. Spaces are ignored.
+    pub code: String,
 }
 
 #[derive(Deserialize, ToSchema)]

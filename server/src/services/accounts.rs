@@ -3,15 +3,18 @@
 use std::net::IpAddr;
 
 use sea_orm::prelude::*;
-use sea_orm::{Set, SqlErr, TransactionTrait};
+use sea_orm::{Set, TransactionTrait};
 
+use super::emails::{convert_email_conflict, enqueue_email_code};
 use super::outbox::enqueue_job;
 use super::rate_limits::{REGISTRATION_BY_ADDRESS, REGISTRATION_BY_EMAIL};
 use super::sessions::create_session;
+use super::sign_in_limits::record_sign_in;
 use super::users::run_user_transaction;
-use crate::domain::account::{check_password, parse_display_name, parse_email};
+use crate::domain::account::{check_password, parse_email};
+use crate::domain::names::parse_display_name;
 use crate::entities::outbox_job::Job;
-use crate::entities::user::{self, RouteVisibility};
+use crate::entities::user::{self, EmailStatus, RouteVisibility};
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::account::{AuthResponse, RegisterRequest};
 use crate::state::AppState;
@@ -41,7 +44,12 @@ pub async fn register_user(
         .await?;
     let new_user = user::ActiveModel {
         id: Set(Uuid::new_v4()),
-        email: Set(email),
+        email: Set(email.clone()),
+        email_status: Set(if request.send_email_code {
+            EmailStatus::Unconfirmed
+        } else {
+            EmailStatus::Unchecked
+        }),
         password_hash: Set(password_hash),
         display_name: Set(display_name),
         route_visibility: Set(RouteVisibility::Private),
@@ -54,12 +62,13 @@ pub async fn register_user(
     let user = new_user
         .insert(&transaction)
         .await
-        .map_err(|error| match error.sql_err() {
-            Some(SqlErr::UniqueConstraintViolation(_)) => ApiError::EmailTaken,
-            _ => error.into(),
-        })?;
+        .map_err(convert_email_conflict)?;
+    if request.send_email_code {
+        enqueue_email_code(state, &transaction, user.id).await?;
+    }
     let response = create_session(state, &transaction, user).await?;
     transaction.commit().await?;
+    record_sign_in(state, &email, address).await?;
     Ok(response)
 }
 

@@ -2,7 +2,9 @@
 
 pub mod accounts;
 pub mod community;
+pub mod emails;
 pub mod exports;
+pub mod mailed_codes;
 pub mod outbox;
 pub mod password_resets;
 pub mod passwords;
@@ -11,6 +13,7 @@ pub mod rate_limits;
 pub mod restore;
 pub mod scoring;
 pub mod sessions;
+pub mod sign_in_limits;
 pub mod users;
 pub mod walk_changes;
 pub mod walk_deletion;

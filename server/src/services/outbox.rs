@@ -25,8 +25,12 @@ pub async fn enqueue_job(
 ) -> Result<(), DbErr> {
     let user_id = match job {
         Job::SendPasswordResetCode { user_id } => user_id,
-        Job::BuildExport { user_id, .. } | Job::RepublishRoutes { user_id } => Some(user_id),
-        Job::SendDeletionConfirmation { .. }
+        Job::SendEmailConfirmationCode { user_id }
+        | Job::BuildExport { user_id, .. }
+        | Job::RepublishRoutes { user_id } => Some(user_id),
+        Job::SendEmailChangeNotice { .. }
+        | Job::SendReportReminder
+        | Job::SendDeletionConfirmation { .. }
         | Job::DeleteExport { .. }
         | Job::ExpireArchives
         | Job::ReassignTowns

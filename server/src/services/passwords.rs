@@ -3,10 +3,12 @@
 use sea_orm::prelude::*;
 use sea_orm::{DatabaseTransaction, IntoActiveModel, QueryTrait, Set};
 
-use super::rate_limits::PASSWORD_CHANGE_BY_USER;
+use super::mailed_codes::delete_code;
+use super::rate_limits::PASSWORD_CHECK_BY_USER;
 use super::users::{get_user, run_user_transaction};
 use crate::domain::account::check_password;
-use crate::entities::{password_reset, session, user};
+use crate::entities::mailed_code::Purpose;
+use crate::entities::{session, user};
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::account::PasswordChange;
 use crate::state::AppState;
@@ -19,19 +21,11 @@ pub async fn change_password(
     change: PasswordChange,
 ) -> ApiResult<()> {
     check_password("new_password", &change.new_password)?;
-    PASSWORD_CHANGE_BY_USER
-        .count_request(state, user_id)
+    let current_hash = verify_current_password(state, user_id, &change.current_password).await?;
+    let new_hash = state
+        .password_hasher
+        .hash_password(&change.new_password)
         .await?;
-
-    let hasher = &state.password_hasher;
-    let current_hash = get_user(&state.database, user_id).await?.password_hash;
-    if !hasher
-        .verify_password(&change.current_password, &current_hash)
-        .await?
-    {
-        return Err(ApiError::WrongPassword);
-    }
-    let new_hash = hasher.hash_password(&change.new_password).await?;
 
     run_user_transaction(state, user_id, async |transaction, user| {
         if user.password_hash != current_hash {
@@ -43,16 +37,36 @@ pub async fn change_password(
     .await
 }
 
-/// Also deletes the reset code, and every session except `retained_session_id`.
+/// Returns the hash that `password` matched. The caller compares it again under the user's row lock.
+pub async fn verify_current_password(
+    state: &AppState,
+    user_id: Uuid,
+    password: &str,
+) -> ApiResult<String> {
+    PASSWORD_CHECK_BY_USER.count_request(state, user_id).await?;
+    let hash = get_user(&state.database, user_id).await?.password_hash;
+    if !state
+        .password_hasher
+        .verify_password(password, &hash)
+        .await?
+    {
+        return Err(ApiError::WrongPassword);
+    }
+    Ok(hash)
+}
+
+/// Also deletes the reset code, a pending email change, and every session except
+/// `retained_session_id`.
 pub async fn replace_password(
     transaction: &DatabaseTransaction,
     user: user::Model,
     password_hash: String,
     retained_session_id: Option<Uuid>,
 ) -> Result<user::Model, DbErr> {
-    password_reset::Entity::delete_by_id(user.id)
-        .exec(transaction)
-        .await?;
+    delete_code(transaction, user.id, Purpose::PasswordReset).await?;
+    if user.pending_email.is_some() {
+        delete_code(transaction, user.id, Purpose::EmailConfirmation).await?;
+    }
     session::Entity::delete_many()
         .filter(session::Column::UserId.eq(user.id))
         .apply_if(retained_session_id, |query, id| {
@@ -62,5 +76,6 @@ pub async fn replace_password(
         .await?;
     let mut changes = user.into_active_model();
     changes.password_hash = Set(password_hash);
+    changes.pending_email = Set(None);
     changes.update(transaction).await
 }

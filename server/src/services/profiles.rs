@@ -7,9 +7,9 @@ use super::community::publishing::apply_privacy_settings;
 use super::exports::invalidate_export;
 use super::rate_limits::PROFILE_UPDATE_BY_USER;
 use super::users::{get_user, run_user_transaction};
-use crate::domain::account::parse_display_name;
+use crate::domain::names::parse_display_name;
 use crate::domain::privacy_settings::PrivacySettings;
-use crate::entities::user::{self, RouteVisibility};
+use crate::entities::user::{self, EmailStatus, RouteVisibility};
 use crate::entities::walk;
 use crate::error::ApiResult;
 use crate::schemas::account::{Profile, ProfileUpdate};
@@ -79,6 +79,8 @@ pub async fn load_profile(
     Ok(Profile {
         id: user.id,
         email: user.email,
+        email_confirmed: user.email_status == EmailStatus::Confirmed,
+        pending_email: user.pending_email,
         display_name: user.display_name,
         route_visibility: user.route_visibility,
         trim_ends: user.trim_ends,

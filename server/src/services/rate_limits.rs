@@ -6,7 +6,7 @@ use std::net::{IpAddr, Ipv6Addr};
 use chrono::TimeDelta;
 use sea_orm::prelude::*;
 use sea_orm::sea_query::OnConflict;
-use sea_orm::{ExprTrait, Set};
+use sea_orm::{ExprTrait, SelectExt, Set};
 
 use crate::entities::rate_limit_counter::{ActiveModel, Column, Entity};
 use crate::error::{ApiError, ApiResult};
@@ -15,18 +15,16 @@ use crate::state::AppState;
 // Users on one Wi-Fi network share an IP address, so the limits by address allow hundreds of users.
 pub const LOGIN_BY_ADDRESS: RateLimit =
     RateLimit::new("login_address", 600, TimeDelta::minutes(15));
-pub const LOGIN_BY_EMAIL: RateLimit = RateLimit::new("login_email", 10, TimeDelta::minutes(15));
 pub const REGISTRATION_BY_ADDRESS: RateLimit =
     RateLimit::new("registration_address", 400, TimeDelta::hours(1));
 pub const REGISTRATION_BY_EMAIL: RateLimit =
     RateLimit::new("registration_email", 10, TimeDelta::hours(1));
 pub const RESET_BY_ADDRESS: RateLimit = RateLimit::new("reset_address", 400, TimeDelta::hours(1));
-pub const RESET_REQUEST_BY_EMAIL: RateLimit =
-    RateLimit::new("reset_request_email", 5, TimeDelta::hours(1));
-pub const RESET_CONFIRMATION_BY_EMAIL: RateLimit =
-    RateLimit::new("reset_confirmation_email", 20, TimeDelta::days(1));
-pub const PASSWORD_CHANGE_BY_USER: RateLimit =
-    RateLimit::new("password_change_user", 10, TimeDelta::minutes(15));
+pub const PASSWORD_CHECK_BY_USER: RateLimit =
+    RateLimit::new("password_check_user", 10, TimeDelta::minutes(15));
+pub const EMAIL_CODE_BY_USER: RateLimit = RateLimit::new("email_code_user", 15, TimeDelta::days(1));
+pub const EMAIL_CODE_BY_RECIPIENT: RateLimit =
+    RateLimit::new("email_code_recipient", 5, TimeDelta::hours(1));
 pub const PROFILE_UPDATE_BY_USER: RateLimit =
     RateLimit::new("profile_update_user", 120, TimeDelta::hours(1));
 pub const EXPORT_BY_USER: RateLimit = RateLimit::new("export_user", 10, TimeDelta::hours(1));
@@ -89,13 +87,38 @@ impl RateLimit {
 
     /// An IPv6 /64 counts as one `address`, because one subscriber controls all of it.
     pub async fn count_address_request(&self, state: &AppState, address: IpAddr) -> ApiResult<()> {
-        const PREFIX_MASK: Ipv6Addr = Ipv6Addr::from_bits(u128::MAX << 64);
+        self.count_request(state, get_network(address, 64)).await
+    }
 
-        let network = match address.to_canonical() {
-            IpAddr::V6(address) => IpAddr::V6(address & PREFIX_MASK),
-            address => address,
-        };
-        self.count_request(state, network).await
+    /// Starts a new window for `subject`, with no requests.
+    pub async fn restart_window(
+        &self,
+        state: &AppState,
+        subject: impl Display,
+    ) -> Result<(), DbErr> {
+        let on_conflict = OnConflict::column(Column::KeyHash)
+            .update_columns([Column::RequestCount, Column::ExpiresAt])
+            .to_owned();
+        Entity::insert(ActiveModel {
+            key_hash: Set(self.hash_key(state, subject)),
+            request_count: Set(0),
+            expires_at: Set(state.now() + self.window),
+        })
+        .on_conflict(on_conflict)
+        .exec_without_returning(&state.database)
+        .await?;
+        Ok(())
+    }
+
+    pub async fn has_open_window(
+        &self,
+        state: &AppState,
+        subject: impl Display,
+    ) -> Result<bool, DbErr> {
+        Entity::find_by_id(self.hash_key(state, subject))
+            .filter(Column::ExpiresAt.gt(state.now()))
+            .exists(&state.database)
+            .await
     }
 
     pub async fn reset_count(&self, state: &AppState, subject: impl Display) -> Result<(), DbErr> {
@@ -107,5 +130,16 @@ impl RateLimit {
 
     fn hash_key(&self, state: &AppState, subject: impl Display) -> Vec<u8> {
         state.signer.hash_value(self.name, &subject.to_string())
+    }
+}
+
+/// Returns an IPv4 `address` whole, and the first `ipv6_prefix_length` bits of an IPv6 one.
+pub fn get_network(address: IpAddr, ipv6_prefix_length: u32) -> IpAddr {
+    match address.to_canonical() {
+        IpAddr::V6(address) => {
+            let mask = u128::MAX << (Ipv6Addr::BITS - ipv6_prefix_length);
+            IpAddr::V6(address & Ipv6Addr::from_bits(mask))
+        }
+        address => address,
     }
 }

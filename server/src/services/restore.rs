@@ -7,7 +7,7 @@ use sea_orm::{IntoActiveModel, Set, TransactionTrait};
 use super::community::publishing::apply_privacy_settings;
 use super::users::run_user_transaction;
 use crate::entities::community::route_shape;
-use crate::entities::{data_export, password_reset, session, user};
+use crate::entities::{data_export, mailed_code, session, user};
 use crate::error::ApiResult;
 use crate::state::AppState;
 
@@ -24,7 +24,7 @@ pub async fn start_sync_generation(database: &DatabaseConnection) -> Result<u64,
         .exec(&transaction)
         .await?;
     session::Entity::delete_many().exec(&transaction).await?;
-    password_reset::Entity::delete_many()
+    mailed_code::Entity::delete_many()
         .exec(&transaction)
         .await?;
     data_export::Entity::delete_many()

@@ -7,7 +7,8 @@ use sea_orm::{DatabaseTransaction, SelectExt, Set};
 use sha2::{Digest, Sha256};
 
 use super::profiles::load_profile;
-use super::rate_limits::{LOGIN_BY_ADDRESS, LOGIN_BY_EMAIL};
+use super::rate_limits::LOGIN_BY_ADDRESS;
+use super::sign_in_limits::{LOGIN, record_sign_in};
 use super::users::{find_user_by_email, run_user_transaction};
 use crate::domain::account::parse_email;
 use crate::entities::{session, user, user_tombstone};
@@ -24,7 +25,7 @@ pub async fn log_in(
     LOGIN_BY_ADDRESS
         .count_address_request(state, address)
         .await?;
-    LOGIN_BY_EMAIL.count_request(state, &email).await?;
+    LOGIN.count_request(state, &email, address).await?;
 
     let hasher = &state.password_hasher;
     let Some(user) = find_user_by_email(&state.database, &email).await? else {
@@ -38,7 +39,7 @@ pub async fn log_in(
     {
         return Err(ApiError::InvalidCredentials);
     }
-    LOGIN_BY_EMAIL.reset_count(state, &email).await?;
+    record_sign_in(state, &email, address).await?;
 
     run_user_transaction(state, user.id, async |transaction, locked_user| {
         // The password may have been reset during the verification.

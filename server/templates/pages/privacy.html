@@ -27,7 +27,7 @@
     <li>reports you make, walkers you block and routes you hide;</li>
     <li>a random code for your phone, to deliver community notifications.</li>
   </ul>
-  <p>To prevent abuse, we also count requests such as sign-in attempts, under a scrambled form of your account, email or internet address. We erase each count within about a day.</p>
+  <p>To prevent abuse, we also count requests such as sign-in attempts, under a scrambled form of your account, email or internet address. We erase each count within about a day. So that nobody else can lock you out, we remember the internet addresses that you use for 30 days, scrambled in the same way.</p>
 </section>
 <section>
   <h2>Your location</h2>

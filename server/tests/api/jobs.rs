@@ -115,7 +115,7 @@ async fn maintenance_deletes_rows_only_after_they_expire() {
         app.advance_time(elapsed_time);
         run_maintenance(&app.state).await.unwrap();
 
-        for table in ["password_resets", "rate_limit_counters", "sessions"] {
+        for table in ["mailed_codes", "rate_limit_counters", "sessions"] {
             assert_eq!(app.count_rows(table).await == 0, is_expired, "{table}");
         }
     }

@@ -7,7 +7,7 @@ import {
 } from '../common/FormTextField';
 
 export function EmailField<Values extends FieldValues>(
-  fieldProps: Omit<FormTextFieldProps<Values>, 'label'>,
+  fieldProps: Omit<FormTextFieldProps<Values>, 'label'> & { label?: string },
 ): ReactElement {
   const { t } = useTranslation();
   return (

@@ -3,18 +3,23 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
-import { newPasswordSchema, resetCodeSchema } from '../../account/fieldSchemas';
+import {
+  newPasswordSchema,
+  mailedCodeSchema,
+} from '../../account/fieldSchemas';
 import { useSignIn } from '../../account/useSignIn';
-import { useToast } from '../../context/ToastContext';
-import { useAction } from '../../hooks/useAction';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
-import { FormTextField } from '../common/FormTextField';
+import { CodeField } from './CodeField';
 import { PasswordField } from './PasswordField';
+import { ResendCodeButton } from './ResendCodeButton';
 
-const schema = z.object({ code: resetCodeSchema, password: newPasswordSchema });
+const schema = z.object({
+  code: mailedCodeSchema,
+  password: newPasswordSchema,
+});
 
 interface ResetConfirmFormProps {
   email: string;
@@ -26,7 +31,6 @@ export function ResetConfirmForm({
   onSendCode,
 }: ResetConfirmFormProps): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
   const { resetPassword } = useSignIn();
   const form = useForm({
     resolver: standardSchemaResolver(schema),
@@ -39,23 +43,12 @@ export function ResetConfirmForm({
     { invalid_reset_code: 'code' },
   );
 
-  const resendAction = useAction(async () => {
-    await onSendCode(email);
-    showToast(t('account.reset.sentAgain'));
-  });
-
   return (
     <>
       <AppText color="textMuted" align="center">
         {t('account.reset.codeSent', { email })}
       </AppText>
-      <FormTextField
-        control={form.control}
-        name="code"
-        label={t('account.fields.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-      />
+      <CodeField control={form.control} name="code" />
       <PasswordField
         control={form.control}
         name="password"
@@ -69,12 +62,7 @@ export function ResetConfirmForm({
         isLoading={form.formState.isSubmitting}
         onPress={submitForm}
       />
-      <Button
-        variant="text"
-        label={t('account.reset.sendAgain')}
-        isLoading={resendAction.isPending}
-        onPress={resendAction.runAction}
-      />
+      <ResendCodeButton onSendCode={() => onSendCode(email)} />
     </>
   );
 }

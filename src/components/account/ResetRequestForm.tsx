@@ -49,13 +49,13 @@ export function ResetRequestForm({
       />
       <ErrorText message={form.formState.errors.root?.message} />
       <Button
-        label={t('account.reset.sendCode')}
+        label={t('account.code.send')}
         isLoading={form.formState.isSubmitting}
         onPress={submitForm}
       />
       <Button
         variant="text"
-        label={t('account.reset.useExistingCode')}
+        label={t('account.code.useExisting')}
         onPress={skipRequest}
       />
     </>

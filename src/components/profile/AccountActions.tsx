@@ -44,6 +44,11 @@ export function AccountActions({ email }: { email: string }): ReactElement {
           />
         )}
         <LinkRow
+          icon="email-edit-outline"
+          title={t('account.changeEmail.title')}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        <LinkRow
           icon="key-outline"
           title={t('account.changePassword.title')}
           onPress={() => navigation.navigate('ChangePassword')}

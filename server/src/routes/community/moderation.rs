@@ -6,7 +6,7 @@ use uuid::Uuid;
 use crate::error::ApiResult;
 use crate::extractors::{AuthenticatedUser, Json, Path};
 use crate::schemas::community::{BlockedWalkers, ReportRequest};
-use crate::services::community::moderation;
+use crate::services::community::{moderation, reports};
 use crate::services::rate_limits::RateLimit;
 use crate::state::AppState;
 
@@ -26,7 +26,7 @@ pub async fn create_report(
     Json(request): Json<ReportRequest>,
 ) -> ApiResult<StatusCode> {
     REPORT_BY_USER.count_request(&state, user.user_id).await?;
-    moderation::create_report(&state, user.user_id, request).await?;
+    reports::create_report(&state, user.user_id, request).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

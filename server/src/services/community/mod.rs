@@ -10,6 +10,7 @@ pub mod moderation;
 pub mod notifications;
 pub mod public_route;
 pub mod publishing;
+pub mod reports;
 pub mod route_towns;
 pub mod shapes;
 pub mod towns;

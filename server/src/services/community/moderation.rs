@@ -1,45 +1,15 @@
-//! Reports, blocks and hidden routes.
+//! Blocks and hidden routes.
 
-use sea_orm::ActiveValue::{NotSet, Set};
+use sea_orm::ActiveValue::Set;
 use sea_orm::prelude::*;
 use sea_orm::sea_query::{OnConflict, SelectStatement};
 use sea_orm::{QueryOrder, QuerySelect, QueryTrait, SqlErr};
 
-use crate::entities::community::{active_block, block, hidden_route, named_walker, report};
+use crate::entities::community::{active_block, block, hidden_route, named_walker};
 use crate::error::{ApiError, ApiResult};
-use crate::schemas::community::{BlockedWalker, ReportRequest};
+use crate::schemas::community::BlockedWalker;
 use crate::services::users::run_user_transaction;
 use crate::state::AppState;
-
-/// Stores a report. Repeating one changes nothing.
-pub async fn create_report(
-    state: &AppState,
-    user_id: Uuid,
-    request: ReportRequest,
-) -> ApiResult<()> {
-    let reported_user_id = match (request.route_id, request.walker_handle) {
-        (Some(_), _) => None,
-        (None, Some(handle)) => Some(
-            find_named_user_id(&state.database, handle)
-                .await?
-                .ok_or(ApiError::NotFound)?,
-        ),
-        (None, None) => {
-            return Err(ApiError::invalid_value(
-                "route_id",
-                "route_id or walker_handle is required",
-            ));
-        }
-    };
-    let report = report::ActiveModel {
-        id: NotSet,
-        reporter_id: Set(user_id),
-        route_id: Set(request.route_id),
-        reported_user_id: Set(reported_user_id),
-        reason: Set(request.reason),
-    };
-    insert_if_missing(state, user_id, report).await
-}
 
 pub fn select_blocked_user_ids(user_id: Uuid) -> SelectStatement {
     active_block::Entity::find()
@@ -106,7 +76,7 @@ pub async fn hide_route(state: &AppState, user_id: Uuid, route_id: Uuid) -> ApiR
 }
 
 /// Fails with 404 if `row` references a missing route or user.
-async fn insert_if_missing<A: ActiveModelTrait>(
+pub(super) async fn insert_if_missing<A: ActiveModelTrait>(
     state: &AppState,
     user_id: Uuid,
     row: A,

@@ -10,6 +10,7 @@ mod privacy;
 mod public_route;
 mod recomputation;
 pub mod recurring_zones;
+mod reports;
 mod socket;
 pub mod support;
 mod towns;

@@ -80,7 +80,8 @@ fn create_valid_value(name: &str) -> Value {
     let builder = WalkBuilder::new().time_offsets_s(vec![vec![0, 1_200]]);
     let walk = json!(builder.shared(true).markers(&["School"]).build());
     match name {
-        "accepted_terms" | "community_enabled" | "include_track" | "trim_ends" => json!(true),
+        "accepted_terms" | "community_enabled" | "include_track" | "send_email_code"
+        | "trim_ends" => json!(true),
         "base_privacy_version" => json!(0),
         "bbox" => json!("-9.1,53.2,-9.0,53.3"),
         "code" | "cursor" => json!("123456"),
