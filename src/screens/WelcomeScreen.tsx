@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSession } from '../account/useSession';
 import { AuthForm } from '../components/account/AuthForm';
 import { BrandHero } from '../components/account/BrandHero';
@@ -10,6 +11,7 @@ import { Screen } from '../components/common/Screen';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAction } from '../hooks/useAction';
 import type { RootScreenProps } from '../navigation/types';
+import { spacing } from '../styles/theme';
 
 export function WelcomeScreen({
   navigation,
@@ -36,27 +38,33 @@ export function WelcomeScreen({
         />
       }
     >
-      {wasAccountDeleted && (
-        <Banner
-          icon="account-remove-outline"
-          message={t('account.accountDeleted')}
-        />
-      )}
-      <RoutesStillPublicBanner />
-      <AuthForm initialMode={route.params?.mode ?? 'signIn'} />
-      {canGoBack ? (
-        <Button
-          variant="text"
-          label={t('account.notNow')}
-          onPress={navigation.goBack}
-        />
-      ) : (
-        <Button
-          variant="text"
-          label={t('account.continueAsGuest')}
-          onPress={guestAction.runAction}
-        />
-      )}
+      <View style={styles.content}>
+        {wasAccountDeleted && (
+          <Banner
+            icon="account-remove-outline"
+            message={t('account.accountDeleted')}
+          />
+        )}
+        <RoutesStillPublicBanner />
+        <AuthForm initialMode={route.params?.mode ?? 'signIn'} />
+        {canGoBack ? (
+          <Button
+            variant="text"
+            label={t('account.notNow')}
+            onPress={navigation.goBack}
+          />
+        ) : (
+          <Button
+            variant="text"
+            label={t('account.continueAsGuest')}
+            onPress={guestAction.runAction}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.md },
+});

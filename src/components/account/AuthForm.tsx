@@ -150,6 +150,6 @@ export function AuthForm({
 }
 
 const styles = StyleSheet.create({
-  modes: { marginTop: spacing.md, marginBottom: spacing.xs },
+  modes: { marginBottom: spacing.xs },
   forgotPassword: { alignSelf: 'flex-end', marginTop: -spacing.md },
 });

@@ -22,7 +22,12 @@ export function EmailCard({ caption, email }: EmailCardProps): ReactElement {
       <AppText color="textMuted" align="center">
         {caption}
       </AppText>
-      <AppText variant="bodyStrong" align="center" style={styles.email}>
+      <AppText
+        variant="bodyStrong"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={styles.email}
+      >
         {email}
       </AppText>
       <TextLink
