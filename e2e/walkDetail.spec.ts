@@ -1,6 +1,6 @@
 import { DUBLIN } from '../dev/streets/cities';
 import { getWalk, listWalkChanges } from '../src/api/generated';
-import { getButton, getVisibleText, pressButton } from './support/controls';
+import { getVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { TestAccount } from './support/testAccount';
 import type { TestPhone } from './support/TestPhone';
@@ -53,10 +53,11 @@ test('saves and syncs a typed note when the user goes back', async ({
   const walk = await account.uploadWalk();
   await openWalkDetail(phone, account);
 
-  await page.getByLabel('Note').fill('Met a neighbour');
+  await pressButton(page, 'Add a note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Met a neighbour');
   await pressButton(page, 'Back');
 
-  await expect(getButton(page, 'My map')).toBeVisible();
+  await expect(getVisibleText(page, 'Met a neighbour')).toBeVisible();
   await expect
     .poll(() => fetchWalk(account, walk.local_id))
     .toMatchObject({ note: 'Met a neighbour' });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildFinishedWalk } from '../support/walkBuilders';
+import { buildFinishedWalk, buildMarker } from '../support/walkBuilders';
 import {
   enterText,
   pressButton,
@@ -58,6 +58,32 @@ test('labels a walk that has no route', async () => {
   await renderHistory([buildFinishedWalk({ distanceM: 0 })]);
 
   expect(screen.getByText('Route unavailable · 20 min')).toBeOnTheScreen();
+});
+
+test('shows a line of the note and the number of markers', async () => {
+  await renderHistory([
+    buildFinishedWalk({
+      note: 'High tide.\nCold.',
+      markers: [buildMarker(), buildMarker()],
+    }),
+  ]);
+
+  expect(screen.getByText('High tide. Cold.')).toBeOnTheScreen();
+  expect(screen.getByText('2 prayer markers')).toBeOnTheScreen();
+});
+
+test('adds up the walks that a search finds', async () => {
+  await renderHistory([
+    walks[0],
+    ...walks.slice(1).map(walk => ({ ...walk, focus: 'Camino' })),
+  ]);
+
+  await pressButton('Search walks');
+  await enterText('Search your walks', 'camino');
+
+  expect(screen.getByText('2 walks found')).toBeOnTheScreen();
+  expect(screen.getByText('4.8 km')).toBeOnTheScreen();
+  expect(screen.getByText('40 min')).toBeOnTheScreen();
 });
 
 test('says when a search finds nothing', async () => {

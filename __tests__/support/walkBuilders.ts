@@ -39,6 +39,28 @@ export function buildSegment({
   };
 }
 
+/** A point every minute and 80 m north for `walkingMinutes`, then none for `standingMinutes`. */
+export function buildTimedSegment({
+  start = GALWAY,
+  startedAtMs = DEFAULT_START_MS,
+  walkingMinutes = 30,
+  standingMinutes = 0,
+} = {}): TrackSegment {
+  const minutes = Array.from(
+    { length: walkingMinutes + 1 },
+    (_, minute) => minute,
+  );
+  return {
+    startedAtMs,
+    endedAtMs: startedAtMs + (walkingMinutes + standingMinutes) * 60_000,
+    // The extra centimetres absorb coordinate rounding before the total is floored.
+    polylines: [
+      encodePolyline(minutes.map(minute => moveNorth(start, 80.02 * minute))),
+    ],
+    timeOffsetsS: [minutes.map(minute => 60 * minute)],
+  };
+}
+
 /**
  * Defaults to 2.4 km in 20 minutes. The track follows `startedAtMs`,
  * `distanceM` and `movingSeconds`, or those follow `track`.
@@ -77,6 +99,8 @@ export function buildSavedWalk(overrides: Partial<SavedWalk> = {}): SavedWalk {
     syncState: 'synced',
     syncErrorCode: null,
     newlyCoveredTowns: [],
+    streetNames: [],
+    adjustment: null,
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import type { HapticEffect, Services } from '../../src/services';
 import { createStore, type Store } from '../../src/utils/store';
 import { createFakeClock, type FakeClock } from './fakeClock';
+import { createFakeFileService, type FakeFileService } from './fakeFileService';
 import {
   createFakeLocationService,
   type FakeLocationService,
@@ -24,6 +25,7 @@ import {
 export interface FakeServices extends Services {
   clock: FakeClock;
   storage: MemoryStorage;
+  files: FakeFileService;
   location: FakeLocationService;
   permissions: FakePermissionService;
   notifications: FakeNotificationService;
@@ -48,6 +50,7 @@ export function createFakeServices<Overrides extends Partial<Services> = {}>(
     clock: createFakeClock(),
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
+    files: createFakeFileService(),
     location: createFakeLocationService(),
     permissions: createFakePermissionService(),
     notifications: createFakeNotificationService(),
@@ -61,6 +64,7 @@ export function createFakeServices<Overrides extends Partial<Services> = {}>(
     hideSplashScreen() {},
     MapView: () => null,
     WebPage: () => null,
+    DatePicker: () => null,
     TimePicker: () => null,
   };
   return { ...services, ...(overrides as Required<Overrides>) };

@@ -1,4 +1,5 @@
 export * from './fakeClock';
+export * from './fakeFileService';
 export * from './fakeLocationService';
 export * from './fakeNotificationService';
 export * from './fakePermissionService';

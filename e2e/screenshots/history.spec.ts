@@ -132,18 +132,39 @@ test('walk detail', async ({ page, phone, createAccount, captureScreen }) => {
   await captureScreen('walk-detail-large-map');
 
   const deleteButton = getButton(page, 'Delete walk');
-  await page.getByLabel('Note').fill('Met a neighbour on the way home.');
-  await captureScreen('walk-detail-editing', {
+  await pressButton(page, /^25 points/);
+  await captureScreen('walk-detail-end', {
     includeLargeText: true,
     beforeCapture: () => deleteButton.scrollIntoViewIfNeeded(),
   });
 
-  await page.getByLabel('Note').fill('Lord, have mercy. '.repeat(30));
+  await pressButton(page, 'Edit walk');
+  await captureScreen('edit-walk', { includeLargeText: true });
+  await page
+    .getByRole('textbox', { name: 'Note' })
+    .fill('Lord, have mercy. '.repeat(30));
   await pressButton(page, 'Back');
-  await captureScreen('walk-detail-unsaved');
-  await pressButton(page, 'Keep editing');
+  await captureScreen('edit-walk-unsaved');
+  await pressButton(page, 'Discard changes');
   await deleteButton.click();
   await captureScreen('walk-detail-delete');
+});
+
+test('add a walk', async ({ page, phone, captureScreen }) => {
+  await phone.openAsGuest();
+  await phone.openTab('History');
+  await pressButton(page, 'Add or import a walk');
+  await captureScreen('history-add-menu', { includeLargeText: true });
+  await pressButton(page, /^Add a walk/);
+  await captureScreen('add-walk', { includeLargeText: true });
+  await page.getByLabel('Minutes walked').fill('700');
+  await pressButton(page, 'Add walk');
+  await captureScreen('add-walk-error', { includeLargeText: true });
+
+  await page.getByLabel('Minutes walked').fill('40');
+  await pressButton(page, 'Add walk');
+  await pressButton(page, /Added by hand/);
+  await captureScreen('walk-detail-manual', { includeLargeText: true });
 });
 
 test('sync states and a newly covered town', async ({

@@ -23,8 +23,9 @@ export function encodePolyline(path: readonly Coordinate[]): string {
 }
 
 export function decodePolyline(polyline: string): Coordinate[] {
-  return decode(polyline, PRECISION).map(([latitude, longitude]) => ({
-    latitude,
-    longitude,
+  // On Hermes, destructuring each pair would cost more than decoding it.
+  return decode(polyline, PRECISION).map(pair => ({
+    latitude: pair[0],
+    longitude: pair[1],
   }));
 }

@@ -6,6 +6,7 @@ import { decodePolyline, encodePolyline } from './polyline';
 const MAX_OUTLINE_POINT_COUNT = 48;
 /** A simplified path keeps at least 2 points, so this makes the point limit reachable. */
 const MAX_OUTLINE_PATH_COUNT = 16;
+const MAX_OUTLINE_INPUT_POINT_COUNT = 600;
 const MIN_OUTLINE_TOLERANCE_M = 3;
 const OUTLINE_TOLERANCE_GROWTH = 1.5;
 
@@ -19,20 +20,42 @@ export function decodeTrack(track: readonly TrackSegment[]): Coordinate[][] {
     .filter(path => path.length >= 2);
 }
 
+/** Returns the time that the segments of `track` last, up to `untilMs`. */
+export function calculateMovingMs(
+  track: readonly TrackSegment[],
+  untilMs = Infinity,
+): number {
+  return track.reduce(
+    (sum, { startedAtMs, endedAtMs }) =>
+      sum + Math.max(0, Math.min(endedAtMs, untilMs) - startedAtMs),
+    0,
+  );
+}
+
 /** Derives the totals as the server does: each is summed, then rounded down. */
 export function measureTrack(track: readonly TrackSegment[]): WalkTotals {
   const distanceM = decodeTrack(track).reduce(
     (sum, path) => sum + calculatePathLengthM(path),
     0,
   );
-  const movingMs = track.reduce(
-    (sum, segment) => sum + (segment.endedAtMs - segment.startedAtMs),
-    0,
-  );
   return {
     distanceM: Math.floor(distanceM),
-    movingSeconds: Math.floor(movingMs / 1000),
+    movingSeconds: Math.floor(calculateMovingMs(track) / 1000),
   };
+}
+
+/** Keeps about `maxPointCount` evenly spaced points, and the ends of each path. This bounds the cost of simplifying. */
+export function downsamplePaths<Point>(
+  paths: Point[][],
+  maxPointCount: number,
+): Point[][] {
+  const pointCount = paths.reduce((sum, path) => sum + path.length, 0);
+  const stride = Math.ceil(pointCount / maxPointCount);
+  return paths.map(path =>
+    path.filter(
+      (_, index) => index % stride === 0 || index === path.length - 1,
+    ),
+  );
 }
 
 function selectLongestPaths(
@@ -49,7 +72,10 @@ function selectLongestPaths(
 
 /** Returns encoded polylines with at most `MAX_OUTLINE_POINT_COUNT` points in total. */
 export function createOutline(track: readonly TrackSegment[]): string[] {
-  let paths = selectLongestPaths(decodeTrack(track), MAX_OUTLINE_PATH_COUNT);
+  let paths = selectLongestPaths(
+    downsamplePaths(decodeTrack(track), MAX_OUTLINE_INPUT_POINT_COUNT),
+    MAX_OUTLINE_PATH_COUNT,
+  );
   let toleranceM = MIN_OUTLINE_TOLERANCE_M;
   do {
     paths = paths.map(path => simplifyPath(path, toleranceM));

@@ -20,15 +20,22 @@ export function groupByMonth(walks: readonly SavedWalk[]): WalkMonth[] {
   return [...months.values()];
 }
 
-/** Returns one distance for each day of the month, starting with day 1. */
-export function calculateDailyDistancesM({
+/** Returns the moving time of each day of the month, starting with day 1. A day without a walk is null. */
+export function calculateDailyMinutes({
   yearMonth,
   walks,
-}: WalkMonth): number[] {
+}: WalkMonth): (number | null)[] {
   const dayCount = getDaysInMonth(parseISO(yearMonth));
-  const distancesM = new Array<number>(dayCount).fill(0);
+  const minutes = new Array<number | null>(dayCount).fill(null);
   for (const walk of walks) {
-    distancesM[parseISO(walk.localDate).getDate() - 1] += walk.distanceM;
+    const dayIndex = parseISO(walk.localDate).getDate() - 1;
+    minutes[dayIndex] = (minutes[dayIndex] ?? 0) + walk.movingSeconds / 60;
   }
-  return distancesM;
+  return minutes;
+}
+
+/** Rounds `maxMinutes` up to a quarter of an hour, or above an hour to whole hours. */
+export function chooseScaleMinutes(maxMinutes: number): number {
+  const stepMinutes = maxMinutes <= 60 ? 15 : 60;
+  return stepMinutes * Math.max(1, Math.ceil(maxMinutes / stepMinutes));
 }

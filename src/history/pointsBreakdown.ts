@@ -7,7 +7,9 @@ import {
 } from '../domain/scoring';
 import type { WalkTotals } from '../domain/track';
 import { i18n } from '../locales/i18n';
-import type { WalkScore } from '../types/walk';
+import type { WalkScore, WalkSource } from '../types/walk';
+
+export type ScoredWalk = WalkTotals & { source?: WalkSource };
 
 export interface BreakdownRow {
   label: string;
@@ -17,9 +19,12 @@ export interface BreakdownRow {
 
 /** Returns the rows that explain `score`. Their points sum to `score.points`. */
 export function listBreakdownRows(
-  walk: WalkTotals,
+  walk: ScoredWalk,
   score: WalkScore,
 ): BreakdownRow[] {
+  if (walk.source === 'imported' || walk.source === 'manual') {
+    return [{ label: i18n.t(`history.noPoints.${walk.source}`), points: null }];
+  }
   if (!score.isQualifying) {
     return getDisqualificationReasons(walk).map(reason => ({
       label: i18n.t(`walk.points.reasons.${reason}`),

@@ -9,7 +9,7 @@ export async function readDisplayPaths(
   localId: string,
 ): Promise<Coordinate[][]> {
   try {
-    return decodeDisplayPaths(await walkHistory.readTrack(localId));
+    return decodeDisplayPaths(await walkHistory.readAdjustedTrack(localId));
   } catch (error) {
     logError(`Failed to read the track of walk ${localId}`, error);
     return [];

@@ -17,24 +17,24 @@ function getCachedTitle(walk: SavedWalk): string {
   return walk.focus ?? (defaultTitlesByHour[hour] ??= getWalkTitle(walk));
 }
 
-function listNoteTexts({ note, markers }: SavedWalk): string[] {
-  return [note, ...markers.map(marker => marker.text)].filter(
+function listQuotedTexts({ note, markers, streetNames }: SavedWalk): string[] {
+  return [note, ...markers.map(marker => marker.text), ...streetNames].filter(
     text => text !== null,
   );
 }
 
-/** Returns the walks whose title, note and markers together contain every word of the query. */
+/** Returns the walks whose title, note, markers and streets together contain every word of the query. */
 export const searchWalks = createSearchFilter((walk: SavedWalk) =>
-  [getCachedTitle(walk), ...listNoteTexts(walk)].join(' '),
+  [getCachedTitle(walk), ...listQuotedTexts(walk)].join(' '),
 );
 
-/** Returns a note or marker text from just before the longest term of `query` that one contains. */
+/** Returns a note, marker or street name from just before the longest term of `query` that one contains. */
 export function findExcerpt(walk: SavedWalk, query: string): string | null {
   const terms = parseSearchTerms(query).sort(
     (first, second) => second.length - first.length,
   );
   for (const term of terms) {
-    for (const words of listNoteTexts(walk).map(splitWords)) {
+    for (const words of listQuotedTexts(walk).map(splitWords)) {
       const matchIndex = words.findIndex(word =>
         createSearchText(word).includes(term),
       );

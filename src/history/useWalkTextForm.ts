@@ -1,10 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../context/RuntimeContext';
@@ -13,25 +8,21 @@ import { walkTextSchema, type WalkTextValues } from '../prayer/walkTextSchemas';
 import type { SavedWalk } from '../types/walk';
 import { getErrorMessage } from '../api/getErrorMessage';
 import { trimToNull } from '../utils/text';
+import { useExitGuard, type BlockedExit } from './useExitGuard';
 
 interface WalkTextForm {
   control: Control<WalkTextValues>;
-  isDirty: boolean;
-  /** Returns whether the text was valid and is stored. */
-  saveText(): Promise<boolean>;
+  /** Closes the screen once the text is stored. */
+  submitForm(): Promise<void>;
   /** Non-null after an attempt to leave with text that could not be saved. */
-  blockedExit: { confirmExit(): void; cancelExit(): void } | null;
+  blockedExit: BlockedExit | null;
 }
 
 /** Edits the focus and note of `walk`. Leaving the screen or the app saves them too. */
 export function useWalkTextForm(walk: SavedWalk): WalkTextForm {
   const { t } = useTranslation();
   const { walkHistory, services } = useRuntime();
-  const navigation = useNavigation();
   const showToast = useToast();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
   const { control, formState, trigger, getValues, reset } = useForm({
     resolver: standardSchemaResolver(walkTextSchema),
     mode: 'onChange',
@@ -41,6 +32,7 @@ export function useWalkTextForm(walk: SavedWalk): WalkTextForm {
   });
   const isDirty = Object.keys(formState.dirtyFields).length > 0;
 
+  /** Returns whether the text was valid and is stored. */
   async function saveText(): Promise<boolean> {
     if (!(await trigger())) {
       return false;
@@ -70,29 +62,19 @@ export function useWalkTextForm(walk: SavedWalk): WalkTextForm {
     }
   });
   useEffect(
-    () => navigation.addListener('blur', () => saveDirtyText()),
-    [navigation],
-  );
-  useEffect(
     () => services.isForeground.subscribe(() => saveDirtyText()),
     [services],
   );
 
-  usePreventRemove(isDirty, async ({ data: { action } }) => {
-    if (await saveText()) {
-      navigation.dispatch(action);
-    } else {
-      setBlockedAction(action);
-    }
-  });
+  const { blockedExit, exitScreen } = useExitGuard(isDirty, saveText);
 
   return {
     control,
-    isDirty,
-    saveText,
-    blockedExit: blockedAction && {
-      confirmExit: () => navigation.dispatch(blockedAction),
-      cancelExit: () => setBlockedAction(null),
+    blockedExit,
+    async submitForm() {
+      if (!isDirty || (await saveText())) {
+        exitScreen();
+      }
     },
   };
 }

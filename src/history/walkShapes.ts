@@ -1,6 +1,6 @@
 import { calculateBounds, simplifyPath } from '../domain/geometry';
 import { decodePolyline } from '../domain/polyline';
-import { decodeTrack } from '../domain/track';
+import { decodeTrack, downsamplePaths } from '../domain/track';
 import { MAX_MAP_LINES, type MapLine, type MapPin } from '../services/map';
 import type { Coordinate } from '../types/geo';
 import type { PrayerMarker, SavedWalk, TrackSegment } from '../types/walk';
@@ -8,16 +8,21 @@ import { createLineId } from '../utils/lineId';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 
 const DISPLAY_TOLERANCE_M = 2;
+const MAX_DISPLAY_POINT_COUNT = 2500;
 /** Walk detail draws two routes: the whole walk and its public part. */
 const MAX_ROUTE_LINES = MAX_MAP_LINES / 2;
 
-/** Returns the route without the points that a map cannot distinguish. */
+/** Drops the points that a map cannot distinguish. */
+export function simplifyForDisplay(paths: Coordinate[][]): Coordinate[][] {
+  return downsamplePaths(paths, MAX_DISPLAY_POINT_COUNT).map(path =>
+    simplifyPath(path, DISPLAY_TOLERANCE_M),
+  );
+}
+
 export function decodeDisplayPaths(
   track: readonly TrackSegment[],
 ): Coordinate[][] {
-  return decodeTrack(track).map(path =>
-    simplifyPath(path, DISPLAY_TOLERANCE_M),
-  );
+  return simplifyForDisplay(decodeTrack(track));
 }
 
 /** Beyond `MAX_ROUTE_LINES`, the paths with the fewest points are omitted. */

@@ -4,7 +4,9 @@ import HapticFeedback from 'react-native-haptic-feedback';
 import type { Services } from '../services';
 import type { Clock } from '../services/clock';
 import { getApiBaseUrl } from './config';
+import { DatePicker } from './DatePicker';
 import { createForegroundStore, createOnlineStore } from './deviceState';
+import { fileService } from './files';
 import { createLocationService } from './location';
 import { createMapView } from './map/createMapView';
 import { createNotificationService } from './notifications/createNotificationService';
@@ -37,6 +39,7 @@ export function createNativeServices(): Services {
     clock,
     storage,
     tokenStorage: createTokenStorage(storage),
+    files: fileService,
     location: createLocationService(),
     permissions: permissionService,
     notifications: createNotificationService(clock),
@@ -49,6 +52,7 @@ export function createNativeServices(): Services {
     },
     MapView: createMapView(isForeground),
     WebPage,
+    DatePicker,
     TimePicker,
   };
 }

@@ -11,11 +11,14 @@ import { useRuntime } from '../context/RuntimeContext';
 import { useTheme } from '../context/ThemeContext';
 import type { AppRuntime } from '../createAppRuntime';
 import { useStoreSelector } from '../hooks/useStore';
+import { AddWalkScreen } from '../screens/AddWalkScreen';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { ChangeEmailScreen } from '../screens/ChangeEmailScreen';
 import { ConfirmEmailScreen } from '../screens/ConfirmEmailScreen';
 import { CurrentWalkScreen } from '../screens/CurrentWalkScreen';
+import { EditWalkScreen } from '../screens/EditWalkScreen';
 import { GuestDataScreen } from '../screens/GuestDataScreen';
+import { ImportWalksScreen } from '../screens/ImportWalksScreen';
 import { LocationPrimerScreen } from '../screens/LocationPrimerScreen';
 import { PasswordResetScreen } from '../screens/PasswordResetScreen';
 import { VisibilitySetupScreen } from '../screens/VisibilitySetupScreen';
@@ -97,6 +100,13 @@ export function RootNavigator(): ReactElement {
           component={CurrentWalkScreen}
           options={{ gestureEnabled: false, animation: 'slide_from_bottom' }}
         />
+        {/* Metro inlines each require, so `getComponent` loads a screen on first use. */}
+        <Stack.Screen name="AddWalk" getComponent={() => AddWalkScreen} />
+        <Stack.Screen
+          name="ImportWalks"
+          getComponent={() => ImportWalksScreen}
+        />
+        <Stack.Screen name="EditWalk" getComponent={() => EditWalkScreen} />
         <Stack.Screen name="Browser" component={BrowserScreen} />
       </Stack.Navigator>
     </NavigationContainer>

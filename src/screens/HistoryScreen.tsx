@@ -5,11 +5,13 @@ import { Chip } from '../components/common/Chip';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { ScreenTitle } from '../components/common/ScreenTitle';
+import { AddWalkButton } from '../components/history/AddWalkButton';
 import { HistoryNotices } from '../components/history/HistoryNotices';
 import { HistoryPlaceholder } from '../components/history/HistoryPlaceholder';
 import { WalkList } from '../components/history/WalkList';
 import { groupByMonth } from '../history/months';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useWalkHistory } from '../walks/useWalkHistory';
 import type { TabStackScreenProps } from '../navigation/types';
 import { spacing } from '../styles/theme';
@@ -21,6 +23,7 @@ export function HistoryScreen({
 }: TabStackScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const { walks } = useWalkHistory();
   const items = useMemo(
     () => groupByMonth(walks).flatMap(month => [month, ...month.walks]),
@@ -38,6 +41,7 @@ export function HistoryScreen({
         title={t('history.title')}
         trailing={
           <View style={styles.actions}>
+            <AddWalkButton />
             {hasWalks && (
               <IconButton
                 icon="magnify"
@@ -45,7 +49,7 @@ export function HistoryScreen({
                 onPress={() => navigation.navigate('HistorySearch')}
               />
             )}
-            {isLargeText ? (
+            {isLargeText || isNarrowScreen ? (
               <IconButton
                 icon="map-outline"
                 accessibilityLabel={t('history.myMap.title')}

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/common/AppText';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { TextField } from '../components/common/TextField';
 import { DownloadNotice } from '../components/history/DownloadNotice';
+import { TotalsCard } from '../components/history/TotalsCard';
 import { WalkList } from '../components/history/WalkList';
 import { searchWalks } from '../history/search';
 import { useWalkHistory } from '../walks/useWalkHistory';
@@ -63,9 +63,15 @@ export function HistorySearchScreen(): ReactElement {
           header={
             <View style={styles.resultHeader}>
               <DownloadNotice />
-              <AppText aria-live="polite" variant="caption" color="textMuted">
-                {t('history.search.resultCount', { count: results.length })}
-              </AppText>
+              <View aria-live="polite">
+                <TotalsCard
+                  showsWalkCount={false}
+                  title={t('history.search.resultCount', {
+                    count: results.length,
+                  })}
+                  walks={results}
+                />
+              </View>
             </View>
           }
         />
@@ -80,5 +86,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  resultHeader: { gap: spacing.md, marginBottom: spacing.sm },
+  resultHeader: { gap: spacing.md, marginBottom: spacing.md },
 });

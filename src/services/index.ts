@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ReadableStore } from '../utils/store';
 import type { Clock } from './clock';
+import type { FileService } from './files';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { NotificationService } from './notifications';
@@ -8,7 +9,7 @@ import type { PermissionService } from './permissions';
 import type { PushGateway } from './push';
 import type { OpenSocket } from './socket';
 import type { KeyValueStorage, TokenStorage } from './storage';
-import type { TimePickerProps, WebPageProps } from './views';
+import type { DatePickerProps, TimePickerProps, WebPageProps } from './views';
 
 export type HapticEffect = 'start' | 'finish' | 'marker';
 
@@ -20,6 +21,7 @@ export interface Services {
   clock: Clock;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  files: FileService;
   location: LocationService;
   permissions: PermissionService;
   notifications: NotificationService;
@@ -34,5 +36,6 @@ export interface Services {
   MapView: ComponentType<MapViewProps>;
   /** Fills its parent. */
   WebPage: ComponentType<WebPageProps>;
+  DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -30,6 +30,12 @@ export const WALK_SOURCES = ['recorded', 'imported', 'manual'] as const;
 
 export type WalkSource = (typeof WALK_SOURCES)[number];
 
+/** Selects part of a recording. Null stands for the recording's own start or end. */
+export interface Adjustment {
+  startedAtMs: number | null;
+  endedAtMs: number | null;
+}
+
 /** The fields that a walk has from the moment it is finished. */
 export interface WalkDetails {
   localId: string;
@@ -50,9 +56,25 @@ export interface WalkDetails {
   focus: string | null;
   note: string | null;
   markers: PrayerMarker[];
+  /** Absent or null when the whole recording counts. */
+  adjustment?: Adjustment | null;
 }
 
+/** An adjustment, with the fields that follow from it. The date is not one of them. */
+export type WalkRange = Required<
+  Pick<
+    WalkDetails,
+    | 'adjustment'
+    | 'localTime'
+    | 'startedAtMs'
+    | 'endedAtMs'
+    | 'movingSeconds'
+    | 'distanceM'
+  >
+>;
+
 export interface FinishedWalk extends WalkDetails {
+  /** The whole recording, whatever the adjustment. */
   track: TrackSegment[];
 }
 
@@ -75,4 +97,7 @@ export interface SavedWalk extends WalkDetails, WalkScore {
   /** The API error code, when `syncState` is `failed`. */
   syncErrorCode: string | null;
   newlyCoveredTowns: string[];
+  /** In the order walked. Empty until the server has matched the route. */
+  streetNames: string[];
+  adjustment: Adjustment | null;
 }

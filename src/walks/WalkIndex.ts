@@ -3,6 +3,7 @@ import type { RecordChange } from '../offline/RecordStore';
 import type { SavedWalk, SyncState, WalkScore } from '../types/walk';
 import { isJsonEqual } from '../utils/isJsonEqual';
 import { compareNewestFirst, findScoringRange } from './walkOrder';
+import { hasPendingAdjustment } from './walkRecord';
 import type { StoredWalk, WalkRecord } from './storedWalk';
 
 type WalkStart = Pick<SavedWalk, 'localDate' | 'startedAtMs'>;
@@ -90,7 +91,7 @@ export class WalkIndex {
     const unconfirmedDates = new Set([
       ...this.deletionDatesById.values(),
       ...records
-        .filter(record => !record.serverScore)
+        .filter(record => !record.serverScore || hasPendingAdjustment(record))
         .map(({ walk }) => walk.localDate),
     ]);
 

@@ -1,4 +1,6 @@
 import { z } from 'zod/v3';
+import { cropTrack } from '../domain/adjustment';
+import { createOutline } from '../domain/track';
 import type { Owner } from '../offline/collection';
 import {
   createPersistedStore,
@@ -129,7 +131,7 @@ export class WalkRepository {
         if (!next || next === stored) {
           continue;
         }
-        records.push([localId, next]);
+        records.push([localId, await this.updateOutline(stored, next)]);
         if (next.kind === 'tombstone') {
           erasedKeys.push(...(await this.tracks.findKeys(localId)));
         } else if (track && stored?.kind !== 'walk') {
@@ -180,6 +182,26 @@ export class WalkRepository {
       localIds.map(localId => this.tracks.findKeys(localId)),
     );
     await this.records.removeRecords(localIds, trackKeys.flat());
+  }
+
+  /** Redraws the outline after an adjustment on this phone or another. */
+  private async updateOutline(
+    stored: StoredWalk | undefined,
+    next: StoredWalk,
+  ): Promise<StoredWalk> {
+    if (
+      stored?.kind !== 'walk' ||
+      next.kind !== 'walk' ||
+      isJsonEqual(stored.walk.adjustment, next.walk.adjustment)
+    ) {
+      return next;
+    }
+    const { walk } = next;
+    const track = await this.readTrack(walk.localId);
+    const outline = track
+      ? createOutline(cropTrack(track, walk.adjustment))
+      : walk.outline;
+    return { ...next, walk: { ...walk, outline } };
   }
 
   private publishChanges(changes: RecordChange<StoredWalk>[]): void {

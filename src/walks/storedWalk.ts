@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { storedAdjustmentSchema } from '../domain/adjustment';
 import { storedMarkerSchema } from '../domain/storedSchemas';
 import { fieldEditsSchema } from '../offline/fieldEdits';
 import { WALK_SOURCES } from '../types/walk';
@@ -19,6 +20,8 @@ export const walkSchema = z.object({
   isShared: z.boolean(),
   outline: z.array(z.string()),
   newlyCoveredTowns: z.array(z.string()),
+  streetNames: z.array(z.string()).default([]),
+  adjustment: storedAdjustmentSchema,
 });
 
 const walkRecordSchema = z.object({

@@ -1,4 +1,9 @@
-import type { FinishedWalk, SavedWalk, TrackSegment } from '../types/walk';
+import type {
+  Adjustment,
+  FinishedWalk,
+  SavedWalk,
+  TrackSegment,
+} from '../types/walk';
 import type { ReadableStore } from '../utils/store';
 import type { WalkRepositoryState } from './WalkRepository';
 
@@ -22,10 +27,15 @@ export interface WalkHistory extends ReadableStore<WalkHistoryState> {
     options: { isShared: boolean; belongsToGuest?: boolean },
   ): Promise<void>;
   editWalk(localId: string, edit: WalkEdit): Promise<void>;
+  /** Null undoes the adjustment. */
+  adjustWalk(localId: string, adjustment: Adjustment | null): Promise<void>;
   deleteWalk(localId: string): Promise<void>;
   /** Queues a `failed` walk again, and resolves after the attempt. */
   retryWalk(localId: string): Promise<void>;
+  /** Returns the whole recording. */
   readTrack(localId: string): Promise<TrackSegment[]>;
+  /** Returns the part of the recording between the walk's adjusted start and end. */
+  readAdjustedTrack(localId: string): Promise<readonly TrackSegment[]>;
   readGuestWalks(): Promise<readonly SavedWalk[]>;
   countGuestWalks(): Promise<number>;
 }

@@ -1,10 +1,25 @@
-import type { PrayerMarker, WalkDetails } from '../types/walk';
+import type { PrayerMarker, WalkDetails, WalkRange } from '../types/walk';
 import { isJsonEqual } from '../utils/isJsonEqual';
 
-/** The fields that sync separately, besides each marker. */
+/** The fields that sync separately, besides each marker and the adjustment. */
 const TEXT_FIELDS = ['focus', 'note'] as const;
 
+export const ADJUSTMENT_FIELD = 'adjustment';
+
 export type WalkContent = Pick<WalkDetails, 'focus' | 'note' | 'markers'>;
+
+export function getWalkRange(walk: WalkDetails): WalkRange {
+  const { localTime, startedAtMs, endedAtMs, movingSeconds, distanceM } = walk;
+  const adjustment = walk.adjustment ?? null;
+  return {
+    adjustment,
+    localTime,
+    startedAtMs,
+    endedAtMs,
+    movingSeconds,
+    distanceM,
+  };
+}
 
 export function getMarkerField(marker: PrayerMarker): string {
   return `markers/${marker.id}`;

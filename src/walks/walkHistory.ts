@@ -1,12 +1,16 @@
 import { canShareWalks } from '../account/canShareWalks';
 import type { AccountServices } from '../account/createAccountServices';
+import { calculateWalkRange, cropTrack } from '../domain/adjustment';
 import type { Clock } from '../services/clock';
+import type { TrackSegment } from '../types/walk';
 import { createStore } from '../utils/store';
 import type { WalkHistory, WalkHistoryState } from './types';
 import type { WalkCollectionType } from './walkCollection';
 import { readOrDownloadTrack } from './walkDownloads';
+import { getWalkRange } from './walkFields';
 import {
   applyEdit,
+  applyRange,
   createQueuedTombstone,
   createWalkRecord,
   setUploadError,
@@ -46,6 +50,17 @@ export function createWalkHistory(
     publishState();
   }
 
+  async function readTrack(localId: string): Promise<TrackSegment[]> {
+    const track =
+      session.getState().status === 'signedIn'
+        ? await readOrDownloadTrack(api, getRepository(), localId)
+        : await getRepository().readTrack(localId);
+    if (!track) {
+      throw new Error(`the track of walk ${localId} is absent or corrupt`);
+    }
+    return track;
+  }
+
   activeOwner.subscribe(followActiveOwner);
   followActiveOwner();
 
@@ -66,11 +81,9 @@ export function createWalkHistory(
           getNextValue(stored) {
             if (stored?.kind === 'walk') {
               // A kill just after a save reopens Summary, and the second save's choices apply.
-              return applyEdit(
-                stored,
-                { ...walk, isShared },
-                clock.getTimeMs(),
-              );
+              const nowMs = clock.getTimeMs();
+              const record = applyEdit(stored, { ...walk, isShared }, nowMs);
+              return applyRange(record, getWalkRange(walk), nowMs);
             }
             return stored?.kind === 'tombstone'
               ? stored
@@ -84,6 +97,18 @@ export function createWalkHistory(
     async editWalk(localId, edit) {
       await getRepository().updateRecord(localId, record =>
         applyEdit(record, edit, clock.getTimeMs()),
+      );
+      void syncQueue.flushSyncQueue();
+    },
+
+    async adjustWalk(localId, adjustment) {
+      const track = await readTrack(localId);
+      await getRepository().updateRecord(localId, record =>
+        applyRange(
+          record,
+          calculateWalkRange(record.walk, track, adjustment),
+          clock.getTimeMs(),
+        ),
       );
       void syncQueue.flushSyncQueue();
     },
@@ -104,15 +129,15 @@ export function createWalkHistory(
       await syncQueue.flushSyncQueue();
     },
 
-    async readTrack(localId) {
-      const track =
-        session.getState().status === 'signedIn'
-          ? await readOrDownloadTrack(api, getRepository(), localId)
-          : await getRepository().readTrack(localId);
-      if (!track) {
-        throw new Error(`the track of walk ${localId} is absent or corrupt`);
-      }
-      return track;
+    readTrack,
+
+    async readAdjustedTrack(localId) {
+      const track = await readTrack(localId);
+      const stored = getRepository().findWalk(localId);
+      return cropTrack(
+        track,
+        stored?.kind === 'walk' ? stored.walk.adjustment : null,
+      );
     },
 
     readGuestWalks: () => getCollection(guest).readAllWalks(),

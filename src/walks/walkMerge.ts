@@ -32,6 +32,8 @@ export function convertServerWalk(
       isShared: serverWalk.shared,
       outline,
       newlyCoveredTowns: serverWalk.newly_covered_towns,
+      streetNames: [],
+      adjustment: null,
     },
     edits: mergeServerTimes(NO_EDITS, serverWalk.field_updated_at),
     withdrawalIds: serverWalk.withdrawal_id ? [serverWalk.withdrawal_id] : [],

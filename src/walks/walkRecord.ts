@@ -1,7 +1,9 @@
 import { v4 as createUuid } from 'uuid';
+import { cropTrack } from '../domain/adjustment';
 import { createOutline } from '../domain/track';
 import { addEdits, NO_EDITS, requeueEdits } from '../offline/fieldEdits';
-import type { FinishedWalk } from '../types/walk';
+import type { FinishedWalk, WalkRange } from '../types/walk';
+import { isJsonEqual } from '../utils/isJsonEqual';
 import {
   CONFIRMED_TOMBSTONE,
   QUEUED_TOMBSTONE,
@@ -10,15 +12,15 @@ import {
   type WalkRecord,
 } from './storedWalk';
 import type { WalkEdit } from './types';
-import { listChangedFields } from './walkFields';
+import { ADJUSTMENT_FIELD, listChangedFields } from './walkFields';
 
 function createUnsentRecord(
-  walk: Omit<WalkRecord['walk'], 'newlyCoveredTowns'>,
+  walk: Omit<WalkRecord['walk'], 'newlyCoveredTowns' | 'streetNames'>,
 ): WalkRecord {
   return {
     formatVersion: 2,
     kind: 'walk',
-    walk: { ...walk, newlyCoveredTowns: [] },
+    walk: { ...walk, newlyCoveredTowns: [], streetNames: [] },
     edits: NO_EDITS,
     withdrawalIds: [],
     serverScore: null,
@@ -30,13 +32,14 @@ function createUnsentRecord(
 }
 
 export function createWalkRecord(
-  { track, ...details }: FinishedWalk,
+  { track, adjustment = null, ...details }: FinishedWalk,
   isShared: boolean,
 ): WalkRecord {
   return createUnsentRecord({
     ...details,
     isShared,
-    outline: createOutline(track),
+    adjustment,
+    outline: createOutline(cropTrack(track, adjustment)),
   });
 }
 
@@ -79,17 +82,12 @@ function applySharing(
   };
 }
 
-function applyContent(
+function queueEdit(
   record: WalkRecord,
-  edit: WalkEdit,
+  walk: WalkRecord['walk'],
+  fields: string[],
   nowMs: number,
 ): WalkRecord {
-  const { focus, note, markers } = { ...record.walk, ...edit };
-  const walk = { ...record.walk, focus, note, markers };
-  const fields = listChangedFields(record.walk, walk);
-  if (fields.length === 0) {
-    return record;
-  }
   return {
     ...record,
     walk,
@@ -99,6 +97,37 @@ function applyContent(
       errorCode: null,
     },
   };
+}
+
+function applyContent(
+  record: WalkRecord,
+  edit: WalkEdit,
+  nowMs: number,
+): WalkRecord {
+  const { focus, note, markers } = { ...record.walk, ...edit };
+  const walk = { ...record.walk, focus, note, markers };
+  const fields = listChangedFields(record.walk, walk);
+  return fields.length === 0 ? record : queueEdit(record, walk, fields, nowMs);
+}
+
+/** Returns `record` itself when it already has the adjustment. The repository updates the outline. */
+export function applyRange(
+  record: WalkRecord,
+  range: WalkRange,
+  nowMs: number,
+): WalkRecord {
+  return isJsonEqual(range.adjustment, record.walk.adjustment)
+    ? record
+    : queueEdit(
+        record,
+        { ...record.walk, ...range },
+        [ADJUSTMENT_FIELD],
+        nowMs,
+      );
+}
+
+export function hasPendingAdjustment({ edits }: WalkRecord): boolean {
+  return edits.pendingFields.includes(ADJUSTMENT_FIELD);
 }
 
 /** Returns `record` itself when `edit` changes nothing. */

@@ -14,8 +14,9 @@ import {
   type ObjectStore,
 } from '../../standIns/createObjectStore';
 import { PreviewMap } from '../map/PreviewMap';
-import { PreviewTimePicker } from '../views/PreviewTimePicker';
+import { PreviewDatePicker, PreviewTimePicker } from '../views/PreviewPickers';
 import { PreviewWebPage } from '../views/PreviewWebPage';
+import { browserFiles } from './browserFiles';
 import {
   browserStorage,
   browserTokenStorage,
@@ -114,10 +115,12 @@ export function createPhone(): Phone {
       platform: 'android',
       storage: browserStorage,
       tokenStorage: browserTokenStorage,
+      files: browserFiles,
       playHaptic() {},
       hideSplashScreen() {},
       MapView: PreviewMap,
       WebPage: PreviewWebPage,
+      DatePicker: PreviewDatePicker,
       TimePicker: PreviewTimePicker,
     },
   };

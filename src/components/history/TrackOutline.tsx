@@ -4,14 +4,24 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { createOutlinePath } from '../../history/outlinePath';
 import { radii } from '../../styles/theme';
-import { Icon } from '../common/Icon';
+import type { WalkSource } from '../../types/walk';
+import { Icon, type IconName } from '../common/Icon';
 
 const TILE_SIZE = 60;
 const DRAWING_SIZE = 42;
 const VIEW_BOX = `${-TILE_SIZE / 2} ${-TILE_SIZE / 2} ${TILE_SIZE} ${TILE_SIZE}`;
 
+interface TrackOutlineProps {
+  outline: readonly string[];
+  source: WalkSource;
+}
+
+export function getNoRouteIcon(source: WalkSource): IconName {
+  return source === 'manual' ? 'hands-pray' : 'map-marker-off-outline';
+}
+
 export const TrackOutline = memo(
-  ({ outline }: { outline: readonly string[] }): ReactElement => {
+  ({ outline, source }: TrackOutlineProps): ReactElement => {
     const { colors } = useTheme();
     return (
       <View
@@ -19,7 +29,7 @@ export const TrackOutline = memo(
         style={[styles.tile, { backgroundColor: colors.primaryContainer }]}
       >
         {outline.length === 0 ? (
-          <Icon name="map-marker-off-outline" color="primary" />
+          <Icon name={getNoRouteIcon(source)} color="primary" />
         ) : (
           <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox={VIEW_BOX}>
             <Path

@@ -1,101 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { createMarkerEditor } from '../../history/createMarkerEditor';
-import { getWalkTitle } from '../../history/walkTitle';
-import { useAction } from '../../hooks/useAction';
-import { useEditedMarker } from '../../prayer/useEditedMarker';
 import { usePublicRoute } from '../../history/usePublicRoute';
+import { useWalkPaths, useWalkTrack } from '../../history/useWalkTrack';
+import { getWalkTitle } from '../../history/walkTitle';
 import { useToday } from '../../hooks/useToday';
-import { useWalkPaths } from '../../history/useWalkPaths';
-import { useWalkTextForm } from '../../history/useWalkTextForm';
+import { useEditedMarker } from '../../prayer/useEditedMarker';
 import { spacing } from '../../styles/theme';
 import type { SavedWalk } from '../../types/walk';
 import { formatWalkStart } from '../../utils/format';
-import { getScoreSyncState } from '../../walks/getScoreSyncState';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { ConfirmSheet } from '../common/ConfirmSheet';
-import { RowGroup } from '../common/RowGroup';
-import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
-import { FocusField } from '../walk/FocusField';
+import { TextLink } from '../common/TextLink';
 import { MarkerList } from '../walk/MarkerList';
 import { MarkerSheet } from '../walk/MarkerSheet';
-import { NoteField } from '../walk/NoteField';
-import { PointsCard } from '../walk/PointsCard';
-import { WalkMapCard } from '../walk/WalkMapCard';
-import { ShareRow } from '../walk/ShareRow';
-import { PublicRouteNote } from './PublicRouteNote';
+import { DeleteWalkButton } from './DeleteWalkButton';
+import { MAP_PAGE_BAR_HEIGHT, MapPage } from './MapPage';
+import { StreetList } from './StreetList';
 import { SyncStateLabel } from './SyncStateLabel';
 import { WalkDetailNotices } from './WalkDetailNotices';
+import { WalkFigures } from './WalkFigures';
+import { WalkMapHeader } from './WalkMapHeader';
+import { WalkSettings } from './WalkSettings';
 
-interface WalkDetailProps {
-  walk: SavedWalk;
-  onBack(): void;
-  onDelete(): void;
-}
+/** A longer focus would fill the screen in the title's size. */
+const MAX_LARGE_TITLE_LENGTH = 36;
 
-export function WalkDetail({
-  walk,
-  onBack,
-  onDelete,
-}: WalkDetailProps): ReactElement {
+export function WalkDetail({ walk }: { walk: SavedWalk }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { walkHistory } = useRuntime();
   const today = useToday();
-  const paths = useWalkPaths(walk);
+  const { localId } = walk;
+  const { track } = useWalkTrack(localId);
+  const paths = useWalkPaths(walk, track);
   const publicRoute = usePublicRoute(walk);
-  const { control, isDirty, saveText, blockedExit } = useWalkTextForm(walk);
   const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
-  const shareAction = useAction((isShared: boolean) =>
-    walkHistory.editWalk(walk.localId, { isShared }),
-  );
+  const title = getWalkTitle(walk);
+
+  function openEditor(): void {
+    navigation.navigate('EditWalk', { localId });
+  }
 
   return (
-    <Screen
-      header={<ScreenHeader title={getWalkTitle(walk)} onBack={onBack} />}
-      footer={
-        isDirty && (
-          <Button label={t('history.detail.save')} onPress={saveText} />
-        )
+    <MapPage
+      title={title}
+      onBack={navigation.goBack}
+      actions={[
+        {
+          icon: 'pencil-outline',
+          accessibilityLabel: t('history.detail.edit'),
+          onPress: openEditor,
+        },
+      ]}
+      map={
+        <WalkMapHeader
+          source={walk.source}
+          barHeight={MAP_PAGE_BAR_HEIGHT}
+          paths={paths}
+          publicPaths={publicRoute?.paths}
+          markers={walk.markers}
+          onEditMarker={setEditedMarkerId}
+        />
       }
     >
-      <View style={styles.overline}>
-        <AppText variant="caption" color="textMuted">
-          {formatWalkStart(walk, parseISO(today).getTime())}
+      <View>
+        <View style={styles.overline}>
+          <AppText variant="caption" color="textMuted">
+            {formatWalkStart(walk, parseISO(today).getTime())}
+            {walk.source === 'imported' && ` · ${t('history.source.imported')}`}
+          </AppText>
+          <SyncStateLabel syncState={walk.syncState} />
+        </View>
+        <AppText
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        >
+          {title}
         </AppText>
-        <SyncStateLabel syncState={walk.syncState} />
       </View>
-      <WalkDetailNotices walk={walk} />
-      <WalkMapCard
-        walk={walk}
-        paths={paths}
-        publicPaths={publicRoute?.paths}
-        onEditMarker={setEditedMarkerId}
-      />
-      {paths.length > 0 && (
-        <RowGroup>
-          <ShareRow isShared={walk.isShared} onChange={shareAction.runAction} />
-          {publicRoute && <PublicRouteNote publicRoute={publicRoute} />}
-        </RowGroup>
+      <WalkFigures walk={walk} />
+      {walk.note === null ? (
+        <TextLink
+          label={t('history.detail.addNote')}
+          onPress={openEditor}
+          style={styles.addNote}
+        />
+      ) : (
+        <AppText selectable style={styles.note}>
+          {walk.note}
+        </AppText>
       )}
-      <FocusField control={control} name="focus" />
-      <NoteField control={control} name="note" />
-      <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
-      <PointsCard
-        walk={walk}
-        score={walk}
-        syncState={getScoreSyncState(walk)}
-      />
-      <Button
-        variant="dangerText"
-        icon="trash-can-outline"
-        label={t('history.detail.delete')}
-        onPress={onDelete}
-      />
+      <WalkDetailNotices walk={walk} />
+      <MarkerList walk={{ ...walk, track }} onEditMarker={setEditedMarkerId} />
+      <StreetList names={walk.streetNames} />
+      <WalkSettings walk={walk} publicRoute={publicRoute} />
+      <DeleteWalkButton localId={localId} />
 
       {editedMarker && (
         <MarkerSheet
@@ -104,18 +107,7 @@ export function WalkDetail({
           onClose={() => setEditedMarkerId(null)}
         />
       )}
-      {blockedExit && (
-        <ConfirmSheet
-          isDestructive
-          title={t('history.detail.unsavedTitle')}
-          message={t('history.detail.unsavedMessage')}
-          confirmLabel={t('history.detail.unsavedConfirm')}
-          cancelLabel={t('history.detail.unsavedCancel')}
-          onConfirm={blockedExit.confirmExit}
-          onClose={blockedExit.cancelExit}
-        />
-      )}
-    </Screen>
+    </MapPage>
   );
 }
 
@@ -125,6 +117,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    marginTop: -spacing.xs,
   },
+  note: { fontSize: 17, lineHeight: 25 },
+  addNote: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
 });

@@ -14,6 +14,7 @@ import {
 } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { TrackOutline } from './TrackOutline';
 import { SyncStateLabel } from './SyncStateLabel';
@@ -21,7 +22,7 @@ import { SyncStateLabel } from './SyncStateLabel';
 interface WalkRowProps {
   walk: SavedWalk;
   today: string;
-  /** A note or marker text to quote below the figures. */
+  /** The text that matches a search. It is shown in place of the note. */
   excerpt?: string | null;
   isFloating?: boolean;
   onPress(localId: string): void;
@@ -42,15 +43,28 @@ export const WalkRow = memo(
     const showsFigures = !isFloating || !isLargeText;
 
     const title = getWalkTitle(walk);
-    const start = formatWalkStart(walk, parseISO(today).getTime());
+    const startTime = formatWalkStart(walk, parseISO(today).getTime());
+    const start =
+      walk.source === 'imported'
+        ? `${startTime} · ${t('history.source.imported')}`
+        : startTime;
+    const noRouteLabel = t(
+      walk.source === 'manual'
+        ? 'history.source.manual'
+        : 'walk.route.unavailable',
+    );
     const distance =
       walk.outline.length > 0
         ? formatDistance(walk.distanceM, distanceUnit)
-        : t('walk.route.unavailable');
+        : noRouteLabel;
     const duration = formatDuration(walk.movingSeconds);
     const towns =
       walk.newlyCoveredTowns.length > 0 &&
       t('history.towns.row', { towns: walk.newlyCoveredTowns.join(', ') });
+    const note = isFloating ? null : walk.note?.replace(/\s+/g, ' ');
+    const markerCount = isFloating ? 0 : walk.markers.length;
+    const markers =
+      markerCount > 0 && t('history.markerCount', { count: markerCount });
     const labelParts = [
       title,
       start,
@@ -59,7 +73,8 @@ export const WalkRow = memo(
       t('walk.points.total', { count: walk.points }),
       t(`history.syncState.${walk.syncState}`),
       towns,
-      excerpt,
+      markers,
+      excerpt || note,
     ];
 
     return (
@@ -68,7 +83,9 @@ export const WalkRow = memo(
         onPress={() => onPress(walk.localId)}
       >
         <Card isFloating={isFloating} style={styles.card}>
-          {!isLargeText && <TrackOutline outline={walk.outline} />}
+          {!isLargeText && (
+            <TrackOutline outline={walk.outline} source={walk.source} />
+          )}
           <View style={styles.text}>
             <View style={isLargeText ? undefined : styles.titleLine}>
               <AppText
@@ -102,10 +119,26 @@ export const WalkRow = memo(
                 {towns}
               </AppText>
             ) : null}
-            {excerpt ? (
-              <AppText variant="caption" color="primary" numberOfLines={2}>
-                {excerpt}
+            {excerpt || note ? (
+              <AppText
+                variant="caption"
+                color={excerpt ? 'primary' : 'textMuted'}
+                numberOfLines={excerpt ? 2 : 1}
+              >
+                {excerpt || note}
               </AppText>
+            ) : null}
+            {markers ? (
+              <View style={styles.markersLine}>
+                <Icon name="map-marker-outline" color="highlight" size={16} />
+                <AppText
+                  variant="caption"
+                  color="highlight"
+                  style={styles.title}
+                >
+                  {markers}
+                </AppText>
+              </View>
             ) : null}
           </View>
         </Card>
@@ -124,6 +157,7 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   points: { flexShrink: 0 },
+  markersLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   figuresLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PrayerMarker, WalkDetails } from '../../types/walk';
-import { formatDuration } from '../../utils/format';
+import { formatMarkerTime } from '../../history/formatMarkerTime';
+import type { PrayerMarker, TrackSegment, WalkDetails } from '../../types/walk';
 import { LinkRow } from '../common/LinkRow';
 import { RowGroup } from '../common/RowGroup';
 import { TextLink } from '../common/TextLink';
@@ -9,12 +9,13 @@ import { TextLink } from '../common/TextLink';
 const COLLAPSED_ROW_COUNT = 5;
 
 interface MarkerListProps {
-  walk: WalkDetails;
+  /** `track` is null until it has been read. */
+  walk: WalkDetails & { track: readonly TrackSegment[] | null };
   onEditMarker(markerId: string): void;
 }
 
 export function MarkerList({
-  walk: { markers, startedAtMs },
+  walk: { markers, ...walk },
   onEditMarker,
 }: MarkerListProps): ReactElement | null {
   const { t } = useTranslation();
@@ -24,13 +25,7 @@ export function MarkerList({
     : markers.slice(0, COLLAPSED_ROW_COUNT);
 
   function formatSubtitle({ createdAtMs, isAnswered }: PrayerMarker): string {
-    const elapsedSeconds = (createdAtMs - startedAtMs) / 1000;
-    const time =
-      elapsedSeconds < 60
-        ? t('prayer.markers.atStart')
-        : t('prayer.markers.elapsed', {
-            duration: formatDuration(elapsedSeconds),
-          });
+    const time = formatMarkerTime(walk, createdAtMs);
     return isAnswered ? `${t('prayer.markers.answered')} · ${time}` : time;
   }
 
@@ -38,11 +33,12 @@ export function MarkerList({
     return null;
   }
   return (
-    <RowGroup title={t('prayer.markers.title')}>
+    <RowGroup>
       {visibleMarkers.map(marker => (
         <LinkRow
           key={marker.id}
-          icon={marker.isAnswered ? 'check-decagram' : 'hands-pray'}
+          icon={marker.isAnswered ? 'check-decagram' : 'map-marker-outline'}
+          iconColor="highlight"
           title={marker.text ?? t('prayer.markers.add')}
           subtitle={formatSubtitle(marker)}
           onPress={() => onEditMarker(marker.id)}

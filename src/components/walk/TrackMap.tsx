@@ -6,7 +6,7 @@ import {
   createMarkerPin,
   createTrackLines,
 } from '../../history/walkShapes';
-import type { MapCamera } from '../../services/map';
+import type { MapCamera, MapPadding } from '../../services/map';
 import type { Coordinate } from '../../types/geo';
 import type { PrayerMarker } from '../../types/walk';
 import { AppMap } from '../map/AppMap';
@@ -18,6 +18,7 @@ export interface TrackMapProps {
   publicPaths?: readonly Coordinate[][];
   markers: readonly PrayerMarker[];
   isInteractive: boolean;
+  padding?: MapPadding;
   onEditMarker(markerId: string): void;
 }
 
@@ -27,10 +28,11 @@ export const TrackMap = memo(
     publicPaths,
     markers,
     isInteractive,
+    padding,
     onEditMarker,
   }: TrackMapProps): ReactElement => {
     const { t } = useTranslation();
-      const camera = useMemo(
+    const camera = useMemo(
       (): MapCamera => ({
         type: 'bounds',
         bounds: calculateBounds(paths.flat()),
@@ -55,6 +57,7 @@ export const TrackMap = memo(
         camera={camera}
         lines={lines}
         pins={pins}
+        padding={padding}
         isInteractive={isInteractive}
         onPinPress={onEditMarker}
       />
