@@ -34,8 +34,8 @@ export function calculateDailyMinutes({
   return minutes;
 }
 
-/** Rounds `maxMinutes` up to a quarter of an hour, or above an hour to whole hours. */
+/** Rounds `maxMinutes` up to a quarter of an hour, or above an hour to a half. */
 export function chooseScaleMinutes(maxMinutes: number): number {
-  const stepMinutes = maxMinutes <= 60 ? 15 : 60;
+  const stepMinutes = maxMinutes <= 60 ? 15 : 30;
   return stepMinutes * Math.max(1, Math.ceil(maxMinutes / stepMinutes));
 }

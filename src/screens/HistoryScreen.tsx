@@ -52,13 +52,13 @@ export function HistoryScreen({
             {isLargeText || isNarrowScreen ? (
               <IconButton
                 icon="map-outline"
-                accessibilityLabel={t('history.myMap.title')}
+                accessibilityLabel={t('myMap.title')}
                 onPress={openMyMap}
               />
             ) : (
               <Chip
                 icon="map-outline"
-                label={t('history.myMap.title')}
+                label={t('myMap.title')}
                 onPress={openMyMap}
               />
             )}
@@ -88,5 +88,5 @@ export function HistoryScreen({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
+import { SearchHeader } from '../components/common/SearchHeader';
 import { StatusMessage } from '../components/common/StatusMessage';
-import { TextField } from '../components/common/TextField';
 import { DownloadNotice } from '../components/history/DownloadNotice';
 import { TotalsCard } from '../components/history/TotalsCard';
 import { WalkList } from '../components/history/WalkList';
 import { searchWalks } from '../history/search';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useWalkHistory } from '../walks/useWalkHistory';
 import { spacing } from '../styles/theme';
 
@@ -21,32 +21,22 @@ export function HistorySearchScreen(): ReactElement {
   // The field renders first, so that typing stays responsive in a long history.
   const query = useDeferredValue(text);
   const results = useMemo(() => searchWalks(walks, query), [walks, query]);
+  const resultCountText = t('history.search.resultCount', {
+    count: results.length,
+  });
+  useAnnouncement(query && resultCountText);
 
   return (
     <Screen
       isScrollable={results.length === 0}
       header={
-        <View style={styles.header}>
-          <TextField
-            autoFocus
-            isLabelHidden
-            autoCorrect={false}
-            autoCapitalize="none"
-            returnKeyType="search"
-            icon="magnify"
-            label={t('history.search.label')}
-            placeholder={t('history.search.placeholder')}
-            value={text}
-            onChangeText={setText}
-            trailing={
-              <IconButton
-                icon="close"
-                accessibilityLabel={t('history.search.close')}
-                onPress={navigation.goBack}
-              />
-            }
-          />
-        </View>
+        <SearchHeader
+          label={t('history.search.label')}
+          placeholder={t('history.search.placeholder')}
+          value={text}
+          onChangeText={setText}
+          onClose={navigation.goBack}
+        />
       }
     >
       {results.length === 0 && <DownloadNotice />}
@@ -63,15 +53,11 @@ export function HistorySearchScreen(): ReactElement {
           header={
             <View style={styles.resultHeader}>
               <DownloadNotice />
-              <View aria-live="polite">
-                <TotalsCard
-                  showsWalkCount={false}
-                  title={t('history.search.resultCount', {
-                    count: results.length,
-                  })}
-                  walks={results}
-                />
-              </View>
+              <TotalsCard
+                showsWalkCount={false}
+                title={resultCountText}
+                walks={results}
+              />
             </View>
           }
         />
@@ -81,10 +67,5 @@ export function HistorySearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    padding: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
   resultHeader: { gap: spacing.md, marginBottom: spacing.md },
 });

@@ -8,6 +8,7 @@ import { createMarkerEditor } from '../../history/createMarkerEditor';
 import { usePublicRoute } from '../../history/usePublicRoute';
 import { useWalkPaths, useWalkTrack } from '../../history/useWalkTrack';
 import { getWalkTitle } from '../../history/walkTitle';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useToday } from '../../hooks/useToday';
 import { useEditedMarker } from '../../prayer/useEditedMarker';
 import { spacing } from '../../styles/theme';
@@ -34,6 +35,7 @@ export function WalkDetail({ walk }: { walk: SavedWalk }): ReactElement {
   const navigation = useNavigation();
   const { walkHistory } = useRuntime();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { localId } = walk;
   const { track } = useWalkTrack(localId);
   const paths = useWalkPaths(walk, track);
@@ -82,7 +84,8 @@ export function WalkDetail({ walk }: { walk: SavedWalk }): ReactElement {
           {title}
         </AppText>
       </View>
-      <WalkFigures walk={walk} />
+      {/* With large text, the figures would push the prayer off the screen. */}
+      {!isLargeText && <WalkFigures walk={walk} />}
       {walk.note === null ? (
         <TextLink
           label={t('history.detail.addNote')}
@@ -96,6 +99,7 @@ export function WalkDetail({ walk }: { walk: SavedWalk }): ReactElement {
       )}
       <WalkDetailNotices walk={walk} />
       <MarkerList walk={{ ...walk, track }} onEditMarker={setEditedMarkerId} />
+      {isLargeText && <WalkFigures walk={walk} />}
       <StreetList names={walk.streetNames} />
       <WalkSettings walk={walk} publicRoute={publicRoute} />
       <DeleteWalkButton localId={localId} />
