@@ -88,7 +88,7 @@ test('opens a walk from its route on My map, offline', async ({
   await phone.map.pressLine(phone.map.getLines('route'));
   await pressButton(page, /^Schools/);
 
-  await expect(page.getByLabel('Note')).toHaveValue('A bright morning');
+  await expect(getVisibleText(page, 'A bright morning')).toBeVisible();
 });
 
 test('shows a guest the text of a marker on My map', async ({

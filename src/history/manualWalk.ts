@@ -64,7 +64,7 @@ export function createManualWalkSchema(
       values =>
         !isValidDuration(values.minutes) ||
         getPeriod(values).endedAtMs <= clock.getTimeMs(),
-      { path: ['start'], message: i18n.t('history.add.errors.inFuture') },
+      { path: ['minutes'], message: i18n.t('history.add.errors.inFuture') },
     );
 }
 

@@ -36,8 +36,11 @@ export function PointsRow({
     iconColor: score.points > 0 ? 'highlight' : 'textMuted',
     title: [
       t('walk.points.total', { count: score.points }),
-      t(`walk.points.${score.isQualifying ? 'qualifying' : 'notQualifying'}`),
-    ].join(' · '),
+      walk.source === 'recorded' &&
+        t(`walk.points.${score.isQualifying ? 'qualifying' : 'notQualifying'}`),
+    ]
+      .filter(Boolean)
+      .join(' · '),
     subtitle: isExpanded
       ? t(`walk.points.status.${syncState}`)
       : breakdownRows.map(row => row.label).join(' · '),

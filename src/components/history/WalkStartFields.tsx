@@ -19,7 +19,12 @@ export function WalkStartFields({
   const { DatePicker, TimePicker } = useRuntime().services;
   const today = useToday();
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
-  const { field, fieldState } = useController({ control, name: 'start' });
+  const { field, fieldState } = useController({
+    control,
+    name: 'start',
+    // Whether the walk ends in the future depends on both.
+    rules: { deps: 'minutes' },
+  });
   const { date, time } = field.value;
 
   function changeStart(changes: Partial<ManualWalkValues['start']>): void {
