@@ -9,12 +9,25 @@ const STORED_HEADERS = ['content-type', 'content-disposition'];
 interface StoredObject {
   body: Buffer;
   headers: IncomingHttpHeaders;
+  key: string;
+  storedAt: Date;
 }
 
-/** Implements PutObject, GetObject and DeleteObject in memory. It checks no signature. */
+function formatListing(objects: StoredObject[]): string {
+  const entries = objects.map(
+    ({ key, storedAt }) =>
+      `<Contents><Key>${key}</Key><LastModified>${storedAt.toISOString()}</LastModified></Contents>`,
+  );
+  return `<ListBucketResult>${entries.join('')}</ListBucketResult>`;
+}
+
+/** Implements PutObject, GetObject, DeleteObject and ListObjectsV2 in memory. It checks no signature. */
 export function startS3StandIn(): Promise<RunningServer> {
   const objects = new Map<string, StoredObject>();
   const app = express();
+  app.get('/:bucket', (_request, response) => {
+    response.type('xml').send(formatListing([...objects.values()]));
+  });
   app
     .route('/:bucket/*key')
     .put(async (request, response) => {
@@ -24,6 +37,8 @@ export function startS3StandIn(): Promise<RunningServer> {
       objects.set(request.path, {
         body: await buffer(request),
         headers: Object.fromEntries(headers),
+        key: request.params.key.join('/'),
+        storedAt: new Date(),
       });
       response.end();
     })

@@ -3,10 +3,14 @@
 use std::collections::HashMap;
 use std::hash::Hash;
 use std::sync::{Arc, Mutex};
+use std::time::Duration;
 
 use anyhow::Context;
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
+use tokio::time::timeout;
 use uuid::Uuid;
+
+const PERMIT_TIMEOUT: Duration = Duration::from_secs(10);
 
 /// A separate semaphore for each key.
 pub struct KeyedSemaphore<K> {
@@ -55,11 +59,13 @@ impl WriteLimiter {
         }
     }
 
-    pub async fn acquire(&self, user_id: Uuid) -> [OwnedSemaphorePermit; 2] {
-        [
-            self.user_permits.acquire(user_id).await,
-            acquire_permit(self.connection_permits.clone()).await,
-        ]
+    /// Waits for the user's earlier writes however long they take, but only briefly for others'.
+    pub async fn acquire(&self, user_id: Uuid) -> anyhow::Result<[OwnedSemaphorePermit; 2]> {
+        let user_permit = self.user_permits.acquire(user_id).await;
+        let connection_permit = timeout(PERMIT_TIMEOUT, acquire_permit(self.connection_permits.clone()))
+            .await
+            .with_context(|| format!("no write permit was free within {PERMIT_TIMEOUT:?}"))?;
+        Ok([user_permit, connection_permit])
     }
 }
 

@@ -12,7 +12,7 @@ use crate::config::DatabaseConfig;
 
 /// Keeps an insert below PostgreSQL's limit of 65,535 parameters.
 pub const INSERT_BATCH_SIZE: usize = 1_000;
-pub const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
 /// Pinging every connection before use would double the round trips of most requests.
 const IDLE_TIME_BEFORE_PING: Duration = Duration::from_secs(1);
 /// The planner overestimates coverage scans, so it would JIT-compile short queries.

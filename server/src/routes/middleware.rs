@@ -1,7 +1,7 @@
 use std::sync::Arc;
 use std::time::Duration;
 
-use anyhow::anyhow;
+use anyhow::{Context, anyhow};
 use axum::body::Bytes;
 use axum::extract::rejection::JsonRejection;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request, State};
@@ -16,7 +16,7 @@ use tower_http::compression::predicate::SizeAbove;
 use tower_http::compression::{CompressionLayer, CompressionLevel};
 use tower_http::set_header::SetResponseHeaderLayer;
 use tower_http::trace::TraceLayer;
-use tracing::Span;
+use tracing::{Instrument, Span};
 use uuid::Uuid;
 
 use crate::concurrency::KeyedSemaphore;
@@ -101,10 +101,17 @@ async fn limit_user_requests(
         .extract()
         .await
         .map_err(JsonRejection::from)?;
-    let _permit = permits
+    let permit = permits
         .acquire((claims.user_id, parts.method.is_safe()))
         .await;
-    Ok(next.run(Request::from_parts(parts, body.into())).await)
+    // A task outlives a client that disconnects. So the permit covers all of the work, and a long
+    // privacy change completes although the phone has timed out.
+    let handling = async move {
+        let _permit = permit;
+        next.run(Request::from_parts(parts, body.into())).await
+    };
+    let result = tokio::spawn(handling.in_current_span()).await;
+    Ok(result.context("the handler panicked")?)
 }
 
 /// Records the route's pattern and not the URI, whose query can hold coordinates or a token.

@@ -10,7 +10,7 @@ use super::users::{get_user, run_user_transaction};
 use crate::domain::names::parse_display_name;
 use crate::domain::privacy_settings::PrivacySettings;
 use crate::entities::user::{self, EmailStatus, RouteVisibility};
-use crate::entities::walk;
+use crate::entities::community::leaderboard_row::{self, LeaderboardPeriod};
 use crate::error::ApiResult;
 use crate::schemas::account::{Profile, ProfileUpdate};
 use crate::state::AppState;
@@ -69,11 +69,12 @@ pub async fn load_profile(
     database: &impl ConnectionTrait,
     user: user::Model,
 ) -> Result<Profile, DbErr> {
-    let total_points = walk::Entity::find()
+    let total_points = leaderboard_row::Entity::find()
         .select_only()
-        .expr(walk::Column::Points.sum())
-        .filter(walk::Column::UserId.eq(user.id))
-        .into_tuple::<Option<i64>>()
+        .column(leaderboard_row::Column::Points)
+        .filter(leaderboard_row::Column::UserId.eq(user.id))
+        .filter(leaderboard_row::Column::Period.eq(LeaderboardPeriod::All))
+        .into_tuple()
         .one(database)
         .await?;
     Ok(Profile {
@@ -87,7 +88,7 @@ pub async fn load_profile(
         privacy_version: user.privacy_version,
         sync_generation: user.sync_generation,
         awaiting_resync: user.awaiting_resync,
-        total_points: total_points.flatten().unwrap_or(0) as i32,
+        total_points: total_points.unwrap_or(0),
         created_at: user.created_at,
     })
 }

@@ -1,13 +1,10 @@
 //! Queries of the `users` table that several services share.
 
-use anyhow::anyhow;
 use sea_orm::prelude::*;
 use sea_orm::sea_query::LockType;
 use sea_orm::{DatabaseTransaction, QuerySelect, TransactionTrait};
-use tokio::time::timeout;
 
 use super::community::coverage::CoverageChanges;
-use crate::clients::database::ACQUIRE_TIMEOUT;
 use crate::entities::user;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
@@ -21,11 +18,8 @@ pub async fn run_user_transaction<T>(
     user_id: Uuid,
     write: impl AsyncFnOnce(&DatabaseTransaction, user::Model) -> ApiResult<T>,
 ) -> ApiResult<T> {
-    let _permits = timeout(ACQUIRE_TIMEOUT, state.write_limiter.acquire(user_id))
-        .await
-        .map_err(|_| {
-            ApiError::Unavailable(anyhow!("no write permit within {ACQUIRE_TIMEOUT:?}"))
-        })?;
+    let permits = state.write_limiter.acquire(user_id);
+    let _permits = permits.await.map_err(ApiError::Unavailable)?;
     let transaction = state.database.begin().await?;
     let user = lock_user(&transaction, user_id).await?;
     let coverage_changes = CoverageChanges::defer(&transaction).await?;

@@ -159,9 +159,8 @@ impl LiveConnection {
                 .unacknowledged
                 .insert(pending.id, pending.device_id)
                 .is_none();
-            if is_unsent {
-                let notification = serde_json::from_value(pending.payload)
-                    .context("stored notification payload is invalid")?;
+            // A kind that this version does not know is left for a replica that does.
+            if is_unsent && let Ok(notification) = serde_json::from_value(pending.payload) {
                 self.send_message(LiveMessage::Notification {
                     id: pending.id,
                     notification,

@@ -13,7 +13,7 @@ pub async fn load_community_data(
         Postgres,
         "SELECT jsonb_build_object(
              'privacy_zones', ARRAY(
-                 SELECT jsonb_build_object('lat', lat, 'lng', lng)
+                 SELECT jsonb_build_object('lat', lat, 'lng', lng, 'is_recurring', is_recurring)
                  FROM privacy_zones WHERE user_id = {user_id}
              ),
              'devices', ARRAY(
