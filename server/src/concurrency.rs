@@ -62,9 +62,12 @@ impl WriteLimiter {
     /// Waits for the user's earlier writes however long they take, but only briefly for others'.
     pub async fn acquire(&self, user_id: Uuid) -> anyhow::Result<[OwnedSemaphorePermit; 2]> {
         let user_permit = self.user_permits.acquire(user_id).await;
-        let connection_permit = timeout(PERMIT_TIMEOUT, acquire_permit(self.connection_permits.clone()))
-            .await
-            .with_context(|| format!("no write permit was free within {PERMIT_TIMEOUT:?}"))?;
+        let connection_permit = timeout(
+            PERMIT_TIMEOUT,
+            acquire_permit(self.connection_permits.clone()),
+        )
+        .await
+        .with_context(|| format!("no write permit was free within {PERMIT_TIMEOUT:?}"))?;
         Ok([user_permit, connection_permit])
     }
 }

@@ -1,13 +1,11 @@
-//! The apalis workers of each replica: periodic tasks, and a consumer for each kind of job.
+//! The background work of each replica: periodic tasks, and an apalis consumer for each kind of job.
 
 use std::time::Duration;
 
 use apalis::prelude::*;
-use apalis_cron::{CronScheduler, Tick};
 use apalis_postgres::{Config, PostgresStorage};
-use cron::Schedule;
-use futures_util::FutureExt;
 use futures_util::future::join_all;
+use futures_util::{FutureExt, TryFutureExt};
 use sea_orm::DbErr;
 use strum::VariantArray;
 use tokio_util::sync::CancellationToken;
@@ -20,11 +18,10 @@ use crate::services::community::coverage::apply_queued_coverage_changes;
 use crate::services::outbox::dispatch_due_jobs;
 use crate::state::AppState;
 
-const EVERY_SECOND: &str = "* * * * * *";
-const EVERY_5_SECONDS: &str = "*/5 * * * * *";
 const MAX_CONCURRENT_JOBS_PER_KIND: usize = 2;
 /// Consumers poll, because with `LISTEN` each would hold a connection.
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
+const COVERAGE_INTERVAL: Duration = Duration::from_secs(5);
 const RESTART_DELAY: Duration = Duration::from_secs(1);
 
 /// Runs every worker until `shutdown` is cancelled.
@@ -35,12 +32,13 @@ pub async fn run_workers(state: AppState, shutdown: CancellationToken) {
             run_consumer(kind, state.clone(), shutdown.clone())
         })
     });
+    let scheduler = repeat_task("queue due jobs", POLL_INTERVAL, || queue_due_jobs(state));
+    let coverage_recovery = repeat_task("apply coverage changes", COVERAGE_INTERVAL, || {
+        apply_queued_coverage_changes(&state.database).err_into()
+    });
     tokio::join!(
-        supervise_worker(shutdown, || run_scheduler(state.clone(), shutdown.clone())),
-        supervise_worker(shutdown, || run_coverage_worker(
-            state.clone(),
-            shutdown.clone()
-        )),
+        shutdown.run_until_cancelled(scheduler),
+        shutdown.run_until_cancelled(coverage_recovery),
         join_all(consumers),
     );
 }
@@ -61,26 +59,17 @@ where
     }
 }
 
-async fn run_scheduler(state: AppState, shutdown: CancellationToken) -> anyhow::Result<()> {
-    WorkerBuilder::new("scheduler")
-        .backend(CronScheduler::new(EVERY_SECOND.parse::<Schedule>()?))
-        .concurrency(1)
-        .data(state)
-        .build(handle_scheduler_tick)
-        .run_until(shutdown.cancelled_owned().map(Ok::<_, WorkerError>))
-        .await?;
-    Ok(())
-}
-
-async fn run_coverage_worker(state: AppState, shutdown: CancellationToken) -> anyhow::Result<()> {
-    WorkerBuilder::new("coverage")
-        .backend(CronScheduler::new(EVERY_5_SECONDS.parse::<Schedule>()?))
-        .concurrency(1)
-        .data(state)
-        .build(handle_coverage_tick)
-        .run_until(shutdown.cancelled_owned().map(Ok::<_, WorkerError>))
-        .await?;
-    Ok(())
+/// A run that takes longer than `delay` only postpones the next one.
+async fn repeat_task<F>(description: &str, delay: Duration, run_task: impl Fn() -> F)
+where
+    F: Future<Output = anyhow::Result<()>>,
+{
+    loop {
+        if let Err(error) = run_task().await {
+            tracing::warn!("cannot {description}: {error}");
+        }
+        tokio::time::sleep(delay).await;
+    }
 }
 
 async fn run_consumer(
@@ -104,18 +93,6 @@ fn create_queue(state: &AppState, kind: JobKind) -> PostgresStorage<Uuid> {
         .queue(kind.to_string())
         .batch_size(MAX_CONCURRENT_JOBS_PER_KIND);
     PostgresStorage::new(state.database.get_postgres_connection_pool()).with_config(config)
-}
-
-async fn handle_scheduler_tick(_tick: Tick, state: Data<AppState>) {
-    if let Err(error) = queue_due_jobs(&state).await {
-        tracing::warn!("cannot queue due jobs: {error}");
-    }
-}
-
-async fn handle_coverage_tick(_tick: Tick, state: Data<AppState>) {
-    if let Err(error) = apply_queued_coverage_changes(&state.database).await {
-        tracing::warn!("cannot apply coverage changes: {error}");
-    }
 }
 
 async fn queue_due_jobs(state: &AppState) -> anyhow::Result<()> {
