@@ -24,6 +24,7 @@ const LAYERS = [
   'prayer',
   'history',
   'community',
+  'groups',
   'components',
   'screens',
   'navigation',
@@ -46,6 +47,7 @@ const NATIVE_IMPORTS = {
   group: [
     './native/**',
     '../**/native/**',
+    '@mhpdev/react-native-speech',
     '@notifee/react-native',
     '@react-native-async-storage/*',
     '@react-native-community/*',

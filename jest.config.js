@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@exodus/bytes',
   '@react-navigation',
+  '@mhpdev',
   '@notifee',
   '@shopify/flash-list',
   'csv-parse',

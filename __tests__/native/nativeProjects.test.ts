@@ -68,3 +68,10 @@ test('the standalone settings pass the HTTPS check of a release build', () => {
     /^API_BASE_URL=https:\/\//m,
   );
 });
+
+test('both projects declare the scheme of invitation links', () => {
+  expect(manifest).toContain('android:scheme="turas" android:host="join"');
+  expect(infoPlist).toMatch(
+    /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>turas<\/string>/,
+  );
+});

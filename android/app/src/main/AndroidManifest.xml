@@ -43,6 +43,12 @@
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
       </intent-filter>
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <category android:name="android.intent.category.BROWSABLE" />
+        <data android:scheme="turas" android:host="join" />
+      </intent-filter>
     </activity>
 
     <!-- Notifee declares the type shortService, which Android 14 ends after three minutes. -->
