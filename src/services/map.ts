@@ -16,8 +16,18 @@ export interface MapLine {
    * `hidden` is the part of the user's own route that others do not see.
    * `halo` is a wide translucent line under a community route.
    * `casing` is the dark edge under a `selected` line.
+   * `mutedStreet` is a completed street that a route is drawn over.
    */
-  variant: 'route' | 'hidden' | 'halo' | 'community' | 'casing' | 'selected';
+  variant:
+    | 'route'
+    | 'hidden'
+    | 'halo'
+    | 'community'
+    | 'casing'
+    | 'selected'
+    | 'pendingStreet'
+    | 'completedStreet'
+    | 'mutedStreet';
 }
 
 export interface MapPin {
@@ -49,6 +59,8 @@ export interface MapViewProps {
   lines?: readonly MapLine[];
   pins?: readonly MapPin[];
   dots?: readonly MapDot[];
+  /** The corners of a shaded polygon. Fewer than 3 draw nothing. */
+  area?: Coordinate[];
   /** The space that floating cards cover. */
   padding?: MapPadding;
   /** Defaults to true. */
@@ -56,7 +68,8 @@ export interface MapViewProps {
   /** Reports the bounds inside `padding`, at first layout and after each move. */
   onBoundsChange?(bounds: Bounds): void;
   onUserPan?(): void;
+  /** Without it, a press on a line goes to `onMapPress`. */
   onLinePress?(lineId: string): void;
   onPinPress?(pinId: string): void;
-  onMapPress?(): void;
+  onMapPress?(coordinate: Coordinate): void;
 }

@@ -33,6 +33,7 @@ const lightColors = {
   mapWater: '#BBDCE6',
   mapRoad: '#FFFFFF',
   mapGold: '#B57A00',
+  mapGoldMuted: '#E3B95F',
 };
 
 export type Colors = typeof lightColors;
@@ -59,6 +60,7 @@ const darkColors: Colors = {
   mapWater: '#0F2C39',
   mapRoad: '#263538',
   mapGold: '#F4C25B',
+  mapGoldMuted: '#A3823C',
 };
 
 export interface Theme {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
+import MapView, { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 import {
   type MapDot,
   type MapPin,
@@ -29,6 +29,7 @@ jest.mock('react-native-maps', () => {
     PROVIDER_GOOGLE: 'google',
     Marker: jest.fn(),
     Circle: jest.fn(),
+    Polygon: jest.fn(),
     Polyline: jest.fn(),
   };
 });
@@ -85,7 +86,10 @@ test('draws no more shapes than the limits', () => {
 
 test('renders only the changed shape again, even with a new camera and new callbacks', () => {
   const shapes = buildShapes(50);
-  const { updateProps } = renderNativeMap(shapes);
+  const { updateProps } = renderNativeMap({
+    ...shapes,
+    onLinePress: jest.fn(),
+  });
   jest.clearAllMocks();
 
   updateProps({
@@ -251,4 +255,21 @@ test('rasterises a pin again when its count changes', () => {
   updateProps({ pins: [{ ...buildPin('1'), count: 3 }] });
 
   expect(screen.UNSAFE_getByType(Marker).props.tracksViewChanges).toBe(true);
+});
+
+test('without onLinePress, no shape takes a press from the map', () => {
+  const onMapPress = jest.fn();
+  const area = [0, 100, 200].map(offsetM => moveNorth(GALWAY, offsetM));
+  renderNativeMap({ area, lines: [buildMapLine('street')], onMapPress });
+
+  fireEvent(screen.UNSAFE_getByType(MapView), 'press', {
+    nativeEvent: { coordinate: GALWAY },
+  });
+
+  expect(onMapPress).toHaveBeenCalledWith(GALWAY);
+  expect(screen.UNSAFE_getByType(Polyline).props.tappable).toBe(false);
+  expect(screen.UNSAFE_getByType(Polygon).props).toMatchObject({
+    coordinates: area,
+    tappable: false,
+  });
 });

@@ -152,3 +152,15 @@ test('draws a dot of 200 m with a radius of 140 points', () => {
     .props.transform;
   expect(screen.UNSAFE_getByType(Circle).props.r * scale).toBeCloseTo(140, 0);
 });
+
+test('without onLinePress, a tap on a line reports its coordinate', () => {
+  const onMapPress = jest.fn();
+  renderNativeMap({ lines: [buildMapLine('street')], onMapPress });
+
+  tapMap(CENTER);
+
+  expect(onMapPress).toHaveBeenCalledWith({
+    latitude: expect.closeTo(GALWAY.latitude, 6),
+    longitude: expect.closeTo(GALWAY.longitude, 6),
+  });
+});

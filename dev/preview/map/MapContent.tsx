@@ -15,7 +15,7 @@ import {
   getVisibleBounds,
   moveCamera,
 } from './leafletGeometry';
-import { DotShape, LineShape, PinShape } from './MapShapes';
+import { AreaShape, DotShape, LineShape, PinShape } from './MapShapes';
 
 const LINE_PRESS_TOLERANCE_PX = 16;
 
@@ -51,6 +51,7 @@ export function MapContent({
   lines = [],
   pins = [],
   dots = [],
+  area = [],
   padding = { top: 0, bottom: 0 },
   ...handlers
 }: MapViewProps & { map: L.Map }): ReactElement {
@@ -74,11 +75,13 @@ export function MapContent({
     handlers.onUserPan?.();
   });
   const handleClick = useEffectEvent((event: L.LeafletMouseEvent) => {
-    const line = findPressedLine(map, lines, event.layerPoint);
-    if (line && handlers.onLinePress) {
-      handlers.onLinePress(line.id);
+    const line =
+      handlers.onLinePress && findPressedLine(map, lines, event.layerPoint);
+    if (line) {
+      handlers.onLinePress?.(line.id);
     } else {
-      handlers.onMapPress?.();
+      const { lat, lng } = event.latlng.wrap();
+      handlers.onMapPress?.({ latitude: lat, longitude: lng });
     }
   });
 
@@ -107,6 +110,7 @@ export function MapContent({
 
   return (
     <>
+      {area.length > 2 && <AreaShape map={map} corners={area} />}
       {dots.slice(0, MAX_MAP_DOTS).map(dot => (
         <DotShape key={dot.id} map={map} dot={dot} />
       ))}

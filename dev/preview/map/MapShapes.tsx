@@ -6,14 +6,53 @@ import {
   MapPinIcon,
 } from '../../../src/components/map/MapPinIcon';
 import {
+  getAreaStyle,
   getDotStyle,
   getLineStyle,
+  LINE_Z_INDEXES,
 } from '../../../src/components/map/mapShapeStyles';
 import { useTheme } from '../../../src/context/ThemeContext';
 import type { MapDot, MapLine, MapPin } from '../../../src/services/map';
+import type { Coordinate } from '../../../src/types/geo';
 import { convertToLatLng } from './leafletGeometry';
 
 // The Playwright fixtures locate shapes by the class names that are set here.
+
+const OVERLAY_PANE_Z_INDEX = 400;
+
+/** Returns the name of the pane that stacks `variant` as the phone's maps do. */
+function getLinePane(map: L.Map, variant: MapLine['variant']): string {
+  if (!map.getPane(variant)) {
+    const zIndex = OVERLAY_PANE_Z_INDEX + LINE_Z_INDEXES[variant];
+    map.createPane(variant).style.zIndex = String(zIndex);
+  }
+  return variant;
+}
+
+export function AreaShape({
+  map,
+  corners,
+}: {
+  map: L.Map;
+  corners: Coordinate[];
+}): null {
+  const { colors } = useTheme();
+  useEffect(() => {
+    const { fillColor, strokeColor, strokeWidth } = getAreaStyle(colors);
+    const layer = L.polygon(corners.map(convertToLatLng), {
+      className: 'map-area',
+      fillColor,
+      fillOpacity: 1,
+      color: strokeColor,
+      weight: strokeWidth,
+      interactive: false,
+    }).addTo(map);
+    return () => {
+      layer.remove();
+    };
+  }, [map, corners, colors]);
+  return null;
+}
 
 export function LineShape({ map, line }: { map: L.Map; line: MapLine }): null {
   const { colors } = useTheme();
@@ -21,6 +60,7 @@ export function LineShape({ map, line }: { map: L.Map; line: MapLine }): null {
     const { color, width } = getLineStyle(line.variant, colors);
     const layer = L.polyline(line.coordinates.map(convertToLatLng), {
       className: `map-line ${line.variant}`,
+      pane: getLinePane(map, line.variant),
       color,
       weight: width,
       interactive: false,

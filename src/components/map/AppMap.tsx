@@ -1,30 +1,40 @@
 import type { ReactElement } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { MapViewProps } from '../../services/map';
+import type { Coordinate } from '../../types/geo';
 import { doubleTapGuard } from '../../utils/doubleTapGuard';
 
-type ShapePressHandler = ((shapeId: string) => void) | undefined;
+interface AppMapProps extends MapViewProps {
+  /** Replaces `onMapPress`, for a press that must not happen twice. */
+  onPointPress?(coordinate: Coordinate): void;
+}
 
-function guardPress(onPress: ShapePressHandler): ShapePressHandler {
+type PressHandler<Target> = ((target: Target) => void) | undefined;
+
+function guardPress<Target>(
+  onPress: PressHandler<Target>,
+): PressHandler<Target> {
   return (
     onPress &&
-    (shapeId => {
+    (target => {
       if (doubleTapGuard.acceptPress()) {
-        onPress(shapeId);
+        onPress(target);
       }
     })
   );
 }
 
-/** The platform's map, on which a double tap on a pin or a line is one press. */
+/** The platform's map, on which a double tap on a pin, a line or a point is one press. */
 export function AppMap({
   onLinePress,
   onPinPress,
+  onPointPress,
   ...mapProps
-}: MapViewProps): ReactElement {
+}: AppMapProps): ReactElement {
   const { MapView } = useRuntime().services;
   return (
     <MapView
+      onMapPress={guardPress(onPointPress)}
       {...mapProps}
       onLinePress={guardPress(onLinePress)}
       onPinPress={guardPress(onPinPress)}

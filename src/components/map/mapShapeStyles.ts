@@ -6,6 +6,21 @@ export interface LineStyle {
   width: number;
 }
 
+/** In ascending order. Dots and the area are at 0. */
+export const LINE_Z_INDEXES: Record<MapLine['variant'], number> = {
+  pendingStreet: 1,
+  mutedStreet: 2,
+  completedStreet: 3,
+  halo: 4,
+  community: 5,
+  hidden: 6,
+  route: 7,
+  casing: 8,
+  selected: 9,
+};
+
+export const LINE_ORDER = Object.keys(LINE_Z_INDEXES) as MapLine['variant'][];
+
 function addAlpha(hexColor: string, opacity: number): string {
   return (
     hexColor +
@@ -33,7 +48,26 @@ export function getLineStyle(
       return { color: colors.brandSurface, width: 9 };
     case 'selected':
       return { color: colors.brandGold, width: 5 };
+    // Street lines are opaque, because they retrace themselves and cover each other.
+    case 'pendingStreet':
+      return { color: colors.controlBorder, width: 1.5 };
+    case 'completedStreet':
+      return { color: colors.mapGold, width: 3 };
+    case 'mutedStreet':
+      return { color: colors.mapGoldMuted, width: 4 };
   }
+}
+
+export function getAreaStyle(colors: Colors): {
+  fillColor: string;
+  strokeColor: string;
+  strokeWidth: number;
+} {
+  return {
+    fillColor: addAlpha(colors.primary, 0.12),
+    strokeColor: colors.primary,
+    strokeWidth: 2.5,
+  };
 }
 
 export function getDotStyle(

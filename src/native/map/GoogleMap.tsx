@@ -5,7 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
 import { wrapLongitude } from '../../domain/geometry';
 import type { Bounds } from '../../types/geo';
-import { GoogleDot, GoogleLine, GooglePin } from './GoogleMapShapes';
+import {
+  GoogleArea,
+  GoogleDot,
+  GoogleLine,
+  GooglePin,
+} from './GoogleMapShapes';
 import { buildGoogleMapStyle } from './googleMapStyle';
 import { calculateVisibleBounds, type CameraPosition } from './mapCamera';
 import type { MapRendererProps } from './types';
@@ -29,6 +34,7 @@ export function GoogleMap({
   lines,
   pins,
   dots,
+  area,
   onBoundsChange,
   onUserPan,
   onLinePress,
@@ -92,10 +98,11 @@ export function GoogleMap({
       onPress={({ nativeEvent }) => {
         // A press on a shape arrives here too, as `polyline-press` or `marker-press`.
         if (!nativeEvent.action?.endsWith('-press')) {
-          onMapPress();
+          onMapPress(nativeEvent.coordinate);
         }
       }}
     >
+      {area.length > 2 && <GoogleArea corners={area} />}
       {dots.map(dot => (
         <GoogleDot key={dot.id} dot={dot} />
       ))}

@@ -1,10 +1,15 @@
 import { memo, useEffect, useState } from 'react';
-import { Circle, Marker, Polyline } from 'react-native-maps';
+import { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
 import { MapPinIcon } from '../../components/map/MapPinIcon';
-import { getDotStyle, getLineStyle } from '../../components/map/mapShapeStyles';
+import {
+  getAreaStyle,
+  getDotStyle,
+  getLineStyle,
+  LINE_Z_INDEXES,
+} from '../../components/map/mapShapeStyles';
 import { useTheme } from '../../context/ThemeContext';
 import type { MapDot, MapLine, MapPin } from '../../services/map';
-import { LINE_Z_INDEXES } from './lineOrder';
+import type { Coordinate } from '../../types/geo';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -13,7 +18,7 @@ const PIN_TRACKING_MS = 1000;
 
 interface GoogleLineProps {
   line: MapLine;
-  onPress(lineId: string): void;
+  onPress?(lineId: string): void;
 }
 
 interface GooglePinProps {
@@ -21,6 +26,14 @@ interface GooglePinProps {
   pin: MapPin;
   onPress(pinId: string): void;
 }
+
+export const GoogleArea = memo(({ corners }: { corners: Coordinate[] }) => (
+  <Polygon
+    coordinates={corners}
+    tappable={false}
+    {...getAreaStyle(useTheme().colors)}
+  />
+));
 
 export const GoogleDot = memo(({ dot }: { dot: MapDot }) => (
   <Circle
@@ -38,11 +51,11 @@ export const GoogleLine = memo(({ line, onPress }: GoogleLineProps) => {
       strokeColor={color}
       strokeWidth={width}
       zIndex={LINE_Z_INDEXES[line.variant]}
-      tappable
+      tappable={onPress !== undefined}
       onPress={event => {
         // On Android this event has no `action`, so the map would take it for its own.
         event.stopPropagation();
-        onPress(line.id);
+        onPress?.(line.id);
       }}
     />
   );

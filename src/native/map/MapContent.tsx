@@ -31,6 +31,7 @@ export function MapContent({
   lines = [],
   pins = [],
   dots = [],
+  area = [],
   padding = { top: 0, bottom: 0 },
   ...callbacks
 }: MapContentProps): ReactElement {
@@ -72,9 +73,10 @@ export function MapContent({
         .slice(-MAX_MAP_LINES)}
       pins={pins.slice(-MAX_MAP_PINS)}
       dots={dots.slice(-MAX_MAP_DOTS)}
+      area={area}
       onUserPan={onUserPan}
       onBoundsChange={onBoundsChange}
-      onLinePress={onLinePress}
+      onLinePress={callbacks.onLinePress && onLinePress}
       onPinPress={onPinPress}
       onMapPress={onMapPress}
     />

@@ -32,6 +32,7 @@ export function SvgMap({
   lines,
   pins,
   dots,
+  area,
   onBoundsChange,
   onUserPan,
   onLinePress,
@@ -61,13 +62,13 @@ export function SvgMap({
       pins.map(pin => ({ id: pin.id, coordinates: [pin.coordinate] })),
       press,
     );
-    const lineId = findPressedShapeId(lines, press);
+    const lineId = onLinePress ? findPressedShapeId(lines, press) : null;
     if (pinId !== null) {
       onPinPress(pinId);
     } else if (lineId !== null) {
-      onLinePress(lineId);
+      onLinePress?.(lineId);
     } else {
-      onMapPress();
+      onMapPress(press.center);
     }
   }
 
@@ -115,7 +116,12 @@ export function SvgMap({
       <View collapsable={false} pointerEvents="box-only" style={styles.map}>
         <Svg width="100%" height="100%">
           <G transform={`translate(${centerX} ${centerY})`}>
-            <SvgMapShapes lines={lines} dots={dots} position={position} />
+            <SvgMapShapes
+              lines={lines}
+              dots={dots}
+              area={area}
+              position={position}
+            />
           </G>
         </Svg>
         {pins.map(pin => {

@@ -1,12 +1,16 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { Circle, G, Polyline } from 'react-native-svg';
 import irelandOutline from '../../assets/ireland-outline.json';
-import { getDotStyle, getLineStyle } from '../../components/map/mapShapeStyles';
+import {
+  getAreaStyle,
+  getDotStyle,
+  getLineStyle,
+  LINE_ORDER,
+} from '../../components/map/mapShapeStyles';
 import { useTheme } from '../../context/ThemeContext';
 import { applyOffset } from '../../domain/geometry';
 import type { MapDot } from '../../services/map';
 import type { Coordinate } from '../../types/geo';
-import { LINE_ORDER } from './lineOrder';
 import { type CameraPosition, projectCoordinate } from './mapCamera';
 import type { MapRendererProps } from './types';
 
@@ -70,7 +74,10 @@ function roundToStep(degrees: number): number {
   );
 }
 
-interface SvgMapShapesProps extends Pick<MapRendererProps, 'lines' | 'dots'> {
+interface SvgMapShapesProps extends Pick<
+  MapRendererProps,
+  'lines' | 'dots' | 'area'
+> {
   position: CameraPosition;
 }
 
@@ -78,6 +85,7 @@ interface SvgMapShapesProps extends Pick<MapRendererProps, 'lines' | 'dots'> {
 export function SvgMapShapes({
   lines,
   dots,
+  area,
   position,
 }: SvgMapShapesProps): ReactElement {
   const { colors } = useTheme();
@@ -89,6 +97,8 @@ export function SvgMapShapes({
   );
   const offset = projectCoordinate(projection.center, position);
   const scale = 2 ** (position.zoom - PROJECTION_ZOOM);
+  const areaStyle = getAreaStyle(colors);
+  const areaRing = useMemo(() => [...area, ...area.slice(0, 1)], [area]);
 
   return (
     <G
@@ -102,6 +112,18 @@ export function SvgMapShapes({
             coordinates={COASTLINE}
             projection={projection}
             fill={colors.mapRoad}
+          />
+        </G>
+      )}
+      {area.length > 2 && (
+        <G
+          stroke={areaStyle.strokeColor}
+          strokeWidth={areaStyle.strokeWidth / scale}
+        >
+          <SvgShape
+            coordinates={areaRing}
+            projection={projection}
+            fill={areaStyle.fillColor}
           />
         </G>
       )}
