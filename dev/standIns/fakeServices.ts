@@ -2,6 +2,7 @@ import type { HapticEffect, Services } from '../../src/services';
 import { createStore, type Store } from '../../src/utils/store';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeFileService, type FakeFileService } from './fakeFileService';
+import { createFakeLinkService, type FakeLinkService } from './fakeLinkService';
 import {
   createFakeLocationService,
   type FakeLocationService,
@@ -26,6 +27,7 @@ export interface FakeServices extends Services {
   clock: FakeClock;
   storage: MemoryStorage;
   files: FakeFileService;
+  links: FakeLinkService;
   location: FakeLocationService;
   permissions: FakePermissionService;
   notifications: FakeNotificationService;
@@ -51,6 +53,7 @@ export function createFakeServices<Overrides extends Partial<Services> = {}>(
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
     files: createFakeFileService(),
+    links: createFakeLinkService(),
     location: createFakeLocationService(),
     permissions: createFakePermissionService(),
     notifications: createFakeNotificationService(),

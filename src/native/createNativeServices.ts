@@ -7,6 +7,7 @@ import { getApiBaseUrl } from './config';
 import { DatePicker } from './DatePicker';
 import { createForegroundStore, createOnlineStore } from './deviceState';
 import { fileService } from './files';
+import { linkService } from './links';
 import { createLocationService } from './location';
 import { createMapView } from './map/createMapView';
 import { createNotificationService } from './notifications/createNotificationService';
@@ -40,6 +41,7 @@ export function createNativeServices(): Services {
     storage,
     tokenStorage: createTokenStorage(storage),
     files: fileService,
+    links: linkService,
     location: createLocationService(),
     permissions: permissionService,
     notifications: createNotificationService(clock),

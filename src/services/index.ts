@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { ReadableStore } from '../utils/store';
 import type { Clock } from './clock';
 import type { FileService } from './files';
+import type { LinkService } from './links';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { NotificationService } from './notifications';
@@ -22,6 +23,7 @@ export interface Services {
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
   files: FileService;
+  links: LinkService;
   location: LocationService;
   permissions: PermissionService;
   notifications: NotificationService;

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import type { Phone } from '../phone/createPhone';
 import { DeviceControls } from './DeviceControls';
+import { LinkControls } from './LinkControls';
 import { LocationControls } from './LocationControls';
 import { NotificationList } from './NotificationList';
 import { PermissionControls } from './PermissionControls';
@@ -19,6 +20,7 @@ export function ControlPanel({ phone }: { phone: Phone }): ReactElement {
       <LocationControls phone={phone} />
       <PermissionControls phone={phone} />
       <DeviceControls phone={phone} />
+      <LinkControls phone={phone} />
       <NotificationList phone={phone} />
     </aside>
   );

@@ -13,10 +13,12 @@ import {
   createObjectStore,
   type ObjectStore,
 } from '../../standIns/createObjectStore';
+import type { FakeLinkService } from '../../standIns/fakeLinkService';
 import { PreviewMap } from '../map/PreviewMap';
 import { PreviewDatePicker, PreviewTimePicker } from '../views/PreviewPickers';
 import { PreviewWebPage } from '../views/PreviewWebPage';
 import { browserFiles } from './browserFiles';
+import { createBrowserLinks } from './browserLinks';
 import {
   browserStorage,
   browserTokenStorage,
@@ -37,6 +39,7 @@ export interface Phone {
   services: Services;
   settings: ObjectStore<PhoneSettings>;
   clock: DevClock;
+  links: FakeLinkService;
   location: LocationReplay;
   permissions: FakePermissionService;
   notifications: FakeNotificationService;
@@ -92,6 +95,7 @@ export function createPhone(): Phone {
   });
   const standIns = {
     clock,
+    links: createBrowserLinks(),
     location,
     permissions,
     notifications,
