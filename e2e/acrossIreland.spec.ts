@@ -135,11 +135,18 @@ test('opens the town that is tapped on its county', async ({ page, phone }) => {
   await expect(getHeading(page, 'Enniskillen')).toBeVisible();
 });
 
-for (const { routeVisibility, explanation } of [
-  { routeVisibility: 'private', explanation: 'your routes are Private' },
+for (const { routeVisibility, explanation, link, destination } of [
+  {
+    routeVisibility: 'private',
+    explanation: 'your routes are Private',
+    link: 'Choose who sees your routes',
+    destination: 'Profile',
+  },
   {
     routeVisibility: 'public_named',
     explanation: 'hidden to protect where you start and stop',
+    link: 'Open your walk',
+    destination: 'History',
   },
 ] as const) {
   test(`explains why a short ${routeVisibility} walk left its town waiting`, async ({
@@ -160,6 +167,11 @@ for (const { routeVisibility, explanation } of [
     await expect(getButton(secondPhone.page, /^Birr,/)).toContainText(
       explanation,
     );
+    await pressButton(secondPhone.page, /^Birr,/);
+    await pressButton(secondPhone.page, link);
+    await expect(
+      secondPhone.page.getByRole('tab', { name: destination, selected: true }),
+    ).toBeVisible();
   });
 }
 
