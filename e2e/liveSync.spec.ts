@@ -14,6 +14,7 @@ test('shows an edit from another phone in the open History', async ({
   await secondPhone.openTab('History');
   await phone.openTab('History');
   await pressButton(page, /^Schools/);
+  await pressButton(page, 'Edit walk');
 
   await page.getByRole('textbox', { name: 'Prayer focus' }).fill('The harbour');
   await pressButton(page, 'Save changes');
