@@ -19,7 +19,9 @@ import {
   selectOutlineLines,
 } from '../../src/history/myMapShapes';
 import { MAX_MAP_PINS } from '../../src/services/map';
-import type { Coordinate } from '../../src/types/geo';
+import type { Bounds, Coordinate } from '../../src/types/geo';
+import type { SavedWalk } from '../../src/types/walk';
+import { TimeSlicer } from '../../src/utils/TimeSlicer';
 import { buildMarker, buildSavedWalk, GALWAY } from '../support/walkBuilders';
 
 const BLOCK_SIZE_M = 100;
@@ -79,6 +81,14 @@ function createViewport(radiusM: number) {
   ]);
 }
 
+function selectLines(walks: SavedWalk[], viewport: Bounds) {
+  return selectOutlineLines(walks, viewport, new TimeSlicer());
+}
+
+function selectClusters(walks: SavedWalk[], viewport: Bounds) {
+  return clusterMarkers(walks, viewport, new TimeSlicer());
+}
+
 const repeatedWalks = Array.from({ length: 2000 }, () => buildWalkAt(0, 0));
 const scatteredWalks = Array.from({ length: 2000 }, (_, index) =>
   buildWalkAt((index % 50) * 1000, Math.floor(index / 50) * 1000),
@@ -87,7 +97,7 @@ const scatteredWalks = Array.from({ length: 2000 }, (_, index) =>
 test('draws every walk in the viewport and no other', async () => {
   const walks = [buildWalkAt(0, 0), buildWalkAt(0, 0), buildWalkAt(9000, 0)];
 
-  const lines = await selectOutlineLines(walks, createViewport(1000));
+  const lines = await selectLines(walks, createViewport(1000));
 
   expect([...lines.keys()]).toEqual([walks[0].localId, walks[1].localId]);
 });
@@ -98,7 +108,7 @@ test.each([293, 700, 2000])(
     const walks = Array.from({ length }, (_, index) => buildGridWalk(index));
 
     const lines = [
-      ...(await selectOutlineLines(walks, createViewport(2000))).values(),
+      ...(await selectLines(walks, createViewport(2000))).values(),
     ].flat();
 
     const isInView = (street: string) =>
@@ -116,7 +126,7 @@ test.each([293, 700, 2000])(
 test('keeps the only walk of an area, older than 2,000 unconnected ones', async () => {
   const oldestWalk = buildWalkAt(-30_000, -30_000);
 
-  const lines = await selectOutlineLines(
+  const lines = await selectLines(
     [...scatteredWalks, oldestWalk],
     createViewport(50_000),
   );
@@ -129,7 +139,7 @@ test('keeps the only walk of an area, older than 2,000 unconnected ones', async 
 test('keeps a street walked once beside a street walked 2,000 times', async () => {
   const oldestWalk = buildWalkAt(30, 0);
 
-  const lines = await selectOutlineLines(
+  const lines = await selectLines(
     [...repeatedWalks, oldestWalk],
     createViewport(1000),
   );
@@ -143,7 +153,7 @@ test('keeps a street walked once beside a street walked 2,000 times', async () =
 test('keeps a straight road whose ends are outside the viewport', async () => {
   const oldestWalk = buildWalkAt(100, -2000, 4000);
 
-  const lines = await selectOutlineLines(
+  const lines = await selectLines(
     [...repeatedWalks, oldestWalk],
     createViewport(200),
   );
@@ -152,10 +162,7 @@ test('keeps a straight road whose ends are outside the viewport', async () => {
 });
 
 test('stays within the line limit when full routes have many breaks', async () => {
-  const outlines = await selectOutlineLines(
-    scatteredWalks,
-    createViewport(50_000),
-  );
+  const outlines = await selectLines(scatteredWalks, createViewport(50_000));
   const fullTracks = new Map(
     scatteredWalks.map(({ localId }) => [
       localId,
@@ -177,7 +184,7 @@ test('gives stacked markers one pin with their count', async () => {
     buildWalkAt(9000, 0),
   ];
 
-  const clusters = await clusterMarkers(walks, createViewport(1000));
+  const clusters = await selectClusters(walks, createViewport(1000));
 
   expect(clusters.map(createClusterPin).map(pin => pin.count)).toEqual([
     3,
@@ -186,7 +193,7 @@ test('gives stacked markers one pin with their count', async () => {
 });
 
 test('counts each of 2,000 markers within the pin limit', async () => {
-  const clusters = await clusterMarkers(
+  const clusters = await selectClusters(
     scatteredWalks,
     await calculateHistoryBounds(scatteredWalks),
   );

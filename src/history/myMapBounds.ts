@@ -1,13 +1,11 @@
 import { calculateBounds, calculateDistanceM } from '../domain/geometry';
 import type { Bounds, Coordinate } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
-import { forEachInBatches } from '../utils/forEachInBatches';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import { getOutlineLines } from './walkShapes';
 
 /** How many of the newest walks determine the first frame of My map. */
 export const RECENT_WALK_COUNT = 30;
-/** Keeps each batch of work under 50 ms without a JIT compiler. */
-export const WALK_BATCH_SIZE = 50;
 const LOCAL_AREA_RADIUS_M = 4000;
 
 export function hasMapShapes(walk: SavedWalk): boolean {
@@ -30,9 +28,9 @@ export async function calculateHistoryBounds(
   walks: readonly SavedWalk[],
 ): Promise<Bounds> {
   const corners: Coordinate[] = [];
-  await forEachInBatches(walks, walk => corners.push(...listCorners(walk)), {
-    batchSize: WALK_BATCH_SIZE,
-  });
+  await new TimeSlicer().forEach(walks, walk =>
+    corners.push(...listCorners(walk)),
+  );
   return calculateBounds(corners);
 }
 

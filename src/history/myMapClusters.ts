@@ -3,8 +3,7 @@ import { getMetersPerDegree, measureViewport } from '../domain/mapLayout';
 import type { MapPin } from '../services/map';
 import type { Bounds } from '../types/geo';
 import type { PrayerMarker, SavedWalk } from '../types/walk';
-import { forEachInBatches } from '../utils/forEachInBatches';
-import { WALK_BATCH_SIZE } from './myMapBounds';
+import type { TimeSlicer } from '../utils/TimeSlicer';
 import { createMarkerPin } from './walkShapes';
 
 /** Pins are at least this fraction of the viewport's longer side apart: about a finger's width. */
@@ -29,7 +28,7 @@ export type MarkerCluster = readonly WalkMarker[];
 export async function clusterMarkers(
   walks: readonly SavedWalk[],
   viewport: Bounds,
-  signal?: AbortSignal,
+  slicer: TimeSlicer,
 ): Promise<MarkerCluster[]> {
   const { widthM, heightM } = measureViewport(viewport);
   const spacingM = max(
@@ -65,13 +64,8 @@ export async function clusterMarkers(
     }
   }
 
-  await forEachInBatches(
-    walks,
-    walk => walk.markers.forEach(marker => addMarker(walk, marker)),
-    {
-      batchSize: WALK_BATCH_SIZE,
-      signal,
-    },
+  await slicer.forEach(walks, walk =>
+    walk.markers.forEach(marker => addMarker(walk, marker)),
   );
   return clusters.map(({ members }) => members);
 }

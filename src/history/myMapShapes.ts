@@ -2,13 +2,13 @@ import { createHighlightLines, MAX_PLAIN_LINES } from '../domain/mapLayout';
 import type { MapLine } from '../services/map';
 import type { Bounds } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
-import { forEachInBatches } from '../utils/forEachInBatches';
 import { thinByCell } from '../utils/geoGrid';
 import { createLineId, getRouteId } from '../utils/lineId';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import type { TimeSlicer } from '../utils/TimeSlicer';
 import { createCoverageGrid } from './coverageGrid';
 import { createLoopBuilder } from './coverageLoops';
-import { RECENT_WALK_COUNT, WALK_BATCH_SIZE } from './myMapBounds';
+import { RECENT_WALK_COUNT } from './myMapBounds';
 import { getOutlineLines } from './walkShapes';
 
 const MAX_JOINED_LINES = 120;
@@ -46,13 +46,10 @@ export function listRecentOutlineLines(
 async function joinLines(
   lines: readonly MapLine[],
   cellSizeM: number,
-  signal?: AbortSignal,
+  slicer: TimeSlicer,
 ): Promise<MapLine[]> {
   const builder = createLoopBuilder(cellSizeM);
-  await forEachInBatches(lines, line => builder.addPath(line.coordinates), {
-    batchSize: WALK_BATCH_SIZE,
-    signal,
-  });
+  await slicer.forEach(lines, line => builder.addPath(line.coordinates));
   const loops = builder
     .listLoops()
     .sort((first, second) => second.length - first.length);
@@ -73,7 +70,7 @@ async function joinLines(
 export async function selectOutlineLines(
   walks: readonly SavedWalk[],
   viewport: Bounds,
-  signal?: AbortSignal,
+  slicer: TimeSlicer,
 ): Promise<LinesByWalk> {
   const grid = createCoverageGrid(viewport);
   let entries: { line: MapLine; newCellCount: number }[] = [];
@@ -85,14 +82,7 @@ export async function selectOutlineLines(
     }
   }
 
-  await forEachInBatches(
-    walks,
-    walk => getOutlineLines(walk).forEach(addLine),
-    {
-      batchSize: WALK_BATCH_SIZE,
-      signal,
-    },
-  );
+  await slicer.forEach(walks, walk => getOutlineLines(walk).forEach(addLine));
   if (entries.length > MAX_PLAIN_LINES) {
     entries = entries.filter(({ newCellCount }) => newCellCount > 0);
   }
@@ -109,7 +99,7 @@ export async function selectOutlineLines(
   return groupByWalk([
     // A constant order keeps the map from moving its native views after each pan.
     ...lines.filter(line => !excessLines.has(line)),
-    ...(await joinLines([...excessLines], grid.cellSizeM, signal)),
+    ...(await joinLines([...excessLines], grid.cellSizeM, slicer)),
   ]);
 }
 

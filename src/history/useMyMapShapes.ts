@@ -4,6 +4,8 @@ import { measureViewport } from '../domain/mapLayout';
 import type { MapLine } from '../services/map';
 import type { Bounds } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
+import { logError } from '../utils/logError';
+import { CancellationError, TimeSlicer } from '../utils/TimeSlicer';
 import { clusterMarkers, type MarkerCluster } from './myMapClusters';
 import {
   listRecentOutlineLines,
@@ -27,12 +29,10 @@ interface Selection {
 async function selectShapes(
   walks: readonly SavedWalk[],
   viewport: Bounds,
-  signal: AbortSignal,
+  slicer: TimeSlicer,
 ): Promise<Selection> {
-  const [outlines, clusters] = await Promise.all([
-    selectOutlineLines(walks, viewport, signal),
-    clusterMarkers(walks, viewport, signal),
-  ]);
+  const outlines = await selectOutlineLines(walks, viewport, slicer);
+  const clusters = await clusterMarkers(walks, viewport, slicer);
   const { heightM } = measureViewport(viewport);
   const isStreetLevel = heightM <= MAX_STREET_LEVEL_HEIGHT_M;
   // An outline has a fixed number of points, so the longest walks have the coarsest ones.
@@ -94,11 +94,13 @@ export function useMyMapShapes(
 
   useEffect(() => {
     const controller = new AbortController();
-    void selectShapes(walks, viewport, controller.signal).then(selection => {
-      if (!controller.signal.aborted) {
-        startTransition(() => setSelection(selection));
-      }
-    });
+    selectShapes(walks, viewport, new TimeSlicer(controller.signal))
+      .then(selection => startTransition(() => setSelection(selection)))
+      .catch(error => {
+        if (!(error instanceof CancellationError)) {
+          logError('Failed to select the shapes of My map', error);
+        }
+      });
     return () => controller.abort();
   }, [walks, viewport]);
 

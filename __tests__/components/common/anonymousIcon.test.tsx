@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Avatar } from '../../../src/components/common/Avatar';
 import { Icon } from '../../../src/components/common/Icon';
+import { RowContent } from '../../../src/components/common/RowContent';
 import { VisibilityRow } from '../../../src/components/profile/VisibilityRow';
 
 test('shows one icon for an anonymous walker and for Public anonymous', () => {
@@ -15,6 +16,8 @@ test('shows one icon for an anonymous walker and for Public anonymous', () => {
     </>,
   );
 
-  const [avatarIcon, rowIcon] = screen.UNSAFE_getAllByType(Icon);
-  expect(rowIcon.props.name).toBe(avatarIcon.props.name);
+  const [avatarIcon] = screen.UNSAFE_getAllByType(Icon);
+  expect(screen.UNSAFE_getByType(RowContent).props.icon).toBe(
+    avatarIcon.props.name,
+  );
 });
