@@ -72,6 +72,7 @@ function createWalk(localId: string, upload: WalkUpload): Walk {
     qualifying: false,
     has_daily_bonus: false,
     newly_covered_towns: [],
+    street_names: [],
     updated_at,
   };
 }

@@ -58,11 +58,10 @@ function createDistrictWays(district: District): OsmWay[] {
   ];
 }
 
-/** Returns the streets that the preview's map draws around the four sample cities. */
-export function createSampleWays(): OsmWay[] {
-  return AREAS.flatMap(({ center, radiusM }) =>
-    findDistrictsInRadius(center, radiusM),
-  )
+/** Returns the streets that the preview's map draws, by default around four cities. */
+export function createSampleWays(areas = AREAS): OsmWay[] {
+  return areas
+    .flatMap(({ center, radiusM }) => findDistrictsInRadius(center, radiusM))
     .flatMap(createDistrictWays)
     .filter(way => way.path.some(isInIreland));
 }

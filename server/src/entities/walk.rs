@@ -57,6 +57,7 @@ pub struct Model {
     pub qualifying: bool,
     pub has_daily_bonus: bool,
     pub newly_covered_towns: Vec<String>,
+    pub street_names: Vec<String>,
     pub updated_at: DateTimeUtc,
     #[sea_orm(column_type = "JsonBinary")]
     pub field_updated_at: FieldTimes,

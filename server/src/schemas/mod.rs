@@ -2,4 +2,5 @@
 
 pub mod account;
 pub mod community;
+pub mod streets;
 pub mod walk;

@@ -102,6 +102,8 @@ pub struct Walk {
     pub has_daily_bonus: bool,
     /// The towns that no public route covered until this walk was shared.
     pub newly_covered_towns: Vec<String>,
+    /// The streets that the untrimmed route followed, in the order walked. No two are equal.
+    pub street_names: Vec<String>,
     pub updated_at: DateTime<Utc>,
     pub field_updated_at: FieldTimes,
     /// Absent when the request has `include_track=false`.
@@ -149,6 +151,7 @@ impl Walk {
             qualifying: walk.qualifying,
             has_daily_bonus: walk.has_daily_bonus,
             newly_covered_towns: walk.newly_covered_towns,
+            street_names: walk.street_names,
             updated_at: walk.updated_at,
             field_updated_at: walk.field_updated_at,
             segments: segments.into_iter().map(WalkSegment::from).collect(),

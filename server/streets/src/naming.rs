@@ -23,15 +23,15 @@ pub struct StreetName {
 }
 
 /// Returns the text of each row of one list: the short name, unless another row has it too.
-pub fn choose_list_names<'a>(names: &[&'a StreetName]) -> Vec<&'a str> {
+pub fn choose_list_names(names: Vec<StreetName>) -> Vec<String> {
     let counts = names.iter().counts_by(|name| normalize_name(&name.short));
-    let texts = names
-        .iter()
+    names
+        .into_iter()
         .map(|name| match counts[&normalize_name(&name.short)] {
-            1 => name.short.as_str(),
-            _ => name.unique.as_str(),
-        });
-    texts.collect()
+            1 => name.short,
+            _ => name.unique,
+        })
+        .collect()
 }
 
 /// What a street can be described by.

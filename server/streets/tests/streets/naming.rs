@@ -59,10 +59,10 @@ fn separates_the_main_streets_of_two_villages() {
 fn qualifies_a_name_only_in_a_list_that_repeats_it() {
     let network = import_network(&create_two_villages());
     let unique_names = ["Main Street, Carrick", "Main Street, Kilcar"];
-    let names = unique_names.map(|name| &get_street(&network, name).name);
+    let names = unique_names.map(|name| get_street(&network, name).name.clone());
 
-    assert_eq!(choose_list_names(&names[..1]), ["Main Street"]);
-    assert_eq!(choose_list_names(&names), unique_names);
+    assert_eq!(choose_list_names(names[..1].into()), ["Main Street"]);
+    assert_eq!(choose_list_names(names.into()), unique_names);
 }
 
 #[test]

@@ -1,0 +1,4 @@
+mod areas;
+mod imports;
+pub mod support;
+mod walks;
