@@ -1,13 +1,23 @@
 import { act, screen } from '@testing-library/react-native';
-import { applyOffset } from '../../src/domain/geometry';
+import {
+  applyOffset,
+  calculateBounds,
+  calculatePathLengthM,
+} from '../../src/domain/geometry';
 import { encodePolyline } from '../../src/domain/polyline';
 import {
   buildFinishedWalk,
   buildMarker,
   buildSegment,
+  buildTimedSegment,
   GALWAY,
+  moveNorth,
 } from '../support/walkBuilders';
-import { pressButton, renderHistory } from '../support/walkScreens';
+import {
+  advanceTimers,
+  pressButton,
+  renderHistory,
+} from '../support/walkScreens';
 
 jest.useFakeTimers();
 
@@ -67,4 +77,29 @@ test('steps through the markers of a pin', async () => {
 
   expect(screen.getByText('Marker 2 of 2')).toBeOnTheScreen();
   expect(screen.getByText('Prayed here: Seán’s exams')).toBeOnTheScreen();
+});
+
+test('draws the adjusted route of a walk that is shortened while the map is open', async () => {
+  const segment = buildTimedSegment();
+  const walk = buildFinishedWalk({ track: [segment] });
+  const { runtime, getMapProps } = await renderHistory([walk]);
+  await pressButton('My map');
+  await act(async () =>
+    getMapProps().onBoundsChange!(
+      calculateBounds([GALWAY, moveNorth(GALWAY, 300)]),
+    ),
+  );
+
+  await act(() =>
+    runtime.walkHistory.adjustWalk(walk.localId, {
+      startedAtMs: null,
+      endedAtMs: segment.startedAtMs + 15 * 60_000,
+    }),
+  );
+  await advanceTimers(100);
+
+  expect(calculatePathLengthM(getMapProps().lines![0].coordinates)).toBeCloseTo(
+    1200,
+    -1,
+  );
 });

@@ -23,7 +23,7 @@ interface Selection {
   outlines: LinesByWalk;
   clusters: MarkerCluster[];
   /** The walks whose outline is too coarse for the viewport. */
-  detailedWalkIds: string[];
+  detailedWalks: SavedWalk[];
 }
 
 async function selectShapes(
@@ -36,47 +36,50 @@ async function selectShapes(
   const { heightM } = measureViewport(viewport);
   const isStreetLevel = heightM <= MAX_STREET_LEVEL_HEIGHT_M;
   // An outline has a fixed number of points, so the longest walks have the coarsest ones.
-  const detailedWalkIds = walks
+  const detailedWalks = walks
     .filter(walk => walk.distanceM > heightM && outlines.has(walk.localId))
     .sort((first, second) => second.distanceM - first.distanceM)
-    .slice(0, isStreetLevel ? undefined : TRACK_BATCH_SIZE)
-    .map(walk => walk.localId);
-  return { outlines, clusters, detailedWalkIds };
+    .slice(0, isStreetLevel ? undefined : TRACK_BATCH_SIZE);
+  return { outlines, clusters, detailedWalks };
 }
 
-function useFullTracks(localIds: readonly string[]): LinesByWalk {
+/** An edited walk is a new object, so its track is read again. */
+function useFullTracks(walks: readonly SavedWalk[]): LinesByWalk {
   const { walkHistory } = useRuntime();
-  const [tracks, setTracks] = useState<LinesByWalk>(new Map());
+  const [tracks, setTracks] = useState(new Map<SavedWalk, MapLine[]>());
 
   // Each stored batch runs this again, until no track is missing.
   useEffect(() => {
-    const missingIds = localIds.filter(localId => !tracks.has(localId));
+    const missingWalks = walks.filter(walk => !tracks.has(walk));
     let isCurrent = true;
 
     async function readBatch(): Promise<void> {
       const nextTracks = new Map(
-        [...tracks].filter(([localId]) => localIds.includes(localId)),
+        [...tracks].filter(([walk]) => walks.includes(walk)),
       );
       // One at a time, so that taps are handled between the reads.
-      for (const localId of missingIds.slice(0, TRACK_BATCH_SIZE)) {
-        const paths = await readDisplayPaths(walkHistory, localId);
+      for (const walk of missingWalks.slice(0, TRACK_BATCH_SIZE)) {
+        const paths = await readDisplayPaths(walkHistory, walk.localId);
         if (!isCurrent) {
           return;
         }
-        nextTracks.set(localId, createTrackLines(localId, paths));
+        nextTracks.set(walk, createTrackLines(walk.localId, paths));
       }
       startTransition(() => setTracks(nextTracks));
     }
 
-    if (missingIds.length > 0) {
+    if (missingWalks.length > 0) {
       void readBatch();
     }
     return () => {
       isCurrent = false;
     };
-  }, [walkHistory, localIds, tracks]);
+  }, [walkHistory, walks, tracks]);
 
-  return tracks;
+  return useMemo(
+    () => new Map([...tracks].map(([walk, lines]) => [walk.localId, lines])),
+    [tracks],
+  );
 }
 
 /** Returns the recent outlines at once, then all that is in `viewport`, with full routes at street level. */
@@ -84,13 +87,13 @@ export function useMyMapShapes(
   walks: readonly SavedWalk[],
   viewport: Bounds,
 ): { lines: MapLine[]; clusters: MarkerCluster[] } {
-  const [{ outlines, clusters, detailedWalkIds }, setSelection] =
+  const [{ outlines, clusters, detailedWalks }, setSelection] =
     useState<Selection>(() => ({
       outlines: listRecentOutlineLines(walks),
       clusters: [],
-      detailedWalkIds: [],
+      detailedWalks: [],
     }));
-  const fullTracks = useFullTracks(detailedWalkIds);
+  const fullTracks = useFullTracks(detailedWalks);
 
   useEffect(() => {
     const controller = new AbortController();
