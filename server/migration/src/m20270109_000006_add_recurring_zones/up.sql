@@ -1,7 +1,7 @@
 ALTER TABLE privacy_zones ADD COLUMN is_recurring boolean NOT NULL DEFAULT false;
 
--- Finds an account's zones in a small area, by bands of 0.01 degrees of latitude.
-CREATE INDEX privacy_zones_position_idx ON privacy_zones (user_id, (floor(lat * 100)::integer), lng);
+-- Finds an account's zones in a small area, by bands of 0.002 degrees of latitude.
+CREATE INDEX privacy_zones_position_idx ON privacy_zones (user_id, (floor(lat * 500)::integer), lng);
 DROP INDEX privacy_zones_user_id_idx;
 
 CREATE TABLE walk_endpoints (

@@ -4,7 +4,7 @@ DROP TABLE coverage_changes, cell_visits, coverage_rollups, score_counts, walker
 DROP TYPE leaderboard_period CASCADE;
 DROP FUNCTION queue_coverage_changes, apply_coverage_at_commit, apply_coverage_changes,
     update_coverage_rollups, sum_daily_counts, get_parent_cell, update_walker_totals,
-    update_score_counts, lock_user_deletion CASCADE;
+    adjust_walker_totals, update_score_counts, lock_user_deletion CASCADE;
 
 CREATE FUNCTION lock_community() RETURNS void LANGUAGE sql
 RETURN pg_advisory_xact_lock(hashtext('turas_community'));

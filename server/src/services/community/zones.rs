@@ -56,18 +56,21 @@ async fn find_nearby_zones(
         .flat_map(BoundingBox::list_wrapped_copies)
         .map(|area| (area.west, area.south, area.east, area.north))
         .collect();
-    // OFFSET 0 makes each band of each area a separate index scan, whatever the statistics say.
+    // Overlapping areas are merged within each band of the index, so that each zone is read once.
+    // OFFSET 0 makes each range a separate index scan, whatever the statistics say.
     let statement = raw_sql!(
         Postgres,
-        "SELECT DISTINCT zones.*
-         FROM unnest({wests}, {souths}, {easts}, {norths}) AS areas (west, south, east, north),
-             generate_series(floor(south * 100)::integer, floor(north * 100)::integer) AS band,
-             LATERAL (
-                 SELECT * FROM privacy_zones
-                 WHERE user_id = {user_id} AND floor(lat * 100)::integer = band
-                     AND lng BETWEEN west AND east AND lat BETWEEN south AND north
-                 OFFSET 0
-             ) AS zones"
+        "SELECT zones.* FROM (
+             SELECT band, unnest(range_agg(numrange(west::numeric, east::numeric))) AS lngs
+             FROM unnest({wests}, {souths}, {easts}, {norths}) AS areas (west, south, east, north),
+                 generate_series(floor(south * 500)::integer, floor(north * 500)::integer) AS band
+             GROUP BY band
+         ) AS ranges, LATERAL (
+             SELECT * FROM privacy_zones
+             WHERE user_id = {user_id} AND floor(lat * 500)::integer = band
+                 AND lng BETWEEN lower(lngs)::float8 AND upper(lngs)::float8
+             OFFSET 0
+         ) AS zones"
     );
     privacy_zone::Entity::find()
         .from_raw_sql(statement)

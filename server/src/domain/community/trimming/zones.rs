@@ -3,7 +3,7 @@
 use std::collections::{BTreeMap, HashMap};
 use std::f64::consts::TAU;
 
-use geo::{BoundingRect, Coord, LineString};
+use geo::{BoundingRect, Coord, LineString, Rect};
 use uuid::Uuid;
 
 use super::dwells::DWELL_RADIUS_M;
@@ -20,8 +20,10 @@ pub(super) const ZONE_RADIUS_M: f64 = 250.0 + ROUNDING_MARGIN_M;
 pub(super) const INNER_RADIUS_M: f64 = 100.0;
 /// An endpoint within one zone's inner radius belongs to a zone within this distance of that one.
 const NEIGHBOR_RADIUS_M: f64 = INNER_RADIUS_M + MAX_CENTER_OFFSET_M;
-/// Reaches from a track to a dwell's center, to a zone near it, and on to that zone's neighbors.
-const SEARCH_MARGIN_M: f64 = DWELL_RADIUS_M + INNER_RADIUS_M + NEIGHBOR_RADIUS_M;
+/// Reaches from a track to a dwell's center, and on to a zone at which that dwell is a call.
+const TRACK_SEARCH_MARGIN_M: f64 = DWELL_RADIUS_M + INNER_RADIUS_M;
+/// Reaches from an endpoint to a zone that it can make recurring, and on to that zone's neighbors.
+const ENDPOINT_SEARCH_MARGIN_M: f64 = INNER_RADIUS_M + NEIGHBOR_RADIUS_M;
 const SAMPLES_PER_SEARCH_AREA: usize = 64;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -65,12 +67,16 @@ impl Default for ZoneSet {
 impl ZoneSet {
     /// Returns areas that contain every zone that the other methods need for `track`.
     pub fn list_search_areas(track: &Track) -> Vec<BoundingBox> {
-        let mut areas = Vec::new();
+        let create_area = |bounds: Rect, margin_m| BoundingBox::from(bounds).add_margin(margin_m);
+        let mut areas: Vec<_> = track
+            .endpoints
+            .iter()
+            .map(|endpoint| create_area(endpoint.bounding_rect(), ENDPOINT_SEARCH_MARGIN_M))
+            .collect();
         for line in &track.lines {
             for samples in sample_line(line).chunks(SAMPLES_PER_SEARCH_AREA) {
                 let bounds = LineString::new(samples.to_vec()).bounding_rect();
-                areas
-                    .extend(bounds.map(|rect| BoundingBox::from(rect).add_margin(SEARCH_MARGIN_M)));
+                areas.extend(bounds.map(|bounds| create_area(bounds, TRACK_SEARCH_MARGIN_M)));
             }
         }
         areas
