@@ -17,7 +17,7 @@ const SUPPORTED_FEATURES: [&str; 2] = ["OsmSchema-V0.6", "DenseNodes"];
 pub enum ExtractError {
     #[error(transparent)]
     Io(#[from] io::Error),
-    #[error("the file is not in the .osm.pbf format")]
+    #[error("the file is not in the .osm.pbf format, or uses a compression other than zlib")]
     WrongFormat,
     #[error("the file requires the unsupported feature {0:?}")]
     UnsupportedFeature(String),

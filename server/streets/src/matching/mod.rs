@@ -12,7 +12,6 @@ use petgraph::graph::EdgeIndex;
 use self::step_graph::{MAX_STEP_LENGTH_M, SearchTree, Step, StepGraph, build_step_graph};
 pub use self::track::Track;
 use self::viterbi::find_route;
-use crate::geometry::index_points;
 use crate::graph::get_edge_nodes;
 use crate::network::Section;
 
@@ -29,8 +28,11 @@ const MIN_COVERED_FRACTION: f64 = 0.8;
 /// Returns the sections that `track` completes, in the order walked. `sections` must include all
 /// those in [`Track::find_cells`]. Further ones do not change the result.
 pub fn match_sections<'a>(track: &Track, sections: &'a [Section]) -> Vec<&'a Section> {
-    let graph = build_step_graph(track, sections);
-    let mut route = find_route(&graph, track).into_iter().unique().collect_vec();
+    let (graph, nodes_by_sample) = build_step_graph(track, sections);
+    let mut route = find_route(&graph, track, &nodes_by_sample)
+        .into_iter()
+        .unique()
+        .collect_vec();
     let street_ids = find_followed_streets(&graph, &route);
     route = extend_to_dead_ends(&graph, &route);
     route.retain(|&step| street_ids.contains(&graph[step].section.street_id));
@@ -71,27 +73,17 @@ fn extend_to_dead_ends(graph: &StepGraph, route: &[EdgeIndex]) -> Vec<EdgeIndex>
 }
 
 fn find_covered_sections<'a>(graph: &StepGraph<'a>, route: &[EdgeIndex]) -> Vec<&'a Section> {
-    let route_index = index_points(route.iter().map(|&step| graph[step].midpoint));
-    let find_first_covering_index = |step: &Step| {
-        route_index
-            .locate_within_distance(step.midpoint.into(), MAX_CARRIAGEWAY_SEPARATION_M.powi(2))
-            .map(|item| item.data)
-            .filter(|&index| covers_step(&graph[route[index]], step))
-            .min()
-    };
+    let route_by_street = (0..)
+        .zip(route.iter().map(|&step| &graph[step]))
+        .into_group_map_by(|(_, step)| step.section.street_id);
     let mut covered_sections = Vec::new();
-    for steps in graph
-        .raw_edges()
-        .chunk_by(|first, second| first.weight.section.id == second.weight.section.id)
-    {
-        let route_indices = steps
-            .iter()
-            .filter_map(|step| find_first_covering_index(&step.weight))
-            .sorted_unstable()
-            .collect_vec();
-        if route_indices.len() as f64 >= MIN_COVERED_FRACTION * steps.len() as f64 {
-            let median_index = route_indices[route_indices.len() / 2];
-            covered_sections.push((median_index, steps[0].weight.section));
+    for (_, steps) in &graph.edge_weights().chunk_by(|step| step.section.id) {
+        let steps = steps.collect_vec();
+        let section = steps[0].section;
+        if let Some(street_route) = route_by_street.get(&section.street_id)
+            && let Some(route_index) = find_covering_index(&steps, street_route)
+        {
+            covered_sections.push((route_index, section));
         }
     }
     covered_sections.sort_by_key(|&(route_index, _)| route_index);
@@ -101,12 +93,38 @@ fn find_covered_sections<'a>(graph: &StepGraph<'a>, route: &[EdgeIndex]) -> Vec<
         .collect()
 }
 
+/// If the indexed steps of `route` cover enough of a section, returns the index by which they
+/// first cover half of it.
+fn find_covering_index(section_steps: &[&Step], route: &[(usize, &Step)]) -> Option<usize> {
+    let radius_m = MAX_STEP_LENGTH_M * section_steps.len() as f64 + MAX_CARRIAGEWAY_SEPARATION_M;
+    let nearby_route = route
+        .iter()
+        .filter(|(_, walked)| is_within_distance(walked, section_steps[0], radius_m))
+        .collect_vec();
+    let indices = section_steps
+        .iter()
+        .filter_map(|step| {
+            nearby_route
+                .iter()
+                .find(|(_, walked)| covers_step(walked, step))
+        })
+        .map(|(index, _)| *index)
+        .sorted_unstable()
+        .collect_vec();
+    let is_covered = indices.len() as f64 >= MIN_COVERED_FRACTION * section_steps.len() as f64;
+    is_covered.then(|| indices[indices.len() / 2])
+}
+
+fn is_within_distance(first: &Step, second: &Step, distance_m: f64) -> bool {
+    first.midpoint.distance_squared(second.midpoint) <= distance_m.powi(2)
+}
+
+/// Both steps must be of the same street.
 fn covers_step(walked: &Step, other: &Step) -> bool {
-    let offset = other.midpoint - walked.midpoint;
-    let is_opposite_carriageway = walked.section.is_carriageway
+    let is_opposite_carriageway = is_within_distance(walked, other, MAX_CARRIAGEWAY_SEPARATION_M)
+        && walked.section.is_carriageway
         && other.section.is_carriageway
         && walked.heading.dot(other.heading).abs() >= MIN_PARALLEL_COSINE
-        && walked.heading.dot(offset).abs() <= MAX_STEP_LENGTH_M;
-    walked.section.street_id == other.section.street_id
-        && (offset.length() <= COVERAGE_RADIUS_M || is_opposite_carriageway)
+        && walked.heading.dot(other.midpoint - walked.midpoint).abs() <= MAX_STEP_LENGTH_M;
+    is_opposite_carriageway || is_within_distance(walked, other, COVERAGE_RADIUS_M)
 }

@@ -11,7 +11,6 @@ use petgraph::graph::{EdgeIndex, NodeIndex};
 
 use super::step_graph::{SearchTree, StepGraph};
 use super::track::{MAX_ROAD_DISTANCE_M, SAMPLE_STEP_M, Track};
-use crate::geometry::{PointIndex, index_points};
 
 /// A track that cuts a corner advances further along the road than its own length.
 const MAX_ADVANCE_M: f64 = 2.5 * SAMPLE_STEP_M;
@@ -22,32 +21,66 @@ const OFF_ROAD_COST: f64 = 0.9 * SAMPLE_STEP_M;
 /// The cost of joining or leaving the roads.
 const SWITCH_COST: f64 = 2.0 * SAMPLE_STEP_M;
 
-/// The cheapest way to be at `node` at one sample.
+/// Where the walker is at one sample. `None` is off the roads.
+type Location = Option<NodeIndex>;
+
+/// The cheapest way to be at `location`.
 #[derive(Clone, Copy)]
 struct State {
-    /// `None` is off the roads.
-    node: Option<NodeIndex>,
+    location: Location,
+    previous_location: Location,
     cost: f64,
-    /// The index of the preceding state in the previous layer.
-    previous_index: usize,
 }
 
-/// The states of one sample. The one at `OFF_ROAD_INDEX` is off the roads.
-type Layer = Vec<State>;
-const OFF_ROAD_INDEX: usize = 0;
+impl State {
+    fn relax_cost(&mut self, previous_location: Location, cost: f64) {
+        if cost < self.cost {
+            (self.previous_location, self.cost) = (previous_location, cost);
+        }
+    }
+}
+
+/// The states of one sample.
+struct Layer {
+    sample: DVec3,
+    off_road: State,
+    on_road: Vec<State>,
+}
+
+impl Layer {
+    fn find_cheapest_state(&self) -> &State {
+        let states = self.on_road.iter();
+        states.fold(&self.off_road, |best, state| {
+            if state.cost < best.cost { state } else { best }
+        })
+    }
+
+    fn get_state(&self, location: Location) -> &State {
+        let state = self.on_road.iter().find(|state| state.location == location);
+        state.unwrap_or(&self.off_road)
+    }
+}
 
 /// Returns the steps that `track` follows, in the order walked.
-pub(super) fn find_route(graph: &StepGraph, track: &Track) -> Vec<EdgeIndex> {
+pub(super) fn find_route(
+    graph: &StepGraph,
+    track: &Track,
+    nodes_by_sample: &[Vec<NodeIndex>],
+) -> Vec<EdgeIndex> {
     let mut decoder = Decoder {
         graph,
-        node_index: index_points(graph.node_weights().copied()),
         search_trees: graph.node_indices().map(|_| OnceCell::new()).collect(),
-        state_index_by_node: vec![None; graph.node_count()],
+        previous_costs: vec![f64::INFINITY; graph.node_count()],
     };
+    let mut nodes_by_sample = nodes_by_sample.iter();
     let mut route = Vec::new();
     for samples in &track.runs {
-        for nodes in decoder.decode_nodes(samples).into_iter().tuple_windows() {
-            if let (Some(from), Some(to)) = nodes {
+        let mut layers = Vec::new();
+        for (&sample, nodes) in samples.iter().zip(&mut nodes_by_sample) {
+            layers.push(decoder.create_layer(sample, nodes, layers.last()));
+        }
+        for locations in trace_locations(&layers).into_iter().tuple_windows() {
+            if let (Some(from), Some(to)) = locations {
                 route.extend(decoder.get_search_tree(to).trace_steps(from));
             }
         }
@@ -55,12 +88,25 @@ pub(super) fn find_route(graph: &StepGraph, track: &Track) -> Vec<EdgeIndex> {
     route
 }
 
+/// Returns the location at each layer, on the cheapest path through all of them.
+fn trace_locations(layers: &[Layer]) -> Vec<Location> {
+    let mut location = layers
+        .last()
+        .and_then(|layer| layer.find_cheapest_state().location);
+    let mut locations = Vec::new();
+    for layer in layers.iter().rev() {
+        locations.push(location);
+        location = layer.get_state(location).previous_location;
+    }
+    locations.reverse();
+    locations
+}
+
 struct Decoder<'a> {
     graph: &'a StepGraph<'a>,
-    node_index: PointIndex,
     search_trees: Vec<OnceCell<SearchTree>>,
-    /// The index of each node in the previous layer, while the next one is calculated.
-    state_index_by_node: Vec<Option<usize>>,
+    /// By node index. Finite only for the previous layer's nodes, while the next one is created.
+    previous_costs: Vec<f64>,
 }
 
 impl Decoder<'_> {
@@ -69,90 +115,65 @@ impl Decoder<'_> {
             .get_or_init(|| SearchTree::new(self.graph, node, MAX_ADVANCE_M))
     }
 
-    /// Returns the node of each sample.
-    fn decode_nodes(&mut self, samples: &[DVec3]) -> Vec<Option<NodeIndex>> {
-        let mut layers = vec![self.create_layer(samples[0])];
-        for (index, (&from, &to)) in samples.iter().tuple_windows().enumerate() {
-            let mut layer = self.create_layer(to);
-            self.link_layers(&layers[index], &mut layer, to - from);
-            layers.push(layer);
+    fn create_layer(
+        &mut self,
+        sample: DVec3,
+        nodes: &[NodeIndex],
+        previous: Option<&Layer>,
+    ) -> Layer {
+        let create_state = |location| State {
+            location,
+            previous_location: None,
+            cost: 0.0,
+        };
+        let mut layer = Layer {
+            sample,
+            off_road: create_state(None),
+            on_road: nodes.iter().map(|&node| create_state(Some(node))).collect(),
+        };
+        if let Some(previous) = previous {
+            self.link_layers(previous, &mut layer, nodes);
         }
-
-        let mut index = find_cheapest_index(&layers[layers.len() - 1]);
-        let mut nodes = Vec::new();
-        for layer in layers.iter().rev() {
-            nodes.push(layer[index].node);
-            index = layer[index].previous_index;
+        layer.off_road.cost += OFF_ROAD_COST;
+        for (state, &node) in layer.on_road.iter_mut().zip(nodes) {
+            let distance_m2 = self.graph[node].distance_squared(sample);
+            state.cost += distance_m2 * (MAX_DISTANCE_COST / MAX_ROAD_DISTANCE_M.powi(2));
         }
-        nodes.reverse();
-        nodes
-    }
-
-    /// Returns the states of `sample`, with only their own costs.
-    fn create_layer(&self, sample: DVec3) -> Layer {
-        let max_distance_m2 = MAX_ROAD_DISTANCE_M.powi(2);
-        let road_states = (self.node_index)
-            .locate_within_distance(sample.into(), max_distance_m2)
-            .map(|item| {
-                let node = NodeIndex::new(item.data);
-                let distance_m2 = self.graph[node].distance_squared(sample);
-                (
-                    Some(node),
-                    MAX_DISTANCE_COST * distance_m2 / max_distance_m2,
-                )
-            });
-        std::iter::once((None, OFF_ROAD_COST))
-            .chain(road_states)
-            .map(|(node, cost)| State {
-                node,
-                cost,
-                previous_index: OFF_ROAD_INDEX,
-            })
-            .collect()
+        layer
     }
 
     /// Gives each state of `layer` its cheapest predecessor. A move along the roads costs the
-    /// difference between its vector and `track_move`.
-    fn link_layers(&mut self, previous: &Layer, layer: &mut Layer, track_move: DVec3) {
-        self.set_state_indices(previous, Some);
-        for state in layer {
-            let mut best = (previous[OFF_ROAD_INDEX].cost, OFF_ROAD_INDEX);
-            if let Some(node) = state.node {
-                best.0 += SWITCH_COST;
-                for origin in self.get_search_tree(node).nodes() {
-                    if let Some(index) = self.state_index_by_node[origin.index()] {
-                        let road_move = self.graph[node] - self.graph[origin];
-                        let cost = previous[index].cost + road_move.distance(track_move);
-                        best = choose_cheaper(best, (cost, index));
-                    }
+    /// difference between its vector and that of the track.
+    fn link_layers(&mut self, previous: &Layer, layer: &mut Layer, nodes: &[NodeIndex]) {
+        let cheapest = previous.find_cheapest_state();
+        layer.off_road.cost = previous.off_road.cost;
+        layer
+            .off_road
+            .relax_cost(cheapest.location, cheapest.cost + SWITCH_COST);
+
+        self.set_previous_costs(previous, |state| state.cost);
+        let track_move = layer.sample - previous.sample;
+        for (state, &node) in layer.on_road.iter_mut().zip(nodes) {
+            let expected_origin = self.graph[node] - track_move;
+            state.cost = previous.off_road.cost + SWITCH_COST;
+            for origin in self.get_search_tree(node).nodes() {
+                let cost = self.previous_costs[origin.index()];
+                if cost < state.cost {
+                    state.relax_cost(
+                        Some(origin),
+                        cost + self.graph[origin].distance(expected_origin),
+                    );
                 }
-            } else {
-                let index = find_cheapest_index(previous);
-                best = choose_cheaper(best, (previous[index].cost + SWITCH_COST, index));
             }
-            state.cost += best.0;
-            state.previous_index = best.1;
         }
-        self.set_state_indices(previous, |_| None);
+        self.set_previous_costs(previous, |_| f64::INFINITY);
     }
 
-    fn set_state_indices(&mut self, layer: &Layer, get_value: fn(usize) -> Option<usize>) {
-        for (index, state) in layer.iter().enumerate() {
-            if let Some(node) = state.node {
-                self.state_index_by_node[node.index()] = get_value(index);
+    fn set_previous_costs(&mut self, layer: &Layer, get_cost: impl Fn(&State) -> f64) {
+        for state in &layer.on_road {
+            if let Some(node) = state.location {
+                self.previous_costs[node.index()] = get_cost(state);
             }
         }
     }
-}
-
-/// Each argument is a cost and a state index.
-fn choose_cheaper(first: (f64, usize), second: (f64, usize)) -> (f64, usize) {
-    if second.0 < first.0 { second } else { first }
-}
-
-fn find_cheapest_index(layer: &Layer) -> usize {
-    let costs = layer.iter().map(|state| state.cost);
-    costs
-        .position_min_by(f64::total_cmp)
-        .unwrap_or(OFF_ROAD_INDEX)
 }
