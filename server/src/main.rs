@@ -1,13 +1,15 @@
+use std::ffi::OsString;
 use std::io::{IsTerminal, stdout};
 use std::process::ExitCode;
 
-use anyhow::bail;
+use anyhow::{bail, ensure};
 use mimalloc::MiMalloc;
 use sea_orm::DatabaseConnection;
 use tracing_subscriber::EnvFilter;
 use turas_server::clients::database::{connect_database, migrate_database};
 use turas_server::config::{Config, DatabaseConfig};
 use turas_server::services::restore::start_sync_generation;
+use turas_server::services::streets::import::{import_extracts, read_extracts};
 use turas_server::{routes, server};
 
 const DEFAULT_LOG_FILTER: &str = "warn,turas_server=info";
@@ -18,7 +20,7 @@ static ALLOCATOR: MiMalloc = MiMalloc;
 
 #[tokio::main]
 async fn main() -> ExitCode {
-    match run_command(std::env::args().nth(1).as_deref()).await {
+    match run_command(std::env::args_os().skip(1)).await {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("turas-server: {error:#}");
@@ -27,26 +29,44 @@ async fn main() -> ExitCode {
     }
 }
 
-async fn run_command(command: Option<&str>) -> anyhow::Result<()> {
-    match command {
-        None | Some("serve") => {
+async fn run_command(mut arguments: impl Iterator<Item = OsString>) -> anyhow::Result<()> {
+    let command = arguments.next().unwrap_or("serve".into());
+    match command.to_string_lossy().as_ref() {
+        "serve" => {
             let config = Config::from_variables(read_environment())?;
             initialize_logging();
             server::run_server(config).await
         }
-        Some("openapi") => {
+        "openapi" => {
             println!("{}", routes::create_openapi().to_pretty_json()?);
             Ok(())
         }
-        Some("finish-restore") => {
+        "finish-restore" => {
             let account_count = start_sync_generation(&open_database().await?).await?;
             println!("Signed out {account_count} accounts, and hid their routes until they sync.");
             Ok(())
         }
-        Some(command) => {
-            bail!("the command must be serve, finish-restore or openapi, got {command}")
+        "import-streets" => import_streets(&Vec::from_iter(arguments)).await,
+        command => {
+            bail!(
+                "the command must be serve, import-streets, finish-restore or openapi, got {command}"
+            )
         }
     }
+}
+
+async fn import_streets(paths: &[OsString]) -> anyhow::Result<()> {
+    ensure!(!paths.is_empty(), "usage: import-streets FILE.osm.pbf...");
+    let print_progress = |message: &str| println!("{message}");
+    let extracts = read_extracts(paths, print_progress)?;
+    let summary = import_extracts(&open_database().await?, extracts, print_progress).await?;
+    println!(
+        "Imported {} streets, {} sections and {:.1} km.",
+        summary.street_count,
+        summary.section_count,
+        summary.length_m / 1000.0
+    );
+    Ok(())
 }
 
 async fn open_database() -> anyhow::Result<DatabaseConnection> {

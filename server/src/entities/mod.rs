@@ -10,6 +10,7 @@ pub mod rate_limit_counter;
 pub mod scheduled_run;
 pub mod segment;
 pub mod session;
+pub mod streets;
 pub mod user;
 pub mod user_tombstone;
 pub mod walk;

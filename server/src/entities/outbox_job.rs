@@ -44,6 +44,11 @@ pub enum Job {
     },
     /// Enqueued by a trigger on `towns`.
     ReassignTowns,
+    /// Enqueued by an import of streets, and by each batch for the next.
+    MatchWalks {
+        import_id: i32,
+        after_walk_id: Uuid,
+    },
     RunMaintenance,
 }
 

@@ -5,6 +5,7 @@ pub mod community;
 mod exports;
 mod mail;
 pub mod maintenance;
+mod streets;
 pub mod workers;
 
 use std::time::Duration;
@@ -75,6 +76,10 @@ async fn execute_job(state: &AppState, job: &Job) -> anyhow::Result<()> {
         Job::ExpireArchives => exports::expire_archives(state).await,
         Job::RepublishRoutes { user_id } => Ok(republish_routes(state, *user_id).await?),
         Job::ReassignTowns => Ok(reassign_towns(&state.database).await?),
+        Job::MatchWalks {
+            import_id,
+            after_walk_id,
+        } => streets::match_walks(state, *import_id, *after_walk_id).await,
         Job::RunMaintenance => maintenance::run_maintenance(state).await,
     }
 }
@@ -114,7 +119,10 @@ fn get_max_attempts(kind: JobKind) -> i32 {
         // About 3 days, which bounds how long a deleted user's email is kept.
         JobKind::SendDeletionConfirmation | JobKind::SendEmailChangeNotice => 400,
         // Nothing would repeat these, however long an outage lasts.
-        JobKind::DeleteExport | JobKind::RepublishRoutes | JobKind::ReassignTowns => i32::MAX,
+        JobKind::DeleteExport
+        | JobKind::RepublishRoutes
+        | JobKind::ReassignTowns
+        | JobKind::MatchWalks => i32::MAX,
     }
 }
 

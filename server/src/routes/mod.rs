@@ -8,6 +8,7 @@ mod middleware;
 mod openapi;
 mod pages;
 mod profile;
+mod streets;
 mod walks;
 
 use axum::Router;
@@ -37,5 +38,6 @@ fn create_router() -> OpenApiRouter<AppState> {
         .merge(pages::create_router())
         .merge(profile::create_router())
         .merge(email::create_router())
+        .merge(streets::create_router())
         .merge(walks::create_router())
 }

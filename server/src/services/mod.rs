@@ -14,6 +14,7 @@ pub mod restore;
 pub mod scoring;
 pub mod sessions;
 pub mod sign_in_limits;
+pub mod streets;
 pub mod users;
 pub mod walk_changes;
 pub mod walk_deletion;

@@ -34,6 +34,7 @@ pub async fn enqueue_job(
         | Job::DeleteExport { .. }
         | Job::ExpireArchives
         | Job::ReassignTowns
+        | Job::MatchWalks { .. }
         | Job::RunMaintenance => None,
     };
     ActiveModel {

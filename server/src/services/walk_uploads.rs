@@ -9,6 +9,7 @@ use super::community::publishing::{apply_new_endpoints, apply_sharing};
 use super::exports::invalidate_export;
 use super::rate_limits::WALK_WRITE_BY_USER;
 use super::scoring::rescore_walks;
+use super::streets::walk_streets::update_street_match;
 use super::users::run_user_transaction;
 use super::walks::{TrackInclusion, find_walk, load_walk};
 use crate::domain::field_edits::accept_edits;
@@ -135,6 +136,7 @@ async fn insert_walk(
     .await?;
     insert_segments(transaction, walk.id, track.segments).await?;
     insert_markers(transaction, walk.id, upload.markers.unwrap_or_default()).await?;
+    update_street_match(transaction, &walk).await?;
     rescore_walks(transaction, user.id, walk.local_date).await?;
     invalidate_export(transaction, user.id, now).await?;
     apply_new_endpoints(transaction, user, &walk, now).await?;

@@ -25,6 +25,7 @@ mod replicas;
 mod restore;
 mod shutdown;
 mod sign_in_limits;
+mod streets;
 mod support;
 mod walk_changes;
 mod walk_conflicts;
