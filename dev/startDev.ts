@@ -11,6 +11,7 @@ import { INITIAL_CLOCK_LAG_MS } from './preview/phone/devClock';
 import { createCommunityWalkers, TEST_WALKERS } from './seed/sampleWalkers';
 import { seedWalkers } from './seed/seedWalkers';
 import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins';
+import { importSampleStreets } from './streets/importSampleStreets';
 
 const PORTS = { server: 8080, metro: 8081, preview: 5173 };
 
@@ -60,6 +61,10 @@ async function startDev(): Promise<void> {
         databaseUrl: getDatabaseUrl(),
       });
 
+  if (!isMock) {
+    console.log('Importing sample streets...');
+    await importSampleStreets(getDatabaseUrl());
+  }
   console.log('Seeding sample walks...');
   await seedWalkers(
     apiUrl,

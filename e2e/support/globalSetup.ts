@@ -17,6 +17,7 @@ import {
   type BackendOptions,
 } from '../../dev/backend/startBackend';
 import { createViteConfig } from '../../dev/preview/createViteConfig';
+import { importSampleStreets } from '../../dev/streets/importSampleStreets';
 import { setTestEnvironment } from './testEnvironment';
 
 const CLOCK_START_OFFSET_MS = 9 * millisecondsInHour;
@@ -28,7 +29,7 @@ function getClockStartMs(): number {
   return latestMs - ((latestMs - CLOCK_START_OFFSET_MS) % millisecondsInDay);
 }
 
-function startBackend(
+async function startBackend(
   cleanupStack: CleanupStack,
   options: BackendOptions,
 ): Promise<string> {
@@ -38,7 +39,12 @@ function startBackend(
   const databaseUrl = getDatabaseUrl();
   databaseUrl.pathname += `_e2e_${randomBytes(6).toString('hex')}`;
   cleanupStack.addCleanup(() => dropDatabase(databaseUrl));
-  return startRustBackend(cleanupStack, { ...options, databaseUrl });
+  const apiUrl = await startRustBackend(cleanupStack, {
+    ...options,
+    databaseUrl,
+  });
+  await importSampleStreets(databaseUrl);
+  return apiUrl;
 }
 
 async function startServers(cleanupStack: CleanupStack): Promise<void> {
