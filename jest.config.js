@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
   '@notifee',
   '@shopify/flash-list',
   'csv-parse',
+  'd3-polygon',
   'saxen',
   'standard-navigation',
   'uuid',

@@ -133,7 +133,7 @@ for (const intervalMs of [150, 500]) {
     test('toggle a switch once', async ({ page, phone }) => {
       await phone.openAsGuest();
       await phone.openTab('Profile');
-      const promptSwitch = page.getByRole('switch', { name: 'Prayer prompts' });
+      const promptSwitch = page.getByRole('switch', { name: 'Today’s prayer' });
 
       await doubleTapControl(promptSwitch, intervalMs);
 

@@ -15,7 +15,7 @@ test.beforeEach(async ({ phone }) => {
 });
 
 test('shows the whole of a placeholder', async ({ page }) => {
-  const placeholder = getVisibleText(page, 'A place or an intention');
+  const placeholder = getVisibleText(page, /^A place or an intention/);
 
   await placeholder.scrollIntoViewIfNeeded();
 
@@ -46,7 +46,8 @@ test('shows a toast below Back', async ({ page, phone }) => {
   await phone.addWalks([{ focus: 'Schools' }]);
   await phone.openTab('History');
   await pressButton(page, /Schools/);
-  await page.getByLabel('Note').fill('A still morning');
+  await pressButton(page, 'Edit walk');
+  await page.getByRole('textbox', { name: 'Note' }).fill('A still morning');
 
   await pressButton(page, 'Save changes');
 

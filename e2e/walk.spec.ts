@@ -68,8 +68,7 @@ test('acceptance check 5: the first 2.4 km, 20-minute walk of the day earns 25 p
 
   await finishWalk(page);
 
-  await expect(getVisibleText(page, '25 points')).toBeVisible();
-  await expect(getVisibleText(page, 'Qualifying')).toBeVisible();
+  await expect(getVisibleText(page, '25 points · Qualifying')).toBeVisible();
   await pressButton(page, 'Save walk');
   await expect(getButton(page, /25 points, Synced/)).toBeVisible();
   const { data: profile } = await getProfile({ client: account.api });
@@ -87,7 +86,7 @@ test('acceptance check 6: a 0.8 km walk earns 0 points and says "Under 1 km"', a
 
   await finishWalk(page);
 
-  await expect(getVisibleText(page, '0 points')).toBeVisible();
+  await expect(getVisibleText(page, '0 points · Not qualifying')).toBeVisible();
   await expect(getVisibleText(page, 'Under 1 km')).toBeVisible();
   await pressButton(page, 'Save walk');
   await expect(getButton(page, /, 0 points, Synced/)).toBeVisible();
@@ -162,12 +161,12 @@ test('shows no totals on the Walk tab until the history is downloaded', async ({
   await page.route(/\/api\/walks/, route => route.abort());
   await phone.openAsAccount(await createAccount());
   await expect(getVisibleText(page, 'Retry')).toBeVisible();
-  await expect(getVisibleText(page, 'In prayer')).toBeHidden();
+  await expect(getVisibleText(page, 'Today')).toBeHidden();
 
   await page.unrouteAll();
   await getVisibleText(page, 'Retry').click();
 
-  await expect(getVisibleText(page, 'In prayer')).toBeVisible();
+  await expect(getVisibleText(page, 'Today')).toBeVisible();
 });
 
 test.describe('sharing on Summary', () => {

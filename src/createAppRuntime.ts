@@ -4,11 +4,16 @@ import {
 } from './community/createCommunityServices';
 import { createSyncedData, type SyncedData } from './createSyncedData';
 import {
+  createPrayerGuide,
+  type PrayerGuide,
+} from './prayer/createPrayerGuide';
+import {
   createPreferenceStore,
   type PreferenceStore,
 } from './preferences/preferences';
 import { createRecorder } from './recording/createRecorder';
 import type { Recorder } from './recording/types';
+import { connectWalkAlerts } from './recording/walkAlerts';
 import { connectWalkNotification } from './recording/walkNotification';
 import { createReminders, type Reminders } from './reminders/createReminders';
 import type { Services } from './services';
@@ -24,6 +29,7 @@ export interface AppRuntime extends SyncedData {
   services: Services;
   preferences: PreferenceStore;
   recorder: Recorder;
+  prayerGuide: PrayerGuide;
   reminders: Reminders;
   community: CommunityServices;
   startupStatus: ReadableStore<StartupStatus>;
@@ -48,6 +54,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     services,
     onSaveWalk: walkHistory.addWalk,
   });
+  const prayerGuide = createPrayerGuide({ services, recorder, preferences });
   const community = createCommunityServices({
     services,
     session,
@@ -68,6 +75,7 @@ export function createAppRuntime(services: Services): AppRuntime {
         recorder.restoreWalk(),
         reminders.loadReminders(),
       ]);
+      await prayerGuide.restoreProgress();
     } catch (error) {
       logError('Failed to load the stored state', error);
       startup = null;
@@ -90,6 +98,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   }
 
   connectWalkNotification({ recorder, services, preferences });
+  connectWalkAlerts({ recorder, services });
   startupStatus.subscribe(refreshLoadedReminders);
   subscribeToForegrounding(services.isForeground, refreshLoadedReminders);
   services.notifications.addListener({
@@ -109,6 +118,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     services,
     preferences,
     recorder,
+    prayerGuide,
     reminders,
     community,
     startupStatus,

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import {
   getDailyPrompt,
   getPrompt,
+  listGeneralPrompts,
   listThemePrompts,
 } from '../../src/prayer/prompts';
 import {
@@ -12,9 +13,12 @@ import {
 import { formatLocalDate } from '../../src/utils/format';
 
 const MAX_PROMPT_LENGTH = 70;
-const allPrompts = PRAYER_THEMES.flatMap(listThemePrompts);
+const allPrompts = [
+  ...PRAYER_THEMES.flatMap(listThemePrompts),
+  ...listGeneralPrompts(),
+];
 
-test('keeps every prompt short enough for the card over the map', () => {
+test('keeps every prompt short enough for the largest size on Active walk', () => {
   expect(
     allPrompts.filter(({ text }) => text.length > MAX_PROMPT_LENGTH),
   ).toEqual([]);
@@ -43,7 +47,7 @@ test.each(PRAYER_THEMES)('finds the theme %s by its name', theme => {
   expect(findTheme(getThemeName(theme))).toBe(theme);
 });
 
-test('stays in the theme that a typed focus mentions', () => {
+test('stays in the theme that a typed focus names', () => {
   const prompts = Array.from({ length: 10 }, (_, index) =>
     getPrompt('The CRÈCHE on our road', index),
   );
@@ -51,6 +55,15 @@ test('stays in the theme that a typed focus mentions', () => {
   expect(prompts).toEqual(listThemePrompts('schools'));
 });
 
-test('finds no theme inside a longer word', () => {
-  expect(findTheme('William and Seán')).toBeUndefined();
+test.each([
+  'For my mother',
+  'Aunt Mary, a retired teacher, and her dementia',
+  'Mam’s dementia, and the children',
+  'My family',
+  'Peace at work',
+  'Pray for all',
+  'Мир',
+  '🙏',
+])('gives the focus %j prompts that suit any intention', focus => {
+  expect(getPrompt(focus, 0)).toEqual(listGeneralPrompts()[0]);
 });

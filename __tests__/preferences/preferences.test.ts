@@ -22,3 +22,25 @@ test('uses the defaults when the stored value is corrupt', async () => {
 
   expect(preferences.getState().distanceUnit).toBe('km');
 });
+
+test.each([
+  [true, 'prompts'],
+  [false, 'quiet'],
+])(
+  'converts showsPrayerPrompts %j of release 1.0.0 to the mode %s',
+  async (showsPrayerPrompts, prayerMode) => {
+    const storage = createMemoryStorage();
+    await storage.setItem(
+      'preferences',
+      JSON.stringify({ formatVersion: 1, showsPrayerPrompts }),
+    );
+    const preferences = createPreferenceStore(storage);
+
+    await preferences.loadPreferences();
+
+    expect(preferences.getState()).toMatchObject({
+      showsPrayerPrompts,
+      prayerMode,
+    });
+  },
+);

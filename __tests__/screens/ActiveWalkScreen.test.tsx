@@ -8,6 +8,7 @@ import {
   advanceTimers,
   enterText,
   pressButton,
+  pressControl,
   renderActiveWalk,
   replayFixes,
   restartApp,
@@ -204,7 +205,7 @@ describe('prayer', () => {
     await renderActiveWalk('Schools');
     const expectedText = findNextPromptText();
 
-    await pressButton(/^Praying for schools/);
+    await pressButton('Next prayer');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -213,10 +214,25 @@ describe('prayer', () => {
     const { services } = await renderActiveWalk('Schools');
     const expectedText = findNextPromptText();
 
-    services.clock.advanceMinutes(3);
-    await advanceTimers(1000);
+    await replayFixes(services, { durationSeconds: 180 });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('shows the focus as it was typed', async () => {
+    await renderActiveWalk('For my mother');
+
+    expect(screen.getByText('For my mother')).toBeOnTheScreen();
+  });
+
+  test('changes to another mode during the walk', async () => {
+    await renderActiveWalk();
+
+    await pressButton(/Change how you pray/);
+    await pressControl('radio', 'Lord’s Prayer');
+    await pressButton('Done');
+
+    expect(screen.getByText('Our Father in heaven')).toBeOnTheScreen();
   });
 
   test('explains why no marker is added without a position', async () => {

@@ -51,6 +51,7 @@ test('starts a new day at midnight', async () => {
 test('starts a walk with the focus of a chip', async () => {
   const { runtime } = await renderApp();
 
+  await pressButton('Ideas for a focus');
   await pressControl('radio', 'Schools');
   await pressButton('Start prayer walk');
 

@@ -5,6 +5,7 @@ import type {
   NotificationService,
   NotificationTarget,
   WalkAction,
+  WalkAlert,
   WalkNotification,
   WeeklySchedule,
 } from '../../src/services/notifications';
@@ -13,7 +14,10 @@ import { createObjectStore, type ObjectStore } from './createObjectStore';
 export interface NotificationState {
   /** Non-null while the foreground service runs. */
   walkNotification: WalkNotification | null;
-  finishPrompt: (NotificationContent & { timeMs: number }) | null;
+  /** `timeMs` is absent in an alert that was shown at once. */
+  walkAlerts: Partial<
+    Record<WalkAlert, NotificationContent & { timeMs?: number }>
+  >;
   reminders: (NotificationContent & WeeklySchedule) | null;
   communityNotifications: (CommunityMessage & { id: string })[];
 }
@@ -27,21 +31,28 @@ export interface FakeNotificationService
 export function createFakeNotificationService(): FakeNotificationService {
   const store = createObjectStore<NotificationState>({
     walkNotification: null,
-    finishPrompt: null,
+    walkAlerts: {},
     reminders: null,
     communityNotifications: [],
   });
   const { getState, updateState } = store;
   const listeners = new Set<NotificationListener>();
 
+  async function updateAlerts(
+    changes: NotificationState['walkAlerts'],
+  ): Promise<void> {
+    updateState({ walkAlerts: { ...getState().walkAlerts, ...changes } });
+  }
+
   return {
     ...store,
     showWalkNotification: async walkNotification =>
       updateState({ walkNotification }),
     hideWalkNotification: async () => updateState({ walkNotification: null }),
-    scheduleFinishPrompt: async (timeMs, content) =>
-      updateState({ finishPrompt: { ...content, timeMs } }),
-    cancelFinishPrompt: async () => updateState({ finishPrompt: null }),
+    showWalkAlert: (alert, content) => updateAlerts({ [alert]: content }),
+    scheduleWalkAlert: (alert, timeMs, content) =>
+      updateAlerts({ [alert]: { ...content, timeMs } }),
+    cancelWalkAlert: alert => updateAlerts({ [alert]: undefined }),
     scheduleReminders: async (schedule, content) =>
       updateState({ reminders: { ...content, ...schedule } }),
     cancelReminders: async () => updateState({ reminders: null }),

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { i18n } from '../locales/i18n';
+import { getCyclicItem } from './getCyclicItem';
 import { findTheme, PRAYER_THEMES, type PrayerTheme } from './themes';
 
 export interface PrayerPrompt {
@@ -12,23 +13,25 @@ export function listThemePrompts(theme: PrayerTheme): PrayerPrompt[] {
   return i18n.t(`prayer.themes.${theme}.prompts`, { returnObjects: true });
 }
 
-function getThemePrompt(theme: PrayerTheme, index: number): PrayerPrompt {
-  const prompts = listThemePrompts(theme);
-  return prompts[index % prompts.length];
+export function listGeneralPrompts(): PrayerPrompt[] {
+  return i18n.t('prayer.generalPrompts', { returnObjects: true });
 }
 
 /**
- * Returns the prompt at `index` of an endless sequence. The sequence stays in
- * the theme of `focus`, and alternates between all themes when there is none.
+ * Returns the prompt at `index` of an endless sequence. Without `focus`, the themes
+ * alternate. A `focus` without a theme gets prompts that suit any intention.
  */
 export function getPrompt(focus: string | null, index: number): PrayerPrompt {
-  const theme = findTheme(focus);
-  if (theme) {
-    return getThemePrompt(theme, index);
+  if (focus === null) {
+    return getCyclicItem(
+      listThemePrompts(getCyclicItem(PRAYER_THEMES, index)),
+      Math.floor(index / PRAYER_THEMES.length),
+    );
   }
-  return getThemePrompt(
-    PRAYER_THEMES[index % PRAYER_THEMES.length],
-    Math.floor(index / PRAYER_THEMES.length),
+  const theme = findTheme(focus);
+  return getCyclicItem(
+    theme ? listThemePrompts(theme) : listGeneralPrompts(),
+    index,
   );
 }
 

@@ -1,5 +1,5 @@
 import { i18n } from '../locales/i18n';
-import { normalizeForSearch } from '../utils/text';
+import { parseSearchTerms } from '../utils/search';
 
 export const PRAYER_THEMES = [
   'homes',
@@ -24,12 +24,17 @@ function listKeywords(theme: PrayerTheme): string[] {
   return i18n.t(`prayer.themes.${theme}.keywords`).split(' ');
 }
 
-/** Returns the theme of the first keyword in `focus`: `schools` for "The university". */
-export function findTheme(focus: string | null): PrayerTheme | undefined {
-  return normalizeForSearch(focus ?? '')
-    .split(/\W+/)
-    .map(word =>
-      PRAYER_THEMES.find(theme => listKeywords(theme).includes(word)),
-    )
-    .find(theme => theme !== undefined);
+/**
+ * Returns the theme that every significant word of `focus` names: `schools` for
+ * "The university", but none for "Mam, who taught at the school".
+ */
+export function findTheme(focus: string): PrayerTheme | undefined {
+  const neutralWords = i18n.t('prayer.neutralWords').split(' ');
+  const words = parseSearchTerms(focus).filter(
+    word => !neutralWords.includes(word),
+  );
+  return PRAYER_THEMES.find(theme => {
+    const keywords = listKeywords(theme);
+    return words.length > 0 && words.every(word => keywords.includes(word));
+  });
 }

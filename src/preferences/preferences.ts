@@ -3,13 +3,33 @@ import { createPersistedStore } from '../offline/persistedStore';
 import type { KeyValueStorage } from '../services/storage';
 import type { ReadableStore } from '../utils/store';
 
-const preferencesSchema = z.object({
-  formatVersion: z.literal(1).default(1),
-  distanceUnit: z.enum(['km', 'mi']).default('km'),
-  themeMode: z.enum(['system', 'light', 'dark']).default('system'),
-  showsPrayerPrompts: z.boolean().default(true),
-  hasCompletedPrimer: z.boolean().default(false),
-});
+export const PRAYER_MODES = [
+  'prompts',
+  'lordsPrayer',
+  'rosary',
+  'quiet',
+] as const;
+
+export type PrayerMode = (typeof PRAYER_MODES)[number];
+
+const preferencesSchema = z
+  .object({
+    formatVersion: z.literal(1).default(1),
+    distanceUnit: z.enum(['km', 'mi']).default('km'),
+    themeMode: z.enum(['system', 'light', 'dark']).default('system'),
+    /** Whether the Walk tab shows the daily prompt. */
+    showsPrayerPrompts: z.boolean().default(true),
+    prayerMode: z.enum(PRAYER_MODES).optional(),
+    prayerIntervalSeconds: z.number().positive().default(180),
+    hasCompletedPrimer: z.boolean().default(false),
+  })
+  // Release 1.0.0 stored no `prayerMode`, and applied `showsPrayerPrompts` to walks too.
+  .transform(preferences => {
+    const prayerMode: PrayerMode =
+      preferences.prayerMode ??
+      (preferences.showsPrayerPrompts ? 'prompts' : 'quiet');
+    return { ...preferences, prayerMode };
+  });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 

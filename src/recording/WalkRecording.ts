@@ -1,10 +1,9 @@
 import { roundCoordinate } from '../domain/polyline';
-import { measureTrack } from '../domain/track';
 import { MAX_WALK_DURATION_MS } from '../domain/walkLimits';
 import type { Clock } from '../services/clock';
 import type { LocationFix } from '../services/location';
 import type { Coordinate } from '../types/geo';
-import type { FinishedWalk } from '../types/walk';
+import type { TrackSegment } from '../types/walk';
 import {
   DRAFT_FORMAT_VERSION,
   type DraftHeader,
@@ -14,7 +13,8 @@ import {
 import type { DraftChanges } from './draftStorage';
 import { GpsFilter } from './filter/GpsFilter';
 import { FIX_TIMEOUT_MS } from './LocationWatch';
-import type { TrackLeg } from './trackPoints';
+import { replaceAdjustedEnd } from './replaceAdjustedEnd';
+import { measureLegsM, type TrackLeg } from './trackPoints';
 import type { FinishReason, RecordingState } from './types';
 import { WalkClock } from './WalkClock';
 import { WalkTrack } from './WalkTrack';
@@ -36,7 +36,7 @@ export class WalkRecording {
   private readonly clock: WalkClock;
   private readonly track: WalkTrack;
   private status: RecordingState['status'];
-  /** Each segment has its own. So has each pause, where it only supplies the position. */
+  /** Each segment has its own. So has each pause. */
   private filter = new GpsFilter();
   private position: Coordinate | null = null;
   private positionTimeMs = -Infinity;
@@ -45,10 +45,7 @@ export class WalkRecording {
   private isLocationOff = false;
   private chunkIndex: number;
   private chunkStartedAtMs: number;
-  private finishedTrack: Pick<
-    FinishedWalk,
-    'track' | 'distanceM' | 'movingSeconds'
-  > | null = null;
+  private pausedDistanceM = 0;
 
   /** A new walk is active. A restored walk is paused at its last stored instant. */
   constructor(
@@ -109,12 +106,14 @@ export class WalkRecording {
     return ageMs < FIX_TIMEOUT_MS ? this.position : null;
   }
 
-  /** While the walk is paused, `fix` only updates the position. */
+  /** While the walk is paused, `fix` adds nothing to the track. */
   addFix(fix: LocationFix): void {
     if (this.isActive()) {
       this.recordFix(fix);
     } else {
-      this.filterFix(fix, this.getTimeMs() - this.track.getEndMs());
+      this.pausedDistanceM += measureLegsM(
+        this.filterFix(fix, this.getTimeMs() - this.track.getEndMs()),
+      );
     }
     this.isLocationOff = false;
   }
@@ -134,9 +133,13 @@ export class WalkRecording {
     this.setStatus('paused');
   }
 
+  canResume(): boolean {
+    return !this.hasReachedTimeLimit() && this.track.canStartSegment();
+  }
+
   /** Finishes the walk instead at the time limit or the segment limit. */
   resumeWalk(): void {
-    if (this.hasReachedTimeLimit() || !this.track.canStartSegment()) {
+    if (!this.canResume()) {
       this.finishWalk();
       return;
     }
@@ -154,6 +157,15 @@ export class WalkRecording {
     this.updateHeader({ finishReason });
   }
 
+  /** Undoes `finishWalk`, unless a limit is reached. The time since then is a pause. */
+  continueWalk(): void {
+    if (this.canResume()) {
+      const adjustment = replaceAdjustedEnd(this.header.adjustment, null);
+      this.updateHeader({ finishReason: null, adjustment });
+      this.resumeWalk();
+    }
+  }
+
   /** Returns the records that must be stored since the previous call. */
   collectChanges(): DraftChanges {
     const endMs = this.getEndMs();
@@ -166,9 +178,7 @@ export class WalkRecording {
       this.chunkIndex++;
       this.chunkStartedAtMs = endMs;
     }
-    chunks.push(
-      this.createChunk(this.isActive() ? this.filter.getPendingLegs() : []),
-    );
+    chunks.push(this.createChunk(this.getPendingLegs()));
 
     const header = this.header === this.collectedHeader ? null : this.header;
     this.collectedHeader = this.header;
@@ -176,8 +186,9 @@ export class WalkRecording {
   }
 
   getProgress(): WalkProgress {
+    const provisionalLegs = this.filter.getProvisionalLegs();
     const { distanceM, lines } = this.track.getProgress(
-      this.isActive() ? this.filter.getProvisionalLegs() : [],
+      this.isActive() ? provisionalLegs : [],
     );
     return {
       status: this.status,
@@ -189,38 +200,29 @@ export class WalkRecording {
       markers: this.header.markers,
       belongsToGuest: this.header.belongsToGuest,
       distanceM: Math.floor(distanceM),
+      pausedDistanceM: this.isActive()
+        ? 0
+        : this.pausedDistanceM + measureLegsM(provisionalLegs),
       trackLines: lines,
       position: this.position,
       wasRestored: !this.isActive() && this.header.hasOpenSegment,
     };
   }
 
-  /** Call only after `finishWalk`. */
-  getFinishedWalk(): FinishedWalk {
-    if (!this.finishedTrack) {
-      const track = this.track.encodeTrack();
-      this.finishedTrack = { track, ...measureTrack(track) };
-    }
-    const { timeZone, localDate, localTime, focus, note, markers } =
-      this.header;
-    return {
-      localId: this.localId,
-      source: 'recorded',
-      timeZone,
-      localDate,
-      localTime,
-      startedAtMs: this.finishedTrack.track[0].startedAtMs,
-      endedAtMs: this.track.getEndMs(),
-      focus,
-      note,
-      markers,
-      ...this.finishedTrack,
-    };
+  /** Returns the track that the walk would have if it were finished now. */
+  getTrack(): TrackSegment[] {
+    this.track.setEndMs(this.getEndMs());
+    return this.track.encodeTrack(this.getPendingLegs());
+  }
+
+  private getPendingLegs(): readonly TrackLeg[] {
+    return this.isActive() ? this.filter.getPendingLegs() : [];
   }
 
   private setStatus(status: RecordingState['status']): void {
     this.status = status;
     this.filter = new GpsFilter();
+    this.pausedDistanceM = 0;
     this.updateHeader({ hasOpenSegment: this.isActive() });
   }
 

@@ -142,8 +142,8 @@ export class WalkTrack {
     this.openChunk = [{ ...this.lastSegment, paths: [] }];
   }
 
-  encodeTrack(): TrackSegment[] {
-    const chunks = [...this.closedChunks, this.encodeOpenChunk()];
+  encodeTrack(pendingLegs: readonly TrackLeg[] = []): TrackSegment[] {
+    const chunks = [...this.closedChunks, this.encodeOpenChunk(pendingLegs)];
     return joinChunks(chunks).map(encodeSegment);
   }
 

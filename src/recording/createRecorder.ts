@@ -9,8 +9,10 @@ import { createStore } from '../utils/store';
 import { subscribeToForegrounding } from '../utils/subscribeToForegrounding';
 import { createDraftHeader, type DraftHeader } from './draftFormat';
 import { createDraftStorage } from './draftStorage';
+import { createFinishedState } from './finishedState';
 import { LocationWatch } from './LocationWatch';
 import { createMarkerCommands } from './markerCommands';
+import { replaceAdjustedEnd } from './replaceAdjustedEnd';
 import type { Recorder, RecorderState } from './types';
 import { WalkRecording } from './WalkRecording';
 
@@ -57,18 +59,9 @@ export function createRecorder({
     if (!recording) {
       return IDLE_STATE;
     }
-    const header = recording.getHeader();
-    if (header.finishReason) {
-      return {
-        status: 'finished',
-        walk: recording.getFinishedWalk(),
-        finishReason: header.finishReason,
-        hadLocationGap: header.hadLocationGap,
-        wasLocationOff: header.wasLocationOff,
-        hasOmittedDistance: header.hasOmittedDistance,
-        shareChoice: header.shareChoice,
-        belongsToGuest: header.belongsToGuest,
-      };
+    const { finishReason } = recording.getHeader();
+    if (finishReason) {
+      return createFinishedState(recording, finishReason, store.getState());
     }
     return {
       ...recording.getProgress(),
@@ -157,6 +150,7 @@ export function createRecorder({
   }
 
   subscribeToForegrounding(isForeground, () => {
+    publishState();
     void checkDeadlines();
     void refreshLocationWatch();
   });
@@ -166,6 +160,7 @@ export function createRecorder({
     subscribe: store.subscribe,
     getMovingSeconds: () => recording?.getMovingSeconds() ?? 0,
     getGpsStatus: () => locationWatch.getGpsStatus(),
+    getTrack: () => recording?.getTrack() ?? [],
 
     restoreWalk: () =>
       enqueueCommand(async () => {
@@ -224,6 +219,14 @@ export function createRecorder({
       }
     },
 
+    async continueWalk() {
+      const state = store.getState();
+      if (recording && state.status === 'finished' && state.canContinue) {
+        recording.continueWalk();
+        await Promise.all([commitChanges(), refreshLocationWatch()]);
+      }
+    },
+
     discardWalk: () =>
       enqueueCommand(async () => {
         if (recording) {
@@ -237,6 +240,7 @@ export function createRecorder({
         const state = store.getState();
         if (state.status === 'finished') {
           const { belongsToGuest } = state;
+          await updateHeader({ mayBeSaved: true });
           await onSaveWalk(state.walk, { ...options, belongsToGuest });
           // The walk is saved. A draft that remains only reopens Summary once.
           await removeDraft(state.walk.localId).catch(() => {
@@ -250,6 +254,16 @@ export function createRecorder({
       updateHeader({ note: sanitizeText(note, MAX_NOTE_LENGTH) }),
 
     setShareChoice: shareChoice => updateHeader({ shareChoice }),
+
+    setAdjustment: adjustment => updateHeader({ adjustment }),
+
+    setAdjustedEnd: endedAtMs =>
+      updateHeader({
+        adjustment: replaceAdjustedEnd(
+          recording?.getHeader().adjustment ?? null,
+          endedAtMs,
+        ),
+      }),
 
     setBelongsToGuest: belongsToGuest => updateHeader({ belongsToGuest }),
 

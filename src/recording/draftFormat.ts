@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { z } from 'zod/v3';
+import { storedAdjustmentSchema } from '../domain/adjustment';
 import { decodePolyline } from '../domain/polyline';
 import {
   storedMarkerSchema,
@@ -28,6 +29,9 @@ export const draftHeaderSchema = z
     finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
     shareChoice: z.boolean().nullish(),
     belongsToGuest: z.boolean().default(false),
+    adjustment: storedAdjustmentSchema,
+    /** True once the history may hold the walk, whose track can then no longer grow. */
+    mayBeSaved: z.boolean().default(false),
   })
   // Release 1.0.0 stored no `shareChoice`, so a finished walk's may have been false.
   .transform(header => ({
@@ -93,5 +97,7 @@ export function createDraftHeader(
     finishReason: null,
     shareChoice: null,
     belongsToGuest: false,
+    adjustment: null,
+    mayBeSaved: false,
   };
 }

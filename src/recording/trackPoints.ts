@@ -1,3 +1,4 @@
+import { calculateDistanceM } from '../domain/geometry';
 import { decodePolyline, encodePolyline } from '../domain/polyline';
 import type { Coordinate } from '../types/geo';
 import type { TrackSegment } from '../types/walk';
@@ -22,6 +23,13 @@ export interface DecodedSegment {
   startedAtMs: number;
   endedAtMs: number;
   paths: TrackPath[];
+}
+
+export function measureLegsM(legs: readonly TrackLeg[]): number {
+  return legs.reduce(
+    (sum, { start, end }) => sum + calculateDistanceM(start, end),
+    0,
+  );
 }
 
 function hasTimes(path: TrackPath): path is TrackPoint[] {

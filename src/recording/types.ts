@@ -1,7 +1,12 @@
 import type { LocationError } from '../services/location';
 import type { MapLine } from '../services/map';
 import type { Coordinate } from '../types/geo';
-import type { FinishedWalk, PrayerMarker } from '../types/walk';
+import type {
+  Adjustment,
+  FinishedWalk,
+  PrayerMarker,
+  TrackSegment,
+} from '../types/walk';
 import type { ReadableStore } from '../utils/store';
 
 interface IdleState {
@@ -20,6 +25,8 @@ export interface RecordingState extends UnsavedWalkState {
   pausedAtMs: number | null;
   focus: string | null;
   distanceM: number;
+  /** Walked during the current pause, and not recorded. */
+  pausedDistanceM: number;
   /** The latest usable position, for display. */
   position: Coordinate | null;
   /** The track for display, in short lines. Only the last line changes. */
@@ -41,6 +48,8 @@ export interface FinishedState extends UnsavedWalkState {
   status: 'finished';
   walk: FinishedWalk;
   finishReason: FinishReason;
+  /** False at the time limit or the segment limit, and once Save was tried. */
+  canContinue: boolean;
   /** True when fixes stopped for minutes without an error, which suggests a battery restriction. */
   hadLocationGap: boolean;
   /** True when fixes stopped for minutes because location or its permission was off. */
@@ -66,11 +75,17 @@ export interface Recorder extends ReadableStore<RecorderState> {
   pauseWalk(): Promise<void>;
   resumeWalk(): Promise<void>;
   finishWalk(): Promise<void>;
+  /** Resumes the finished walk, unless it has reached a limit meanwhile. */
+  continueWalk(): Promise<void>;
   /** On failure it rejects and keeps the walk. */
   discardWalk(): Promise<void>;
   /** Stores the finished walk's note, so that a process kill does not lose it. */
   setNote(note: string | null): Promise<void>;
   setShareChoice(isShared: boolean): Promise<void>;
+  /** Selects part of the finished walk. Null undoes it. */
+  setAdjustment(adjustment: Adjustment | null): Promise<void>;
+  /** As `setAdjustment`, for the end alone. */
+  setAdjustedEnd(endedAtMs: number | null): Promise<void>;
   setBelongsToGuest(belongsToGuest: boolean): Promise<void>;
   /** Moves the finished walk to the history. On failure it rejects and keeps the walk. */
   saveWalk(options: { isShared: boolean }): Promise<void>;
@@ -80,4 +95,12 @@ export interface Recorder extends ReadableStore<RecorderState> {
   removeMarker(markerId: string): Promise<void>;
   getMovingSeconds(): number;
   getGpsStatus(): GpsStatus;
+  /** Encodes the whole recording, so its cost grows with the walk. */
+  getTrack(): TrackSegment[];
+}
+
+export function isRecordingState(
+  state: RecorderState,
+): state is RecordingState {
+  return state.status === 'active' || state.status === 'paused';
 }

@@ -1,6 +1,7 @@
 import { useRuntime } from '../context/RuntimeContext';
-import type { RecordingState } from './types';
 import { usePolledValue } from '../hooks/usePolledValue';
+import type { RecordingState } from './types';
+import { isWalkingWhilePaused } from './walkAlerts';
 
 const GPS_POLL_INTERVAL_MS = 1000;
 
@@ -10,6 +11,7 @@ export type WalkNotice =
   | 'storageFull'
   | 'restored'
   | 'paused'
+  | 'pausedWalking'
   | 'searching'
   | 'weak';
 
@@ -23,6 +25,9 @@ export function useWalkNotice(state: RecordingState): WalkNotice | null {
   }
   if (state.locationError) {
     return state.locationError;
+  }
+  if (isWalkingWhilePaused(state)) {
+    return 'pausedWalking';
   }
   if (state.status === 'paused') {
     return state.wasRestored ? 'restored' : 'paused';

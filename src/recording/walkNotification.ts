@@ -6,9 +6,13 @@ import type { WalkNotification } from '../services/notifications';
 import { formatDistance } from '../utils/format';
 import { logError } from '../utils/logError';
 import type { ReadableStore } from '../utils/store';
-import type { RecorderState, RecordingState } from './types';
+import {
+  isRecordingState,
+  type RecorderState,
+  type RecordingState,
+} from './types';
+import { getLongPauseTimeMs } from './walkAlerts';
 
-const FINISH_PROMPT_DELAY_MS = 2 * 60 * 60_000;
 const MIN_UPDATE_INTERVAL_MS = 5000;
 /** For each changed text, Android posts the notification again with 3 new PendingIntents. */
 const DISTANCE_INTERVAL_MS = 60_000;
@@ -19,17 +23,7 @@ interface WalkNotificationOptions {
   preferences: ReadableStore<Pick<Preferences, 'distanceUnit'>>;
 }
 
-function isRecordingState(state: RecorderState): state is RecordingState {
-  return state.status === 'active' || state.status === 'paused';
-}
-
-function getFinishPromptTimeMs(state: RecorderState): number | null {
-  return isRecordingState(state) && state.pausedAtMs !== null
-    ? state.pausedAtMs + FINISH_PROMPT_DELAY_MS
-    : null;
-}
-
-/** Mirrors the recorder in the ongoing notification and the finish prompt. Call before `restoreWalk`. */
+/** Mirrors the recorder in the ongoing notification. Call before `restoreWalk`. */
 export function connectWalkNotification({
   recorder,
   services: { clock, notifications, isForeground },
@@ -61,8 +55,8 @@ export function connectWalkNotification({
   }
 
   function formatBody(state: RecordingState): string {
-    if ((getFinishPromptTimeMs(state) ?? Infinity) <= clock.getTimeMs()) {
-      return i18n.t('notifications.finishPrompt.body');
+    if (getLongPauseTimeMs(state) <= clock.getTimeMs()) {
+      return i18n.t('notifications.alerts.longPause.body');
     }
     if (state.locationError) {
       return i18n.t('notifications.walk.locationOff');
@@ -111,20 +105,6 @@ export function connectWalkNotification({
     });
   }
 
-  function updateFinishPrompt(state: RecorderState): void {
-    const promptTimeMs = getFinishPromptTimeMs(state);
-    if (promptTimeMs === null) {
-      enqueueCall(() => notifications.cancelFinishPrompt());
-    } else if (promptTimeMs > clock.getTimeMs()) {
-      enqueueCall(() =>
-        notifications.scheduleFinishPrompt(promptTimeMs, {
-          title: i18n.t('notifications.finishPrompt.title'),
-          body: i18n.t('notifications.finishPrompt.body'),
-        }),
-      );
-    }
-  }
-
   function handleStatusChange(state: RecorderState): void {
     distanceSample = null;
     if (isRecordingState(state)) {
@@ -134,7 +114,6 @@ export function connectWalkNotification({
       updateTimeMs = 0;
       enqueueCall(() => notifications.hideWalkNotification());
     }
-    updateFinishPrompt(state);
   }
 
   recorder.subscribe(() => {

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../components/common/BottomSheet';
+import { PrayerPanel } from '../components/prayer/PrayerPanel';
+import { PrayerSettingsForm } from '../components/prayer/PrayerSettingsForm';
+import { ActiveWalkLayout } from '../components/walk/ActiveWalkLayout';
 import { FinishForm } from '../components/walk/FinishForm';
 import { MarkerSheet } from '../components/walk/MarkerSheet';
-import { OverlayWalkLayout } from '../components/walk/OverlayWalkLayout';
-import { ScrollingWalkLayout } from '../components/walk/ScrollingWalkLayout';
 import { useRuntime } from '../context/RuntimeContext';
 import { useEditedMarker } from '../prayer/useEditedMarker';
-import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { RecordingState } from '../recording/types';
 
 interface ActiveWalkScreenProps {
@@ -26,9 +26,16 @@ export function ActiveWalkScreen({
 }: ActiveWalkScreenProps): ReactElement {
   const { t } = useTranslation();
   const { recorder } = useRuntime();
-  const Layout = useIsLargeText() ? ScrollingWalkLayout : OverlayWalkLayout;
   const [editedMarker, setEditedMarkerId] = useEditedMarker(state.markers);
+  const [showsSettings, setShowsSettings] = useState(false);
+  const openSettings = useCallback(() => setShowsSettings(true), []);
 
+  const closeSettings = (): void => setShowsSettings(false);
+  const settingsSheet = showsSettings && {
+    title: t('prayer.modes.title'),
+    onClose: closeSettings,
+    children: <PrayerSettingsForm onClose={closeSettings} />,
+  };
   const closeFinishSheet = (): void => onFinishRequestChange(false);
   const finishSheet = isFinishRequested
     ? {
@@ -39,12 +46,19 @@ export function ActiveWalkScreen({
         ),
       }
     : undefined;
+  const sheet = finishSheet ?? settingsSheet;
 
   return (
     <>
-      <Layout
+      <ActiveWalkLayout
         state={state}
-        onMinimize={onMinimize}
+        prayerPanel={
+          <PrayerPanel
+            focus={state.focus}
+            onMinimize={onMinimize}
+            onOpenSettings={openSettings}
+          />
+        }
         onFinish={() => onFinishRequestChange(true)}
         onEditMarker={setEditedMarkerId}
       />
@@ -57,7 +71,7 @@ export function ActiveWalkScreen({
           onClose={() => setEditedMarkerId(null)}
         />
       ) : (
-        finishSheet && <BottomSheet {...finishSheet} />
+        sheet && <BottomSheet {...sheet} />
       )}
     </>
   );

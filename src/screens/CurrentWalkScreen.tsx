@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useRuntime } from '../context/RuntimeContext';
 import type { RootScreenProps } from '../navigation/types';
 import { useCurrentWalk } from '../recording/useCurrentWalk';
 import { ActiveWalkScreen } from './ActiveWalkScreen';
@@ -8,6 +9,7 @@ export function CurrentWalkScreen({
   navigation,
   route,
 }: RootScreenProps<'CurrentWalk'>): ReactElement | null {
+  const { recorder } = useRuntime();
   const state = useCurrentWalk();
 
   switch (state.status) {
@@ -17,6 +19,10 @@ export function CurrentWalkScreen({
       return (
         <SummaryScreen
           state={state}
+          onContinue={() => {
+            navigation.setParams({ isFinishRequested: false });
+            void recorder.continueWalk();
+          }}
           onSaved={() =>
             navigation.popTo('Tabs', {
               screen: 'HistoryTab',

@@ -1,45 +1,46 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSession } from '../account/useSession';
 import { SeparateWalkBanner } from '../components/account/SeparateWalkBanner';
-import { Banner } from '../components/common/Banner';
+import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
-import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { ScreenTitle } from '../components/common/ScreenTitle';
+import { StatusBarScrim } from '../components/map/StatusBarScrim';
 import { MarkerList } from '../components/walk/MarkerList';
 import { MarkerSheet } from '../components/walk/MarkerSheet';
 import { NoteField } from '../components/walk/NoteField';
-import { PointsCard } from '../components/walk/PointsCard';
-import { WalkMapCard } from '../components/walk/WalkMapCard';
-import { ShareRow } from '../components/walk/ShareRow';
+import { SummaryMap } from '../components/walk/SummaryMap';
 import { SummaryNotices } from '../components/walk/SummaryNotices';
+import { SummaryRows } from '../components/walk/SummaryRows';
+import { WalkStats } from '../components/walk/WalkStats';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
-import { decodeDisplayPaths } from '../history/walkShapes';
+import { cropTrack } from '../domain/adjustment';
 import { useAction } from '../hooks/useAction';
 import { useEditedMarker } from '../prayer/useEditedMarker';
-import { useProvisionalScore } from '../walks/useProvisionalScore';
-import { useSession } from '../account/useSession';
 import { noteSchema } from '../prayer/walkTextSchemas';
-import { mayBeFullyTrimmed } from '../recording/mayBeFullyTrimmed';
 import { shouldShareWalk } from '../recording/shouldShareWalk';
 import type { FinishedState } from '../recording/types';
 import { spacing } from '../styles/theme';
 import { formatWalkStart } from '../utils/format';
 import { trimToNull } from '../utils/text';
+import { useProvisionalScore } from '../walks/useProvisionalScore';
 
 interface SummaryScreenProps {
   state: FinishedState;
+  onContinue(): void;
   onSaved(): void;
   onDiscarded(): void;
 }
 
 export function SummaryScreen({
   state,
+  onContinue,
   onSaved,
   onDiscarded,
 }: SummaryScreenProps): ReactElement {
@@ -51,8 +52,10 @@ export function SummaryScreen({
   const isKeptSeparate = belongsToGuest && sessionState.profile !== null;
   const profile = belongsToGuest ? null : sessionState.profile;
   const score = useProvisionalScore(walk, { belongsToGuest });
-  const [paths] = useState(() => decodeDisplayPaths(walk.track));
-  const [isNearEndpoints] = useState(() => mayBeFullyTrimmed(walk.track));
+  const track = useMemo(
+    () => cropTrack(walk.track, walk.adjustment ?? null),
+    [walk.track, walk.adjustment],
+  );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
 
@@ -89,57 +92,66 @@ export function SummaryScreen({
   }
 
   return (
-    <Screen
-      footer={
-        <View style={styles.actions}>
-          <Button
-            variant="dangerText"
-            label={t('walk.summary.discard')}
-            isDisabled={saveAction.isPending}
-            onPress={() => setIsConfirmingDiscard(true)}
-            style={styles.discard}
+    <>
+      <Screen
+        cover={
+          <SummaryMap
+            track={track}
+            markers={walk.markers}
+            canContinue={state.canContinue}
+            onContinue={onContinue}
+            onEditMarker={setEditedMarkerId}
           />
-          <Button
-            // On a small screen, the share switch is below the visible area.
-            label={t(
-              isShared ? 'walk.summary.saveAndShare' : 'walk.summary.save',
-            )}
-            isLoading={saveAction.isPending}
-            onPress={saveAction.runAction}
-            style={styles.save}
-          />
-        </View>
-      }
-    >
-      <ScreenTitle
-        overline={
-          walk.focus === null ? startText : `${startText} · ${walk.focus}`
         }
-        title={t('walk.summary.title')}
-      />
-      {isKeptSeparate && <SeparateWalkBanner />}
-      <SummaryNotices state={state} />
-      <WalkMapCard walk={walk} paths={paths} onEditMarker={setEditedMarkerId} />
-      <PointsCard
-        isAnimated
-        walk={walk}
-        score={score}
-        syncState={profile ? 'queued' : 'local'}
-      />
-      <NoteField control={control} name="note" isLabelHidden />
-      {paths.length > 0 && !isKeptSeparate && (
-        <RowGroup>
-          <ShareRow isShared={isShared} onChange={recorder.setShareChoice} />
-        </RowGroup>
-      )}
-      {isShared && profile?.trim_ends && isNearEndpoints && (
-        <Banner
-          icon="eye-off-outline"
-          tone="primary"
-          message={t('walk.share.nearEndpoints')}
+        footer={
+          <View style={styles.actions}>
+            <Button
+              variant="dangerText"
+              label={t('walk.summary.discard')}
+              isDisabled={saveAction.isPending}
+              onPress={() => setIsConfirmingDiscard(true)}
+              style={styles.discard}
+            />
+            <Button
+              // On a small screen, the share switch is below the visible area.
+              label={t(
+                isShared ? 'walk.summary.saveAndShare' : 'walk.summary.save',
+              )}
+              isLoading={saveAction.isPending}
+              onPress={saveAction.runAction}
+              style={styles.save}
+            />
+          </View>
+        }
+      >
+        <ScreenTitle
+          overline={
+            walk.focus === null ? startText : `${startText} · ${walk.focus}`
+          }
+          title={t('walk.summary.title')}
         />
-      )}
-      <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
+        {!score.isQualifying && (
+          <AppText color="textMuted" style={styles.encouragement}>
+            {t('walk.points.encouragement')}
+          </AppText>
+        )}
+        <WalkStats
+          distanceM={walk.distanceM}
+          movingSeconds={walk.movingSeconds}
+          markerCount={walk.markers.length}
+        />
+        {isKeptSeparate && <SeparateWalkBanner />}
+        <SummaryNotices state={state} />
+        <NoteField control={control} name="note" isLabelHidden />
+        <SummaryRows
+          state={state}
+          track={track}
+          score={score}
+          isShared={isShared}
+        />
+        <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
+      </Screen>
+      <StatusBarScrim />
 
       {editedMarker && (
         <MarkerSheet
@@ -160,7 +172,7 @@ export function SummaryScreen({
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
 
@@ -170,6 +182,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     columnGap: spacing.sm,
   },
+  encouragement: { marginTop: -spacing.sm },
   discard: { flexGrow: 1 },
   save: { flexGrow: 6 },
 });

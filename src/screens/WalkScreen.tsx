@@ -8,6 +8,7 @@ import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { DownloadNotice } from '../components/history/DownloadNotice';
+import { PrayWithSection } from '../components/prayer/PrayWithSection';
 import { CurrentWalkCard } from '../components/walk/CurrentWalkCard';
 import { DailyPrayerCard } from '../components/walk/DailyPrayerCard';
 import { FocusPicker } from '../components/walk/FocusPicker';
@@ -62,6 +63,9 @@ export function WalkScreen(): ReactElement {
     }
   }, [status, reset]);
 
+  // With large text it comes first, because the greeting would push it out of view.
+  const dailyPrayer = showsPrayerPrompts && <DailyPrayerCard today={today} />;
+
   return (
     <Screen
       footer={
@@ -75,13 +79,14 @@ export function WalkScreen(): ReactElement {
         )
       }
     >
+      {isLargeText && dailyPrayer}
       <Greeting
         today={today}
         streakDayCount={isDownloadPending ? 0 : streakDayCount}
       />
       <SessionExpiredBanner />
       {status !== 'idle' && isFocused && <CurrentWalkCard />}
-      {showsPrayerPrompts && <DailyPrayerCard today={today} />}
+      {!isLargeText && dailyPrayer}
       {isDownloadPending ? (
         <DownloadNotice />
       ) : (
@@ -93,6 +98,7 @@ export function WalkScreen(): ReactElement {
         />
       )}
       {status === 'idle' && <FocusPicker control={control} walks={walks} />}
+      {status === 'idle' && <PrayWithSection />}
     </Screen>
   );
 }

@@ -19,6 +19,9 @@ export interface WeeklySchedule {
 
 export type WalkAction = 'pause' | 'resume';
 
+/** A question about a walk whose Finish or Resume may have been forgotten. */
+export type WalkAlert = 'longStop' | 'longPause' | 'pausedWalking';
+
 /** The screen that a notification press opens. */
 export type NotificationTarget =
   | 'walk'
@@ -46,11 +49,14 @@ export interface NotificationService {
   showWalkNotification(notification: WalkNotification): Promise<void>;
   /** Also stops the foreground service. */
   hideWalkNotification(): Promise<void>;
-  scheduleFinishPrompt(
+  showWalkAlert(alert: WalkAlert, content: NotificationContent): Promise<void>;
+  /** Replaces the same `alert`, shown or scheduled. */
+  scheduleWalkAlert(
+    alert: WalkAlert,
     timeMs: number,
     content: NotificationContent,
   ): Promise<void>;
-  cancelFinishPrompt(): Promise<void>;
+  cancelWalkAlert(alert: WalkAlert): Promise<void>;
   /** Replaces all scheduled reminders. */
   scheduleReminders(
     schedule: WeeklySchedule,

@@ -32,12 +32,12 @@ test('an update that is still pending does not restart a stopped service', async
   expect(phone.notifications.isServiceRunning()).toBe(false);
 });
 
-test('ignores a finish prompt whose time has passed', async () => {
+test('ignores an alert whose time has passed', async () => {
   const phone = createFakePhone('android');
 
   await phone
     .createServices()
-    .notifications.scheduleFinishPrompt(Date.now(), CONTENT);
+    .notifications.scheduleWalkAlert('longPause', Date.now(), CONTENT);
 
   expect(phone.notifications.getTriggers()).toEqual([]);
 });

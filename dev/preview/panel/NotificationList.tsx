@@ -32,10 +32,11 @@ function NotificationCard({
 
 export function NotificationList({ phone }: { phone: Phone }): ReactElement {
   const { emitPress, emitWalkAction } = phone.notifications;
-  const { walkNotification, finishPrompt, reminders, communityNotifications } =
+  const { walkNotification, walkAlerts, reminders, communityNotifications } =
     useStore(phone.notifications);
+  const alerts = Object.entries(walkAlerts).filter(([, content]) => content);
   const hasNotifications =
-    walkNotification ?? finishPrompt ?? reminders ?? communityNotifications[0];
+    walkNotification ?? alerts[0] ?? reminders ?? communityNotifications[0];
 
   return (
     <>
@@ -53,13 +54,18 @@ export function NotificationList({ phone }: { phone: Phone }): ReactElement {
           )}
         </NotificationCard>
       )}
-      {finishPrompt && (
+      {alerts.map(([alert, content]) => (
         <NotificationCard
-          content={finishPrompt}
-          scheduledTime={format(finishPrompt.timeMs, 'HH:mm')}
-          onOpen={() => emitPress('finishWalk')}
+          key={alert}
+          content={content}
+          scheduledTime={
+            content.timeMs ? format(content.timeMs, 'HH:mm') : undefined
+          }
+          onOpen={() =>
+            emitPress(alert === 'pausedWalking' ? 'activeWalk' : 'finishWalk')
+          }
         />
-      )}
+      ))}
       {reminders && (
         <NotificationCard
           content={reminders}

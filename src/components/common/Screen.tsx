@@ -13,6 +13,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** A full-width block on the brand colour that scrolls with the content. */
   hero?: ReactNode;
+  /** A full-width block that starts under the status bar and scrolls with the content. */
+  cover?: ReactNode;
   /** Fixed below the content and above the keyboard. Holds the main action. */
   footer?: ReactNode;
   /** When false, `children` fill the screen without padding, as a list needs. */
@@ -24,6 +26,7 @@ export function Screen({
   children,
   header,
   hero,
+  cover,
   footer,
   isScrollable = true,
 }: ScreenProps): ReactElement {
@@ -33,12 +36,18 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {hero ? <BrandStatusBar /> : <View style={{ height: insets.top }} />}
+      {hero ? (
+        <BrandStatusBar />
+      ) : (
+        <View style={!cover && { height: insets.top }} />
+      )}
       {header}
       {isScrollable ? (
         <ScrollArea contentContainerStyle={styles.scrollContent}>
-          {hero}
-          <View style={styles.content}>{children}</View>
+          {hero ?? cover}
+          <View style={[styles.content, !!cover && styles.belowCover]}>
+            {children}
+          </View>
         </ScrollArea>
       ) : (
         <View style={styles.fill}>{children}</View>
@@ -60,6 +69,7 @@ const useStyles = createStylesHook(colors =>
       padding: spacing.lg,
       paddingTop: spacing.sm,
     },
+    belowCover: { paddingTop: spacing.md },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,

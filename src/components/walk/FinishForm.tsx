@@ -1,8 +1,13 @@
-import type { ReactElement } from 'react';
+import { format } from 'date-fns/format';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { getDisqualificationReasons } from '../../domain/scoring';
-import { ConfirmForm } from '../common/ConfirmForm';
+import { findStopTimeMs } from '../../recording/findStopTimeMs';
+import { spacing } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 
 interface FinishFormProps {
   distanceM: number;
@@ -15,33 +20,64 @@ export function FinishForm({
 }: FinishFormProps): ReactElement {
   const { t } = useTranslation();
   const { recorder, services } = useRuntime();
+  const [stopTimeMs] = useState(() => findStopTimeMs(recorder.getTrack()));
   const reasons = getDisqualificationReasons({
     distanceM,
     movingSeconds: recorder.getMovingSeconds(),
   });
 
-  async function finishWalk(): Promise<void> {
+  function finishWalk(endedAtMs: number | null): void {
     services.playHaptic('finish');
-    await recorder.finishWalk();
+    onClose();
+    void recorder.finishWalk();
+    void recorder.setAdjustedEnd(endedAtMs);
   }
 
-  // `ConfirmForm` also calls this after Finish, when `resumeWalk` does nothing.
   function resumeAndClose(): void {
     void recorder.resumeWalk();
     onClose();
   }
 
+  const stopTime = stopTimeMs === null ? null : format(stopTimeMs, 'HH:mm');
   return (
-    <ConfirmForm
-      message={t(
-        reasons.length === 0
-          ? 'walk.finish.message'
-          : 'walk.finish.shortMessage',
+    <>
+      {stopTime === null ? (
+        <>
+          <AppText color="textMuted" style={styles.message}>
+            {t(
+              reasons.length === 0
+                ? 'walk.finish.message'
+                : 'walk.finish.shortMessage',
+            )}
+          </AppText>
+          <Button
+            label={t('walk.finish.confirm')}
+            onPress={() => finishWalk(null)}
+          />
+        </>
+      ) : (
+        <>
+          <AppText style={styles.message}>
+            {t('walk.finish.stopMessage', { time: stopTime })}
+          </AppText>
+          <Button
+            label={t('walk.finish.endAtStop', { time: stopTime })}
+            onPress={() => finishWalk(stopTimeMs)}
+          />
+          <Button
+            variant="secondary"
+            label={t('walk.finish.endNow')}
+            onPress={() => finishWalk(null)}
+          />
+        </>
       )}
-      confirmLabel={t('walk.finish.confirm')}
-      cancelLabel={t('walk.finish.cancel')}
-      onConfirm={finishWalk}
-      onClose={resumeAndClose}
-    />
+      <Button
+        variant={stopTime === null ? 'secondary' : 'text'}
+        label={t('walk.finish.cancel')}
+        onPress={resumeAndClose}
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: spacing.sm } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { radii, sizes, spacing } from '../../styles/theme';
+import { radii, sizes, spacing, type ColorName } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
@@ -10,12 +10,14 @@ import { Touchable } from '../common/Touchable';
 interface FloatingButtonProps {
   label: string;
   icon: IconName;
+  iconColor?: ColorName;
   onPress(): void;
 }
 
 export function FloatingButton({
   label,
   icon,
+  iconColor = 'highlight',
   onPress,
 }: FloatingButtonProps): ReactElement {
   const { colors, isDark } = useTheme();
@@ -29,7 +31,7 @@ export function FloatingButton({
         isFloating
         style={[styles.pill, isDark && { borderColor: colors.controlBorder }]}
       >
-        <Icon name={icon} color="highlight" />
+        <Icon name={icon} color={iconColor} />
         <AppText
           variant="bodyStrong"
           maxFontSizeMultiplier={1.4}

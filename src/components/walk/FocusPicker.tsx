@@ -1,12 +1,15 @@
-import { useMemo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { listFocusSuggestions } from '../../prayer/focus';
-import { spacing } from '../../styles/theme';
 import type { SavedWalk } from '../../types/walk';
 import { normalizeForSearch } from '../../utils/text';
+import { BottomSheet } from '../common/BottomSheet';
 import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
+import { ChipGroup } from '../prayer/ChipGroup';
 import { FocusField } from './FocusField';
 
 interface FocusPickerProps {
@@ -20,39 +23,58 @@ export function FocusPicker({
 }: FocusPickerProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'focus' });
-  const suggestions = useMemo(() => listFocusSuggestions(walks), [walks]);
+  const [showsSuggestions, setShowsSuggestions] = useState(false);
+  const isLargeText = useIsLargeText();
+  const hasShortPlaceholder = useIsNarrowScreen() && !isLargeText;
+
+  function selectFocus(focus: string): void {
+    field.onChange(focus);
+    setShowsSuggestions(false);
+  }
 
   return (
-    <View style={styles.picker}>
-      <FocusField control={control} name="focus" isOptional />
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('walk.focus.suggestions')}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
-        {suggestions.map(suggestion => {
-          const isSelected =
-            normalizeForSearch(suggestion) === normalizeForSearch(field.value);
-          return (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              isSelected={isSelected}
-              onPress={() => field.onChange(isSelected ? '' : suggestion)}
-            />
-          );
-        })}
-      </ScrollView>
-    </View>
+    <>
+      <FocusField
+        isLabelHidden
+        control={control}
+        name="focus"
+        icon={undefined}
+        placeholder={t(
+          hasShortPlaceholder
+            ? 'walk.focus.placeholder'
+            : 'walk.focus.optionalPlaceholder',
+        )}
+        trailing={
+          <IconButton
+            icon="lightbulb-outline"
+            color="primary"
+            accessibilityLabel={t('walk.focus.suggestions')}
+            onPress={() => setShowsSuggestions(true)}
+          />
+        }
+      />
+      {showsSuggestions && (
+        <BottomSheet
+          title={t('walk.focus.suggestions')}
+          onClose={() => setShowsSuggestions(false)}
+        >
+          <ChipGroup label={t('walk.focus.suggestions')}>
+            {listFocusSuggestions(walks).map(suggestion => {
+              const isSelected =
+                normalizeForSearch(suggestion) ===
+                normalizeForSearch(field.value);
+              return (
+                <Chip
+                  key={suggestion}
+                  label={suggestion}
+                  isSelected={isSelected}
+                  onPress={() => selectFocus(isSelected ? '' : suggestion)}
+                />
+              );
+            })}
+          </ChipGroup>
+        </BottomSheet>
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { gap: spacing.xs, marginTop: spacing.xs, marginBottom: -spacing.md },
-  scroller: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -7,23 +7,28 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { createMarkerPin } from '../../history/walkShapes';
 import { useStore } from '../../hooks/useStore';
 import type { RecordingState } from '../../recording/types';
+import type { WalkNotice } from '../../recording/useWalkNotice';
 import type { MapCamera, MapPin } from '../../services/map';
-import { sizes, spacing } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/theme';
 import type { Coordinate } from '../../types/geo';
 import { IconButton } from '../common/IconButton';
 import { AppMap } from '../map/AppMap';
 import { AddMarkerButton } from './AddMarkerButton';
 import { PositionPulse } from './PositionPulse';
+import { WalkNoticeBanner } from './WalkNoticeBanner';
 
 const FOLLOW_ZOOM = 15;
+/** The map extends under its neighbours' rounded corners. Its buttons would cover the provider's logo. */
+const MAP_PADDING = {
+  top: radii.sheet,
+  bottom: radii.sheet + spacing.md + sizes.touchTarget,
+};
 
 interface LiveMapProps extends Pick<
   RecordingState,
   'status' | 'locationError' | 'position' | 'trackLines' | 'markers'
 > {
-  /** The heights that floating cards cover. */
-  topInset?: number;
-  bottomInset?: number;
+  notice: WalkNotice | null;
   onEditMarker(markerId: string): void;
 }
 
@@ -42,8 +47,7 @@ export const LiveMap = memo(
     position,
     trackLines,
     markers,
-    topInset = 0,
-    bottomInset = 0,
+    notice,
     onEditMarker,
   }: LiveMapProps): ReactElement => {
     const { t } = useTranslation();
@@ -69,28 +73,23 @@ export const LiveMap = memo(
     const startPin = usePin('start', trackLines.at(0)?.coordinates[0]);
     const positionPin = usePin('position', lastPosition);
     const markerPins = useMemo(() => markers.map(createMarkerPin), [markers]);
-    // The padding includes the buttons, which would cover the map provider's logo.
-    const padding = useMemo(
-      () => ({
-        top: topInset,
-        bottom: bottomInset + spacing.md + sizes.touchTarget,
-      }),
-      [topInset, bottomInset],
-    );
 
     return (
-      <View style={StyleSheet.absoluteFill}>
-        <AppMap
-          accessibilityLabel={t('walk.active.mapLabel')}
-          camera={camera}
-          lines={trackLines}
-          pins={[...startPin, ...positionPin, ...markerPins]}
-          padding={padding}
-          onUserPan={() => setFrozenCamera(camera)}
-          onPinPress={onEditMarker}
-        />
-        {showsPulse && <PositionPulse padding={padding} />}
-        <View style={[styles.buttons, { bottom: bottomInset }]}>
+      <View style={styles.container}>
+        <View style={StyleSheet.absoluteFill}>
+          <AppMap
+            accessibilityLabel={t('walk.active.mapLabel')}
+            camera={camera}
+            lines={trackLines}
+            pins={[...startPin, ...positionPin, ...markerPins]}
+            padding={MAP_PADDING}
+            onUserPan={() => setFrozenCamera(camera)}
+            onPinPress={onEditMarker}
+          />
+          {showsPulse && <PositionPulse padding={MAP_PADDING} />}
+        </View>
+        {notice && <WalkNoticeBanner notice={notice} />}
+        <View style={styles.buttons}>
           <AddMarkerButton markers={markers} onEditMarker={onEditMarker} />
           <IconButton
             isFloating
@@ -106,14 +105,19 @@ export const LiveMap = memo(
 );
 
 const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    minHeight: 240,
+    gap: spacing.md,
+    marginTop: -radii.sheet,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: radii.sheet + spacing.md,
+  },
   buttons: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.sm,
-    padding: spacing.md,
+    marginTop: 'auto',
     pointerEvents: 'box-none',
   },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { FinishedState } from '../../recording/types';
 import { Banner } from '../common/Banner';
+import { StopTimeBanner } from './StopTimeBanner';
 
 export function SummaryNotices({
   state,
@@ -25,6 +26,7 @@ export function SummaryNotices({
           message={t(`walk.summary.${state.finishReason}`)}
         />
       )}
+      <StopTimeBanner state={state} />
       {state.hasOmittedDistance && (
         <Banner
           icon="map-marker-distance"

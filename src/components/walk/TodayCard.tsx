@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { WeekDayStatus } from '../../history/streak';
 import type { HistoryTotals } from '../../history/totals';
 import { usePreferences } from '../../preferences/usePreferences';
-import {
-  formatDistance,
-  formatDuration,
-  formatInteger,
-} from '../../utils/format';
+import { spacing } from '../../styles/theme';
+import { formatDistance, formatDuration } from '../../utils/format';
 import { Card } from '../common/Card';
-import { Divider } from '../common/Divider';
-import { Stat, StatGroup } from '../common/Stat';
+import { Stat } from '../common/Stat';
 import { WeekRow } from './WeekRow';
 
 interface TodayCardProps {
@@ -21,28 +18,29 @@ interface TodayCardProps {
 export function TodayCard({ totals, weekDays }: TodayCardProps): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit } = usePreferences();
+  const duration = formatDuration(totals.movingSeconds);
 
   return (
-    <Card>
-      <StatGroup>
-        <Stat
-          label={t('walk.stats.today')}
-          value={formatDistance(totals.distanceM, distanceUnit, 1)}
-          variant="figure"
-        />
-        <Stat
-          label={t('walk.stats.inPrayer')}
-          value={formatDuration(totals.movingSeconds)}
-          variant="figure"
-        />
-        <Stat
-          label={t('walk.stats.points')}
-          value={formatInteger(totals.points)}
-          variant="figure"
-        />
-      </StatGroup>
-      <Divider />
+    <Card style={styles.card}>
+      <Stat
+        label={
+          totals.movingSeconds > 0
+            ? t('walk.stats.todayWithTime', { duration })
+            : t('walk.stats.today')
+        }
+        value={formatDistance(totals.distanceM, distanceUnit, 1)}
+      />
       <WeekRow days={weekDays} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+});

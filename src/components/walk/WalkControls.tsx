@@ -30,7 +30,7 @@ export function WalkControls({
       />
       <Button
         label={t('walk.active.finish')}
-        icon={showsIcons ? 'flag-checkered' : undefined}
+        icon={showsIcons ? 'check' : undefined}
         variant="secondary"
         onPress={onFinish}
         style={styles.finish}

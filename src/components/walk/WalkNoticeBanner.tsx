@@ -25,19 +25,16 @@ const NOTICES: Record<
   storageFull: { icon: 'alert-circle-outline', tone: 'error' },
   restored: { icon: 'shield-check-outline', tone: 'primary' },
   paused: { icon: 'pause-circle-outline', tone: 'highlight' },
+  pausedWalking: { icon: 'walk', tone: 'highlight' },
   searching: { icon: 'crosshairs-question', tone: 'primary' },
   weak: { icon: 'signal-cellular-1', tone: 'highlight' },
 };
 
-interface WalkNoticeBannerProps {
-  notice: WalkNotice;
-  isFloating?: boolean;
-}
-
 export function WalkNoticeBanner({
   notice,
-  isFloating = false,
-}: WalkNoticeBannerProps): ReactElement {
+}: {
+  notice: WalkNotice;
+}): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useRuntime().services;
   const { icon, tone, settingsPage } = NOTICES[notice];
@@ -54,7 +51,7 @@ export function WalkNoticeBanner({
           onPress: () => permissions.openSettings(settingsPage),
         }
       }
-      style={isFloating && floatingShadow}
+      style={floatingShadow}
     />
   );
 }

@@ -34,12 +34,9 @@ export function WeekRow({
               hasWalk && styles.filled,
             ]}
           >
-            {hasWalk && <Icon name="check" color="onPrimary" size={18} />}
+            {hasWalk && <Icon name="check" color="onPrimary" size={14} />}
           </View>
-          <AppText
-            variant={isToday ? 'label' : 'caption'}
-            color={isToday ? 'text' : 'textMuted'}
-          >
+          <AppText variant="small" color={isToday ? 'text' : 'textMuted'}>
             {format(date, 'EEEEE')}
           </AppText>
         </View>
@@ -50,15 +47,20 @@ export function WeekRow({
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    row: { flexDirection: 'row', justifyContent: 'space-between' },
+    row: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: 2,
+    },
     day: { alignItems: 'center', gap: spacing.xs },
     circle: {
-      width: 32,
-      height: 32,
+      width: 20,
+      height: 20,
       alignItems: 'center',
       justifyContent: 'center',
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.controlBorder,
       borderRadius: radii.pill,
     },
     today: { borderWidth: 2, borderColor: colors.primary },

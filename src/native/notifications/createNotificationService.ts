@@ -9,8 +9,7 @@ import { registerEventHandlers } from './notificationEvents';
 import { createOngoingNotification } from './ongoingNotification';
 import { displayNotification, scheduleNotification } from './postNotification';
 import { cancelReminders, scheduleReminders } from './reminderTriggers';
-
-const FINISH_PROMPT_ID = 'finishPrompt';
+import { WALK_ALERT_OPTIONS } from './walkAlertOptions';
 
 export function createNotificationService(clock: Clock): NotificationService {
   const listeners = new Set<NotificationListener>();
@@ -24,21 +23,20 @@ export function createNotificationService(clock: Clock): NotificationService {
     showWalkNotification: notification =>
       enqueueWalkCall(showWalkNotification, notification),
     hideWalkNotification: () => enqueueWalkCall(hideWalkNotification),
-    scheduleFinishPrompt: (timeMs, content) =>
+    showWalkAlert: (alert, content) =>
       enqueueWalkCall(() =>
-        scheduleNotification(
-          {
-            ...content,
-            id: FINISH_PROMPT_ID,
-            channel: 'reminders',
-            target: 'finishWalk',
-          },
-          { timestamp: timeMs },
-          clock,
-        ),
+        displayNotification({ ...WALK_ALERT_OPTIONS[alert], ...content }),
       ),
-    cancelFinishPrompt: () =>
-      enqueueWalkCall(() => notifee.cancelNotification(FINISH_PROMPT_ID)),
+    scheduleWalkAlert: (alert, timeMs, content) =>
+      enqueueWalkCall(async () => {
+        const options = { ...WALK_ALERT_OPTIONS[alert], ...content };
+        await notifee.cancelDisplayedNotification(options.id);
+        await scheduleNotification(options, { timestamp: timeMs }, clock);
+      }),
+    cancelWalkAlert: alert =>
+      enqueueWalkCall(() =>
+        notifee.cancelNotification(WALK_ALERT_OPTIONS[alert].id),
+      ),
     scheduleReminders: (schedule, content) =>
       scheduleReminders(schedule, content, clock),
     cancelReminders,

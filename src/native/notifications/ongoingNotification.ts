@@ -1,4 +1,7 @@
-import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
+import notifee, {
+  AndroidForegroundServiceType,
+  type AndroidAction,
+} from '@notifee/react-native';
 import { i18n } from '../../locales/i18n';
 import type {
   NotificationService,
@@ -34,6 +37,16 @@ function registerIosCategories(): Promise<void> {
   );
 }
 
+export function buildAndroidActions(action: WalkAction): AndroidAction[] {
+  return [
+    { title: getActionTitle(action), pressAction: { id: action } },
+    {
+      title: getActionTitle(FINISH_ACTION),
+      pressAction: { id: FINISH_ACTION, launchActivity: 'default' },
+    },
+  ];
+}
+
 function buildOptions({
   isPaused,
   ...content
@@ -53,13 +66,7 @@ function buildOptions({
       ongoing: true,
       autoCancel: false,
       onlyAlertOnce: true,
-      actions: [
-        { title: getActionTitle(action), pressAction: { id: action } },
-        {
-          title: getActionTitle(FINISH_ACTION),
-          pressAction: { id: FINISH_ACTION, launchActivity: 'default' },
-        },
-      ],
+      actions: buildAndroidActions(action),
     },
     ios: {
       categoryId: action,
