@@ -13,6 +13,11 @@ export interface RowProps {
   isDestructive?: boolean;
 }
 
+interface RowContentProps extends Omit<RowProps, 'title'> {
+  title: ReactNode;
+  trailing?: ReactNode;
+}
+
 export function getRowLabel({ title, subtitle }: RowProps): string {
   return subtitle === undefined ? title : `${title}, ${subtitle}`;
 }
@@ -25,7 +30,7 @@ export function RowContent({
   iconColor = 'primary',
   isDestructive = false,
   trailing,
-}: RowProps & { trailing?: ReactNode }): ReactElement {
+}: RowContentProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>

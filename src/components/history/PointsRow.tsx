@@ -9,7 +9,7 @@ import { spacing } from '../../styles/theme';
 import type { SyncState, WalkScore } from '../../types/walk';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { getRowLabel, RowContent, type RowProps } from '../common/RowContent';
+import { getRowLabel, RowContent } from '../common/RowContent';
 import { Touchable } from '../common/Touchable';
 
 interface PointsRowProps {
@@ -31,20 +31,28 @@ export function PointsRow({
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const breakdownRows = listBreakdownRows(walk, score);
-  const rowProps: RowProps = {
+  const pointsColor = score.points > 0 ? 'highlight' : 'textMuted';
+  const total = t('walk.points.total', { count: score.points });
+  const verdict =
+    walk.source === 'recorded' &&
+    t(`walk.points.${score.isQualifying ? 'qualifying' : 'notQualifying'}`);
+  const subtitle = isExpanded
+    ? t(`walk.points.status.${syncState}`)
+    : breakdownRows.map(row => row.label).join(' · ');
+  const rowProps = {
     icon: 'star-four-points-outline',
-    iconColor: score.points > 0 ? 'highlight' : 'textMuted',
-    title: [
-      t('walk.points.total', { count: score.points }),
-      walk.source === 'recorded' &&
-        t(`walk.points.${score.isQualifying ? 'qualifying' : 'notQualifying'}`),
-    ]
-      .filter(Boolean)
-      .join(' · '),
-    subtitle: isExpanded
-      ? t(`walk.points.status.${syncState}`)
-      : breakdownRows.map(row => row.label).join(' · '),
-  };
+    iconColor: pointsColor,
+    title: (
+      <>
+        <AppText variant="bodyStrong" color={pointsColor}>
+          {total}
+        </AppText>
+        {verdict && ' · '}
+        <AppText>{verdict}</AppText>
+      </>
+    ),
+    subtitle,
+  } as const;
 
   if (score.points === 0 && !isExpanded) {
     return (
@@ -56,7 +64,10 @@ export function PointsRow({
   return (
     <View>
       <Touchable
-        accessibilityLabel={getRowLabel(rowProps)}
+        accessibilityLabel={getRowLabel({
+          title: verdict ? `${total} · ${verdict}` : total,
+          subtitle,
+        })}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
