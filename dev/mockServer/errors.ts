@@ -14,6 +14,8 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   email_taken: 409,
   stale_update: 409,
   walk_deleted: 410,
+  prayer_deleted: 410,
+  prayer_limit_reached: 422,
   payload_too_large: 413,
   invalid_value: 422,
   invalid_reset_code: 422,

@@ -10,6 +10,7 @@ use utoipa::ToSchema;
 use crate::clients::database::is_transient_error;
 use crate::config::MAX_BODY_BYTES;
 use crate::domain::names::{InvalidName, NameRefusal};
+use crate::domain::prayer::MAX_PRAYER_COUNT;
 use crate::domain::validation::InvalidValue;
 use crate::domain::walk::InvalidWalk;
 
@@ -33,6 +34,8 @@ pub enum ErrorCode {
     WalkInFuture,
     WalkTooFast,
     WalkTooLong,
+    PrayerDeleted,
+    PrayerLimitReached,
     PayloadTooLarge,
     RateLimited,
     Unavailable,
@@ -88,6 +91,10 @@ pub enum ApiError {
     StaleUpdate,
     #[error("the walk was deleted")]
     WalkDeleted,
+    #[error("the prayer was deleted")]
+    PrayerDeleted,
+    #[error("an account must have at most {MAX_PRAYER_COUNT} prayers")]
+    PrayerLimitReached,
     #[error(transparent)]
     InvalidName(#[from] InvalidName),
     #[error(transparent)]
@@ -140,6 +147,8 @@ impl ApiError {
             Self::MethodNotAllowed => (StatusCode::METHOD_NOT_ALLOWED, ErrorCode::MethodNotAllowed),
             Self::StaleUpdate => (StatusCode::CONFLICT, ErrorCode::StaleUpdate),
             Self::WalkDeleted => (StatusCode::GONE, ErrorCode::WalkDeleted),
+            Self::PrayerDeleted => (StatusCode::GONE, ErrorCode::PrayerDeleted),
+            Self::PrayerLimitReached => (UNPROCESSABLE, ErrorCode::PrayerLimitReached),
             Self::PayloadTooLarge => (StatusCode::PAYLOAD_TOO_LARGE, ErrorCode::PayloadTooLarge),
             Self::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, ErrorCode::RateLimited),
             Self::Unavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, ErrorCode::Unavailable),

@@ -13,6 +13,8 @@ mod m20270109_000007_revise_towns;
 mod m20270109_000008_remove_community_lock;
 mod m20270109_000010_create_streets;
 mod m20270109_000011_add_email_confirmation;
+mod m20270109_000012_add_walk_adjustment;
+mod m20270109_000013_create_prayers;
 
 pub struct Migrator;
 
@@ -29,6 +31,8 @@ impl MigratorTrait for Migrator {
             Box::new(m20270109_000008_remove_community_lock::Migration),
             Box::new(m20270109_000010_create_streets::Migration),
             Box::new(m20270109_000011_add_email_confirmation::Migration),
+            Box::new(m20270109_000012_add_walk_adjustment::Migration),
+            Box::new(m20270109_000013_create_prayers::Migration),
         ]
     }
 }

@@ -5,6 +5,7 @@ pub mod community;
 pub mod field_edits;
 pub mod geometry;
 pub mod names;
+pub mod prayer;
 pub mod privacy_settings;
 pub mod scoring;
 pub mod validation;

@@ -2,7 +2,7 @@
 
 use std::ops::RangeInclusive;
 
-use chrono::{DateTime, Datelike, Utc};
+use chrono::Datelike;
 
 /// Includes a clock that was reset to the Unix epoch, and only years that RFC 3339 can represent.
 const TIMESTAMP_YEARS: RangeInclusive<i32> = 1969..=9998;
@@ -40,7 +40,7 @@ pub fn check_length(
     ))
 }
 
-pub fn check_timestamp(field: &'static str, timestamp: DateTime<Utc>) -> Result<(), InvalidValue> {
+pub fn check_timestamp(field: &'static str, timestamp: impl Datelike) -> Result<(), InvalidValue> {
     let year = timestamp.year();
     if TIMESTAMP_YEARS.contains(&year) {
         return Ok(());

@@ -2,6 +2,8 @@
 
 use sea_orm::entity::prelude::*;
 
+use super::prayer_answer::PrayerAnswer;
+
 #[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
 #[sea_orm(table_name = "markers")]
 pub struct Model {
@@ -15,6 +17,8 @@ pub struct Model {
     pub created_at: DateTimeUtc,
     pub text: Option<String>,
     pub answered: bool,
+    #[sea_orm(column_type = "JsonBinary")]
+    pub answer: Option<PrayerAnswer>,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

@@ -6,6 +6,8 @@ pub mod field_times;
 pub mod mailed_code;
 pub mod marker;
 pub mod outbox_job;
+pub mod prayer;
+pub mod prayer_answer;
 pub mod rate_limit_counter;
 pub mod scheduled_run;
 pub mod segment;

@@ -39,8 +39,11 @@ pub struct Model {
     pub local_id: Uuid,
     pub source: WalkSource,
     pub time_zone: String,
-    /// The date of `started_at` in `time_zone`.
+    /// The date of the recording's start in `time_zone`.
     pub local_date: Date,
+    /// With `adjusted_ended_at`, selects the part of the recording that the statistics describe.
+    pub adjusted_started_at: Option<DateTimeUtc>,
+    pub adjusted_ended_at: Option<DateTimeUtc>,
     pub started_at: DateTimeUtc,
     pub ended_at: DateTimeUtc,
     pub moving_seconds: i32,

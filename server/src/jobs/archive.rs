@@ -11,7 +11,9 @@ use zip::ZipWriter;
 use zip::write::SimpleFileOptions;
 
 use crate::domain::geometry::decode_polyline;
+use crate::domain::walk::Adjustment;
 use crate::schemas::account::Profile;
+use crate::schemas::prayer::Prayer;
 use crate::schemas::walk::{PrayerMarker, Walk, WalkSegment};
 
 /// A larger archive is written to a temporary file.
@@ -50,9 +52,11 @@ impl ArchiveWriter {
     pub fn finish(
         mut self,
         profile: &Profile,
+        prayers: &[Prayer],
         community: &serde_json::Value,
     ) -> anyhow::Result<SpooledTempFile> {
         self.add_file("profile.json", &serde_json::to_vec_pretty(profile)?)?;
+        self.add_file("prayers.json", &serde_json::to_vec_pretty(prayers)?)?;
         self.add_file("community.json", &serde_json::to_vec_pretty(community)?)?;
         self.add_file("walks.json", b"[\n")?;
         self.walk_elements.rewind()?;
@@ -70,7 +74,11 @@ impl ArchiveWriter {
 
 fn create_gpx(walk: &Walk) -> anyhow::Result<Vec<u8>> {
     let mut segments = Vec::new();
-    for segment in &walk.segments {
+    let adjustment = Adjustment {
+        started_at: walk.adjusted_started_at,
+        ended_at: walk.adjusted_ended_at,
+    };
+    for segment in &adjustment.crop_segments(&walk.segments)? {
         segments.extend(create_track_segments(segment)?);
     }
     let track = Track {

@@ -11,6 +11,7 @@ use crate::entities::outbox_job::Job;
 use crate::entities::walk;
 use crate::services::community::export::load_community_data;
 use crate::services::outbox::enqueue_job;
+use crate::services::prayers::list_prayers;
 use crate::services::profiles::load_profile;
 use crate::services::users::get_user;
 use crate::services::walks::{TrackInclusion, load_walk_contents, split_into_batches};
@@ -28,7 +29,7 @@ pub async fn build_export(state: &AppState, user_id: Uuid, export_id: Uuid) -> a
     Ok(())
 }
 
-/// Returns `None` as soon as the export is no longer pending. Any change to the walks or profile
+/// Returns `None` as soon as the export is no longer pending. Any change to the user's data
 /// replaces the export, so the batches need no common snapshot.
 async fn write_archive(
     database: &DatabaseConnection,
@@ -46,8 +47,10 @@ async fn write_archive(
     while is_pending(database, export_id).await? {
         let Some(batch) = batches.next() else {
             let profile = load_profile(database, get_user(database, user_id).await?).await?;
+            let prayers = list_prayers(database, user_id).await?;
             let community = load_community_data(database, user_id).await?;
-            return run_blocking(move || writer.finish(&profile, &community).map(Some)).await?;
+            return run_blocking(move || writer.finish(&profile, &prayers, &community).map(Some))
+                .await?;
         };
         let walks = load_walk_contents(
             &begin_snapshot(database).await?,

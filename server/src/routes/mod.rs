@@ -2,11 +2,13 @@
 
 mod auth;
 pub mod community;
+mod cursor;
 mod email;
 mod health;
 mod middleware;
 mod openapi;
 mod pages;
+mod prayers;
 mod profile;
 mod streets;
 mod walks;
@@ -36,6 +38,7 @@ fn create_router() -> OpenApiRouter<AppState> {
         .merge(community::create_router())
         .merge(health::create_router())
         .merge(pages::create_router())
+        .merge(prayers::create_router())
         .merge(profile::create_router())
         .merge(email::create_router())
         .merge(streets::create_router())

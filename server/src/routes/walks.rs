@@ -6,7 +6,8 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use crate::error::{ApiError, ApiResult, ErrorBody};
+use super::cursor::CursorQuery;
+use crate::error::{ApiResult, ErrorBody};
 use crate::extractors::{AuthenticatedUser, Json, Path, Query};
 use crate::schemas::walk::{Walk, WalkChanges, WalkUpload};
 use crate::services::walks::TrackInclusion;
@@ -102,32 +103,19 @@ async fn delete_walk(
     Ok(StatusCode::NO_CONTENT)
 }
 
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-struct WalkChangesQuery {
-    /// The `next_cursor` of the previous response. Absent or empty for the whole history.
-    #[serde(default)]
-    cursor: String,
-}
-
 /// List the changes after a cursor, oldest first
 #[utoipa::path(
     get, path = "/walks", tag = "walks",
-    params(WalkChangesQuery, TrackQuery),
+    params(CursorQuery, TrackQuery),
     responses((status = OK, body = WalkChanges, description = "One page of changes")),
 )]
 async fn list_walk_changes(
     State(state): State<AppState>,
     user: AuthenticatedUser,
-    Query(query): Query<WalkChangesQuery>,
+    Query(query): Query<CursorQuery>,
     Query(track_query): Query<TrackQuery>,
 ) -> ApiResult<Json<WalkChanges>> {
-    let cursor = match query.cursor.as_str() {
-        "" => 0,
-        cursor => cursor
-            .parse()
-            .map_err(|_| ApiError::invalid_value("cursor", "cursor must be a next_cursor value"))?,
-    };
+    let cursor = query.parse_cursor()?;
     walk_changes::list_walk_changes(&state, user.user_id, cursor, track_query.into())
         .await
         .map(Json)

@@ -60,6 +60,12 @@ pub struct PublicRoute {
 }
 
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
+pub struct TrimmedRoute {
+    /// Empty when the walk has no route, or none outside its privacy zones.
+    pub polylines: Vec<String>,
+}
+
+#[derive(Debug, Serialize, Deserialize, ToSchema)]
 pub struct Leaderboard {
     /// The top 100, without the walkers that the caller blocked.
     pub rows: Vec<LeaderboardRow>,

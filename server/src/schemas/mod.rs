@@ -2,5 +2,6 @@
 
 pub mod account;
 pub mod community;
+pub mod prayer;
 pub mod streets;
 pub mod walk;

@@ -1,10 +1,11 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Tz;
-use serde::{Deserialize, Serialize};
+use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::entities::field_times::FieldTimes;
+use crate::entities::prayer_answer::PrayerAnswer;
 use crate::entities::walk::WalkSource;
 use crate::entities::{marker, segment, walk};
 
@@ -31,6 +32,10 @@ pub struct PrayerMarker {
     #[schema(required)]
     pub text: Option<String>,
     pub answered: bool,
+    /// Requires `answered`. Absent in an upload means unchanged.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub answer: Option<PrayerAnswer>,
 }
 
 #[derive(Clone, Debug, Default, Serialize, Deserialize, ToSchema)]
@@ -54,8 +59,24 @@ pub struct WalkUpload {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub markers: Option<Vec<PrayerMarker>>,
-    /// The edited fields: `focus`, `note` and `markers/ID`. A marker that is named here and
-    /// missing from `markers` is removed. When absent, every field is edited at `updated_at`.
+    /// With `adjusted_ended_at`, selects a range of the recording, and requires `time_offsets_s`.
+    /// Null means the recording's own start. Absent means unchanged.
+    #[serde(
+        default,
+        deserialize_with = "deserialize_present",
+        skip_serializing_if = "Option::is_none"
+    )]
+    pub adjusted_started_at: Option<Option<DateTime<Utc>>>,
+    /// Null means the recording's own end. Absent means unchanged.
+    #[serde(
+        default,
+        deserialize_with = "deserialize_present",
+        skip_serializing_if = "Option::is_none"
+    )]
+    pub adjusted_ended_at: Option<Option<DateTime<Utc>>>,
+    /// The edited fields: `focus`, `note`, `adjustment` (both adjusted times) and `markers/ID`.
+    /// A marker that is named here and missing from `markers` is removed. When absent, every
+    /// field is edited at `updated_at`.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub field_updated_at: Option<FieldTimes>,
@@ -81,10 +102,15 @@ pub struct Walk {
     pub local_id: Uuid,
     pub source: WalkSource,
     pub time_zone: String,
-    /// The date of `started_at` in `time_zone`.
+    /// The date of the recording's start in `time_zone`.
     pub local_date: NaiveDate,
     /// The time of `started_at` in `time_zone`, as HH:mm.
     pub local_time: String,
+    /// The times, distance, score and streets describe the adjusted range. `segments` is whole.
+    #[schema(required)]
+    pub adjusted_started_at: Option<DateTime<Utc>>,
+    #[schema(required)]
+    pub adjusted_ended_at: Option<DateTime<Utc>>,
     pub started_at: DateTime<Utc>,
     pub ended_at: DateTime<Utc>,
     pub moving_seconds: i32,
@@ -124,6 +150,13 @@ pub struct WalkChanges {
     pub remaining_count: i32,
 }
 
+/// Distinguishes a null field, `Some(None)`, from an absent one.
+fn deserialize_present<'de, D: Deserializer<'de>, T: Deserialize<'de>>(
+    deserializer: D,
+) -> Result<Option<T>, D::Error> {
+    T::deserialize(deserializer).map(Some)
+}
+
 impl Walk {
     pub fn new(
         walk: walk::Model,
@@ -139,6 +172,8 @@ impl Walk {
             time_zone: walk.time_zone,
             local_date: walk.local_date,
             local_time: local_start.format("%H:%M").to_string(),
+            adjusted_started_at: walk.adjusted_started_at,
+            adjusted_ended_at: walk.adjusted_ended_at,
             started_at: walk.started_at,
             ended_at: walk.ended_at,
             moving_seconds: walk.moving_seconds,
@@ -180,6 +215,7 @@ impl From<marker::Model> for PrayerMarker {
             created_at: marker.created_at,
             text: marker.text,
             answered: marker.answered,
+            answer: marker.answer,
         }
     }
 }

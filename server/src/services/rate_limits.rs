@@ -31,6 +31,8 @@ pub const EXPORT_BY_USER: RateLimit = RateLimit::new("export_user", 10, TimeDelt
 /// Allows the first sync of a history of several years.
 pub const WALK_WRITE_BY_USER: RateLimit =
     RateLimit::new("walk_write_user", 3_000, TimeDelta::hours(1));
+pub const PRAYER_WRITE_BY_USER: RateLimit =
+    RateLimit::new("prayer_write_user", 3_000, TimeDelta::hours(1));
 
 pub struct RateLimit {
     name: &'static str,

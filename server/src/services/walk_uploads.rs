@@ -11,15 +11,15 @@ use super::rate_limits::WALK_WRITE_BY_USER;
 use super::scoring::rescore_walks;
 use super::streets::walk_streets::update_street_match;
 use super::users::run_user_transaction;
+use super::walk_adjustment::store_adjustment;
 use super::walks::{TrackInclusion, find_walk, load_walk};
 use crate::domain::field_edits::accept_edits;
-use crate::domain::scoring::is_qualifying;
 use crate::domain::walk::{
-    WalkStatistics, apply_upload, calculate_statistics, is_stale_upload, normalize_upload,
+    Adjustment, WalkStatistics, apply_upload, calculate_statistics, is_stale_upload,
+    normalize_upload,
 };
 use crate::entities::field_times::FieldTimes;
 use crate::entities::segment::TimeOffsets;
-use crate::entities::walk::WalkSource;
 use crate::entities::{marker, segment, user, walk};
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::walk::{PrayerMarker, Walk, WalkSegment, WalkUpload};
@@ -54,6 +54,7 @@ pub async fn upsert_walk(
             .as_ref()
             .is_some_and(|walk| is_stale_upload(walk, &upload));
         let was_shared = stored_walk.as_ref().is_some_and(|walk| walk.shared);
+        let stored_adjustment = stored_walk.as_ref().map(Adjustment::from);
         let walk = match (stored_walk, track) {
             (Some(walk), _) => update_walk(transaction, walk, upload, now).await?,
             (None, Some(track)) => {
@@ -64,7 +65,13 @@ pub async fn upsert_walk(
                 return Err(ApiError::invalid_value("segments", message));
             }
         };
-        if walk.shared != was_shared {
+        let has_new_route = stored_adjustment != Some(Adjustment::from(&walk));
+        if has_new_route {
+            update_street_match(transaction, &walk).await?;
+            rescore_walks(transaction, user_id, walk.local_date).await?;
+            apply_new_endpoints(transaction, &user, &walk, now).await?;
+        }
+        if walk.shared != was_shared || (walk.shared && has_new_route) {
             apply_sharing(transaction, &user, &walk, now).await?;
         }
         let response = load_walk(transaction, user_id, local_id, track_inclusion).await?;
@@ -102,8 +109,10 @@ async fn insert_walk(
 ) -> ApiResult<walk::Model> {
     let statistics = track.statistics;
     let shared = upload.shared.unwrap_or(false);
-    let qualifying = upload.source == WalkSource::Recorded
-        && is_qualifying(statistics.distance_m, statistics.moving_seconds);
+    let adjustment = Adjustment {
+        started_at: upload.adjusted_started_at.flatten(),
+        ended_at: upload.adjusted_ended_at.flatten(),
+    };
     let mut field_times = FieldTimes::default();
     accept_edits(
         &mut field_times,
@@ -127,7 +136,7 @@ async fn insert_walk(
         shared: Set(shared),
         share_request_times: Set(Vec::from_iter(shared.then_some(upload.updated_at))),
         withdrawal_id: Set(upload.withdrawal_id),
-        qualifying: Set(qualifying),
+        qualifying: Set(statistics.is_qualifying(upload.source)),
         updated_at: Set(upload.updated_at.min(now)),
         field_updated_at: Set(field_times),
         ..Default::default()
@@ -136,11 +145,8 @@ async fn insert_walk(
     .await?;
     insert_segments(transaction, walk.id, track.segments).await?;
     insert_markers(transaction, walk.id, upload.markers.unwrap_or_default()).await?;
-    update_street_match(transaction, &walk).await?;
-    rescore_walks(transaction, user.id, walk.local_date).await?;
     invalidate_export(transaction, user.id, now).await?;
-    apply_new_endpoints(transaction, user, &walk, now).await?;
-    Ok(walk)
+    store_adjustment(transaction, walk, adjustment, now).await
 }
 
 async fn update_walk(
@@ -169,6 +175,7 @@ async fn update_walk(
         insert_markers(transaction, walk.id, markers).await?;
     }
     invalidate_export(transaction, walk.user_id, now).await?;
+    let adjustment = Adjustment::from(&walk);
     let mut changes = stored_walk.into_active_model();
     changes.focus = Set(walk.focus);
     changes.note = Set(walk.note);
@@ -177,7 +184,8 @@ async fn update_walk(
     changes.withdrawal_id = Set(walk.withdrawal_id);
     changes.updated_at = Set(walk.updated_at);
     changes.field_updated_at = Set(walk.field_updated_at);
-    Ok(changes.update(transaction).await?)
+    let walk = changes.update(transaction).await?;
+    store_adjustment(transaction, walk, adjustment, now).await
 }
 
 async fn insert_segments(
@@ -217,6 +225,7 @@ async fn insert_markers(
             created_at: Set(marker.created_at),
             text: Set(marker.text),
             answered: Set(marker.answered),
+            answer: Set(marker.answer),
         });
     marker::Entity::insert_many(rows)
         .exec_without_returning(transaction)

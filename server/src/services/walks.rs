@@ -6,7 +6,7 @@ use sea_orm::{DatabaseTransaction, LoaderTrait, QueryOrder, SelectExt};
 use crate::clients::database::begin_snapshot;
 use crate::entities::{marker, segment, walk, walk_tombstone};
 use crate::error::{ApiError, ApiResult};
-use crate::schemas::walk::Walk;
+use crate::schemas::walk::{Walk, WalkSegment};
 use crate::state::AppState;
 
 const MAX_BATCH_WALK_COUNT: usize = 200;
@@ -58,6 +58,19 @@ pub async fn load_walk(
     let walk = find_walk(transaction, user_id, local_id).await?;
     let mut walks = load_walk_contents(transaction, Vec::from_iter(walk), track_inclusion).await?;
     walks.pop().ok_or(ApiError::NotFound)
+}
+
+/// Returns the whole recording of `walk`.
+pub async fn load_segments(
+    transaction: &DatabaseTransaction,
+    walk: &walk::Model,
+) -> Result<Vec<WalkSegment>, DbErr> {
+    let rows = walk
+        .find_related(segment::Entity)
+        .order_by_asc(segment::Column::Index)
+        .all(transaction)
+        .await?;
+    Ok(rows.into_iter().map(WalkSegment::from).collect())
 }
 
 /// Adds their segments and markers to `walks`, in two queries.

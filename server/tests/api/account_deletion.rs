@@ -39,6 +39,7 @@ async fn delete_account_leaves_no_row_about_the_user() {
         .upload_walk(WalkBuilder::new().shared(true).markers(&["School"]))
         .await;
     user.delete_walk(WalkBuilder::new().local_id).await;
+    user.add_prayer().await;
     app.request_password_reset(&user.email).await;
     app.create_export(&user).await;
 

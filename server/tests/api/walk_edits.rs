@@ -24,6 +24,7 @@ fn create_marker_answer(marker: &PrayerMarker, minutes_ago: i64) -> Value {
     let mut edit = create_marker_removal(marker, minutes_ago);
     edit["markers"] = json!([PrayerMarker {
         answered: true,
+        answer: None,
         ..marker.clone()
     }]);
     edit
@@ -109,6 +110,7 @@ async fn edits_of_different_markers_both_apply() {
 
     let expected_marker = PrayerMarker {
         answered: true,
+        answer: None,
         ..walk.markers[1].clone()
     };
     assert_eq!(edited_walk.markers, [expected_marker]);

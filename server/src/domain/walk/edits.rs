@@ -5,6 +5,7 @@ use std::collections::BTreeSet;
 use chrono::{DateTime, TimeDelta, Utc};
 use uuid::Uuid;
 
+use super::adjustment::Adjustment;
 use super::normalization::{check_marker_count, format_marker_field};
 use crate::domain::field_edits::accept_edits;
 use crate::domain::validation::InvalidValue;
@@ -25,10 +26,12 @@ pub fn is_stale_upload(walk: &walk::Model, upload: &WalkUpload) -> bool {
 pub fn apply_upload(
     walk: &mut walk::Model,
     markers: &mut Vec<PrayerMarker>,
-    upload: WalkUpload,
+    mut upload: WalkUpload,
     now: DateTime<Utc>,
 ) -> Result<(), InvalidValue> {
     update_sharing(walk, &upload);
+    copy_omitted_answers(markers, &mut upload);
+    let adjustment = get_uploaded_adjustment(walk, &upload);
     let edit_times = match upload.field_updated_at {
         Some(edit_times) => {
             // A client that uploads whole walks detects an edit, even an old one, by `updated_at`.
@@ -47,6 +50,10 @@ pub fn apply_upload(
     if fields.contains("note") {
         walk.note = upload.note;
     }
+    if fields.contains("adjustment") {
+        walk.adjusted_started_at = adjustment.started_at;
+        walk.adjusted_ended_at = adjustment.ended_at;
+    }
     update_markers(markers, upload.markers.unwrap_or_default(), &fields);
 
     let field_count = walk.field_updated_at.0.len();
@@ -55,6 +62,24 @@ pub fn apply_upload(
         return Err(InvalidValue::new("field_updated_at", requirement));
     }
     check_marker_count(markers)
+}
+
+fn get_uploaded_adjustment(walk: &walk::Model, upload: &WalkUpload) -> Adjustment {
+    Adjustment {
+        started_at: upload
+            .adjusted_started_at
+            .unwrap_or(walk.adjusted_started_at),
+        ended_at: upload.adjusted_ended_at.unwrap_or(walk.adjusted_ended_at),
+    }
+}
+
+fn copy_omitted_answers(stored_markers: &[PrayerMarker], upload: &mut WalkUpload) {
+    for marker in upload.markers.iter_mut().flatten() {
+        if marker.answered && marker.answer.is_none() {
+            let stored_marker = stored_markers.iter().find(|other| other.id == marker.id);
+            marker.answer = stored_marker.and_then(|other| other.answer.clone());
+        }
+    }
 }
 
 /// An unchanged field is left out, so that it cannot override another phone's offline edit.
@@ -69,6 +94,9 @@ fn find_changed_fields(
     }
     if upload.note != walk.note {
         fields.push("note".to_owned());
+    }
+    if get_uploaded_adjustment(walk, upload) != Adjustment::from(walk) {
+        fields.push("adjustment".to_owned());
     }
     if let Some(uploaded_markers) = &upload.markers {
         let changed_markers = markers

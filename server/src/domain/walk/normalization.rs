@@ -2,10 +2,11 @@
 
 use std::collections::HashSet;
 
-use chrono::SubsecRound;
+use chrono::{DateTime, SubsecRound, Utc};
 use uuid::Uuid;
 
 use crate::domain::field_edits::check_field_times;
+use crate::domain::prayer::normalize_answer;
 use crate::domain::validation::{InvalidValue, check_timestamp, parse_free_text};
 use crate::entities::walk::WalkSource;
 use crate::schemas::walk::{PrayerMarker, WalkUpload};
@@ -34,10 +35,18 @@ pub fn normalize_upload(upload: WalkUpload) -> Result<WalkUpload, InvalidValue> 
         focus: parse_free_text("focus", upload.focus, MAX_FOCUS_LENGTH)?,
         note: parse_free_text("note", upload.note, MAX_NOTE_LENGTH)?,
         markers: upload.markers.map(normalize_markers).transpose()?,
-        // A retry must compare equal to the stored value, and PostgreSQL keeps microseconds.
-        updated_at: upload.updated_at.trunc_subsecs(6),
+        adjusted_started_at: upload
+            .adjusted_started_at
+            .map(|time| time.map(truncate_time)),
+        adjusted_ended_at: upload.adjusted_ended_at.map(|time| time.map(truncate_time)),
+        updated_at: truncate_time(upload.updated_at),
         ..upload
     })
+}
+
+/// A retry must compare equal to the stored value, and PostgreSQL keeps microseconds.
+fn truncate_time(time: DateTime<Utc>) -> DateTime<Utc> {
+    time.trunc_subsecs(6)
 }
 
 /// Returns a marker's key in `field_updated_at`.
@@ -50,7 +59,7 @@ fn is_editable_field(field: &str) -> bool {
         Some(marker_id) => marker_id
             .parse()
             .is_ok_and(|id| format_marker_field(id) == field),
-        None => matches!(field, "focus" | "note"),
+        None => matches!(field, "focus" | "note" | "adjustment"),
     }
 }
 
@@ -89,7 +98,9 @@ fn normalize_marker(marker: PrayerMarker) -> Result<PrayerMarker, InvalidValue> 
         ));
     }
     check_timestamp("markers.created_at", marker.created_at)?;
+    let answer = marker.answer.filter(|_| marker.answered);
     Ok(PrayerMarker {
+        answer: answer.map(normalize_answer).transpose()?,
         text: parse_free_text("markers.text", marker.text, MAX_MARKER_TEXT_LENGTH)?,
         ..marker
     })

@@ -5,7 +5,9 @@ use chrono_tz::Tz;
 use geo::LineString;
 
 use crate::domain::geometry::{calculate_length_m, decode_polyline};
+use crate::domain::scoring::is_qualifying;
 use crate::domain::validation::check_timestamp;
+use crate::entities::walk::WalkSource;
 use crate::schemas::walk::WalkSegment;
 
 const MAX_SEGMENTS: usize = 500;
@@ -47,6 +49,12 @@ pub struct WalkStatistics {
     pub moving_seconds: i32,
     pub distance_m: i32,
     pub coordinate_count: i32,
+}
+
+impl WalkStatistics {
+    pub fn is_qualifying(&self, source: WalkSource) -> bool {
+        source == WalkSource::Recorded && is_qualifying(self.distance_m, self.moving_seconds)
+    }
 }
 
 /// Derives the statistics of `segments`, or rejects them if no walk could have produced them.

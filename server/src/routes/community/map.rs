@@ -6,9 +6,9 @@ use uuid::Uuid;
 use crate::domain::community::calendar::{PUBLIC_DAYS, get_window_start};
 use crate::error::{ApiError, ApiResult};
 use crate::extractors::{AuthenticatedUser, Json, Path, Query};
-use crate::schemas::community::{CommunityRoutes, PublicRoute, TownCoverage};
+use crate::schemas::community::{CommunityRoutes, PublicRoute, TownCoverage, TrimmedRoute};
 use crate::services::community::map::{self, MapRequest};
-use crate::services::community::{public_route, towns};
+use crate::services::community::{public_route, towns, trimmed_route};
 use crate::state::AppState;
 
 #[derive(Deserialize, IntoParams)]
@@ -64,6 +64,24 @@ pub async fn get_public_route(
     Ok(Json(
         public_route::get_public_route(&state, user.user_id, local_id).await?,
     ))
+}
+
+/// Returns the caller's walk without its privacy zones, whatever its sharing and the profile say.
+#[utoipa::path(
+    get,
+    path = "/walks/{local_id}/trimmed-route",
+    tag = "community",
+    params(("local_id" = Uuid, Path)),
+    responses((status = 200, body = TrimmedRoute))
+)]
+pub async fn get_trimmed_route(
+    State(state): State<AppState>,
+    user: AuthenticatedUser,
+    Path(local_id): Path<Uuid>,
+) -> ApiResult<Json<TrimmedRoute>> {
+    trimmed_route::get_trimmed_route(&state, user.user_id, local_id)
+        .await
+        .map(Json)
 }
 
 /// Returns every town, and whether a public route of the last 90 days covers it.

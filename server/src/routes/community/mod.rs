@@ -21,6 +21,7 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(CommunitySchemas::openapi())
         .routes(routes!(map::get_community_routes))
         .routes(routes!(map::get_public_route))
+        .routes(routes!(map::get_trimmed_route))
         .routes(routes!(map::get_town_coverage))
         .routes(routes!(leaderboard::get_leaderboard))
         .routes(routes!(moderation::create_report))

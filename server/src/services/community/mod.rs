@@ -15,5 +15,6 @@ pub mod route_towns;
 pub mod shapes;
 pub mod towns;
 pub mod tracks;
+pub mod trimmed_route;
 pub mod trimming;
 mod zones;

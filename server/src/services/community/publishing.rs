@@ -18,8 +18,8 @@ use crate::error::ApiResult;
 use crate::services::users::run_user_transaction;
 use crate::state::AppState;
 
-/// Adds a new walk's endpoints to the account, and trims again each walk that this affects.
-/// No other event changes a stored walk's trimming.
+/// Adds a new or adjusted walk's endpoints to the account, and trims again each other walk that
+/// this affects. No other event changes a stored walk's trimming.
 pub async fn apply_new_endpoints(
     transaction: &DatabaseTransaction,
     user: &user::Model,

@@ -4,6 +4,7 @@ use sea_orm::{DatabaseTransaction, EntityTrait, LoaderTrait, QueryOrder};
 
 use crate::concurrency::run_blocking;
 use crate::domain::community::trimming::Track;
+use crate::domain::walk::Adjustment;
 use crate::entities::{segment, walk};
 use crate::error::ApiResult;
 use crate::schemas::walk::WalkSegment;
@@ -26,6 +27,6 @@ pub async fn load_tracks(
 
 fn decode_track((walk, rows): (walk::Model, Vec<segment::Model>)) -> anyhow::Result<WalkTrack> {
     let segments: Vec<_> = rows.into_iter().map(WalkSegment::from).collect();
-    let track = Track::new(&segments)?;
+    let track = Track::with_adjustment(&segments, Adjustment::from(&walk))?;
     Ok(WalkTrack { walk, track })
 }

@@ -1,7 +1,8 @@
 //! Trims stored walks, shared or not and whatever the profile says.
 //!
 //! A walk's trimming is a function of its track and the account's zones, so it is not stored. It
-//! changes only when a zone becomes recurring. Callers hold the user's row lock.
+//! changes only with an adjustment, or when a zone becomes recurring. Callers hold the user's row
+//! lock.
 
 use std::sync::Arc;
 

@@ -4,18 +4,20 @@ use std::collections::HashMap;
 
 use sea_orm::prelude::*;
 use sea_orm::sea_query::OnConflict;
-use sea_orm::{DatabaseTransaction, QueryOrder, Set};
+use sea_orm::{DatabaseTransaction, Set};
 use turas_streets::Section;
 
 use super::import_locks::pin_latest_import;
 use super::queries::{load_list_names, match_lines};
+use crate::concurrency::run_blocking;
 use crate::domain::geometry::decode_polyline;
+use crate::domain::walk::Adjustment;
 use crate::entities::streets::{street_match, street_section};
-use crate::entities::{segment, walk};
+use crate::entities::walk;
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::streets::WalkStreet;
 use crate::services::users::run_user_transaction;
-use crate::services::walks::find_walk;
+use crate::services::walks::{find_walk, load_segments};
 use crate::state::AppState;
 
 pub async fn list_walk_streets(
@@ -116,15 +118,18 @@ async fn match_route(
     transaction: &DatabaseTransaction,
     walk: &walk::Model,
 ) -> ApiResult<Vec<Section>> {
-    let segments = walk
-        .find_related(segment::Entity)
-        .order_by_asc(segment::Column::Index)
-        .all(transaction)
-        .await?;
-    let polylines = segments.iter().flat_map(|segment| &segment.polylines);
-    let lines: anyhow::Result<_> = polylines
-        .map(|polyline| Ok(decode_polyline(polyline)?))
-        .collect();
+    let (segments, adjustment) = (
+        load_segments(transaction, walk).await?,
+        Adjustment::from(walk),
+    );
+    let lines = run_blocking(move || -> anyhow::Result<_> {
+        let segments = adjustment.crop_segments(&segments)?;
+        let polylines = segments.iter().flat_map(|segment| &segment.polylines);
+        polylines
+            .map(|polyline| Ok(decode_polyline(polyline)?))
+            .collect()
+    })
+    .await?;
     match_lines(transaction, lines?).await
 }
 

@@ -1,3 +1,4 @@
+mod adjustment;
 mod consistency;
 mod console;
 mod contention;

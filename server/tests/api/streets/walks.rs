@@ -121,3 +121,18 @@ async fn deleting_a_walk_deletes_its_match() {
     assert_error(&response, StatusCode::GONE, ErrorCode::WalkDeleted);
     assert_eq!(app.count_rows("street_matches").await, 0);
 }
+
+#[tokio::test]
+async fn street_names_follow_an_adjustment() {
+    let (_app, user) = create_app_with_village().await;
+    let route = create_line(&[(184, 180), (184, 92), (184, 4), (272, 4), (360, 4)]);
+    let walk = WalkBuilder::new()
+        .route(route)
+        .time_offsets_s(vec![vec![0, 60, 120, 180, 240]]);
+    let walk = user.upload_walk(walk).await;
+    assert_eq!(walk.street_names, ["Chapel Lane", "Main Street"]);
+
+    let adjusted = user.adjust_walk(&walk, None, Some(120)).await;
+
+    assert_eq!(adjusted.street_names, ["Chapel Lane"]);
+}

@@ -72,6 +72,9 @@ fn create_valid_input(document: &Value, operation: &Value) -> Value {
         for name in schema["properties"].as_object().unwrap().keys() {
             input["body"][name] = create_valid_value(name);
         }
+        if reference.ends_with("PrayerUpload") {
+            input["body"]["field_updated_at"] = json!({ "text": input["body"]["created_at"] });
+        }
     }
     input
 }
@@ -82,15 +85,19 @@ fn create_valid_value(name: &str) -> Value {
     match name {
         "accepted_terms" | "community_enabled" | "include_track" | "send_email_code"
         | "trim_ends" => json!(true),
-        "base_privacy_version" => json!(0),
+        "adjusted_ended_at" | "created_at" => walk["updated_at"].clone(),
+        "adjusted_started_at" => walk["segments"][0]["started_at"].clone(),
+        "answer" => json!({ "answered_on": "2027-01-01", "text": "Home again" }),
+        "base_privacy_version" | "sort_key" => json!(0),
         "bbox" => json!("-9.1,53.2,-9.0,53.3"),
         "code" | "cursor" => json!("123456"),
         "current_password" | "new_password" | "password" => json!(PASSWORD),
         "days" => json!(90),
-        "device_token" | "local_id" | "route_id" | "token" | "walker_handle" | "withdrawal_id" => {
+        "device_token" | "id" | "local_id" | "route_id" | "token" | "walker_handle"
+        | "withdrawal_id" => {
             json!(Uuid::max())
         }
-        "display_name" => json!("Lagan Pilgrim"),
+        "display_name" | "text" => json!("Lagan Pilgrim"),
         "email" => json!("walker@example.com"),
         "field_updated_at" => json!({ "note": walk["updated_at"] }),
         "known_withdrawal_ids" => json!([Uuid::max()]),

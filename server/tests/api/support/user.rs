@@ -2,13 +2,13 @@ use std::sync::Arc;
 
 use axum::http::Method;
 use axum_test::{TestRequest, TestResponse, TestServer};
-use chrono::DateTime;
+use chrono::{DateTime, TimeDelta};
 use serde_json::{Value, json};
 use turas_server::schemas::account::{AuthResponse, DataExport, Profile};
 use turas_server::schemas::walk::{Walk, WalkChanges};
 use uuid::Uuid;
 
-use super::{TestApp, WalkBuilder};
+use super::{START_TIME, TestApp, WalkBuilder};
 
 pub const PASSWORD: &str = "original password";
 pub const NEW_PASSWORD: &str = "replacement password";
@@ -111,6 +111,28 @@ impl TestUser {
         let response = self.put_edit(local_id, edit).await;
         response.assert_status_ok();
         response.json()
+    }
+
+    /// Selects the range between two offsets from the start of the unadjusted `walk`.
+    pub async fn adjust_walk(&self, walk: &Walk, start_s: Option<i64>, end_s: Option<i64>) -> Walk {
+        let response = self.put_adjustment(walk, start_s, end_s).await;
+        response.assert_status_ok();
+        response.json()
+    }
+
+    pub async fn put_adjustment(
+        &self,
+        walk: &Walk,
+        start_s: Option<i64>,
+        end_s: Option<i64>,
+    ) -> TestResponse {
+        let get_time = |offset_s| walk.started_at + TimeDelta::seconds(offset_s);
+        let edit = json!({
+            "adjusted_started_at": start_s.map(get_time),
+            "adjusted_ended_at": end_s.map(get_time),
+            "field_updated_at": { "adjustment": START_TIME },
+        });
+        self.put_edit(walk.local_id, edit).await
     }
 
     pub async fn get_walk(&self, local_id: Uuid) -> Walk {

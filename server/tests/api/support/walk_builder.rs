@@ -82,6 +82,11 @@ impl WalkBuilder {
         self
     }
 
+    pub fn adjusted_ended_at(mut self, ended_at: DateTime<Utc>) -> Self {
+        self.upload.adjusted_ended_at = Some(Some(ended_at));
+        self
+    }
+
     pub fn source(mut self, source: WalkSource) -> Self {
         self.upload.source = source;
         self
@@ -121,6 +126,7 @@ impl WalkBuilder {
             created_at: self.segments[0].started_at,
             text: Some(text.into()),
             answered: false,
+            answer: None,
         });
         self.upload.markers = Some(markers.collect());
         self

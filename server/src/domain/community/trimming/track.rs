@@ -7,7 +7,8 @@ use super::dwells::find_dwells;
 use super::timeline::{Segment, build_timeline};
 use crate::domain::community::plane::unwrap_line;
 use crate::domain::community::viewport::BoundingBox;
-use crate::domain::geometry::{InvalidPolyline, calculate_distance_m};
+use crate::domain::geometry::{InvalidPolyline, calculate_distance_m, decode_polylines};
+use crate::domain::walk::Adjustment;
 use crate::schemas::walk::WalkSegment;
 
 const MAX_PAUSE: TimeDelta = TimeDelta::minutes(10);
@@ -19,8 +20,10 @@ const MAX_LATITUDE: f64 = 85.06;
 
 #[derive(Default)]
 pub struct Track {
-    /// The untrimmed lines, with unwrapped longitudes.
+    /// The untrimmed lines of the adjusted range, with unwrapped longitudes.
     pub lines: Vec<LineString>,
+    /// The lines of the whole recording, if they differ from `lines`.
+    unadjusted_lines: Option<Vec<LineString>>,
     /// The start, the end, each dwell over 10 minutes, and both sides of each pause over
     /// 10 minutes or break over 200 m.
     pub endpoints: Vec<Coord>,
@@ -68,21 +71,55 @@ impl Track {
                 .iter()
                 .map(|line| unwrap_line(line, start.x))
                 .collect(),
+            unadjusted_lines: None,
             endpoints,
             stops,
         })
     }
 
-    pub fn calculate_bounds(&self) -> Option<BoundingBox> {
-        Some(MultiLineString(self.lines.clone()).bounding_rect()?.into())
+    /// Keeps every endpoint and call of the whole recording, so that `adjustment` only adds zones.
+    pub fn with_adjustment(
+        segments: &[WalkSegment],
+        adjustment: Adjustment,
+    ) -> Result<Self, InvalidPolyline> {
+        let mut track = Self::new(segments)?;
+        if adjustment.is_empty() || track.lines.is_empty() {
+            return Ok(track);
+        }
+        let start = track.lines[0][0];
+        let mut lines = Vec::new();
+        for segment in adjustment.crop_segments(segments)? {
+            lines.extend(decode_polylines(&segment.polylines)?);
+        }
+        let mut points = lines.iter().flat_map(LineString::coords);
+        track.endpoints.extend(points.next());
+        track.endpoints.extend(points.last());
+        Ok(Self {
+            lines: lines
+                .iter()
+                .map(|line| unwrap_line(line, start.x))
+                .collect(),
+            unadjusted_lines: Some(track.lines),
+            ..track
+        })
     }
 
-    /// Returns every leg in order, including one across each break of at most 200 m.
+    pub(super) fn get_recorded_lines(&self) -> &[LineString] {
+        self.unadjusted_lines.as_ref().unwrap_or(&self.lines)
+    }
+
+    pub fn calculate_bounds(&self) -> Option<BoundingBox> {
+        let lines = MultiLineString(self.get_recorded_lines().to_vec());
+        Some(lines.bounding_rect()?.into())
+    }
+
+    /// Returns every recorded leg in order, including one across each break of at most 200 m.
     pub(super) fn list_legs(&self) -> Vec<Line> {
         let mut legs = Vec::new();
-        for (index, line) in self.lines.iter().enumerate() {
+        let lines = self.get_recorded_lines();
+        for (index, line) in lines.iter().enumerate() {
             legs.extend(line.lines());
-            let next_line = self.lines.get(index + 1);
+            let next_line = lines.get(index + 1);
             let connection = next_line.map(|next_line| connect_lines(line, next_line));
             legs.extend(connection.filter(|leg| !is_long_break(leg)));
         }

@@ -73,7 +73,7 @@ impl ZoneSet {
             .iter()
             .map(|endpoint| create_area(endpoint.bounding_rect(), ENDPOINT_SEARCH_MARGIN_M))
             .collect();
-        for line in &track.lines {
+        for line in track.get_recorded_lines() {
             for samples in sample_line(line).chunks(SAMPLES_PER_SEARCH_AREA) {
                 let bounds = LineString::new(samples.to_vec()).bounding_rect();
                 areas.extend(bounds.map(|bounds| create_area(bounds, TRACK_SEARCH_MARGIN_M)));
