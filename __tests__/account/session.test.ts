@@ -57,7 +57,7 @@ describe('restoreSession', () => {
 
   test('keeps the walks visible when the keychain has lost the token', async () => {
     await client.saveWalk();
-    await client.tokenStorage.clearToken();
+    await client.tokenStorage.clearSecret();
 
     await client.restartApp();
 
@@ -70,7 +70,7 @@ describe('signing in', () => {
   test('stores the token in the keychain only', async () => {
     const token = client.session.getToken();
 
-    expect(await client.tokenStorage.readToken()).toContain(token);
+    expect(await client.tokenStorage.readSecret()).toContain(token);
     expect(JSON.stringify(await readEntries(client, ''))).not.toContain(token);
   });
 
@@ -170,7 +170,7 @@ describe('signOut', () => {
 
     await client.goOnline();
     await waitFor(
-      async () => expect(await client.tokenStorage.readToken()).toBeNull(),
+      async () => expect(await client.tokenStorage.readSecret()).toBeNull(),
       {
         timeout: REVOCATION_TIMEOUT_MS,
       },
@@ -239,7 +239,7 @@ describe('deleteAccount', () => {
 
     expect(client.session.getState().status).toBe('signedOut');
     expect(await client.storage.getAllKeys()).toEqual([]);
-    expect(await client.tokenStorage.readToken()).toBeNull();
+    expect(await client.tokenStorage.readSecret()).toBeNull();
   });
 
   test("keeps another account's unsynced walks", async () => {

@@ -3,15 +3,15 @@ import { createFakePhone } from '../support/phone/createFakePhone';
 async function createSignedInPhone() {
   const phone = createFakePhone('ios');
   const { tokenStorage } = phone.createServices();
-  await tokenStorage.readToken();
-  await tokenStorage.writeToken('token');
+  await tokenStorage.readSecret();
+  await tokenStorage.writeSecret('token');
   return phone;
 }
 
 test('keeps the token across launches', async () => {
   const phone = await createSignedInPhone();
 
-  expect(await phone.createServices().tokenStorage.readToken()).toBe('token');
+  expect(await phone.createServices().tokenStorage.readSecret()).toBe('token');
 });
 
 test('removes the token of a previous install', async () => {
@@ -19,7 +19,7 @@ test('removes the token of a previous install', async () => {
 
   await phone.database.removeMany(await phone.database.getAllKeys());
 
-  expect(await phone.createServices().tokenStorage.readToken()).toBeNull();
+  expect(await phone.createServices().tokenStorage.readSecret()).toBeNull();
 });
 
 test('keeps the token when the install marker cannot be read', async () => {
@@ -29,9 +29,9 @@ test('keeps the token when the install marker cannot be read', async () => {
     .spyOn(phone.database, 'getItem')
     .mockRejectedValueOnce(new Error('database is locked'));
 
-  await expect(tokenStorage.readToken()).rejects.toThrow('database is locked');
+  await expect(tokenStorage.readSecret()).rejects.toThrow('database is locked');
 
-  expect(await tokenStorage.readToken()).toBe('token');
+  expect(await tokenStorage.readSecret()).toBe('token');
 });
 
 test('reads a token that cannot be decrypted as absent', async () => {
@@ -40,13 +40,13 @@ test('reads a token that cannot be decrypted as absent', async () => {
     new Error('decryption failed'),
   );
 
-  expect(await phone.createServices().tokenStorage.readToken()).toBeNull();
+  expect(await phone.createServices().tokenStorage.readSecret()).toBeNull();
 });
 
 test('clears the token', async () => {
   const { tokenStorage } = (await createSignedInPhone()).createServices();
 
-  await tokenStorage.clearToken();
+  await tokenStorage.clearSecret();
 
-  expect(await tokenStorage.readToken()).toBeNull();
+  expect(await tokenStorage.readSecret()).toBeNull();
 });

@@ -45,15 +45,15 @@ export function createMemoryStorage(): MemoryStorage {
 }
 
 export function createMemoryTokenStorage(): TokenStorage {
-  let storedToken: string | null = null;
+  let storedSecret: string | null = null;
 
   return {
-    readToken: async () => storedToken,
-    async writeToken(token) {
-      storedToken = token;
+    readSecret: async () => storedSecret,
+    async writeSecret(secret) {
+      storedSecret = secret;
     },
-    async clearToken() {
-      storedToken = null;
+    async clearSecret() {
+      storedSecret = null;
     },
   };
 }

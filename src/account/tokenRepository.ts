@@ -48,7 +48,7 @@ export function createTokenRepository(
   async function readRecord(): Promise<TokenRecord> {
     cachedRecord ??= parseJsonOrNull(
       tokenRecordSchema,
-      await tokenStorage.readToken(),
+      await tokenStorage.readSecret(),
     );
     return cachedRecord ?? EMPTY_RECORD;
   }
@@ -59,9 +59,9 @@ export function createTokenRepository(
     return enqueueAccess(async () => {
       const record = getNextRecord(await readRecord());
       if (record.session || record.tokensToRevoke.length > 0) {
-        await tokenStorage.writeToken(JSON.stringify(record));
+        await tokenStorage.writeSecret(JSON.stringify(record));
       } else {
-        await tokenStorage.clearToken();
+        await tokenStorage.clearSecret();
       }
       cachedRecord = record;
     });

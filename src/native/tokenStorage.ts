@@ -19,7 +19,7 @@ export function createTokenStorage(storage: KeyValueStorage): TokenStorage {
   }
 
   return {
-    async readToken() {
+    async readSecret() {
       await removeTokenOfPreviousInstall();
       try {
         const credentials = await getGenericPassword(KEYCHAIN_ITEM);
@@ -29,14 +29,14 @@ export function createTokenStorage(storage: KeyValueStorage): TokenStorage {
         return null;
       }
     },
-    async writeToken(token) {
-      await setGenericPassword('session', token, {
+    async writeSecret(secret) {
+      await setGenericPassword('session', secret, {
         ...KEYCHAIN_ITEM,
         // Readable while the screen is locked, and never restored to another phone.
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       });
     },
-    async clearToken() {
+    async clearSecret() {
       await resetGenericPassword(KEYCHAIN_ITEM);
     },
   };

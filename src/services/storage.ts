@@ -21,10 +21,10 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
 }
 
-/** Holds the session token in the platform keychain. */
+/** Holds one string, the serialized session tokens, in the platform keychain. */
 export interface TokenStorage {
-  /** Returns null when the token is absent or cannot be decrypted. */
-  readToken(): Promise<string | null>;
-  writeToken(token: string): Promise<void>;
-  clearToken(): Promise<void>;
+  /** Returns null when the secret is absent or cannot be decrypted. */
+  readSecret(): Promise<string | null>;
+  writeSecret(secret: string): Promise<void>;
+  clearSecret(): Promise<void>;
 }

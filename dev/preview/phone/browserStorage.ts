@@ -38,7 +38,7 @@ export const browserStorage: KeyValueStorage = {
 };
 
 export const browserTokenStorage: TokenStorage = {
-  readToken: async () => localStorage.getItem(TOKEN_KEY),
-  writeToken: async token => localStorage.setItem(TOKEN_KEY, token),
-  clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+  readSecret: async () => localStorage.getItem(TOKEN_KEY),
+  writeSecret: async secret => localStorage.setItem(TOKEN_KEY, secret),
+  clearSecret: async () => localStorage.removeItem(TOKEN_KEY),
 };

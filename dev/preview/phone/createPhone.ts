@@ -67,7 +67,7 @@ function restoreClock(): DevClock {
 
 async function reinstallApp(): Promise<void> {
   await clear();
-  await browserTokenStorage.clearToken();
+  await browserTokenStorage.clearSecret();
   ['notifications', 'permissions', 'settings'].forEach(key =>
     localStorage.removeItem(key),
   );
