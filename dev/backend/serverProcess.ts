@@ -25,6 +25,8 @@ export async function startServerProcess(
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   await once(child, 'spawn');
+  // Vite's own SIGTERM handler exits this process before the cleanups have run.
+  process.once('exit', () => child.kill());
   const exit = once(child, 'exit');
   cleanupStack.addCleanup(async () => {
     child.kill();
