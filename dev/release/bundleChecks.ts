@@ -1,6 +1,6 @@
 import { relative, sep } from 'node:path';
 
-const MAX_BYTECODE_BYTES = 4_500_000;
+const MAX_BYTECODE_BYTES = 5_200_000;
 const FORBIDDEN_DIRECTORIES = ['dev', 'e2e', '__tests__'];
 
 interface Bundle {

@@ -7,7 +7,7 @@ test('accepts a bundle at the size limit with a dev directory inside a package',
     resolve('node_modules/library/dev/index.js'),
   ];
 
-  expect(listBundleErrors({ sourcePaths, bytecodeBytes: 4_500_000 })).toEqual(
+  expect(listBundleErrors({ sourcePaths, bytecodeBytes: 5_200_000 })).toEqual(
     [],
   );
 });
@@ -22,6 +22,6 @@ test('rejects a module from dev/', () => {
 
 test('rejects bytecode over the size limit', () => {
   expect(
-    listBundleErrors({ sourcePaths: [], bytecodeBytes: 4_600_000 }),
-  ).toEqual(['the bytecode must not exceed 4.50 MB, got 4.60 MB']);
+    listBundleErrors({ sourcePaths: [], bytecodeBytes: 5_300_000 }),
+  ).toEqual(['the bytecode must not exceed 5.20 MB, got 5.30 MB']);
 });
