@@ -12,7 +12,7 @@ describe('storage written in format version 1', () => {
     services.isOnline.setState(false);
     services.clock.advanceMinutes(10);
     await services.storage.setMany(storageV1.entries);
-    await services.tokenStorage.writeToken(storageV1.keychain);
+    await services.tokenStorage.writeSecret(storageV1.keychain);
     runtime = createAppRuntime(services);
     await runtime.startApp();
     await jest.advanceTimersByTimeAsync(0);
@@ -51,7 +51,7 @@ describe('storage written in format version 1', () => {
   });
 
   test("restores the guest's walk", async () => {
-    expect(await runtime.walkHistory.countGuestWalks()).toBe(1);
+    expect(await runtime.walkHistory.readGuestWalks()).toHaveLength(1);
   });
 
   test('restores the walk in progress', () => {

@@ -1,5 +1,5 @@
 import { listWalkChanges } from '../src/api/generated';
-import { chooseImportFiles, createSampleGpx } from './importSteps';
+import { chooseImportFiles, createSampleGpx } from './support/importSteps';
 import { getButton, getVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 

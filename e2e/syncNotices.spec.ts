@@ -1,5 +1,5 @@
 import { deleteAccount, getProfile } from '../src/api/generated';
-import { interruptFirstDownload } from './interruptDownload';
+import { interruptFirstDownload } from './support/interruptDownload';
 import { submitSignIn } from './support/accountSteps';
 import { getVisibleText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';

@@ -193,3 +193,25 @@ test('names a newly covered town, and leads to Across Ireland', async ({
     page.getByRole('heading', { name: 'Across Ireland' }),
   ).toBeVisible();
 });
+
+test('finds a walk by street and lists its streets, offline after a kill', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  const [streetName] = (await account.uploadWalk()).street_names;
+  await openWalkDetail(phone, account);
+  await phone.setOnline(false);
+  await phone.restartApp();
+
+  await phone.openTab('History');
+  await pressButton(page, 'Search walks');
+  await page.getByLabel('Search your walks').fill(streetName.toUpperCase());
+  await pressButton(page, /^Morning walk/);
+
+  await expect(getVisibleText(page, 'Streets you prayed')).toBeVisible();
+  await expect(
+    getVisibleText(page, new RegExp(`^${streetName}, `)),
+  ).toBeVisible();
+});

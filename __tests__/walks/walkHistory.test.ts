@@ -104,7 +104,7 @@ describe('after sign-in', () => {
 
     expect(client.walks).toEqual([]);
     expect(client.proxy.getRequests('PUT')).toEqual([]);
-    expect(await client.walkHistory.countGuestWalks()).toBe(1);
+    expect(await client.walkHistory.readGuestWalks()).toHaveLength(1);
   });
 
   test('moves the imported guest walks to the account, unshared', async () => {
@@ -119,7 +119,7 @@ describe('after sign-in', () => {
     expect(client.walks).toMatchObject([
       { localId, syncState: 'synced', isShared: false },
     ]);
-    expect(await client.walkHistory.countGuestWalks()).toBe(0);
+    expect(await client.walkHistory.readGuestWalks()).toHaveLength(0);
   });
 });
 

@@ -25,7 +25,7 @@ beforeEach(async () => {
   client = await fixture.startClient();
   await client.goOffline();
   await client.storage.setMany(storageV1.entries);
-  await client.tokenStorage.writeToken(storageV1.keychain);
+  await client.tokenStorage.writeSecret(storageV1.keychain);
   await client.restartApp();
   await client.waitForSync();
 });

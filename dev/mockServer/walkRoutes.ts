@@ -4,11 +4,14 @@ import { z } from 'zod/v3';
 import type { Walk, WalkUpload } from '../../src/api/generated';
 import { zWalkUpload } from '../../src/api/generated/zod.gen';
 import {
+  deserializeAdjustment,
   deserializeMarker,
   deserializeSegment,
+  formatTimestamp,
   serializeMarker,
 } from '../../src/api/walkConversion';
 import { MAX_FOCUS_LENGTH, MAX_NOTE_LENGTH } from '../../src/config/limits';
+import { calculateWalkRange } from '../../src/domain/adjustment';
 import { measureTrack } from '../../src/domain/track';
 import {
   MAX_SEGMENT_COUNT,
@@ -57,6 +60,8 @@ function createWalk(localId: string, upload: WalkUpload): Walk {
     time_zone,
     local_date: localDate,
     local_time: localTime,
+    adjusted_started_at: null,
+    adjusted_ended_at: null,
     started_at: segments[0].started_at,
     ended_at: segments[segments.length - 1].ended_at,
     moving_seconds: totals.movingSeconds,
@@ -90,6 +95,27 @@ function editWalk(walk: Walk, upload: WalkUpload): Walk {
     ...content,
     markers: content.markers.map(serializeMarker),
     shared: upload.shared ?? walk.shared,
+  };
+}
+
+function adjustWalk(
+  walk: Walk,
+  { adjusted_started_at = null, adjusted_ended_at = null }: WalkUpload,
+): Walk {
+  const adjustedTimes = { adjusted_started_at, adjusted_ended_at };
+  const range = calculateWalkRange(
+    { localTime: walk.local_time, startedAtMs: Date.parse(walk.started_at) },
+    walk.segments!.map(deserializeSegment),
+    deserializeAdjustment(adjustedTimes),
+  );
+  return {
+    ...walk,
+    ...adjustedTimes,
+    local_time: range.localTime,
+    started_at: formatTimestamp(range.startedAtMs),
+    ended_at: formatTimestamp(range.endedAtMs),
+    moving_seconds: range.movingSeconds,
+    distance_m: range.distanceM,
   };
 }
 
@@ -140,7 +166,8 @@ export function createWalkRoutes(
       ? editWalk(storedWalk, upload)
       : createWalk(localId, upload);
     validateWalk(walk, getTimeMs());
-    walks.saveWalk(walk);
+    const setsAdjustment = !storedWalk || upload.field_updated_at?.adjustment;
+    walks.saveWalk(setsAdjustment ? adjustWalk(walk, upload) : walk);
     response.json(walks.getWalk(localId));
   });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Route } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { getTownCoverage } from '../../src/api/generated';
-import { interruptFirstDownload } from '../interruptDownload';
+import { interruptFirstDownload } from '../support/interruptDownload';
 import { submitSignIn } from '../support/accountSteps';
 import { getButton, getVisibleText, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';

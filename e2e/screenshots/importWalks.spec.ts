@@ -1,4 +1,4 @@
-import { chooseImportFiles, createSampleGpx } from '../importSteps';
+import { chooseImportFiles, createSampleGpx } from '../support/importSteps';
 import { getButton, pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 

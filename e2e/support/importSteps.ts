@@ -1,13 +1,13 @@
 import {
   createSampleWalk,
   type SampleWalkOptions,
-} from '../dev/seed/sampleWalk';
-import { getCoordinateAtDistance } from '../dev/streets/samplePath';
-import { encodePolyline } from '../src/domain/polyline';
-import { decodeTrack } from '../src/domain/track';
-import { createGpxFile } from '../src/gpx/writeGpx';
-import { pressButton } from './support/controls';
-import type { TestPhone } from './support/TestPhone';
+} from '../../dev/seed/sampleWalk';
+import { getCoordinateAtDistance } from '../../dev/streets/samplePath';
+import { encodePolyline } from '../../src/domain/polyline';
+import { decodeTrack } from '../../src/domain/track';
+import { createGpxFile } from '../../src/gpx/writeGpx';
+import { pressButton } from './controls';
+import type { TestPhone } from './TestPhone';
 
 /** Returns a sample walk as GPX, with a point each second as a tracker records it. */
 export async function createSampleGpx(

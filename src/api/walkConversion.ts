@@ -1,4 +1,4 @@
-import type { PrayerMarker, TrackSegment } from '../types/walk';
+import type { Adjustment, PrayerMarker, TrackSegment } from '../types/walk';
 import type * as Api from './generated';
 
 export function formatTimestamp(timeMs: number): string {
@@ -20,6 +20,35 @@ export function deserializeSegment(segment: Api.WalkSegment): TrackSegment {
     endedAtMs: Date.parse(segment.ended_at),
     polylines: segment.polylines,
     timeOffsetsS: segment.time_offsets_s,
+  };
+}
+
+type AdjustedTimes = Pick<
+  Api.Walk,
+  'adjusted_started_at' | 'adjusted_ended_at'
+>;
+
+export function serializeAdjustment(
+  adjustment: Adjustment | null,
+): AdjustedTimes {
+  const formatTime = (timeMs: number | null = null): string | null =>
+    timeMs === null ? null : formatTimestamp(timeMs);
+  return {
+    adjusted_started_at: formatTime(adjustment?.startedAtMs),
+    adjusted_ended_at: formatTime(adjustment?.endedAtMs),
+  };
+}
+
+export function deserializeAdjustment({
+  adjusted_started_at: startedAt,
+  adjusted_ended_at: endedAt,
+}: AdjustedTimes): Adjustment | null {
+  if (startedAt === null && endedAt === null) {
+    return null;
+  }
+  return {
+    startedAtMs: startedAt === null ? null : Date.parse(startedAt),
+    endedAtMs: endedAt === null ? null : Date.parse(endedAt),
   };
 }
 

@@ -30,7 +30,12 @@ export function usePublicRoute(walk: SavedWalk): PublicRouteView | null {
   const canReachServer = isOnline && session.status === 'signedIn';
 
   const { data, isError, refetch } = useQuery({
-    queryKey: ['publicRoute', walk.localId, session.profile?.trim_ends],
+    queryKey: [
+      'publicRoute',
+      walk.localId,
+      walk.adjustment,
+      session.profile?.trim_ends,
+    ],
     queryFn: async ({ signal }) =>
       (
         await getPublicRoute({

@@ -12,6 +12,7 @@ import { useTheme } from '../context/ThemeContext';
 import type { AppRuntime } from '../createAppRuntime';
 import { useStoreSelector } from '../hooks/useStore';
 import { AddWalkScreen } from '../screens/AddWalkScreen';
+import { AdjustWalkScreen } from '../screens/AdjustWalkScreen';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { ChangeEmailScreen } from '../screens/ChangeEmailScreen';
 import { ConfirmEmailScreen } from '../screens/ConfirmEmailScreen';
@@ -21,6 +22,7 @@ import { GuestDataScreen } from '../screens/GuestDataScreen';
 import { ImportWalksScreen } from '../screens/ImportWalksScreen';
 import { LocationPrimerScreen } from '../screens/LocationPrimerScreen';
 import { PasswordResetScreen } from '../screens/PasswordResetScreen';
+import { SendWalkScreen } from '../screens/SendWalkScreen';
 import { VisibilitySetupScreen } from '../screens/VisibilitySetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { TabNavigator } from './TabNavigator';
@@ -81,33 +83,44 @@ export function RootNavigator(): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+        {/* Metro inlines each require, so `getComponent` loads a screen on first use. */}
+        <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+        <Stack.Screen
+          name="PasswordReset"
+          getComponent={() => PasswordResetScreen}
+        />
         <Stack.Screen
           name="VisibilitySetup"
-          component={VisibilitySetupScreen}
+          getComponent={() => VisibilitySetupScreen}
         />
-        <Stack.Screen name="GuestData" component={GuestDataScreen} />
-        <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
-        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+        <Stack.Screen name="GuestData" getComponent={() => GuestDataScreen} />
+        <Stack.Screen
+          name="ConfirmEmail"
+          getComponent={() => ConfirmEmailScreen}
+        />
+        <Stack.Screen
+          name="ChangeEmail"
+          getComponent={() => ChangeEmailScreen}
+        />
         <Stack.Screen
           name="LocationPrimer"
-          component={LocationPrimerScreen}
+          getComponent={() => LocationPrimerScreen}
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen
           name="CurrentWalk"
-          component={CurrentWalkScreen}
+          getComponent={() => CurrentWalkScreen}
           options={{ gestureEnabled: false, animation: 'slide_from_bottom' }}
         />
-        {/* Metro inlines each require, so `getComponent` loads a screen on first use. */}
         <Stack.Screen name="AddWalk" getComponent={() => AddWalkScreen} />
         <Stack.Screen
           name="ImportWalks"
           getComponent={() => ImportWalksScreen}
         />
+        <Stack.Screen name="AdjustWalk" getComponent={() => AdjustWalkScreen} />
+        <Stack.Screen name="SendWalk" getComponent={() => SendWalkScreen} />
         <Stack.Screen name="EditWalk" getComponent={() => EditWalkScreen} />
-        <Stack.Screen name="Browser" component={BrowserScreen} />
+        <Stack.Screen name="Browser" getComponent={() => BrowserScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -37,13 +37,16 @@ const SCREEN_OPTIONS = { headerShown: false };
 function HistoryNavigator(): ReactElement {
   return (
     <HistoryStack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <HistoryStack.Screen name="History" component={HistoryScreen} />
+      <HistoryStack.Screen name="History" getComponent={() => HistoryScreen} />
       <HistoryStack.Screen
         name="HistorySearch"
-        component={HistorySearchScreen}
+        getComponent={() => HistorySearchScreen}
       />
-      <HistoryStack.Screen name="WalkDetail" component={WalkDetailScreen} />
-      <HistoryStack.Screen name="MyMap" component={MyMapScreen} />
+      <HistoryStack.Screen
+        name="WalkDetail"
+        getComponent={() => WalkDetailScreen}
+      />
+      <HistoryStack.Screen name="MyMap" getComponent={() => MyMapScreen} />
     </HistoryStack.Navigator>
   );
 }
@@ -51,14 +54,20 @@ function HistoryNavigator(): ReactElement {
 function CommunityNavigator(): ReactElement {
   return (
     <CommunityStack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <CommunityStack.Screen name="Community" component={CommunityScreen} />
+      <CommunityStack.Screen
+        name="Community"
+        getComponent={() => CommunityScreen}
+      />
       <CommunityStack.Screen
         name="AcrossIreland"
-        component={AcrossIrelandScreen}
+        getComponent={() => AcrossIrelandScreen}
       />
-      <CommunityStack.Screen name="County" component={CountyScreen} />
-      <CommunityStack.Screen name="TownSearch" component={TownSearchScreen} />
-      <CommunityStack.Screen name="Town" component={TownScreen} />
+      <CommunityStack.Screen name="County" getComponent={() => CountyScreen} />
+      <CommunityStack.Screen
+        name="TownSearch"
+        getComponent={() => TownSearchScreen}
+      />
+      <CommunityStack.Screen name="Town" getComponent={() => TownScreen} />
     </CommunityStack.Navigator>
   );
 }
@@ -66,17 +75,20 @@ function CommunityNavigator(): ReactElement {
 function ProfileNavigator(): ReactElement {
   return (
     <ProfileStack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <ProfileStack.Screen name="Profile" component={ProfileScreen} />
+      <ProfileStack.Screen name="Profile" getComponent={() => ProfileScreen} />
       <ProfileStack.Screen
         name="ChangePassword"
-        component={ChangePasswordScreen}
+        getComponent={() => ChangePasswordScreen}
       />
-      <ProfileStack.Screen name="DataExport" component={DataExportScreen} />
+      <ProfileStack.Screen
+        name="DataExport"
+        getComponent={() => DataExportScreen}
+      />
       <ProfileStack.Screen
         name="BlockedWalkers"
-        component={BlockedWalkersScreen}
+        getComponent={() => BlockedWalkersScreen}
       />
-      <ProfileStack.Screen name="About" component={AboutScreen} />
+      <ProfileStack.Screen name="About" getComponent={() => AboutScreen} />
     </ProfileStack.Navigator>
   );
 }
@@ -88,7 +100,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      <Tabs.Screen name="WalkTab" component={WalkScreen} />
+      <Tabs.Screen name="WalkTab" getComponent={() => WalkScreen} />
       <Tabs.Screen name="HistoryTab" component={HistoryNavigator} />
       <Tabs.Screen name="CommunityTab" component={CommunityNavigator} />
       <Tabs.Screen name="ProfileTab" component={ProfileNavigator} />

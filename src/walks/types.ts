@@ -37,5 +37,4 @@ export interface WalkHistory extends ReadableStore<WalkHistoryState> {
   /** Returns the part of the recording between the walk's adjusted start and end. */
   readAdjustedTrack(localId: string): Promise<readonly TrackSegment[]>;
   readGuestWalks(): Promise<readonly SavedWalk[]>;
-  countGuestWalks(): Promise<number>;
 }

@@ -3,7 +3,11 @@ import { hasErrorCode } from '../api/ApiError';
 import type { ApiClient } from '../api/createApiClient';
 import { getWalk, listWalkChanges, type Walk } from '../api/generated';
 import { zWalk, zWalkChanges } from '../api/generated/zod.gen';
-import { deserializeSegment } from '../api/walkConversion';
+import {
+  deserializeAdjustment,
+  deserializeSegment,
+} from '../api/walkConversion';
+import { cropTrack } from '../domain/adjustment';
 import { createOutline } from '../domain/track';
 import { isBlockingError } from '../offline/syncErrors';
 import type { TrackSegment } from '../types/walk';
@@ -47,9 +51,11 @@ function createMergeUpdate(serverWalk: Walk): WalkUpdate {
       if (stored?.kind === 'walk') {
         return mergeServerWalk(stored, serverWalk);
       }
-      return stored?.kind === 'tombstone'
-        ? stored
-        : convertServerWalk(serverWalk, createOutline(track));
+      if (stored?.kind === 'tombstone') {
+        return stored;
+      }
+      const adjustedTrack = cropTrack(track, deserializeAdjustment(serverWalk));
+      return convertServerWalk(serverWalk, createOutline(adjustedTrack));
     },
   };
 }

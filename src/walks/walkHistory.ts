@@ -141,11 +141,5 @@ export function createWalkHistory(
     },
 
     readGuestWalks: () => getCollection(guest).readAllWalks(),
-
-    async countGuestWalks() {
-      const { repository } = getCollection(guest);
-      await repository.loadAllWalks();
-      return repository.state.getState().walks.length;
-    },
   };
 }

@@ -1,13 +1,16 @@
 import type { Walk } from '../api/generated';
-import { deserializeMarker } from '../api/walkConversion';
+import {
+  deserializeAdjustment,
+  deserializeMarker,
+} from '../api/walkConversion';
 import {
   acknowledgeEdits,
   mergeServerTimes,
   NO_EDITS,
 } from '../offline/fieldEdits';
 import type { WalkRecord } from './storedWalk';
-import { overlayFields } from './walkFields';
-import { getSharingChangeTimeMs } from './walkRecord';
+import { getWalkRange, overlayFields } from './walkFields';
+import { getSharingChangeTimeMs, hasPendingAdjustment } from './walkRecord';
 
 export function convertServerWalk(
   serverWalk: Walk,
@@ -32,8 +35,8 @@ export function convertServerWalk(
       isShared: serverWalk.shared,
       outline,
       newlyCoveredTowns: serverWalk.newly_covered_towns,
-      streetNames: [],
-      adjustment: null,
+      streetNames: serverWalk.street_names,
+      adjustment: deserializeAdjustment(serverWalk),
     },
     edits: mergeServerTimes(NO_EDITS, serverWalk.field_updated_at),
     withdrawalIds: serverWalk.withdrawal_id ? [serverWalk.withdrawal_id] : [],
@@ -63,6 +66,7 @@ export function mergeServerWalk(
         record.walk,
         record.edits.pendingFields,
       ),
+      ...(hasPendingAdjustment(record) && getWalkRange(record.walk)),
       isShared: sharingSource.walk.isShared,
     },
     edits: mergeServerTimes(record.edits, serverWalk.field_updated_at),

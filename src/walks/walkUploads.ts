@@ -11,6 +11,7 @@ import {
 } from '../api/generated';
 import {
   formatTimestamp,
+  serializeAdjustment,
   serializeMarker,
   serializeSegment,
 } from '../api/walkConversion';
@@ -68,6 +69,7 @@ function createUpload(
       ...serializeMarker(marker),
       text: sanitizeText(marker.text, MAX_MARKER_TEXT_LENGTH),
     })),
+    ...serializeAdjustment(record.walk.adjustment),
     field_updated_at: serializePendingTimes(record.edits),
     updated_at: formatTimestamp(getSharingChangeTimeMs(record) ?? latestEditMs),
     ...serializeSharing(record),

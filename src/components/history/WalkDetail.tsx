@@ -20,6 +20,7 @@ import { MarkerList } from '../walk/MarkerList';
 import { MarkerSheet } from '../walk/MarkerSheet';
 import { DeleteWalkButton } from './DeleteWalkButton';
 import { MAP_PAGE_BAR_HEIGHT, MapPage } from './MapPage';
+import { SEND_ICONS } from './sendIcons';
 import { StreetList } from './StreetList';
 import { SyncStateLabel } from './SyncStateLabel';
 import { WalkDetailNotices } from './WalkDetailNotices';
@@ -33,7 +34,7 @@ const MAX_LARGE_TITLE_LENGTH = 36;
 export function WalkDetail({ walk }: { walk: SavedWalk }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { walkHistory } = useRuntime();
+  const { services, walkHistory } = useRuntime();
   const today = useToday();
   const isLargeText = useIsLargeText();
   const { localId } = walk;
@@ -52,6 +53,11 @@ export function WalkDetail({ walk }: { walk: SavedWalk }): ReactElement {
       title={title}
       onBack={navigation.goBack}
       actions={[
+        {
+          icon: SEND_ICONS[services.platform],
+          accessibilityLabel: t('history.send.title'),
+          onPress: () => navigation.navigate('SendWalk', { localId }),
+        },
         {
           icon: 'pencil-outline',
           accessibilityLabel: t('history.detail.edit'),

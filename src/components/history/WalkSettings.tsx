@@ -6,6 +6,7 @@ import type { SavedWalk } from '../../types/walk';
 import { getScoreSyncState } from '../../walks/getScoreSyncState';
 import { RowGroup } from '../common/RowGroup';
 import { ShareRow } from '../walk/ShareRow';
+import { AdjustWalkRow } from './AdjustWalkRow';
 import { PointsRow } from './PointsRow';
 import { PublicRouteNote } from './PublicRouteNote';
 
@@ -32,6 +33,7 @@ export function WalkSettings({
         <ShareRow isShared={walk.isShared} onChange={shareAction.runAction} />
       )}
       {hasRoute && publicRoute && <PublicRouteNote publicRoute={publicRoute} />}
+      <AdjustWalkRow walk={walk} />
     </RowGroup>
   );
 }

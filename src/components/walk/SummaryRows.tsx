@@ -7,6 +7,7 @@ import type { FinishedState } from '../../recording/types';
 import type { TrackSegment, WalkScore } from '../../types/walk';
 import { Banner } from '../common/Banner';
 import { RowGroup } from '../common/RowGroup';
+import { AdjustWalkRow } from '../history/AdjustWalkRow';
 import { PointsRow } from '../history/PointsRow';
 import { ShareRow } from './ShareRow';
 
@@ -43,6 +44,7 @@ export function SummaryRows({
         {hasRoute && !isKeptSeparate && (
           <ShareRow isShared={isShared} onChange={recorder.setShareChoice} />
         )}
+        <AdjustWalkRow walk={walk} />
       </RowGroup>
       {isShared && profile?.trim_ends && isNearEndpoints && (
         <Banner
