@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   testIgnore: 'e2e/screenshots/**',
   globalSetup: require.resolve('./e2e/support/globalSetup'),
-  workers: 1,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -7,5 +7,8 @@ export default defineConfig({
   testIgnore: [],
   globalSetup: ['../support/globalSetup', '../support/seedSetup'],
   timeout: 300_000,
-  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+  projects: [
+    { name: 'pictures', use: { deviceScaleFactor: 2 } },
+    { name: 'accessibility' },
+  ],
 });

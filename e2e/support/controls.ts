@@ -14,9 +14,12 @@ export function pressButton(
   return getButton(scope, name).click();
 }
 
-/** Screens lower in a stack stay in the page, hidden. */
+/** Other screens stay in the page: hidden if lower in a stack, and merely covered if in another tab. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
+  return page
+    .getByText(text, { exact: true })
+    .and(page.locator(':not([aria-hidden][style*="z-index: -1"] *)'))
+    .filter({ visible: true });
 }
 
 export function countTextLines(text: Locator): Promise<number> {

@@ -6,7 +6,11 @@ import {
 } from '@playwright/test';
 import type { StoredState } from '../../dev/preview/phone/storedState';
 import { createFakePermissionService } from '../../dev/standIns';
-import { captureScreen, type CaptureOptions } from './captureScreen';
+import {
+  captureScreen,
+  checkScreen,
+  type CaptureOptions,
+} from './captureScreen';
 import { readMail } from './readMail';
 import { createAccount } from './testAccount';
 import { getTestEnvironment } from './testEnvironment';
@@ -56,8 +60,13 @@ export const test = baseTest.extend<Fixtures>({
   apiUrl: ({}, provide) => provide(getTestEnvironment().apiUrl),
   createAccount: ({}, provide) => provide(createAccount),
   readMail: ({}, provide) => provide(readMail),
-  captureScreen: ({ phone }, provide) =>
-    provide((name, options) => captureScreen(phone, name, options)),
+  captureScreen: ({ phone }, provide, { project }) =>
+    provide(async (name, options) => {
+      await checkScreen(phone, name, options);
+      if (project.name === 'pictures') {
+        await captureScreen(phone, name, options);
+      }
+    }),
 
   phone: async ({ page, context }, provide) => {
     const errors = collectUncaughtErrors(context);

@@ -3,6 +3,7 @@ import { appendFileSync } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { FullConfig } from '@playwright/test';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import getPort from 'get-port';
 import { build, mergeConfig, preview } from 'vite';
@@ -18,7 +19,7 @@ import {
 } from '../../dev/backend/startBackend';
 import { createViteConfig } from '../../dev/preview/createViteConfig';
 import { importSampleStreets } from '../../dev/streets/importSampleStreets';
-import { setTestEnvironment } from './testEnvironment';
+import { setTestEnvironments, type TestEnvironment } from './testEnvironment';
 
 const CLOCK_START_OFFSET_MS = 9 * millisecondsInHour;
 const MIN_CLOCK_LAG_MS = 3 * millisecondsInHour;
@@ -47,37 +48,45 @@ async function startBackend(
   return apiUrl;
 }
 
-async function startServers(cleanupStack: CleanupStack): Promise<void> {
+/** Each worker gets its own database and servers, and all share one build of the preview. */
+async function startServers(
+  cleanupStack: CleanupStack,
+  workerCount: number,
+): Promise<void> {
   const directory = await mkdtemp(path.join(tmpdir(), 'turas-e2e-'));
   cleanupStack.addCleanup(() => rm(directory, { recursive: true }));
-  const mailLogPath = path.join(directory, 'mail.jsonl');
-  await writeFile(mailLogPath, '');
+  const clockStartMs = getClockStartMs();
+  const environments: TestEnvironment[] = [];
 
-  const apiUrl = await startBackend(cleanupStack, {
-    port: await getPort({ host: '127.0.0.1' }),
-    onMail: mail => appendFileSync(mailLogPath, `${JSON.stringify(mail)}\n`),
-  });
+  for (let index = 0; index < workerCount; index++) {
+    const mailLogPath = path.join(directory, `mail-${index}.jsonl`);
+    await writeFile(mailLogPath, '');
+    const apiUrl = await startBackend(cleanupStack, {
+      port: await getPort({ host: '127.0.0.1' }),
+      onMail: mail => appendFileSync(mailLogPath, `${JSON.stringify(mail)}\n`),
+    });
 
-  const viteConfig = mergeConfig(createViteConfig(apiUrl, 0), {
-    build: { outDir: path.join(directory, 'preview') },
-  });
-  await build(viteConfig);
-  const previewServer = await preview(viteConfig);
-  cleanupStack.addCleanup(previewServer.close);
-
-  setTestEnvironment({
-    apiUrl,
-    previewUrl: previewServer.resolvedUrls!.local[0],
-    mailLogPath,
-    clockStartMs: getClockStartMs(),
-  });
+    const viteConfig = mergeConfig(createViteConfig(apiUrl, 0), {
+      build: { outDir: path.join(directory, 'preview') },
+    });
+    if (index === 0) {
+      await build(viteConfig);
+    }
+    const previewServer = await preview(viteConfig);
+    cleanupStack.addCleanup(previewServer.close);
+    const [previewUrl] = previewServer.resolvedUrls!.local;
+    environments.push({ apiUrl, previewUrl, mailLogPath, clockStartMs });
+  }
+  setTestEnvironments(environments);
 }
 
 /** Returns the global teardown. */
-export default async function setUpServers(): Promise<() => Promise<void>> {
+export default async function setUpServers({
+  workers,
+}: FullConfig): Promise<() => Promise<void>> {
   const cleanupStack = createCleanupStack();
   try {
-    await startServers(cleanupStack);
+    await startServers(cleanupStack, workers);
   } catch (error) {
     await cleanupStack.runCleanups();
     throw error;

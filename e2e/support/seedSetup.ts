@@ -3,10 +3,12 @@ import {
   TEST_WALKERS,
 } from '../../dev/seed/sampleWalkers';
 import { seedWalkers } from '../../dev/seed/seedWalkers';
-import { getTestEnvironment } from './testEnvironment';
+import { listTestEnvironments, type TestEnvironment } from './testEnvironment';
 
-export default async function seedServer(): Promise<void> {
-  const { apiUrl, clockStartMs } = getTestEnvironment();
+async function seedServer({
+  apiUrl,
+  clockStartMs,
+}: TestEnvironment): Promise<void> {
   const communityWalkers =
     process.env.TURAS_SERVER === 'mock' ? [] : createCommunityWalkers();
   await seedWalkers(
@@ -14,4 +16,8 @@ export default async function seedServer(): Promise<void> {
     [...TEST_WALKERS, ...communityWalkers],
     clockStartMs,
   );
+}
+
+export default async function seedServers(): Promise<void> {
+  await Promise.all(listTestEnvironments().map(seedServer));
 }

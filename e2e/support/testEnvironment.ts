@@ -1,4 +1,4 @@
-/** What the global set-up passes to the test workers. */
+/** What the global set-up passes to one test worker. */
 export interface TestEnvironment {
   apiUrl: string;
   previewUrl: string;
@@ -8,10 +8,14 @@ export interface TestEnvironment {
   clockStartMs: number;
 }
 
-export function setTestEnvironment(environment: TestEnvironment): void {
-  process.env.TURAS_TEST_ENVIRONMENT = JSON.stringify(environment);
+export function setTestEnvironments(environments: TestEnvironment[]): void {
+  process.env.TURAS_TEST_ENVIRONMENTS = JSON.stringify(environments);
+}
+
+export function listTestEnvironments(): TestEnvironment[] {
+  return JSON.parse(process.env.TURAS_TEST_ENVIRONMENTS!);
 }
 
 export function getTestEnvironment(): TestEnvironment {
-  return JSON.parse(process.env.TURAS_TEST_ENVIRONMENT!);
+  return listTestEnvironments()[Number(process.env.TEST_PARALLEL_INDEX ?? 0)];
 }
