@@ -3,7 +3,7 @@ import { ZodError } from 'zod/v3';
 import { ApiError } from '../../src/api/ApiError';
 import type { ErrorCode } from '../../src/api/generated';
 
-const STATUS_BY_CODE: Record<ErrorCode, number> = {
+const STATUS_BY_CODE = {
   invalid_request: 400,
   unauthorized: 401,
   account_deleted: 401,
@@ -25,10 +25,10 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   rate_limited: 429,
   internal: 500,
   unavailable: 503,
-};
+} satisfies Partial<Record<ErrorCode, number>>;
 
 export function createError(
-  code: ErrorCode,
+  code: keyof typeof STATUS_BY_CODE,
   message: string,
   field?: string,
 ): ApiError {

@@ -21,6 +21,8 @@ const MIN_POOL_SIZE: u32 = 4;
 pub struct Config {
     pub database: DatabaseConfig,
     pub listen_address: SocketAddr,
+    /// `None` takes the address from each request.
+    pub public_url: Option<Url>,
     pub jwt_secret: String,
     pub smtp_url: String,
     pub mail_from: Mailbox,
@@ -44,6 +46,7 @@ impl Config {
         let config = Self {
             database: DatabaseConfig::parse_variables(&variables)?,
             listen_address: variables.parse("LISTEN_ADDRESS")?,
+            public_url: variables.parse_optional("PUBLIC_URL")?,
             jwt_secret: variables.parse("JWT_SECRET")?,
             smtp_url: variables.parse("SMTP_URL")?,
             mail_from: variables.parse("MAIL_FROM")?,
@@ -62,13 +65,20 @@ impl Config {
             "JWT_SECRET must have at least {MIN_SECRET_BYTES} bytes, got {}",
             config.jwt_secret.len()
         );
-        ensure!(
-            matches!(config.s3_endpoint.scheme(), "http" | "https"),
-            "S3_ENDPOINT must be an http or https URL, got {}",
-            config.s3_endpoint
-        );
+        check_http_url("S3_ENDPOINT", &config.s3_endpoint)?;
+        if let Some(url) = &config.public_url {
+            check_http_url("PUBLIC_URL", url)?;
+        }
         Ok(config)
     }
+}
+
+fn check_http_url(name: &str, url: &Url) -> anyhow::Result<()> {
+    ensure!(
+        matches!(url.scheme(), "http" | "https"),
+        "{name} must be an http or https URL, got {url}"
+    );
+    Ok(())
 }
 
 /// The settings of the commands that need only the database.

@@ -1,5 +1,6 @@
 //! The Turas server. Requests pass from `routes` through `services` to `entities`.
 
+pub mod area_cache;
 pub mod clients;
 pub mod concurrency;
 pub mod config;

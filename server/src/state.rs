@@ -2,7 +2,9 @@ use std::sync::Arc;
 
 use chrono::{DateTime, SubsecRound, Utc};
 use sea_orm::DatabaseConnection;
+use tokio::sync::Semaphore;
 
+use crate::area_cache::{AreaCache, create_area_cache};
 use crate::clients::database::connect_with_timeouts;
 use crate::clients::live_updates::LiveUpdates;
 use crate::clients::mailer::Mailer;
@@ -10,6 +12,9 @@ use crate::clients::storage::Storage;
 use crate::concurrency::WriteLimiter;
 use crate::config::Config;
 use crate::crypto::{PasswordHasher, Signer};
+
+/// Public pages need no token, so the limits for each user do not apply to them.
+const MAX_CONCURRENT_PUBLIC_PAGES: usize = 2;
 
 pub type Clock = Arc<dyn Fn() -> DateTime<Utc> + Send + Sync>;
 
@@ -24,6 +29,8 @@ pub struct AppState {
     pub password_hasher: PasswordHasher,
     pub live_updates: LiveUpdates,
     pub write_limiter: Arc<WriteLimiter>,
+    pub area_cache: Arc<AreaCache>,
+    pub public_page_permits: Arc<Semaphore>,
     clock: Clock,
 }
 
@@ -36,6 +43,8 @@ impl AppState {
             password_hasher: PasswordHasher::default(),
             live_updates: LiveUpdates::default(),
             write_limiter: Arc::new(WriteLimiter::new(config.database.pool_size)),
+            area_cache: Arc::new(create_area_cache()),
+            public_page_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_PUBLIC_PAGES)),
             database: connect_with_timeouts(&config.database).await?,
             config: Arc::new(config),
             clock,

@@ -15,6 +15,7 @@ mod m20270109_000010_create_streets;
 mod m20270109_000011_add_email_confirmation;
 mod m20270109_000012_add_walk_adjustment;
 mod m20270109_000013_create_prayers;
+mod m20270109_000014_create_groups;
 
 pub struct Migrator;
 
@@ -33,6 +34,7 @@ impl MigratorTrait for Migrator {
             Box::new(m20270109_000011_add_email_confirmation::Migration),
             Box::new(m20270109_000012_add_walk_adjustment::Migration),
             Box::new(m20270109_000013_create_prayers::Migration),
+            Box::new(m20270109_000014_create_groups::Migration),
         ]
     }
 }

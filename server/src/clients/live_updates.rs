@@ -35,6 +35,11 @@ pub enum Change {
     /// The walks or the profile of the user with this `id`.
     #[serde(rename = "account_changed")]
     Account { id: Uuid },
+    #[serde(rename = "group_changed")]
+    Group { id: Uuid },
+    /// The set of groups that the user with this `id` is in.
+    #[serde(rename = "membership_changed")]
+    Membership { id: Uuid },
 }
 
 #[derive(Deserialize)]

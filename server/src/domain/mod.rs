@@ -4,6 +4,7 @@ pub mod account;
 pub mod community;
 pub mod field_edits;
 pub mod geometry;
+pub mod groups;
 pub mod names;
 pub mod prayer;
 pub mod privacy_settings;

@@ -62,3 +62,15 @@ pub fn parse_free_text(
     check_length(field, &text, 0..=max_length)?;
     Ok(Some(text).filter(|text| !text.trim().is_empty()))
 }
+
+pub fn check_item_count(
+    field: &'static str,
+    count: usize,
+    max_count: usize,
+) -> Result<(), InvalidValue> {
+    if count > max_count {
+        let requirement = format!("must have at most {max_count} items, got {count}");
+        return Err(InvalidValue::new(field, requirement));
+    }
+    Ok(())
+}

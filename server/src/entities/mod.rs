@@ -3,6 +3,7 @@
 pub mod community;
 pub mod data_export;
 pub mod field_times;
+pub mod groups;
 pub mod mailed_code;
 pub mod marker;
 pub mod outbox_job;

@@ -56,6 +56,12 @@ pub struct Model {
     pub share_request_times: Vec<DateTimeUtc>,
     /// Identifies the latest request to stop sharing the walk.
     pub withdrawal_id: Option<Uuid>,
+    /// Can name a group that the user has left, or that was deleted.
+    pub group_ids: Vec<Uuid>,
+    /// Like `share_request_times`, for `group_ids`.
+    pub group_request_times: Vec<DateTimeUtc>,
+    /// Identifies the latest request to stop counting the walk for a group.
+    pub group_withdrawal_id: Option<Uuid>,
     pub points: i32,
     pub qualifying: bool,
     pub has_daily_bonus: bool,

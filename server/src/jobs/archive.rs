@@ -54,10 +54,12 @@ impl ArchiveWriter {
         profile: &Profile,
         prayers: &[Prayer],
         community: &serde_json::Value,
+        groups: &serde_json::Value,
     ) -> anyhow::Result<SpooledTempFile> {
         self.add_file("profile.json", &serde_json::to_vec_pretty(profile)?)?;
         self.add_file("prayers.json", &serde_json::to_vec_pretty(prayers)?)?;
         self.add_file("community.json", &serde_json::to_vec_pretty(community)?)?;
+        self.add_file("groups.json", &serde_json::to_vec_pretty(groups)?)?;
         self.add_file("walks.json", b"[\n")?;
         self.walk_elements.rewind()?;
         io::copy(&mut self.walk_elements, &mut self.archive)?;

@@ -10,6 +10,7 @@ use crate::entities::data_export::{self, Status};
 use crate::entities::outbox_job::Job;
 use crate::entities::walk;
 use crate::services::community::export::load_community_data;
+use crate::services::groups::export::load_group_data;
 use crate::services::outbox::enqueue_job;
 use crate::services::prayers::list_prayers;
 use crate::services::profiles::load_profile;
@@ -49,8 +50,9 @@ async fn write_archive(
             let profile = load_profile(database, get_user(database, user_id).await?).await?;
             let prayers = list_prayers(database, user_id).await?;
             let community = load_community_data(database, user_id).await?;
-            return run_blocking(move || writer.finish(&profile, &prayers, &community).map(Some))
-                .await?;
+            let groups = load_group_data(database, user_id).await?;
+            let finish = move || writer.finish(&profile, &prayers, &community, &groups);
+            return run_blocking(finish).await?.map(Some);
         };
         let walks = load_walk_contents(
             &begin_snapshot(database).await?,

@@ -7,6 +7,7 @@ use sea_orm::{Set, TransactionTrait};
 
 use super::community::run_hourly_tasks;
 use crate::crypto::SESSION_LIFETIME;
+use crate::entities::groups::claim;
 use crate::entities::outbox_job::Job;
 use crate::entities::{data_export, mailed_code, rate_limit_counter, scheduled_run, session};
 use crate::services::outbox::enqueue_job;
@@ -36,6 +37,7 @@ pub async fn schedule_maintenance(state: &AppState) -> anyhow::Result<()> {
 pub async fn run_maintenance(state: &AppState) -> anyhow::Result<()> {
     let database = &state.database;
     let now = state.now();
+    delete_rows_until::<claim::Entity>(database, claim::Column::ExpiresAt, now).await?;
     delete_rows_until::<data_export::Entity>(database, data_export::Column::ExpiresAt, now).await?;
     delete_rows_until::<mailed_code::Entity>(database, mailed_code::Column::ExpiresAt, now).await?;
     delete_rows_until::<rate_limit_counter::Entity>(

@@ -71,7 +71,7 @@ pub fn apply_middleware(router: Router) -> Router {
         )
 }
 
-fn create_header_layer(
+pub fn create_header_layer(
     name: HeaderName,
     value: &'static str,
 ) -> SetResponseHeaderLayer<HeaderValue> {

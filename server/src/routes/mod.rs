@@ -4,6 +4,7 @@ mod auth;
 pub mod community;
 mod cursor;
 mod email;
+mod groups;
 mod health;
 mod middleware;
 mod openapi;
@@ -36,6 +37,7 @@ fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::create_router())
         .merge(community::create_router())
+        .merge(groups::create_router())
         .merge(health::create_router())
         .merge(pages::create_router())
         .merge(prayers::create_router())

@@ -173,6 +173,10 @@ pub enum LiveMessage {
     },
     /// The user's own walks or profile changed, through this session or another.
     AccountChanged,
+    /// These groups of the user changed, or the user joined or is no longer in them.
+    GroupsChanged {
+        group_ids: Vec<Uuid>,
+    },
     Heartbeat,
     Notification {
         id: Uuid,

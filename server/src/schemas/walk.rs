@@ -1,9 +1,10 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Tz;
-use serde::{Deserialize, Deserializer, Serialize};
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::deserialize_present;
 use crate::entities::field_times::FieldTimes;
 use crate::entities::prayer_answer::PrayerAnswer;
 use crate::entities::walk::WalkSource;
@@ -94,6 +95,19 @@ pub struct WalkUpload {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub known_withdrawal_ids: Option<Vec<Uuid>>,
+    /// The groups that the walk counts for. Absent means unchanged, or none on the first upload.
+    /// A removal applies even with a 409. A group that the user is not in is never added.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub group_ids: Option<Vec<Uuid>>,
+    /// With `group_ids` that are empty or lack a stored one, a new id for this withdrawal.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub group_withdrawal_id: Option<Uuid>,
+    /// No group is added if the walk's `group_withdrawal_id` is not among these.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub known_group_withdrawal_ids: Option<Vec<Uuid>>,
 }
 
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
@@ -123,6 +137,11 @@ pub struct Walk {
     /// Identifies the latest request to stop sharing the walk.
     #[schema(required)]
     pub withdrawal_id: Option<Uuid>,
+    /// Can name a group that the user has left, or that was deleted.
+    #[serde(default)]
+    pub group_ids: Vec<Uuid>,
+    /// Identifies the latest request to stop counting the walk for a group.
+    pub group_withdrawal_id: Option<Uuid>,
     pub points: i32,
     pub qualifying: bool,
     pub has_daily_bonus: bool,
@@ -150,13 +169,6 @@ pub struct WalkChanges {
     pub remaining_count: i32,
 }
 
-/// Distinguishes a null field, `Some(None)`, from an absent one.
-fn deserialize_present<'de, D: Deserializer<'de>, T: Deserialize<'de>>(
-    deserializer: D,
-) -> Result<Option<T>, D::Error> {
-    T::deserialize(deserializer).map(Some)
-}
-
 impl Walk {
     pub fn new(
         walk: walk::Model,
@@ -182,6 +194,8 @@ impl Walk {
             note: walk.note,
             shared: walk.shared,
             withdrawal_id: walk.withdrawal_id,
+            group_ids: walk.group_ids,
+            group_withdrawal_id: walk.group_withdrawal_id,
             points: walk.points,
             qualifying: walk.qualifying,
             has_daily_bonus: walk.has_daily_bonus,

@@ -5,6 +5,7 @@ use sea_orm::{IntoActiveModel, QuerySelect, Set};
 
 use super::community::publishing::apply_privacy_settings;
 use super::exports::invalidate_export;
+use super::groups::restore::apply_resync_to_groups;
 use super::rate_limits::PROFILE_UPDATE_BY_USER;
 use super::users::{get_user, run_user_transaction};
 use crate::domain::names::parse_display_name;
@@ -60,6 +61,7 @@ pub async fn update_profile(
             invalidate_export(transaction, user_id, state.now()).await?;
         }
         apply_privacy_settings(transaction, &previous_user, &user, state.now()).await?;
+        apply_resync_to_groups(transaction, &previous_user, &user).await?;
         Ok(load_profile(transaction, user).await?)
     })
     .await

@@ -27,6 +27,19 @@ pub const EMAIL_CODE_BY_RECIPIENT: RateLimit =
     RateLimit::new("email_code_recipient", 5, TimeDelta::hours(1));
 pub const PROFILE_UPDATE_BY_USER: RateLimit =
     RateLimit::new("profile_update_user", 120, TimeDelta::hours(1));
+pub const REPORT_BY_USER: RateLimit = RateLimit::new("report_user", 60, TimeDelta::hours(1));
+pub const JOIN_CODE_BY_USER: RateLimit = RateLimit::new("join_code_user", 40, TimeDelta::hours(1));
+pub const JOIN_CODE_BY_ADDRESS: RateLimit =
+    RateLimit::new("join_code_address", 2_000, TimeDelta::hours(1));
+pub const AREA_PREVIEW_BY_USER: RateLimit =
+    RateLimit::new("area_preview_user", 1_200, TimeDelta::hours(1));
+pub const GROUP_EDIT_BY_USER: RateLimit =
+    RateLimit::new("group_edit_user", 120, TimeDelta::hours(1));
+pub const GROUP_WRITE_BY_USER: RateLimit =
+    RateLimit::new("group_write_user", 3_000, TimeDelta::hours(1));
+/// An open page makes 4 requests a minute.
+pub const PUBLIC_PAGE_BY_ADDRESS: RateLimit =
+    RateLimit::new("public_page_address", 1_200, TimeDelta::minutes(1));
 pub const EXPORT_BY_USER: RateLimit = RateLimit::new("export_user", 10, TimeDelta::hours(1));
 /// Allows the first sync of a history of several years.
 pub const WALK_WRITE_BY_USER: RateLimit =

@@ -5,13 +5,12 @@ use chrono_tz::Tz;
 use sea_orm::prelude::*;
 use sea_orm::{DatabaseTransaction, IntoActiveModel, QueryOrder, Set};
 
-use super::community::publishing::{apply_new_endpoints, apply_sharing};
 use super::exports::invalidate_export;
+use super::groups::walks::filter_group_ids;
 use super::rate_limits::WALK_WRITE_BY_USER;
-use super::scoring::rescore_walks;
-use super::streets::walk_streets::update_street_match;
 use super::users::run_user_transaction;
 use super::walk_adjustment::store_adjustment;
+use super::walk_effects::apply_walk_change;
 use super::walks::{TrackInclusion, find_walk, load_walk};
 use crate::domain::field_edits::accept_edits;
 use crate::domain::walk::{
@@ -53,9 +52,10 @@ pub async fn upsert_walk(
         let is_stale = stored_walk
             .as_ref()
             .is_some_and(|walk| is_stale_upload(walk, &upload));
-        let was_shared = stored_walk.as_ref().is_some_and(|walk| walk.shared);
-        let stored_adjustment = stored_walk.as_ref().map(Adjustment::from);
-        let walk = match (stored_walk, track) {
+        if let Some(group_ids) = &mut upload.group_ids {
+            filter_group_ids(transaction, user_id, stored_walk.as_ref(), group_ids).await?;
+        }
+        let walk = match (stored_walk.clone(), track) {
             (Some(walk), _) => update_walk(transaction, walk, upload, now).await?,
             (None, Some(track)) => {
                 insert_walk(transaction, &user, local_id, upload, track, now).await?
@@ -65,15 +65,7 @@ pub async fn upsert_walk(
                 return Err(ApiError::invalid_value("segments", message));
             }
         };
-        let has_new_route = stored_adjustment != Some(Adjustment::from(&walk));
-        if has_new_route {
-            update_street_match(transaction, &walk).await?;
-            rescore_walks(transaction, user_id, walk.local_date).await?;
-            apply_new_endpoints(transaction, &user, &walk, now).await?;
-        }
-        if walk.shared != was_shared || (walk.shared && has_new_route) {
-            apply_sharing(transaction, &user, &walk, now).await?;
-        }
+        apply_walk_change(transaction, &user, stored_walk.as_ref(), walk, now).await?;
         let response = load_walk(transaction, user_id, local_id, track_inclusion).await?;
         Ok((response, is_stale))
     })
@@ -109,6 +101,7 @@ async fn insert_walk(
 ) -> ApiResult<walk::Model> {
     let statistics = track.statistics;
     let shared = upload.shared.unwrap_or(false);
+    let group_ids = upload.group_ids.unwrap_or_default();
     let adjustment = Adjustment {
         started_at: upload.adjusted_started_at.flatten(),
         ended_at: upload.adjusted_ended_at.flatten(),
@@ -136,6 +129,9 @@ async fn insert_walk(
         shared: Set(shared),
         share_request_times: Set(Vec::from_iter(shared.then_some(upload.updated_at))),
         withdrawal_id: Set(upload.withdrawal_id),
+        group_request_times: Set(Vec::from_iter(group_ids.first().map(|_| upload.updated_at))),
+        group_ids: Set(group_ids),
+        group_withdrawal_id: Set(upload.group_withdrawal_id),
         qualifying: Set(statistics.is_qualifying(upload.source)),
         updated_at: Set(upload.updated_at.min(now)),
         field_updated_at: Set(field_times),
@@ -182,6 +178,9 @@ async fn update_walk(
     changes.shared = Set(walk.shared);
     changes.share_request_times = Set(walk.share_request_times);
     changes.withdrawal_id = Set(walk.withdrawal_id);
+    changes.group_ids = Set(walk.group_ids);
+    changes.group_request_times = Set(walk.group_request_times);
+    changes.group_withdrawal_id = Set(walk.group_withdrawal_id);
     changes.updated_at = Set(walk.updated_at);
     changes.field_updated_at = Set(walk.field_updated_at);
     let walk = changes.update(transaction).await?;

@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>{% block title %}{% endblock %} · Turas</title>
+    {% block head %}{% endblock %}
     <style>
       {% include "pages/style.css" %}
     </style>

@@ -118,6 +118,16 @@ a {
   text-decoration: none;
 }
 
+.invitation {
+  text-align: center;
+}
+
+.join-code {
+  font-size: min(2.5rem, 10vw);
+  font-weight: 700;
+  letter-spacing: 0.04em;
+}
+
 footer {
   padding-top: 0;
   color: var(--text-muted);

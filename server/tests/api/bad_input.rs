@@ -9,6 +9,7 @@ use serde_json::{Value, json};
 use turas_server::error::ErrorBody;
 use uuid::Uuid;
 
+use crate::groups::support::create_town;
 use crate::support::{TestApp, list_operations};
 
 const RANDOM_EDITS_PER_VALUE: usize = 8;
@@ -86,11 +87,14 @@ fn create_bad_inputs(valid_input: &Value, rng: &mut StdRng) -> Vec<Value> {
 async fn bad_input_never_causes_a_server_error() {
     let app = TestApp::with_variables(&[("RATE_LIMIT_MULTIPLIER", "1000")]).await;
     let user = app.register_user().await;
+    app.import_streets(create_town()).await;
     let mut rng = StdRng::seed_from_u64(1);
 
     for operation in list_operations() {
         user.update_profile(json!({ "route_visibility": "public_named", "trim_ends": true }))
             .await;
+        app.execute_sql("DELETE FROM groups").await;
+        user.create_group(json!({ "id": Uuid::max() })).await;
         for input in create_bad_inputs(&operation.input, &mut rng) {
             let response = operation
                 .create_request(&app, &input)

@@ -19,6 +19,7 @@ async fn a_configuration_error_names_the_variable() {
         ("LISTEN_ADDRESS", "8080"),
         ("MAIL_FROM", "Turas"),
         ("OPERATOR_EMAIL", "operator"),
+        ("PUBLIC_URL", "ftp://example.org"),
         ("RATE_LIMIT_MULTIPLIER", "0"),
         ("S3_ENDPOINT", "storage"),
     ] {

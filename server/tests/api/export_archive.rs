@@ -11,7 +11,7 @@ use zip::ZipArchive;
 
 use crate::support::{TestApp, TestUser, WalkBuilder, download_file};
 
-async fn download_archive(app: &TestApp, user: &TestUser) -> ZipArchive<Cursor<Bytes>> {
+pub async fn download_archive(app: &TestApp, user: &TestUser) -> ZipArchive<Cursor<Bytes>> {
     let response = download_file(&app.create_export(user).await).await;
     let content = response.error_for_status().unwrap().bytes().await.unwrap();
     ZipArchive::new(Cursor::new(content)).unwrap()

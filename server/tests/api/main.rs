@@ -11,6 +11,7 @@ mod email_changes;
 mod email_confirmation;
 mod export_archive;
 mod exports;
+mod groups;
 mod http;
 mod jobs;
 mod logging;

@@ -3,17 +3,16 @@
 use std::collections::BTreeSet;
 
 use chrono::{DateTime, TimeDelta, Utc};
-use uuid::Uuid;
 
 use super::adjustment::Adjustment;
 use super::normalization::{check_marker_count, format_marker_field};
+use super::sharing::{update_group_ids, update_sharing};
 use crate::domain::field_edits::accept_edits;
 use crate::domain::validation::InvalidValue;
 use crate::entities::field_times::FieldTimes;
 use crate::entities::walk;
 use crate::schemas::walk::{PrayerMarker, WalkUpload};
 
-const MAX_SHARE_REQUEST_TIMES: usize = 50;
 /// A removed marker keeps its entry, so this bounds a walk's size.
 const MAX_FIELD_TIMES: usize = 1_000;
 
@@ -32,6 +31,7 @@ pub fn apply_upload(
     update_sharing(walk, &upload);
     copy_omitted_answers(markers, &mut upload);
     let adjustment = get_uploaded_adjustment(walk, &upload);
+    update_group_ids(walk, &upload);
     let edit_times = match upload.field_updated_at {
         Some(edit_times) => {
             // A client that uploads whole walks detects an edit, even an old one, by `updated_at`.
@@ -129,33 +129,6 @@ fn update_markers(
         {
             Some(marker) => *marker = uploaded_marker,
             None => markers.push(uploaded_marker),
-        }
-    }
-}
-
-fn update_sharing(walk: &mut walk::Model, upload: &WalkUpload) {
-    match upload.shared {
-        Some(false) => {
-            let generated_id = walk.shared.then(Uuid::new_v4);
-            walk.withdrawal_id = upload.withdrawal_id.or(generated_id).or(walk.withdrawal_id);
-            walk.shared = false;
-        }
-        Some(true) if follows_latest_withdrawal(walk, upload) => {
-            walk.shared = true;
-            walk.share_request_times.insert(0, upload.updated_at);
-            walk.share_request_times.truncate(MAX_SHARE_REQUEST_TIMES);
-        }
-        _ => {}
-    }
-}
-
-/// Without `known_withdrawal_ids`, the clocks decide, and a retry is recognised by its time.
-fn follows_latest_withdrawal(walk: &walk::Model, upload: &WalkUpload) -> bool {
-    match &upload.known_withdrawal_ids {
-        Some(known_ids) => walk.withdrawal_id.is_none_or(|id| known_ids.contains(&id)),
-        None => {
-            upload.updated_at >= walk.updated_at
-                && !walk.share_request_times.contains(&upload.updated_at)
         }
     }
 }

@@ -3,6 +3,7 @@
 mod adjustment;
 mod edits;
 mod normalization;
+mod sharing;
 mod statistics;
 
 pub use self::adjustment::Adjustment;

@@ -6,8 +6,9 @@ use chrono::{DateTime, SubsecRound, Utc};
 use uuid::Uuid;
 
 use crate::domain::field_edits::check_field_times;
+use crate::domain::groups::MAX_GROUP_COUNT;
 use crate::domain::prayer::normalize_answer;
-use crate::domain::validation::{InvalidValue, check_timestamp, parse_free_text};
+use crate::domain::validation::{InvalidValue, check_item_count, check_timestamp, parse_free_text};
 use crate::entities::walk::WalkSource;
 use crate::schemas::walk::{PrayerMarker, WalkUpload};
 
@@ -22,6 +23,9 @@ pub fn normalize_upload(upload: WalkUpload) -> Result<WalkUpload, InvalidValue> 
     check_timestamp("updated_at", upload.updated_at)?;
     if let Some(edit_times) = &upload.field_updated_at {
         check_field_times(edit_times, is_editable_field)?;
+    }
+    if let Some(group_ids) = &upload.group_ids {
+        check_item_count("group_ids", group_ids.len(), MAX_GROUP_COUNT)?;
     }
     let mut segments = upload.segments.iter().flatten();
     if upload.source == WalkSource::Manual && segments.any(|segment| !segment.polylines.is_empty())
@@ -64,12 +68,7 @@ fn is_editable_field(field: &str) -> bool {
 }
 
 pub fn check_marker_count(markers: &[PrayerMarker]) -> Result<(), InvalidValue> {
-    let marker_count = markers.len();
-    if marker_count > MAX_MARKERS {
-        let requirement = format!("must have at most {MAX_MARKERS} items, got {marker_count}");
-        return Err(InvalidValue::new("markers", requirement));
-    }
-    Ok(())
+    check_item_count("markers", markers.len(), MAX_MARKERS)
 }
 
 fn normalize_markers(markers: Vec<PrayerMarker>) -> Result<Vec<PrayerMarker>, InvalidValue> {

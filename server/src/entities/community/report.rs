@@ -27,7 +27,8 @@ pub struct Model {
     pub reporter_id: Uuid,
     pub route_id: Option<Uuid>,
     pub reported_user_id: Option<Uuid>,
-    /// The reported user's display name at the time of the report.
+    pub group_id: Option<Uuid>,
+    /// The name of the reported user or group at the time of the report.
     pub reported_name: Option<String>,
     pub reason: ReportReason,
     /// When the operator was last mailed about this report.

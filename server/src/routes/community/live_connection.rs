@@ -1,6 +1,6 @@
 //! The protocol of one live-updates WebSocket.
 
-use std::collections::HashMap;
+use std::collections::{BTreeSet, HashMap};
 use std::time::Duration;
 
 use anyhow::Context;
@@ -16,6 +16,7 @@ use crate::schemas::community::{LiveClientMessage, LiveMessage, LiveTopic};
 use crate::services::community::notifications::{
     acknowledge_notification, list_pending_notifications,
 };
+use crate::services::groups::access::list_group_ids;
 use crate::services::sessions::check_session;
 use crate::state::AppState;
 
@@ -36,6 +37,7 @@ pub struct LiveConnection {
     socket: WebSocket,
     /// Maps each notification that was sent on this socket and not acknowledged to its device id.
     unacknowledged: HashMap<Uuid, i64>,
+    group_ids: BTreeSet<Uuid>,
 }
 
 impl LiveConnection {
@@ -51,6 +53,7 @@ impl LiveConnection {
             device_token,
             socket,
             unacknowledged: HashMap::new(),
+            group_ids: BTreeSet::new(),
         }
     }
 
@@ -75,6 +78,7 @@ impl LiveConnection {
     async fn exchange_messages(&mut self, mut subscription: Subscription) -> ApiResult<()> {
         // The session may have been revoked between authentication and subscription.
         self.check_session().await?;
+        self.group_ids = self.load_group_ids().await?;
         self.send_pending_notifications().await?;
 
         let mut last_received_at = Instant::now();
@@ -123,7 +127,30 @@ impl LiveConnection {
         if has_changed(&Change::Account { id }) {
             self.send_message(LiveMessage::AccountChanged).await?;
         }
+        self.send_group_changes(has_changed).await
+    }
+
+    async fn send_group_changes(&mut self, has_changed: impl Fn(&Change) -> bool) -> ApiResult<()> {
+        let mut changed_ids = self.group_ids.clone();
+        changed_ids.retain(|&id| has_changed(&Change::Group { id }));
+        let id = self.user.user_id;
+        if has_changed(&Change::Membership { id }) {
+            let group_ids = self.load_group_ids().await?;
+            changed_ids.extend(group_ids.symmetric_difference(&self.group_ids));
+            self.group_ids = group_ids;
+        }
+        if !changed_ids.is_empty() {
+            let group_ids = Vec::from_iter(changed_ids);
+            self.send_message(LiveMessage::GroupsChanged { group_ids })
+                .await?;
+        }
         Ok(())
+    }
+
+    async fn load_group_ids(&mut self) -> ApiResult<BTreeSet<Uuid>> {
+        let query = list_group_ids(&self.state.database, self.user.user_id);
+        let group_ids = self.state.live_updates.run_query(query).await?;
+        Ok(BTreeSet::from_iter(group_ids))
     }
 
     async fn check_session(&mut self) -> ApiResult<()> {

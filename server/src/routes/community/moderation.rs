@@ -1,16 +1,13 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use chrono::TimeDelta;
 use uuid::Uuid;
 
 use crate::error::ApiResult;
 use crate::extractors::{AuthenticatedUser, Json, Path};
 use crate::schemas::community::{BlockedWalkers, ReportRequest};
 use crate::services::community::{moderation, reports};
-use crate::services::rate_limits::RateLimit;
+use crate::services::rate_limits::REPORT_BY_USER;
 use crate::state::AppState;
-
-const REPORT_BY_USER: RateLimit = RateLimit::new("report_user", 60, TimeDelta::hours(1));
 
 /// Reports a route or a display name to the operator.
 #[utoipa::path(

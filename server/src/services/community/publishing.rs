@@ -12,27 +12,28 @@ use super::shapes::write_shapes;
 use super::towns::announce_newly_covered_towns;
 use super::trimming::{backfill_zones, find_calling_walks, register_tracks};
 use crate::domain::community::calendar::{PUBLIC_DAYS, get_window_start};
+use crate::domain::community::trimming::ZoneSet;
 use crate::entities::community::{route, route_shape};
 use crate::entities::{user, walk};
 use crate::error::ApiResult;
 use crate::services::users::run_user_transaction;
 use crate::state::AppState;
 
-/// Adds a new or adjusted walk's endpoints to the account, and trims again each other walk that
-/// this affects. No other event changes a stored walk's trimming.
+/// Adds a new or adjusted walk's endpoints to the account, and trims again each other public route
+/// that this affects. Returns the zones that became recurring.
 pub async fn apply_new_endpoints(
     transaction: &DatabaseTransaction,
     user: &user::Model,
     walk: &walk::Model,
     now: DateTime<Utc>,
-) -> ApiResult<()> {
+) -> ApiResult<ZoneSet> {
     let recurring_zones = register_tracks(transaction, user.id, std::slice::from_ref(walk)).await?;
     if user.is_public() {
         let other_walks = select_shared_walks(user.id, now).filter(walk::Column::Id.ne(walk.id));
-        let calling_walks = find_calling_walks(transaction, other_walks, recurring_zones).await?;
+        let calling_walks = find_calling_walks(transaction, other_walks, &recurring_zones).await?;
         write_shapes(transaction, user, &calling_walks).await?;
     }
-    Ok(())
+    Ok(recurring_zones)
 }
 
 /// Publishes or withdraws a walk whose `shared` flag changed, and stores the towns that it newly

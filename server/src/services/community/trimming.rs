@@ -91,13 +91,13 @@ pub async fn backfill_zones(transaction: &DatabaseTransaction, user_id: Uuid) ->
 pub async fn find_calling_walks(
     transaction: &DatabaseTransaction,
     walks: Select<walk::Entity>,
-    recurring_zones: ZoneSet,
+    recurring_zones: &ZoneSet,
 ) -> ApiResult<Vec<walk::Model>> {
     if recurring_zones.is_empty() {
         return Ok(Vec::new());
     }
-    let nearby_walks = find_nearby_walks(transaction, walks, &recurring_zones).await?;
-    let recurring_zones = Arc::new(recurring_zones);
+    let nearby_walks = find_nearby_walks(transaction, walks, recurring_zones).await?;
+    let recurring_zones = Arc::new(ZoneSet::from_iter(recurring_zones.iter()));
     let mut calling_walks = Vec::new();
     for batch in split_into_batches(&nearby_walks) {
         let (tracks, zones) = (

@@ -4,4 +4,5 @@ pub mod import;
 pub mod import_locks;
 pub mod queries;
 mod replacement;
+mod splits;
 pub mod walk_streets;

@@ -11,6 +11,7 @@ use sea_orm::{
 use turas_streets::cells::get_cell;
 use turas_streets::{Network, PreviousNetwork, PreviousSection, Section, Street, inherit_ids};
 
+use super::splits::copy_group_records;
 use crate::clients::database::INSERT_BATCH_SIZE;
 use crate::domain::geometry::{decode_polyline, encode_polyline};
 use crate::entities::outbox_job::Job;
@@ -53,6 +54,7 @@ pub async fn replace_network(
     transaction
         .execute_unprepared("ANALYZE streets, street_sections")
         .await?;
+    copy_group_records(&transaction, import_id).await?;
     let job = Job::MatchWalks {
         import_id,
         after_walk_id: Uuid::nil(),

@@ -16,6 +16,7 @@ use crate::entities::streets::{street_match, street_section};
 use crate::entities::walk;
 use crate::error::{ApiError, ApiResult};
 use crate::schemas::streets::WalkStreet;
+use crate::services::groups::walks::write_group_walks;
 use crate::services::users::run_user_transaction;
 use crate::services::walks::{find_walk, load_segments};
 use crate::state::AppState;
@@ -56,7 +57,7 @@ pub async fn refresh_street_match(
     user_id: Uuid,
     local_id: Uuid,
 ) -> ApiResult<Vec<i32>> {
-    run_user_transaction(state, user_id, async |transaction, _| {
+    run_user_transaction(state, user_id, async |transaction, user| {
         let walk = find_walk(transaction, user_id, local_id).await?;
         let walk = walk.ok_or(ApiError::NotFound)?;
         let import_id = pin_latest_import(transaction).await?;
@@ -65,7 +66,13 @@ pub async fn refresh_street_match(
             .await?
         {
             Some(stored) if Some(stored.import_id) == import_id => Ok(stored.section_ids),
-            _ => update_street_match(transaction, &walk).await,
+            _ => {
+                let section_ids = update_street_match(transaction, &walk).await?;
+                if !walk.group_ids.is_empty() {
+                    write_group_walks(transaction, &user, &[walk]).await?;
+                }
+                Ok(section_ids)
+            }
         }
     })
     .await

@@ -13,7 +13,7 @@ use crate::support::TestApp;
 const MODERATION_PAGE: &str = include_str!("../../../../docs/moderation.md");
 
 /// Returns the statement under `heading`, with its psql variables replaced by `variables`.
-fn extract_sql(heading: &str, variables: &[(&str, &dyn ToString)]) -> String {
+pub fn extract_sql(heading: &str, variables: &[(&str, &dyn ToString)]) -> String {
     let (_, section) = MODERATION_PAGE
         .split_once(&format!("## {heading}\n"))
         .unwrap();

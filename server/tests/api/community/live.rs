@@ -16,7 +16,11 @@ async fn open_idle_socket(user: &TestUser) -> LiveSocket {
 }
 
 /// Returns the distinct updates that `action` causes on a socket of `viewer`, which it signs out.
-async fn collect_updates(app: &TestApp, viewer: &TestUser, action: impl IntoFuture) -> Vec<String> {
+pub async fn collect_updates(
+    app: &TestApp,
+    viewer: &TestUser,
+    action: impl IntoFuture,
+) -> Vec<String> {
     app.start_event_listener().await;
     let mut socket = open_idle_socket(viewer).await;
     let mut subscription = app.state.live_updates.subscribe().unwrap();

@@ -1,9 +1,9 @@
 mod adjustment;
 mod consistency;
-mod console;
+pub mod console;
 mod contention;
 mod leaderboard;
-mod live;
+pub mod live;
 mod map;
 mod moderation;
 mod notifications;

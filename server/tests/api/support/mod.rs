@@ -22,7 +22,7 @@ use turas_server::error::{ErrorBody, ErrorCode};
 
 pub use self::app::{START_TIME, TestApp};
 pub use self::database::TestDatabase;
-pub use self::operations::list_operations;
+pub use self::operations::{Operation, list_operations};
 pub use self::server_process::ServerProcess;
 pub use self::tcp_proxy::TcpProxy;
 pub use self::tls_proxy::{TlsNegotiation, TlsProxy};

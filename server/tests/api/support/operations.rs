@@ -6,6 +6,7 @@ use turas_server::routes::create_openapi;
 use uuid::Uuid;
 
 use super::{PASSWORD, TestApp, WalkBuilder};
+use crate::groups::support::create_group_body;
 
 pub struct Operation {
     pub method: String,
@@ -100,7 +101,17 @@ fn create_valid_value(name: &str) -> Value {
         "display_name" | "text" => json!("Lagan Pilgrim"),
         "email" => json!("walker@example.com"),
         "field_updated_at" => json!({ "note": walk["updated_at"] }),
-        "known_withdrawal_ids" => json!([Uuid::max()]),
+        "group_ids" | "known_group_withdrawal_ids" | "known_withdrawal_ids" => json!([Uuid::max()]),
+        "group_withdrawal_id" | "member_id" => json!(Uuid::max()),
+        "include_geometry" | "include_past_walks" | "is_organiser" | "own_only"
+        | "show_join_code" | "withdraw_streets" => json!(true),
+        "boundary_polyline" | "ends_on" | "name" | "starts_on" => {
+            create_group_body(json!({}))[name].take()
+        }
+        "completed_on" => json!("2026-06-10"),
+        "join_code" => json!("K7M4Q2XP"),
+        "street_id" => json!(1),
+        "street_ids" => json!([1]),
         "period" => json!("week"),
         "platform" => json!("android"),
         "reason" => json!("other"),

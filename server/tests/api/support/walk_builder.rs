@@ -1,7 +1,7 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use chrono_tz::Tz;
 use geo::{Coord, Destination, Point};
-use turas_server::domain::geometry::{EARTH, encode_polyline};
+use turas_server::domain::geometry::{EARTH, decode_polyline, encode_polyline};
 use turas_server::entities::walk::WalkSource;
 use turas_server::schemas::walk::{PrayerMarker, WalkSegment, WalkUpload};
 use uuid::Uuid;
@@ -79,6 +79,26 @@ impl WalkBuilder {
     /// Sets the point times of the first segment.
     pub fn time_offsets_s(mut self, offsets: Vec<Vec<i32>>) -> Self {
         self.segments[0].time_offsets_s = Some(offsets);
+        self
+    }
+
+    /// Spreads the times of the first polyline's points evenly over the first segment.
+    pub fn constant_pace(self) -> Self {
+        let segment = &self.segments[0];
+        let duration_s = (segment.ended_at - segment.started_at).num_seconds() as i32;
+        let leg_count = decode_polyline(&segment.polylines[0])
+            .unwrap()
+            .lines()
+            .count() as i32;
+        self.time_offsets_s(vec![
+            (0..=leg_count)
+                .map(|index| index * duration_s / leg_count)
+                .collect(),
+        ])
+    }
+
+    pub fn group_ids(mut self, group_ids: &[Uuid]) -> Self {
+        self.upload.group_ids = Some(group_ids.to_vec());
         self
     }
 

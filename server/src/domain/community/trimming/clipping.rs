@@ -28,6 +28,11 @@ impl ZoneSet {
             .collect()
     }
 
+    pub fn intersects_line(&self, line: &LineString) -> bool {
+        let mut legs = line.lines().filter(|leg| leg.start != leg.end);
+        legs.any(|leg| self.intersect_leg(leg).next().is_some())
+    }
+
     fn clip_line(&self, line: &LineString) -> Vec<LineString> {
         let mut parts: Vec<LineString> = Vec::new();
         let legs = line.lines().filter(|leg| leg.start != leg.end);

@@ -1,5 +1,7 @@
 //! The one error type of the API and its JSON shape.
 
+mod groups;
+
 use axum::Json;
 use axum::http::{StatusCode, header};
 use axum::response::{IntoResponse, Response};
@@ -9,6 +11,7 @@ use utoipa::ToSchema;
 
 use crate::clients::database::is_transient_error;
 use crate::config::MAX_BODY_BYTES;
+use crate::domain::groups::GroupError;
 use crate::domain::names::{InvalidName, NameRefusal};
 use crate::domain::prayer::MAX_PRAYER_COUNT;
 use crate::domain::validation::InvalidValue;
@@ -36,6 +39,17 @@ pub enum ErrorCode {
     WalkTooLong,
     PrayerDeleted,
     PrayerLimitReached,
+    OrganiserRequired,
+    LastOrganiser,
+    AreaEmpty,
+    AreaTooLarge,
+    DatesNarrowed,
+    GroupFull,
+    TooManyGroups,
+    TooManyClaims,
+    StreetNotFound,
+    StreetClaimed,
+    StreetCompleted,
     PayloadTooLarge,
     RateLimited,
     Unavailable,
@@ -99,6 +113,8 @@ pub enum ApiError {
     InvalidName(#[from] InvalidName),
     #[error(transparent)]
     InvalidWalk(#[from] InvalidWalk),
+    #[error(transparent)]
+    Group(#[from] GroupError),
     #[error("the request body must have at most {MAX_BODY_BYTES} bytes")]
     PayloadTooLarge,
     #[error("the rate limit was exceeded; retry after {retry_after_seconds} s")]
@@ -149,6 +165,7 @@ impl ApiError {
             Self::WalkDeleted => (StatusCode::GONE, ErrorCode::WalkDeleted),
             Self::PrayerDeleted => (StatusCode::GONE, ErrorCode::PrayerDeleted),
             Self::PrayerLimitReached => (UNPROCESSABLE, ErrorCode::PrayerLimitReached),
+            Self::Group(error) => groups::get_status_and_code(error),
             Self::PayloadTooLarge => (StatusCode::PAYLOAD_TOO_LARGE, ErrorCode::PayloadTooLarge),
             Self::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, ErrorCode::RateLimited),
             Self::Unavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, ErrorCode::Unavailable),
@@ -161,6 +178,7 @@ impl ApiError {
             Self::InvalidValue { field, .. } => field.as_deref(),
             Self::InvalidName(error) => Some(error.value.field),
             Self::InvalidWalk(_) => Some("segments"),
+            Self::Group(error) => groups::get_field(error),
             Self::WrongPassword => Some("current_password"),
             Self::EmailTaken => Some("email"),
             Self::InvalidResetCode => Some("code"),

@@ -1,0 +1,79 @@
+//! The walks that a new member may choose to count.
+
+use std::sync::Arc;
+
+use geo::Intersects;
+use sea_orm::prelude::*;
+use sea_orm::{DatabaseTransaction, raw_sql};
+
+use super::access::{MemberKey, load_membership};
+use super::walks::write_group_walks;
+use crate::concurrency::run_blocking;
+use crate::domain::groups::boundary::Boundary;
+use crate::entities::groups::group;
+use crate::entities::walk;
+use crate::error::ApiResult;
+use crate::services::community::tracks::load_tracks;
+use crate::services::exports::invalidate_export;
+use crate::services::users::run_user_transaction;
+use crate::services::walks::split_into_batches;
+use crate::state::AppState;
+
+/// Has its own transaction, so that the group's row is not locked while routes are trimmed.
+pub async fn include_past_walks(state: &AppState, key: MemberKey) -> ApiResult<()> {
+    run_user_transaction(state, key.user_id, async |transaction, user| {
+        let group = load_membership(transaction, key).await?.group;
+        let past_walks = find_past_walks(transaction, user.id, &group).await?;
+        let group_ids = Expr::cust_with_values("array_append(group_ids, $1)", [group.id]);
+        let walks = walk::Entity::update_many()
+            .col_expr(walk::Column::GroupIds, group_ids)
+            .filter(walk::Column::Id.eq_any(past_walks.iter().map(|walk| walk.id)))
+            .exec_with_returning(transaction)
+            .await?;
+        invalidate_export(transaction, user.id, state.now()).await?;
+        write_group_walks(transaction, &user, &walks).await
+    })
+    .await
+}
+
+/// Returns the user's recorded walks in the group's area and dates that were never switched off,
+/// and that do not count for it yet.
+pub async fn find_past_walks(
+    transaction: &DatabaseTransaction,
+    user_id: Uuid,
+    group: &group::Model,
+) -> ApiResult<Vec<walk::Model>> {
+    let boundary = Arc::new(Boundary::parse(&group.boundary_polyline)?);
+    let (min, max) = (boundary.bounds.min(), boundary.bounds.max());
+    // A walk from version 1.0.0 has no bounds until its account's zones are backfilled.
+    let statement = raw_sql!(
+        Postgres,
+        "SELECT * FROM walks
+         WHERE user_id = {user_id} AND source = 'recorded' AND group_withdrawal_id IS NULL
+             AND local_date BETWEEN {group.starts_on} AND coalesce({group.ends_on}, 'infinity')
+             AND {group.id} <> ALL (group_ids)
+             AND NOT EXISTS (
+                 SELECT FROM walk_bounds WHERE walk_id = walks.id
+                     AND (east < {min.x} OR west > {max.x} OR north < {min.y} OR south > {max.y})
+             )"
+    );
+    let nearby_walks = walk::Entity::find()
+        .from_raw_sql(statement)
+        .all(transaction)
+        .await?;
+    let mut past_walks = Vec::new();
+    for batch in split_into_batches(&nearby_walks) {
+        let (mut tracks, boundary) = (load_tracks(transaction, batch).await?, boundary.clone());
+        let filter_walks = move || {
+            tracks.retain(|it| {
+                it.track
+                    .lines
+                    .iter()
+                    .any(|line| boundary.polygon.intersects(line))
+            });
+            tracks.into_iter().map(|track| track.walk)
+        };
+        past_walks.extend(run_blocking(filter_walks).await?);
+    }
+    Ok(past_walks)
+}
