@@ -49,12 +49,17 @@ export function createAppRuntime(services: Services): AppRuntime {
       recorder.setBelongsToGuest(owner.isGuest),
     onAccountDeleted: () => reminders.updateReminders({ isEnabled: false }),
   });
-  const { api, session, walkHistory } = syncedData;
+  const { api, session, walkHistory, prayerList } = syncedData;
   const recorder = createRecorder({
     services,
     onSaveWalk: walkHistory.addWalk,
   });
-  const prayerGuide = createPrayerGuide({ services, recorder, preferences });
+  const prayerGuide = createPrayerGuide({
+    services,
+    recorder,
+    preferences,
+    prayerList,
+  });
   const community = createCommunityServices({
     services,
     session,

@@ -3,6 +3,11 @@ import {
   type AccountDependencies,
   type AccountServices,
 } from './account/createAccountServices';
+import {
+  createPrayerList,
+  type PrayerList,
+} from './prayer/list/createPrayerList';
+import { createPrayerCollectionType } from './prayer/list/prayerCollection';
 import type { WalkHistory } from './walks/types';
 import { createWalkCollectionType } from './walks/walkCollection';
 import { createWalkHistory } from './walks/walkHistory';
@@ -10,6 +15,7 @@ import { createWalkHistory } from './walks/walkHistory';
 /** The session, and every collection that syncs with it. */
 export interface SyncedData extends AccountServices {
   walkHistory: WalkHistory;
+  prayerList: PrayerList;
 }
 
 export function createSyncedData(
@@ -17,7 +23,12 @@ export function createSyncedData(
 ): SyncedData {
   const { clock, storage } = dependencies.services;
   const walks = createWalkCollectionType(storage);
-  const account = createAccountServices(dependencies, [walks]);
+  const prayers = createPrayerCollectionType(storage);
+  const account = createAccountServices(dependencies, [walks, prayers]);
 
-  return { ...account, walkHistory: createWalkHistory(account, walks, clock) };
+  return {
+    ...account,
+    walkHistory: createWalkHistory(account, walks, clock),
+    prayerList: createPrayerList(account, prayers, clock),
+  };
 }

@@ -39,6 +39,21 @@ test('the geolocation patch is applied', () => {
   expect(source).toContain('pausesLocationUpdatesAutomatically = NO');
 });
 
+test('iOS declares the audio background mode', () => {
+  expect(infoPlist).toMatch(
+    /<string>location<\/string>\s*<string>audio<\/string>/,
+  );
+});
+
+test.each([
+  ['android/src/main/java/com/speech/RNSpeechModule.kt', 'MODE_NORMAL'],
+  ['ios/RNSpeech.mm', 'session.promptStyle'],
+])('the speech patch makes %s check for a call', (path, expectedText) => {
+  expect(
+    readFileSync(`node_modules/@mhpdev/react-native-speech/${path}`, 'utf8'),
+  ).toContain(expectedText);
+});
+
 test('the maps patch is applied', () => {
   const source = readFileSync(
     'node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapPolyline.java',

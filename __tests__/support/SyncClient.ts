@@ -83,6 +83,14 @@ export class SyncClient {
     return this.walkHistory.getState().walks;
   }
 
+  get prayerList() {
+    return this.services.prayerList;
+  }
+
+  get prayers() {
+    return this.prayerList.getState().prayers;
+  }
+
   get isKilled() {
     return this.appProcess.remainingWriteCount < 0;
   }

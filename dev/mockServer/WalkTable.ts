@@ -1,28 +1,19 @@
 import type { Walk, WalkChanges } from '../../src/api/generated';
 import { scoreWalks } from '../../src/domain/scoring';
+import { ChangeLog } from './ChangeLog';
 import { createError } from './errors';
 
-const PAGE_SIZE = 100;
-
-interface WalkRow {
-  localId: string;
-  /** Null in a tombstone. */
-  walk: Walk | null;
-  changeSequence: number;
-}
-
-/** One user's walks and tombstones, in the order of their latest change. */
+/** One user's walks and tombstones. */
 export class WalkTable {
-  private readonly rows = new Map<string, WalkRow>();
-  private changeCount = 0;
+  private readonly log = new ChangeLog<Walk>();
 
   listWalks(): Walk[] {
-    return [...this.rows.values()].flatMap(row => row.walk ?? []);
+    return this.log.listItems();
   }
 
   /** Returns undefined for a walk that was never uploaded, and throws for a deleted one. */
   findWalk(localId: string): Walk | undefined {
-    const walk = this.rows.get(localId)?.walk;
+    const walk = this.log.findItem(localId);
     if (walk === null) {
       throw createError('walk_deleted', `walk ${localId} was deleted`);
     }
@@ -38,33 +29,24 @@ export class WalkTable {
   }
 
   saveWalk(walk: Walk): void {
-    this.writeRow(walk.local_id, walk);
+    this.log.writeItem(walk.local_id, walk);
     this.rescoreWalks();
   }
 
   deleteWalk(localId: string): void {
-    this.writeRow(localId, null);
+    this.log.writeItem(localId, null);
     this.rescoreWalks();
   }
 
   listChanges(cursor: number): WalkChanges {
-    const changes = [...this.rows.values()].filter(
-      row => row.changeSequence > cursor,
-    );
-    const page = changes.slice(0, PAGE_SIZE);
+    const page = this.log.listChanges(cursor);
     return {
-      walks: page.flatMap(row => row.walk ?? []),
-      deleted_local_ids: page.filter(row => !row.walk).map(row => row.localId),
-      next_cursor: String(page.at(-1)?.changeSequence ?? cursor),
-      has_more: changes.length > page.length,
-      remaining_count: changes.length - page.length,
+      walks: page.items,
+      deleted_local_ids: page.deletedIds,
+      next_cursor: page.nextCursor,
+      has_more: page.remainingCount > 0,
+      remaining_count: page.remainingCount,
     };
-  }
-
-  private writeRow(localId: string, walk: Walk | null): void {
-    this.changeCount += 1;
-    this.rows.delete(localId);
-    this.rows.set(localId, { localId, walk, changeSequence: this.changeCount });
   }
 
   private rescoreWalks(): void {
@@ -89,7 +71,7 @@ export class WalkTable {
         isQualifying !== walk.qualifying ||
         hasDailyBonus !== walk.has_daily_bonus
       ) {
-        this.writeRow(walk.local_id, {
+        this.log.writeItem(walk.local_id, {
           ...walk,
           points,
           qualifying: isQualifying,

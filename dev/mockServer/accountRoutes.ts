@@ -16,6 +16,7 @@ import {
 } from '../../src/api/generated/zod.gen';
 import { formatTimestamp } from '../../src/api/walkConversion';
 import type { CapturedMail } from '../backend/types';
+import { ChangeLog } from './ChangeLog';
 import {
   assertEmailIsUnused,
   assertPasswordMatches,
@@ -85,6 +86,7 @@ export function createAccountRoutes(
       resetCode: null,
       emailCode: null,
       walks: new WalkTable(),
+      prayers: new ChangeLog(),
     };
     database.usersByEmail.set(body.email, user);
     if (body.send_email_code) {

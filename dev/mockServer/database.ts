@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import type { AuthResponse, Profile } from '../../src/api/generated';
+import type { AuthResponse, Prayer, Profile } from '../../src/api/generated';
+import type { ChangeLog } from './ChangeLog';
 import { createError } from './errors';
 import type { WalkTable } from './WalkTable';
 
@@ -10,6 +11,7 @@ export interface MockUser {
   resetCode: string | null;
   emailCode: string | null;
   walks: WalkTable;
+  prayers: ChangeLog<Prayer>;
 }
 
 export interface MockDatabase {

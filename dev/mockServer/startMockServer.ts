@@ -6,6 +6,7 @@ import { createAccountRoutes } from './accountRoutes';
 import type { MockDatabase } from './database';
 import { createError, sendError } from './errors';
 import { serveLiveUpdates } from './liveUpdates';
+import { createPrayerRoutes } from './prayerRoutes';
 import { createSampleDataRoutes } from './sampleDataRoutes';
 import { createWalkRoutes } from './walkRoutes';
 
@@ -31,6 +32,7 @@ export async function startMockServer({
     .use(express.json({ limit: '1mb' }))
     .use(createAccountRoutes(database, getTimeMs, onMail))
     .use(createWalkRoutes(database, getTimeMs))
+    .use(createPrayerRoutes(database))
     .use(createSampleDataRoutes(database, getTimeMs))
     .use(request => {
       throw createError(

@@ -22,3 +22,7 @@ function isKnownTimeZone(timeZone: string): boolean {
 export const timeZoneSchema = z
   .string()
   .refine(isKnownTimeZone, 'time_zone must be an IANA time zone');
+
+export const cursorQuerySchema = z.object({
+  cursor: z.coerce.number().int().default(0),
+});

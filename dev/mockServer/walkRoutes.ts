@@ -22,12 +22,15 @@ import { overlayFields } from '../../src/walks/walkFields';
 import { formatLocalStart } from '../seed/formatLocalStart';
 import { authenticateUser, type MockDatabase } from './database';
 import { createError } from './errors';
-import { createFreeTextSchema, timeZoneSchema } from './validation';
+import {
+  createFreeTextSchema,
+  cursorQuerySchema,
+  timeZoneSchema,
+} from './validation';
 
 const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 const pathSchema = z.object({ local_id: z.string().uuid() });
-const querySchema = z.object({ cursor: z.coerce.number().int().default(0) });
 const uploadSchema = zWalkUpload.extend({
   time_zone: timeZoneSchema.optional(),
   focus: createFreeTextSchema(MAX_FOCUS_LENGTH),
@@ -149,7 +152,9 @@ export function createWalkRoutes(
 
   router.get('/walks', (request, response) => {
     const { walks } = authenticateUser(database, request);
-    response.json(walks.listChanges(querySchema.parse(request.query).cursor));
+    response.json(
+      walks.listChanges(cursorQuerySchema.parse(request.query).cursor),
+    );
   });
 
   router.get('/walks/:local_id', (request, response) => {

@@ -15,6 +15,8 @@ import {
 
 /** `.web.*` comes first to select the libraries' own browser files. */
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+/** Its worklets need the Babel plugin, which skips pre-bundled code and node_modules by default. */
+const WORKLET_PACKAGE = 'react-native-reorderable-list';
 
 function createApiProxy(apiUrl: string): ProxyOptions {
   return {
@@ -53,7 +55,8 @@ function createErrorLogger(): Logger {
 }
 
 /** Babel is slow, so it runs only on the files that can contain worklets. */
-function getBabelOptions(filePath: string): BabelOptions {
+function getBabelOptions(moduleId: string): BabelOptions {
+  const [filePath] = moduleId.split('?');
   const mayHaveWorklets = /reanimated|worklet/.test(
     readFileSync(filePath, 'utf8'),
   );
@@ -74,13 +77,19 @@ export function createViteConfig(apiUrl: string, port: number): InlineConfig {
     cacheDir: path.join(__dirname, '../../node_modules/.vite'),
     logLevel: 'error',
     customLogger: createErrorLogger(),
-    plugins: [react({ babel: getBabelOptions })],
+    plugins: [
+      react({
+        babel: getBabelOptions,
+        exclude: new RegExp(`/node_modules/(?!${WORKLET_PACKAGE}/)`),
+      }),
+    ],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env': '{}' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      exclude: [WORKLET_PACKAGE],
       esbuildOptions: {
         resolveExtensions: EXTENSIONS,
         loader: { '.js': 'jsx' },

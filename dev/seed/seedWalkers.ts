@@ -9,6 +9,7 @@ import {
   updateProfile,
 } from '../../src/api/generated';
 import { planWalks } from './planWalks';
+import { seedPrayers } from './samplePrayers';
 import { uploadSampleWalk } from './sampleWalk';
 import type { SampleWalker } from './sampleWalkers';
 
@@ -75,6 +76,9 @@ async function seedWalker(
     if (!knownIds.has(walk.localId)) {
       await uploadSampleWalk(client, { ...walk, isShared: true });
     }
+  }
+  if (walker.isTestLogin && walker.startPoints.length > 0) {
+    await seedPrayers(client, untilMs);
   }
   await logOut({ client });
 }

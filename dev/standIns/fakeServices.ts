@@ -18,6 +18,10 @@ import {
 import { createFakePushGateway, type FakePushGateway } from './fakePushGateway';
 import { createFakeSocketFactory, type FakeSocket } from './fakeSocketFactory';
 import {
+  createFakeSpeechService,
+  type FakeSpeechService,
+} from './fakeSpeechService';
+import {
   createMemoryStorage,
   createMemoryTokenStorage,
   type MemoryStorage,
@@ -31,6 +35,7 @@ export interface FakeServices extends Services {
   location: FakeLocationService;
   permissions: FakePermissionService;
   notifications: FakeNotificationService;
+  speech: FakeSpeechService;
   isOnline: Store<boolean>;
   isForeground: Store<boolean>;
   pushGateway: FakePushGateway;
@@ -57,6 +62,7 @@ export function createFakeServices<Overrides extends Partial<Services> = {}>(
     location: createFakeLocationService(),
     permissions: createFakePermissionService(),
     notifications: createFakeNotificationService(),
+    speech: createFakeSpeechService(),
     isOnline: createStore(true),
     isForeground: createStore(true),
     pushGateway: createFakePushGateway(),

@@ -6,4 +6,5 @@ export * from './fakePermissionService';
 export * from './fakePushGateway';
 export * from './fakeServices';
 export * from './fakeSocketFactory';
+export * from './fakeSpeechService';
 export * from './memoryStorage';

@@ -1,4 +1,5 @@
 import type { Adjustment, PrayerMarker, TrackSegment } from '../types/walk';
+import { deserializeAnswer, serializeAnswer } from './answerConversion';
 import type * as Api from './generated';
 
 export function formatTimestamp(timeMs: number): string {
@@ -60,6 +61,7 @@ export function serializeMarker(marker: PrayerMarker): Api.PrayerMarker {
     created_at: formatTimestamp(marker.createdAtMs),
     text: marker.text,
     answered: marker.isAnswered,
+    answer: marker.answer && serializeAnswer(marker.answer),
   };
 }
 
@@ -71,5 +73,6 @@ export function deserializeMarker(marker: Api.PrayerMarker): PrayerMarker {
     createdAtMs: Date.parse(marker.created_at),
     text: marker.text ?? null,
     isAnswered: marker.answered,
+    answer: marker.answer ? deserializeAnswer(marker.answer) : undefined,
   };
 }

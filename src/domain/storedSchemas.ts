@@ -1,5 +1,11 @@
 import { z } from 'zod/v3';
+import type { PrayerAnswer } from '../types/prayer';
 import type { PrayerMarker, TrackSegment } from '../types/walk';
+
+export const storedAnswerSchema = z.object({
+  answeredOn: z.string(),
+  text: z.string().nullable(),
+}) satisfies z.ZodType<PrayerAnswer>;
 
 export const storedMarkerSchema = z.object({
   id: z.string(),
@@ -8,6 +14,7 @@ export const storedMarkerSchema = z.object({
   createdAtMs: z.number(),
   text: z.string().nullable(),
   isAnswered: z.boolean(),
+  answer: storedAnswerSchema.optional(),
 }) satisfies z.ZodType<PrayerMarker>;
 
 /** Checks a path's values in one pass. A schema for each value takes over 50 ms for a long walk. */

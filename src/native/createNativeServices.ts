@@ -13,6 +13,7 @@ import { createMapView } from './map/createMapView';
 import { createNotificationService } from './notifications/createNotificationService';
 import { permissionService } from './permissions';
 import { openSocket } from './socket';
+import { speechService } from './speech';
 import { createKeyValueStorage } from './storage';
 import { TimePicker } from './TimePicker';
 import { getIanaTimeZone } from './timeZone';
@@ -45,6 +46,7 @@ export function createNativeServices(): Services {
     location: createLocationService(),
     permissions: permissionService,
     notifications: createNotificationService(clock),
+    speech: speechService,
     isOnline: createOnlineStore(),
     isForeground,
     openSocket,

@@ -125,6 +125,9 @@ export const permissionService: PermissionService = {
     if (Platform.OS === 'android' && page === 'battery') {
       return notifee.openBatteryOptimizationSettings();
     }
+    if (Platform.OS === 'android' && page === 'speech') {
+      return Linking.sendIntent('com.android.settings.TTS_SETTINGS');
+    }
     // iOS lets an app open only its own settings.
     return openSettings(page === 'notifications' ? page : 'application');
   },

@@ -11,17 +11,20 @@ import { useRuntime } from '../context/RuntimeContext';
 import { useTheme } from '../context/ThemeContext';
 import type { AppRuntime } from '../createAppRuntime';
 import { useStoreSelector } from '../hooks/useStore';
+import { AddPrayersScreen } from '../screens/AddPrayersScreen';
 import { AddWalkScreen } from '../screens/AddWalkScreen';
 import { AdjustWalkScreen } from '../screens/AdjustWalkScreen';
 import { BrowserScreen } from '../screens/BrowserScreen';
 import { ChangeEmailScreen } from '../screens/ChangeEmailScreen';
 import { ConfirmEmailScreen } from '../screens/ConfirmEmailScreen';
 import { CurrentWalkScreen } from '../screens/CurrentWalkScreen';
+import { EditPrayerScreen } from '../screens/EditPrayerScreen';
 import { EditWalkScreen } from '../screens/EditWalkScreen';
 import { GuestDataScreen } from '../screens/GuestDataScreen';
 import { ImportWalksScreen } from '../screens/ImportWalksScreen';
 import { LocationPrimerScreen } from '../screens/LocationPrimerScreen';
 import { PasswordResetScreen } from '../screens/PasswordResetScreen';
+import { ReorderPrayersScreen } from '../screens/ReorderPrayersScreen';
 import { SendWalkScreen } from '../screens/SendWalkScreen';
 import { VisibilitySetupScreen } from '../screens/VisibilitySetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -111,6 +114,12 @@ export function RootNavigator(): ReactElement {
           name="CurrentWalk"
           getComponent={() => CurrentWalkScreen}
           options={{ gestureEnabled: false, animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="AddPrayers" getComponent={() => AddPrayersScreen} />
+        <Stack.Screen name="EditPrayer" getComponent={() => EditPrayerScreen} />
+        <Stack.Screen
+          name="ReorderPrayers"
+          getComponent={() => ReorderPrayersScreen}
         />
         <Stack.Screen name="AddWalk" getComponent={() => AddWalkScreen} />
         <Stack.Screen

@@ -14,6 +14,8 @@ import { DataExportScreen } from '../screens/DataExportScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HistorySearchScreen } from '../screens/HistorySearchScreen';
 import { MyMapScreen } from '../screens/MyMapScreen';
+import { MyPrayersScreen } from '../screens/MyPrayersScreen';
+import { PrayerSearchScreen } from '../screens/PrayerSearchScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { TownScreen } from '../screens/TownScreen';
 import { TownSearchScreen } from '../screens/TownSearchScreen';
@@ -25,14 +27,33 @@ import type {
   HistoryStackParams,
   ProfileStackParams,
   TabParams,
+  WalkStackParams,
 } from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+const WalkStack = createNativeStackNavigator<WalkStackParams>();
 const HistoryStack = createNativeStackNavigator<HistoryStackParams>();
 const CommunityStack = createNativeStackNavigator<CommunityStackParams>();
 const ProfileStack = createNativeStackNavigator<ProfileStackParams>();
 
 const SCREEN_OPTIONS = { headerShown: false };
+
+function WalkNavigator(): ReactElement {
+  return (
+    <WalkStack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <WalkStack.Screen name="Walk" component={WalkScreen} />
+      <WalkStack.Screen name="MyPrayers" getComponent={() => MyPrayersScreen} />
+      <WalkStack.Screen
+        name="PrayerSearch"
+        getComponent={() => PrayerSearchScreen}
+      />
+      <WalkStack.Screen
+        name="WalkDetail"
+        getComponent={() => WalkDetailScreen}
+      />
+    </WalkStack.Navigator>
+  );
+}
 
 function HistoryNavigator(): ReactElement {
   return (
@@ -100,7 +121,11 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      <Tabs.Screen name="WalkTab" getComponent={() => WalkScreen} />
+      <Tabs.Screen
+        name="WalkTab"
+        component={WalkNavigator}
+        options={{ popToTopOnBlur: true }}
+      />
       <Tabs.Screen name="HistoryTab" component={HistoryNavigator} />
       <Tabs.Screen name="CommunityTab" component={CommunityNavigator} />
       <Tabs.Screen name="ProfileTab" component={ProfileNavigator} />

@@ -5,6 +5,12 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Town } from '../api/generated';
 
+export type WalkStackParams = Pick<HistoryStackParams, 'WalkDetail'> & {
+  Walk: undefined;
+  MyPrayers: undefined;
+  PrayerSearch: undefined;
+};
+
 export type HistoryStackParams = {
   History: undefined;
   HistorySearch: undefined;
@@ -31,7 +37,7 @@ export type ProfileStackParams = {
 };
 
 export type TabParams = {
-  WalkTab: undefined;
+  WalkTab: NavigatorScreenParams<WalkStackParams> | undefined;
   HistoryTab: NavigatorScreenParams<HistoryStackParams> | undefined;
   CommunityTab: NavigatorScreenParams<CommunityStackParams> | undefined;
   ProfileTab: NavigatorScreenParams<ProfileStackParams> | undefined;
@@ -50,6 +56,9 @@ export type RootStackParams = {
   LocationPrimer: { focus: string | null };
   /** Shows Active walk while recording, and Summary once finished. */
   CurrentWalk: { isFinishRequested?: boolean } | undefined;
+  AddPrayers: undefined;
+  EditPrayer: { id: string };
+  ReorderPrayers: undefined;
   AddWalk: undefined;
   ImportWalks: undefined;
   EditWalk: { localId: string };
@@ -61,7 +70,8 @@ export type RootStackParams = {
 export type RootScreenProps<Name extends keyof RootStackParams> =
   NativeStackScreenProps<RootStackParams, Name>;
 
-type TabStackParams = HistoryStackParams &
+type TabStackParams = WalkStackParams &
+  HistoryStackParams &
   CommunityStackParams &
   ProfileStackParams;
 

@@ -38,7 +38,7 @@ export interface Collection extends SyncTarget {
 }
 
 /** Each needs a phrase under `account.guestData.items`. */
-export type ItemKind = 'walk';
+export type ItemKind = 'walk' | 'prayer';
 
 export interface CollectionType {
   itemKind: ItemKind;

@@ -12,9 +12,18 @@ const progressSchema = z.object({
   walkStartedAtMs: z.number(),
   /** By mode. */
   stepIndices: z.record(z.number()).default({}),
-  /** When, in moving time, a step was first shown or spoken. */
+  /** The prayer of My list that was reached. It carries over to the next walk. */
+  listPosition: z
+    .object({ id: z.string(), sortKey: z.number() })
+    .nullable()
+    .default(null),
+  /** When, in moving time, a step was spoken, or else first shown. */
   presentation: z
-    .object({ stepId: z.string(), movingSeconds: z.number() })
+    .object({
+      stepId: z.string(),
+      movingSeconds: z.number(),
+      wasSpoken: z.boolean().default(false),
+    })
     .nullable()
     .default(null),
 });
@@ -32,6 +41,11 @@ export class GuideProgress {
     return this.progress;
   }
 
+  findPresentation(stepId: string): Progress['presentation'] {
+    const { presentation } = this.progress;
+    return presentation?.stepId === stepId ? presentation : null;
+  }
+
   async loadState(): Promise<void> {
     const json = await this.storage.getItem(STORAGE_KEY);
     this.progress = parseJsonOrNull(progressSchema, json) ?? this.progress;
@@ -40,7 +54,8 @@ export class GuideProgress {
   /** Starts from the beginning unless the progress is that of this walk. */
   selectWalk(walkStartedAtMs: number): void {
     if (walkStartedAtMs !== this.progress.walkStartedAtMs) {
-      this.progress = progressSchema.parse({ walkStartedAtMs });
+      const { listPosition } = this.progress;
+      this.progress = progressSchema.parse({ walkStartedAtMs, listPosition });
     }
   }
 

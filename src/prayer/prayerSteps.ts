@@ -22,9 +22,11 @@ export interface PrayerStep {
   speechText: string;
   /** The sequence stays here until the walker moves it on. */
   isFinal?: boolean;
+  /** The walker wrote the text. */
+  isPrivate?: boolean;
 }
 
-type GuidedWalk = Pick<RecordingState, 'focus' | 'startedAtMs'>;
+export type GuidedWalk = Pick<RecordingState, 'focus' | 'startedAtMs'>;
 
 /** The start time selects the first prompt, so that walks with one focus begin differently. */
 function createPromptStep(

@@ -5,6 +5,7 @@ import {
   MAX_NOTE_LENGTH,
 } from '../config/limits';
 import { createTextSchema } from '../utils/createTextSchema';
+import { answerFieldSchema } from './answerForm';
 
 export const walkTextSchema = z.object({
   focus: createTextSchema(MAX_FOCUS_LENGTH),
@@ -17,6 +18,6 @@ export const noteSchema = walkTextSchema.pick({ note: true });
 
 export const markerFormSchema = z.object({
   text: createTextSchema(MAX_MARKER_TEXT_LENGTH),
-  isAnswered: z.boolean(),
+  answer: answerFieldSchema,
 });
 export type MarkerFormValues = z.infer<typeof markerFormSchema>;

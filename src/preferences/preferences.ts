@@ -5,6 +5,7 @@ import type { ReadableStore } from '../utils/store';
 
 export const PRAYER_MODES = [
   'prompts',
+  'myList',
   'lordsPrayer',
   'rosary',
   'quiet',
@@ -21,6 +22,9 @@ const preferencesSchema = z
     showsPrayerPrompts: z.boolean().default(true),
     prayerMode: z.enum(PRAYER_MODES).optional(),
     prayerIntervalSeconds: z.number().positive().default(180),
+    speaksPrayers: z.boolean().default(false),
+    /** Whether My list is spoken without headphones. */
+    allowsListOnSpeaker: z.boolean().default(false),
     hasCompletedPrimer: z.boolean().default(false),
   })
   // Release 1.0.0 stored no `prayerMode`, and applied `showsPrayerPrompts` to walks too.

@@ -17,12 +17,12 @@ type MarkerCommands = Pick<
 
 function applyMarkerChanges(
   marker: PrayerMarker,
-  { text = marker.text, isAnswered = marker.isAnswered }: MarkerChanges,
+  changes: MarkerChanges,
 ): PrayerMarker {
+  const nextMarker = { ...marker, ...changes };
   return {
-    ...marker,
-    text: sanitizeText(text, MAX_MARKER_TEXT_LENGTH),
-    isAnswered,
+    ...nextMarker,
+    text: sanitizeText(nextMarker.text, MAX_MARKER_TEXT_LENGTH),
   };
 }
 

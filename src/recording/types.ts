@@ -64,7 +64,9 @@ export type RecorderState = IdleState | RecordingState | FinishedState;
 
 export type GpsStatus = 'searching' | 'good' | 'weak';
 
-export type MarkerChanges = Partial<Pick<PrayerMarker, 'text' | 'isAnswered'>>;
+export type MarkerChanges = Partial<
+  Pick<PrayerMarker, 'text' | 'isAnswered' | 'answer'>
+>;
 
 /** A command that does not apply to the current status does nothing. */
 export interface Recorder extends ReadableStore<RecorderState> {

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
 import { Button } from '../components/common/Button';
+import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { DownloadNotice } from '../components/history/DownloadNotice';
+import { MyPrayersRow } from '../components/prayer/MyPrayersRow';
 import { PrayWithSection } from '../components/prayer/PrayWithSection';
 import { CurrentWalkCard } from '../components/walk/CurrentWalkCard';
 import { DailyPrayerCard } from '../components/walk/DailyPrayerCard';
@@ -97,6 +99,9 @@ export function WalkScreen(): ReactElement {
           weekDays={listWeekDays(walkDates, today)}
         />
       )}
+      <RowGroup>
+        <MyPrayersRow />
+      </RowGroup>
       {status === 'idle' && <FocusPicker control={control} walks={walks} />}
       {status === 'idle' && <PrayWithSection />}
     </Screen>

@@ -9,6 +9,7 @@ import type { NotificationService } from './notifications';
 import type { PermissionService } from './permissions';
 import type { PushGateway } from './push';
 import type { OpenSocket } from './socket';
+import type { SpeechService } from './speech';
 import type { KeyValueStorage, TokenStorage } from './storage';
 import type { DatePickerProps, TimePickerProps, WebPageProps } from './views';
 
@@ -27,6 +28,7 @@ export interface Services {
   location: LocationService;
   permissions: PermissionService;
   notifications: NotificationService;
+  speech: SpeechService;
   isOnline: ReadableStore<boolean>;
   isForeground: ReadableStore<boolean>;
   openSocket: OpenSocket;

@@ -8,7 +8,8 @@ export type LocationAccess =
 
 export type NotificationChannel = 'walk' | 'reminders' | 'community';
 
-export type SettingsPage = 'app' | 'notifications' | 'location' | 'battery';
+export type SettingsPage =
+  'app' | 'notifications' | 'location' | 'battery' | 'speech';
 
 export interface PermissionService {
   checkLocationAccess(): Promise<LocationAccess>;

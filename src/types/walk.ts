@@ -1,4 +1,5 @@
 import type { Coordinate } from './geo';
+import type { PrayerAnswer } from './prayer';
 
 /**
  * A track is a walk's recorded points. A segment is the part of it between a
@@ -24,6 +25,8 @@ export interface PrayerMarker extends Coordinate {
   createdAtMs: number;
   text: string | null;
   isAnswered: boolean;
+  /** Absent unless `isAnswered`, and in a marker that release 1.0.0 or a GPX file marked as answered. */
+  answer?: PrayerAnswer;
 }
 
 export const WALK_SOURCES = ['recorded', 'imported', 'manual'] as const;

@@ -4,6 +4,7 @@ import type { Services } from '../../../src/services';
 import type { LocationFix } from '../../../src/services/location';
 import { createFakeNotifeeModule } from './fakeNotifeeModule';
 import { createFakePermissionsLibrary } from './fakePermissionsLibrary';
+import { createFakeSpeechModule } from './fakeSpeechModule';
 import { createPhoneState, type PhoneState } from './phoneState';
 
 export const PLATFORMS = ['android', 'ios'] as const;
@@ -59,6 +60,7 @@ export function createFakePhone(
   const database = createMemoryStorage();
   const keychain = createFakeKeychainLibrary();
   const permissions = createFakePermissionsLibrary(state);
+  const speech = createFakeSpeechModule(state);
   const netInfo = { configure: jest.fn(), addEventListener: jest.fn() };
   const splashScreen = { hide: jest.fn() };
   const haptics = { trigger: jest.fn() };
@@ -83,6 +85,7 @@ export function createFakePhone(
     'react-native-config': {},
     'react-native-device-info': {
       isLocationEnabled: async () => state.isLocationEnabled,
+      isHeadphonesConnected: async () => state.hasHeadphones,
     },
     'react-native-haptic-feedback': haptics,
     '@react-native-documents/picker': {},
@@ -102,6 +105,7 @@ export function createFakePhone(
     jest.resetModules();
     appStateListeners.clear();
     notifications.stopService();
+    speech.dropSpeech();
     watchOptions = null;
 
     Object.entries(libraries).forEach(([name, library]) =>
@@ -112,6 +116,7 @@ export function createFakePhone(
     Object.assign(reactNative.NativeModules, {
       NotifeeApiModule: notifications.nativeModule,
       RNCGeolocation: geolocationModule,
+      RNSpeech: speech.nativeModule,
     });
     Object.assign(reactNative.AppState, {
       currentState: state.appState,
@@ -138,6 +143,7 @@ export function createFakePhone(
     database,
     keychain,
     permissions,
+    speech,
     netInfo,
     splashScreen,
     haptics,

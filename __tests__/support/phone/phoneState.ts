@@ -14,6 +14,10 @@ export function createPhoneState(platform: 'android' | 'ios') {
     notificationAnswer: true,
     blockedChannelIds: [] as string[],
     canScheduleExactAlarms: false,
+    /** Null without a speech engine. */
+    voiceLanguages: ['fr-FR', 'en-US', 'en-GB'] as string[] | null,
+    hasHeadphones: false,
+    isInCall: false,
   };
 }
 

@@ -6,6 +6,7 @@ import { LinkControls } from './LinkControls';
 import { LocationControls } from './LocationControls';
 import { NotificationList } from './NotificationList';
 import { PermissionControls } from './PermissionControls';
+import { SpeechControls } from './SpeechControls';
 
 /** Appears beside the phone's frame, or on request over a phone-sized window. */
 export function ControlPanel({ phone }: { phone: Phone }): ReactElement {
@@ -20,6 +21,7 @@ export function ControlPanel({ phone }: { phone: Phone }): ReactElement {
       <LocationControls phone={phone} />
       <PermissionControls phone={phone} />
       <DeviceControls phone={phone} />
+      <SpeechControls phone={phone} />
       <LinkControls phone={phone} />
       <NotificationList phone={phone} />
     </aside>

@@ -4,9 +4,11 @@ import { createStore, type Store } from '../../../src/utils/store';
 import {
   createFakeNotificationService,
   createFakePermissionService,
+  createFakeSpeechService,
   FRESH_INSTALL_PERMISSIONS,
   type FakeNotificationService,
   type FakePermissionService,
+  type FakeSpeechService,
   type PermissionState,
 } from '../../standIns';
 import {
@@ -43,6 +45,7 @@ export interface Phone {
   location: LocationReplay;
   permissions: FakePermissionService;
   notifications: FakeNotificationService;
+  speech: FakeSpeechService;
   isForeground: Store<boolean>;
   /** Acts as a visit to the system settings: the app leaves the foreground and returns. */
   changePermissions(changes: Partial<PermissionState>): Promise<void>;
@@ -99,6 +102,7 @@ export function createPhone(): Phone {
     location,
     permissions,
     notifications,
+    speech: createFakeSpeechService(),
     isForeground: createStore(true),
   };
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PRAYER_MODES } from '../../preferences/preferences';
 import { usePreferences } from '../../preferences/usePreferences';
@@ -6,7 +6,12 @@ import { useUpdatePreferences } from '../../preferences/useUpdatePreferences';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from './ChipGroup';
 
-export function PrayerModePicker(): ReactElement {
+/** `trailing` shares the last row of choices. */
+export function PrayerModePicker({
+  trailing,
+}: {
+  trailing?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const { prayerMode } = usePreferences();
   const updatePreferences = useUpdatePreferences();
@@ -21,6 +26,7 @@ export function PrayerModePicker(): ReactElement {
           onPress={() => updatePreferences({ prayerMode: mode })}
         />
       ))}
+      {trailing}
     </ChipGroup>
   );
 }

@@ -10,7 +10,9 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
+import { GuideNotice } from './GuideNotice';
 import { PrayerStepView } from './PrayerStepView';
+import { SpeechButton } from './SpeechButton';
 
 interface PrayerPanelProps {
   focus: string | null;
@@ -52,9 +54,10 @@ export const PrayerPanel = memo(
             </AppText>
             <Icon name="tune-variant" color="brandGold" size={18} />
           </Touchable>
-          <View style={styles.spacer} />
+          {step ? <SpeechButton /> : <View style={styles.spacer} />}
         </View>
         {step && <PrayerStepView step={step} />}
+        <GuideNotice />
       </View>
     );
   },

@@ -7,6 +7,8 @@ import { formatDuration } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
+import { RowGroup } from '../common/RowGroup';
+import { SwitchRow } from '../common/SwitchRow';
 import { ChipGroup } from './ChipGroup';
 import { PrayerModePicker } from './PrayerModePicker';
 
@@ -18,7 +20,12 @@ export function PrayerSettingsForm({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { prayerMode, prayerIntervalSeconds } = usePreferences();
+  const {
+    prayerMode,
+    prayerIntervalSeconds,
+    speaksPrayers,
+    allowsListOnSpeaker,
+  } = usePreferences();
   const updatePreferences = useUpdatePreferences();
 
   return (
@@ -29,6 +36,26 @@ export function PrayerSettingsForm({
           {t(`prayer.modes.${prayerMode}.description`)}
         </AppText>
       </View>
+      <RowGroup>
+        <SwitchRow
+          icon="volume-high"
+          title={t('prayer.speech.title')}
+          subtitle={t('prayer.speech.subtitle')}
+          value={speaksPrayers}
+          onChange={value => updatePreferences({ speaksPrayers: value })}
+        />
+        {speaksPrayers && prayerMode === 'myList' && (
+          <SwitchRow
+            icon="headphones-off"
+            title={t('prayer.speech.allowSpeaker')}
+            subtitle={t('prayer.speech.allowSpeakerSubtitle')}
+            value={allowsListOnSpeaker}
+            onChange={value =>
+              updatePreferences({ allowsListOnSpeaker: value })
+            }
+          />
+        )}
+      </RowGroup>
       <View>
         <AppText variant="label">{t('prayer.guide.interval')}</AppText>
         <ChipGroup label={t('prayer.guide.interval')}>

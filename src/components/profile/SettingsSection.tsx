@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../context/RuntimeContext';
-import { useErrorToast } from '../../hooks/useErrorToast';
 import { usePreferences } from '../../preferences/usePreferences';
-import type { Preferences } from '../../preferences/preferences';
+import { useUpdatePreferences } from '../../preferences/useUpdatePreferences';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/RowGroup';
@@ -16,13 +14,8 @@ const THEME_MODES = ['system', 'light', 'dark'] as const;
 
 export function SettingsSection(): ReactElement {
   const { t } = useTranslation();
-  const runtime = useRuntime();
   const preferences = usePreferences();
-  const showError = useErrorToast();
-
-  function updatePreferences(changes: Partial<Preferences>): void {
-    runtime.preferences.updatePreferences(changes).catch(showError);
-  }
+  const updatePreferences = useUpdatePreferences();
 
   return (
     <RowGroup title={t('profile.settings.title')}>

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMarkerTime } from '../../history/formatMarkerTime';
+import { useToday } from '../../hooks/useToday';
+import { formatAnswerLabel } from '../../prayer/list/prayerEntries';
 import type { PrayerMarker, TrackSegment, WalkDetails } from '../../types/walk';
 import { LinkRow } from '../common/LinkRow';
 import { RowGroup } from '../common/RowGroup';
@@ -19,14 +21,19 @@ export function MarkerList({
   onEditMarker,
 }: MarkerListProps): ReactElement | null {
   const { t } = useTranslation();
+  const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleMarkers = isExpanded
     ? markers
     : markers.slice(0, COLLAPSED_ROW_COUNT);
 
-  function formatSubtitle({ createdAtMs, isAnswered }: PrayerMarker): string {
-    const time = formatMarkerTime(walk, createdAtMs);
-    return isAnswered ? `${t('prayer.markers.answered')} · ${time}` : time;
+  function formatSubtitle(marker: PrayerMarker): string {
+    const { createdAtMs, isAnswered, answer } = marker;
+    if (!isAnswered) {
+      return formatMarkerTime(walk, createdAtMs);
+    }
+    const label = formatAnswerLabel(answer, today);
+    return answer?.text ? `${label} · ${answer.text}` : label;
   }
 
   if (markers.length === 0) {

@@ -1,5 +1,4 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_MARKER_TEXT_LENGTH } from '../../config/limits';
@@ -12,7 +11,7 @@ import { Button } from '../common/Button';
 import { ConfirmForm } from '../common/ConfirmForm';
 import { ErrorText } from '../common/ErrorText';
 import { FormTextField } from '../common/FormTextField';
-import { SwitchRow } from '../common/SwitchRow';
+import { AnswerFields } from '../prayer/AnswerFields';
 
 interface MarkerSheetProps {
   marker: PrayerMarker;
@@ -34,16 +33,13 @@ export function MarkerSheet({
 }: MarkerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const { control, errorMessage, submitForm, cancelForm } = useMarkerForm({
-    marker,
-    savesEachChange,
-    onSave: changes => editor.updateMarker(marker.id, changes),
-    onClose,
-  });
-  const { field: answeredField } = useController({
-    control,
-    name: 'isAnswered',
-  });
+  const { control, errorMessage, submitForm, addToList, cancelForm } =
+    useMarkerForm({
+      marker,
+      savesEachChange,
+      onSave: changes => editor.updateMarker(marker.id, changes),
+      onClose,
+    });
 
   async function removeMarker(): Promise<void> {
     await editor.removeMarker(marker.id);
@@ -81,11 +77,12 @@ export function MarkerSheet({
         placeholder={t('prayer.markers.placeholder')}
         lengthLimit={MAX_MARKER_TEXT_LENGTH}
       />
-      <SwitchRow
-        icon="check-decagram-outline"
-        title={t('prayer.markers.markAnswered')}
-        value={answeredField.value}
-        onChange={answeredField.onChange}
+      <AnswerFields control={control} name="answer" />
+      <Button
+        variant="text"
+        icon="playlist-plus"
+        label={t('prayer.markers.addToList')}
+        onPress={addToList}
       />
       <ErrorText message={errorMessage} />
       <View style={styles.actions}>

@@ -15,6 +15,9 @@
     <intent>
       <action android:name="android.settings.LOCATION_SOURCE_SETTINGS" />
     </intent>
+    <intent>
+      <action android:name="com.android.settings.TTS_SETTINGS" />
+    </intent>
   </queries>
 
   <!-- The React Native Gradle plugin sets usesCleartextTraffic to true for debug builds only. -->
