@@ -1,15 +1,18 @@
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import { createServer } from 'vite';
+import { formatJoinCode } from '../src/groups/joinCode';
 import { createCleanupStack } from './backend/cleanupStack';
 import { getDatabaseUrl } from './backend/database';
 import { startServerProcess } from './backend/serverProcess';
 import { startMockBackend, startRustBackend } from './backend/startBackend';
 import type { CapturedMail } from './backend/types';
+import { SAMPLE_JOIN_CODE } from './mockServer/sampleGroupData';
 import { createViteConfig } from './preview/createViteConfig';
 import { INITIAL_CLOCK_LAG_MS } from './preview/phone/devClock';
 import { createCommunityWalkers, TEST_WALKERS } from './seed/sampleWalkers';
-import { seedWalkers } from './seed/seedWalkers';
+import { seedGroup } from './seed/seedGroup';
+import { ignoreChangedPassword, seedWalkers } from './seed/seedWalkers';
 import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins';
 import { importSampleStreets } from './streets/importSampleStreets';
 
@@ -31,7 +34,7 @@ function printMail({ to, subject, text }: CapturedMail): void {
   console.log(`\n--- Mail to ${to}: ${subject} ---\n${text.trim()}\n---\n`);
 }
 
-function printSummary(isMock: boolean): void {
+function printSummary(isMock: boolean, joinCode: string | null): void {
   const logins = Object.values(TEST_LOGINS).map(
     ({ email, description }) => `  ${email.padEnd(20)}${description}`,
   );
@@ -43,6 +46,8 @@ Turas is ready.
 
 Test logins, with the password ${TEST_PASSWORD}:
 ${logins.join('\n')}
+
+The sample group's code: ${joinCode ? formatJoinCode(joinCode) : 'unknown'}
 
 Mail is printed here. Press Ctrl-C to stop.`);
 }
@@ -66,11 +71,16 @@ async function startDev(): Promise<void> {
     await importSampleStreets(getDatabaseUrl());
   }
   console.log('Seeding sample walks...');
-  await seedWalkers(
-    apiUrl,
-    isMock ? TEST_WALKERS : [...TEST_WALKERS, ...createCommunityWalkers()],
-    Date.now() - INITIAL_CLOCK_LAG_MS,
-  );
+  const walkers = isMock
+    ? TEST_WALKERS
+    : [...TEST_WALKERS, ...createCommunityWalkers()];
+  const seedTimeMs = Date.now() - INITIAL_CLOCK_LAG_MS;
+  await seedWalkers(apiUrl, walkers, seedTimeMs);
+  const joinCode = isMock
+    ? SAMPLE_JOIN_CODE
+    : await seedGroup(apiUrl, walkers, seedTimeMs).catch(error =>
+        ignoreChangedPassword(error, 'the sample group'),
+      );
 
   const previewServer = await createServer(
     createViteConfig(apiUrl, PORTS.preview),
@@ -88,7 +98,7 @@ async function startDev(): Promise<void> {
     ],
     healthUrl: `http://localhost:${PORTS.metro}/status`,
   });
-  printSummary(isMock);
+  printSummary(isMock, joinCode);
 }
 
 let isStopping = false;

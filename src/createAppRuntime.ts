@@ -4,6 +4,10 @@ import {
 } from './community/createCommunityServices';
 import { createSyncedData, type SyncedData } from './createSyncedData';
 import {
+  createGroupServices,
+  type GroupServices,
+} from './groups/createGroupServices';
+import {
   createPrayerGuide,
   type PrayerGuide,
 } from './prayer/createPrayerGuide';
@@ -32,6 +36,7 @@ export interface AppRuntime extends SyncedData {
   prayerGuide: PrayerGuide;
   reminders: Reminders;
   community: CommunityServices;
+  groups: GroupServices;
   startupStatus: ReadableStore<StartupStatus>;
   /** The screen that a pressed notification asks for, until it is opened. */
   notificationTarget: Store<NotificationTarget | null>;
@@ -67,6 +72,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     preferences,
     onAccountChange: syncedData.syncQueue.flushSyncQueue,
   });
+  const groups = createGroupServices({ ...syncedData, services, community });
   const startupStatus = createStore<StartupStatus>('loading');
   const notificationTarget = createStore<NotificationTarget | null>(null);
   let startup: Promise<void> | null = null;
@@ -126,6 +132,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     prayerGuide,
     reminders,
     community,
+    groups,
     startupStatus,
     notificationTarget,
     startApp,

@@ -4,6 +4,10 @@ import {
   type AccountServices,
 } from './account/createAccountServices';
 import {
+  createCompletionCollectionType,
+  type CompletionCollectionType,
+} from './groups/manualCompletions';
+import {
   createPrayerList,
   type PrayerList,
 } from './prayer/list/createPrayerList';
@@ -16,6 +20,7 @@ import { createWalkHistory } from './walks/walkHistory';
 export interface SyncedData extends AccountServices {
   walkHistory: WalkHistory;
   prayerList: PrayerList;
+  manualCompletions: CompletionCollectionType;
 }
 
 export function createSyncedData(
@@ -24,11 +29,17 @@ export function createSyncedData(
   const { clock, storage } = dependencies.services;
   const walks = createWalkCollectionType(storage);
   const prayers = createPrayerCollectionType(storage);
-  const account = createAccountServices(dependencies, [walks, prayers]);
+  const manualCompletions = createCompletionCollectionType(storage);
+  const account = createAccountServices(dependencies, [
+    walks,
+    prayers,
+    manualCompletions,
+  ]);
 
   return {
     ...account,
     walkHistory: createWalkHistory(account, walks, clock),
     prayerList: createPrayerList(account, prayers, clock),
+    manualCompletions,
   };
 }

@@ -75,6 +75,11 @@ export class SyncClient {
     return this.services.syncQueue;
   }
 
+  get manualCompletions() {
+    const { activeOwner, manualCompletions } = this.services;
+    return manualCompletions.getCollection(activeOwner.getState());
+  }
+
   get unsentChanges() {
     return this.services.unsentChanges;
   }

@@ -95,6 +95,7 @@ export function buildSavedWalk(overrides: Partial<SavedWalk> = {}): SavedWalk {
     ...scoreWalk(details, []),
     isScoreConfirmed: true,
     isShared: false,
+    groupIds: [],
     outline: createOutline(track),
     syncState: 'synced',
     syncErrorCode: null,

@@ -5,6 +5,7 @@ import type { CapturedMail, RunningServer } from '../backend/types';
 import { createAccountRoutes } from './accountRoutes';
 import type { MockDatabase } from './database';
 import { createError, sendError } from './errors';
+import { createGroupRoutes } from './groupRoutes';
 import { serveLiveUpdates } from './liveUpdates';
 import { createPrayerRoutes } from './prayerRoutes';
 import { createSampleDataRoutes } from './sampleDataRoutes';
@@ -34,6 +35,7 @@ export async function startMockServer({
     .use(createWalkRoutes(database, getTimeMs))
     .use(createPrayerRoutes(database))
     .use(createSampleDataRoutes(database, getTimeMs))
+    .use(createGroupRoutes(database, getTimeMs))
     .use(request => {
       throw createError(
         'not_found',

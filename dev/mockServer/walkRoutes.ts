@@ -75,6 +75,7 @@ function createWalk(localId: string, upload: WalkUpload): Walk {
     markers: upload.markers ?? [],
     shared: upload.shared ?? false,
     withdrawal_id: null,
+    group_ids: upload.group_ids ?? [],
     field_updated_at: {},
     points: 0,
     qualifying: false,
@@ -98,6 +99,7 @@ function editWalk(walk: Walk, upload: WalkUpload): Walk {
     ...content,
     markers: content.markers.map(serializeMarker),
     shared: upload.shared ?? walk.shared,
+    group_ids: upload.group_ids ?? walk.group_ids,
   };
 }
 

@@ -10,7 +10,7 @@ import { calculateDistanceM } from '../../src/domain/geometry';
 import { encodePolyline } from '../../src/domain/polyline';
 import { measureTrack } from '../../src/domain/track';
 import type { Coordinate } from '../../src/types/geo';
-import type { FinishedWalk } from '../../src/types/walk';
+import type { FinishedWalk, SaveOptions } from '../../src/types/walk';
 import { BELFAST } from '../streets/cities';
 import { createStreetRoute } from '../streets/createStreetRoute';
 import { getCoordinateAtDistance } from '../streets/samplePath';
@@ -108,7 +108,7 @@ export function createSampleWalk({
 
 export async function uploadSampleWalk(
   api: ApiClient,
-  options: SampleWalkOptions & { isShared: boolean },
+  options: SampleWalkOptions & SaveOptions,
 ): Promise<Walk> {
   const walk = createSampleWalk(options);
   const { data } = await upsertWalk({
@@ -119,6 +119,7 @@ export async function uploadSampleWalk(
       focus: walk.focus,
       note: walk.note,
       shared: options.isShared,
+      group_ids: options.groupIds,
       updated_at: formatTimestamp(walk.endedAtMs),
       segments: walk.track.map(serializeSegment),
       markers: walk.markers.map(serializeMarker),

@@ -32,7 +32,7 @@ export async function registerAccount(
   return client;
 }
 
-async function signInOrRegister(
+export async function signInOrRegister(
   baseUrl: string,
   account: AccountDetails,
 ): Promise<ApiClient> {
@@ -48,6 +48,15 @@ async function signInOrRegister(
     }
     throw error;
   }
+}
+
+/** `signInOrRegister` fails with `email_taken` once a developer has changed the account's password. */
+export function ignoreChangedPassword(error: unknown, subject: string): null {
+  if (!hasErrorCode(error, 'email_taken')) {
+    throw error;
+  }
+  console.warn(`Skipped ${subject}: a test password was changed.`);
+  return null;
 }
 
 /** Includes the ids of deleted walks. */
@@ -92,12 +101,9 @@ export async function seedWalkers(
   const limitConcurrency = pLimit(4);
   await Promise.all(
     walkers.map(walker =>
-      limitConcurrency(seedWalker, apiUrl, walker, untilMs).catch(error => {
-        if (!hasErrorCode(error, 'email_taken')) {
-          throw error;
-        }
-        console.warn(`Skipped ${walker.email}: its password was changed.`);
-      }),
+      limitConcurrency(seedWalker, apiUrl, walker, untilMs).catch(error =>
+        ignoreChangedPassword(error, walker.email),
+      ),
     ),
   );
 }

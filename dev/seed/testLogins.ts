@@ -5,13 +5,13 @@ export const TEST_LOGINS = {
     email: 'belfast@turas.test',
     password: TEST_PASSWORD,
     displayName: 'Ormeau Walker',
-    description: 'four months of walks, Public anonymous',
+    description: 'four months of walks, Public anonymous, organises a group',
   },
   dublin: {
     email: 'dublin@turas.test',
     password: TEST_PASSWORD,
     displayName: 'Liffey Pilgrim',
-    description: 'four months of walks, Public with name',
+    description: 'four months of walks, Public with name, in that group',
   },
   empty: {
     email: 'empty@turas.test',

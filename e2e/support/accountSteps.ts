@@ -14,7 +14,10 @@ export function createUniqueEmail() {
 
 async function fillCredentials(page: Page, { email, password }: Credentials) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page
+    .getByLabel('Password', { exact: true })
+    .filter({ visible: true })
+    .fill(password);
 }
 
 export async function submitSignIn(page: Page, credentials: Credentials) {

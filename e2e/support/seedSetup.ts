@@ -2,6 +2,7 @@ import {
   createCommunityWalkers,
   TEST_WALKERS,
 } from '../../dev/seed/sampleWalkers';
+import { seedGroup } from '../../dev/seed/seedGroup';
 import { seedWalkers } from '../../dev/seed/seedWalkers';
 import { listTestEnvironments, type TestEnvironment } from './testEnvironment';
 
@@ -9,13 +10,13 @@ async function seedServer({
   apiUrl,
   clockStartMs,
 }: TestEnvironment): Promise<void> {
-  const communityWalkers =
-    process.env.TURAS_SERVER === 'mock' ? [] : createCommunityWalkers();
-  await seedWalkers(
-    apiUrl,
-    [...TEST_WALKERS, ...communityWalkers],
-    clockStartMs,
-  );
+  if (process.env.TURAS_SERVER === 'mock') {
+    await seedWalkers(apiUrl, TEST_WALKERS, clockStartMs);
+    return;
+  }
+  const walkers = [...TEST_WALKERS, ...createCommunityWalkers()];
+  await seedWalkers(apiUrl, walkers, clockStartMs);
+  await seedGroup(apiUrl, walkers, clockStartMs);
 }
 
 export default async function seedServers(): Promise<void> {

@@ -7,6 +7,7 @@ export interface TestWalkOptions extends Partial<SampleWalkOptions> {
   daysAgo?: number;
   /** Defaults to false. */
   isShared?: boolean;
+  groupIds?: string[];
 }
 
 export function resolveWalkOptions({

@@ -4,6 +4,7 @@ import type {
   Collection,
   CollectionType,
   ItemKind,
+  MovableCollectionType,
   Owner,
 } from '../offline/collection';
 import { removeKeysByPrefix } from '../offline/prefixedKeys';
@@ -57,6 +58,9 @@ export function createLocalAccounts(
   >([]);
   const guest: Owner = { keyPrefix: GUEST_KEY_PREFIX, isGuest: true };
   const enqueueTask = pLimit(1);
+  const movableTypes = collectionTypes.filter(
+    (type): type is MovableCollectionType => 'moveItems' in type,
+  );
 
   function findAccount(accountId: string): LocalAccount | undefined {
     return getState().find(({ id }) => id === accountId);
@@ -112,13 +116,13 @@ export function createLocalAccounts(
       }),
     countItems: owner =>
       Promise.all(
-        collectionTypes.map(async type => ({
+        movableTypes.map(async type => ({
           kind: type.itemKind,
           count: await type.countItems(owner),
         })),
       ),
     async moveItems(source, target) {
-      for (const type of collectionTypes) {
+      for (const type of movableTypes) {
         await type.moveItems(source, target);
       }
     },

@@ -16,7 +16,10 @@ function getInvalidValueMessage({ field, reason }: ApiError): string {
     case 'code':
       return i18n.t('account.errors.invalidCode');
     case 'display_name':
+    case 'name':
       return i18n.t('account.errors.name.other');
+    case 'boundary_polyline':
+      return i18n.t('groups.area.invalid');
     default:
       return i18n.t('common.errors.server');
   }
@@ -54,6 +57,18 @@ function getApiErrorMessage(error: ApiError): string {
       return i18n.t('account.errors.emailTaken');
     case 'invalid_reset_code':
       return i18n.t('account.errors.invalidCode');
+    case 'area_empty':
+    case 'area_too_large':
+    case 'dates_narrowed':
+    case 'group_full':
+    case 'last_organiser':
+    case 'organiser_required':
+    case 'street_claimed':
+    case 'street_completed':
+    case 'street_not_found':
+    case 'too_many_claims':
+    case 'too_many_groups':
+      return i18n.t(`groups.errors.${error.code}`);
     case 'invalid_value':
       return getInvalidValueMessage(error);
     default:

@@ -14,7 +14,7 @@ import {
 } from './queries';
 
 /** Applies a change that the server has confirmed to each copy, so that it shows even if the refetch fails. */
-async function editCopies<Data>(
+export async function editCopies<Data>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   editData: (data: Data) => Data,

@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import { connectCachePersistence } from './cachePersistence';
 import { createQueryClient } from './createQueryClient';
 import { connectDeviceRegistration } from './deviceRegistration';
-import { createLiveConnection } from './liveConnection';
+import { createLiveConnection, type LiveConnection } from './liveConnection';
 import { connectLiveRefresh } from './liveRefresh';
 import {
   createNotificationSettings,
@@ -18,6 +18,7 @@ import type { ReadableSession } from './types';
 export interface CommunityServices {
   /** Holds the server data of the current account only. */
   queryClient: QueryClient;
+  connection: LiveConnection;
   notifications: NotificationSettings;
 }
 
@@ -70,5 +71,5 @@ export function createCommunityServices({
     }
   });
 
-  return { queryClient, notifications: settings };
+  return { queryClient, connection, notifications: settings };
 }

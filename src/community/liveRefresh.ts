@@ -16,13 +16,9 @@ const QUERY_KEYS_BY_TOPIC: Record<LiveTopic, QueryKey[]> = {
   towns: [TOWNS_QUERY.queryKey],
 };
 
-/**
- * Returns a function that refetches the open screen's queries among `queryKeys`, and marks the
- * others as stale. The interval starts when a refresh ends, so that a slow request can complete.
- */
-function createThrottledRefresh(
-  queryClient: QueryClient,
-  queryKeys: QueryKey[],
+/** The interval starts when `runRefresh` ends, so that a slow request can complete. */
+export function createThrottledRefresh(
+  runRefresh: () => Promise<unknown>,
 ): () => void {
   let isThrottled = false;
   let isRefreshPending = false;
@@ -33,9 +29,7 @@ function createThrottledRefresh(
     }
     isThrottled = true;
     isRefreshPending = false;
-    await Promise.all(
-      queryKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })),
-    );
+    await runRefresh();
     setTimeout(() => {
       isThrottled = false;
       void runPendingRefresh();
@@ -53,7 +47,12 @@ export function connectLiveRefresh(
   queryClient: QueryClient,
 ): void {
   for (const [topic, queryKeys] of Object.entries(QUERY_KEYS_BY_TOPIC)) {
-    const requestRefresh = createThrottledRefresh(queryClient, queryKeys);
+    // Refetches the open screen's queries, and marks the others as stale.
+    const requestRefresh = createThrottledRefresh(() =>
+      Promise.all(
+        queryKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })),
+      ),
+    );
     connection.addListener(event => {
       const hasChanged =
         event.type === 'refresh' &&

@@ -26,18 +26,16 @@ export function createSquareBounds(
   return calculateBounds(listCorners(center, radiusM));
 }
 
-/** Frames `latestRoute`, or Ireland when it is empty. */
+/** Frames `points`, or Ireland when there are none. */
 export function calculateDefaultBounds(
-  latestRoute: readonly Coordinate[],
+  points: readonly Coordinate[],
+  minRadiusM = MIN_VIEW_RADIUS_M,
 ): Bounds {
-  if (latestRoute.length === 0) {
+  if (points.length === 0) {
     return IRELAND_BOUNDS;
   }
-  const center = getBoundsCenter(calculateBounds(latestRoute));
-  return calculateBounds([
-    ...latestRoute,
-    ...listCorners(center, MIN_VIEW_RADIUS_M),
-  ]);
+  const center = getBoundsCenter(calculateBounds(points));
+  return calculateBounds([...points, ...listCorners(center, minRadiusM)]);
 }
 
 export function createTownCamera(center: Coordinate): MapCamera {

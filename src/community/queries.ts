@@ -1,4 +1,4 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { QueryFunction, QueryKey } from '@tanstack/react-query';
 import type { ApiClient } from '../api/createApiClient';
 import {
   getCommunityRoutes,
@@ -11,6 +11,7 @@ import {
   type LeaderboardPeriod,
   type TownCoverage,
 } from '../api/generated';
+import type { Clock } from '../services/clock';
 import type { Bounds } from '../types/geo';
 
 export const ROUTE_WINDOW_DAYS = 90;
@@ -34,6 +35,20 @@ export interface CommunityQuery<Data> {
     client: ApiClient;
     signal: AbortSignal;
   }): Promise<{ data: Data }>;
+}
+
+export function createQueryOptions<Data>(
+  { queryKey, sendRequest }: CommunityQuery<Data>,
+  client: ApiClient,
+  clock: Clock,
+): { queryKey: QueryKey; queryFn: QueryFunction<Snapshot<Data>> } {
+  return {
+    queryKey,
+    async queryFn({ signal }) {
+      const { data } = await sendRequest({ client, signal });
+      return { data, fetchedAtMs: clock.getTimeMs() };
+    },
+  };
 }
 
 export interface ViewportRoutes extends CommunityRoutes {

@@ -1,7 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
-import type { CommunityQuery, Snapshot } from './queries';
+import {
+  createQueryOptions,
+  type CommunityQuery,
+  type Snapshot,
+} from './queries';
 import { useRuntime } from '../context/RuntimeContext';
 import { useDelayedFlag } from '../hooks/useDelayedFlag';
 import { useStore } from '../hooks/useStore';
@@ -32,18 +36,14 @@ export interface CommunityQueryResult<Data> {
 
 /** Fetches, and follows live updates, only while `isEnabled` and the screen is focused. */
 export function useCommunityQuery<Data>(
-  { queryKey, sendRequest }: CommunityQuery<Data>,
+  communityQuery: CommunityQuery<Data>,
   isEnabled = true,
 ): CommunityQueryResult<Data> {
   const { api, services } = useRuntime();
   const isFocused = useIsFocused();
   const isOnline = useStore(services.isOnline);
   const query = useQuery({
-    queryKey,
-    async queryFn({ signal }): Promise<Snapshot<Data>> {
-      const { data } = await sendRequest({ client: api, signal });
-      return { data, fetchedAtMs: services.clock.getTimeMs() };
-    },
+    ...createQueryOptions(communityQuery, api, services.clock),
     subscribed: isEnabled && isFocused,
   });
   // Unlike `query.error`, this is cleared while a retry is in flight.

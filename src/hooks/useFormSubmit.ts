@@ -6,7 +6,7 @@ import { useAction } from './useAction';
 /** Maps an API error code, or the request field of an invalid value, to a form field. */
 type ErrorFields<Values extends FieldValues> = Partial<
   Record<
-    ApiError['code'] | 'code' | 'email' | 'display_name',
+    ApiError['code'] | 'code' | 'email' | 'display_name' | 'name',
     FieldPath<Values>
   >
 >;

@@ -18,18 +18,25 @@ import { BrowserScreen } from '../screens/BrowserScreen';
 import { ChangeEmailScreen } from '../screens/ChangeEmailScreen';
 import { ConfirmEmailScreen } from '../screens/ConfirmEmailScreen';
 import { CurrentWalkScreen } from '../screens/CurrentWalkScreen';
+import { EditGroupAreaScreen } from '../screens/EditGroupAreaScreen';
+import { EditGroupDatesScreen } from '../screens/EditGroupDatesScreen';
 import { EditPrayerScreen } from '../screens/EditPrayerScreen';
 import { EditWalkScreen } from '../screens/EditWalkScreen';
+import { GroupStreetScreen } from '../screens/GroupStreetScreen';
 import { GuestDataScreen } from '../screens/GuestDataScreen';
 import { ImportWalksScreen } from '../screens/ImportWalksScreen';
+import { JoinGroupScreen } from '../screens/JoinGroupScreen';
 import { LocationPrimerScreen } from '../screens/LocationPrimerScreen';
 import { PasswordResetScreen } from '../screens/PasswordResetScreen';
 import { ReorderPrayersScreen } from '../screens/ReorderPrayersScreen';
 import { SendWalkScreen } from '../screens/SendWalkScreen';
+import { StartGroupScreen } from '../screens/StartGroupScreen';
 import { VisibilitySetupScreen } from '../screens/VisibilitySetupScreen';
+import { WalkContributionScreen } from '../screens/WalkContributionScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParams } from './types';
+import { useInvitationNavigation } from './useInvitationNavigation';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -63,6 +70,9 @@ export function RootNavigator(): ReactElement {
       navigationRef.resetRoot(getInitialState(runtime));
     }
   }, [isSignedOut, isReady, navigationRef, runtime]);
+
+  // Must follow the reset above, which would close a signed-out user's invitation.
+  useInvitationNavigation(navigationRef, isReady);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -104,6 +114,24 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="ChangeEmail"
           getComponent={() => ChangeEmailScreen}
+        />
+        <Stack.Screen name="StartGroup" getComponent={() => StartGroupScreen} />
+        <Stack.Screen name="JoinGroup" getComponent={() => JoinGroupScreen} />
+        <Stack.Screen
+          name="GroupStreet"
+          getComponent={() => GroupStreetScreen}
+        />
+        <Stack.Screen
+          name="EditGroupArea"
+          getComponent={() => EditGroupAreaScreen}
+        />
+        <Stack.Screen
+          name="EditGroupDates"
+          getComponent={() => EditGroupDatesScreen}
+        />
+        <Stack.Screen
+          name="WalkContribution"
+          getComponent={() => WalkContributionScreen}
         />
         <Stack.Screen
           name="LocationPrimer"

@@ -11,6 +11,11 @@ import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { CommunityScreen } from '../screens/CommunityScreen';
 import { CountyScreen } from '../screens/CountyScreen';
 import { DataExportScreen } from '../screens/DataExportScreen';
+import { GroupInviteScreen } from '../screens/GroupInviteScreen';
+import { GroupMembersScreen } from '../screens/GroupMembersScreen';
+import { GroupScreen } from '../screens/GroupScreen';
+import { GroupSettingsScreen } from '../screens/GroupSettingsScreen';
+import { GroupStreetsScreen } from '../screens/GroupStreetsScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HistorySearchScreen } from '../screens/HistorySearchScreen';
 import { MyMapScreen } from '../screens/MyMapScreen';
@@ -89,6 +94,23 @@ function CommunityNavigator(): ReactElement {
         getComponent={() => TownSearchScreen}
       />
       <CommunityStack.Screen name="Town" getComponent={() => TownScreen} />
+      <CommunityStack.Screen name="Group" getComponent={() => GroupScreen} />
+      <CommunityStack.Screen
+        name="GroupStreets"
+        getComponent={() => GroupStreetsScreen}
+      />
+      <CommunityStack.Screen
+        name="GroupInvite"
+        getComponent={() => GroupInviteScreen}
+      />
+      <CommunityStack.Screen
+        name="GroupSettings"
+        getComponent={() => GroupSettingsScreen}
+      />
+      <CommunityStack.Screen
+        name="GroupMembers"
+        getComponent={() => GroupMembersScreen}
+      />
     </CommunityStack.Navigator>
   );
 }

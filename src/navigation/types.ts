@@ -4,6 +4,7 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Town } from '../api/generated';
+import type { StreetFilter } from '../groups/streetFilters';
 
 export type WalkStackParams = Pick<HistoryStackParams, 'WalkDetail'> & {
   Walk: undefined;
@@ -18,7 +19,7 @@ export type HistoryStackParams = {
   MyMap: undefined;
 };
 
-export type CommunityView = 'map' | 'leaderboard';
+export type CommunityView = 'map' | 'leaderboard' | 'groups';
 
 export type CommunityStackParams = {
   Community: { view: CommunityView } | undefined;
@@ -26,6 +27,11 @@ export type CommunityStackParams = {
   TownSearch: undefined;
   County: { county: string };
   Town: { town: Town };
+  Group: { groupId: string };
+  GroupStreets: { groupId: string; filter: StreetFilter };
+  GroupInvite: { groupId: string };
+  GroupSettings: { groupId: string };
+  GroupMembers: { groupId: string };
 };
 
 export type ProfileStackParams = {
@@ -52,6 +58,12 @@ export type RootStackParams = {
   GuestData: undefined;
   ConfirmEmail: { isCodeSent: boolean } | undefined;
   ChangeEmail: undefined;
+  StartGroup: undefined;
+  JoinGroup: { joinCode: string };
+  GroupStreet: { groupId: string; streetId: number };
+  EditGroupArea: { groupId: string };
+  EditGroupDates: { groupId: string };
+  WalkContribution: { localId: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   LocationPrimer: { focus: string | null };
   /** Shows Active walk while recording, and Summary once finished. */

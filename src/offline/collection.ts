@@ -41,10 +41,14 @@ export interface Collection extends SyncTarget {
 export type ItemKind = 'walk' | 'prayer';
 
 export interface CollectionType {
-  itemKind: ItemKind;
-  countItems(owner: Owner): Promise<number>;
   /** Returns the same collection for the same `owner`. */
   getCollection(owner: Owner): Collection;
+}
+
+/** A type whose items the guest can have too. */
+export interface MovableCollectionType extends CollectionType {
+  itemKind: ItemKind;
+  countItems(owner: Owner): Promise<number>;
   /** The items arrive private and unsent. A kill may leave one with both owners, but loses none. */
   moveItems(source: Owner, target: Owner): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { MAX_FOCUS_LENGTH, MAX_NOTE_LENGTH } from '../config/limits';
 import type { Services } from '../services';
 import type { LocationFix } from '../services/location';
-import type { FinishedWalk } from '../types/walk';
+import type { FinishedWalk, SaveOptions } from '../types/walk';
 import { sanitizeText } from '../utils/sanitizeText';
 import { createStore } from '../utils/store';
 import { subscribeToForegrounding } from '../utils/subscribeToForegrounding';
@@ -29,7 +29,7 @@ interface RecorderOptions {
   /** Must be idempotent by `walk.localId`: a process kill can repeat it. */
   onSaveWalk(
     walk: FinishedWalk,
-    options: { isShared: boolean; belongsToGuest: boolean },
+    options: SaveOptions & { belongsToGuest: boolean },
   ): Promise<void>;
 }
 
@@ -255,6 +255,8 @@ export function createRecorder({
 
     setShareChoice: shareChoice => updateHeader({ shareChoice }),
 
+    setGroupChoice: groupChoice => updateHeader({ groupChoice }),
+
     setAdjustment: adjustment => updateHeader({ adjustment }),
 
     setAdjustedEnd: endedAtMs =>
@@ -265,7 +267,11 @@ export function createRecorder({
         ),
       }),
 
-    setBelongsToGuest: belongsToGuest => updateHeader({ belongsToGuest }),
+    setBelongsToGuest: belongsToGuest =>
+      updateHeader({
+        belongsToGuest,
+        ...(belongsToGuest && { groupChoice: false }),
+      }),
 
     ...createMarkerCommands({
       getRecording: () => recording,

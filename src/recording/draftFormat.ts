@@ -28,6 +28,7 @@ export const draftHeaderSchema = z
     hasOmittedDistance: z.boolean().default(false),
     finishReason: z.enum(['user', 'timeLimit', 'interrupted']).nullable(),
     shareChoice: z.boolean().nullish(),
+    groupChoice: z.boolean().nullable().default(null),
     belongsToGuest: z.boolean().default(false),
     adjustment: storedAdjustmentSchema,
     /** True once the history may hold the walk, whose track can then no longer grow. */
@@ -96,6 +97,7 @@ export function createDraftHeader(
     hasOmittedDistance: false,
     finishReason: null,
     shareChoice: null,
+    groupChoice: null,
     belongsToGuest: false,
     adjustment: null,
     mayBeSaved: false,

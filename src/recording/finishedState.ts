@@ -45,6 +45,7 @@ export function createFinishedState(
     wasLocationOff: header.wasLocationOff,
     hasOmittedDistance: header.hasOmittedDistance,
     shareChoice: header.shareChoice,
+    groupChoice: header.groupChoice,
     belongsToGuest: header.belongsToGuest,
   };
 }

@@ -5,6 +5,7 @@ import type {
   Adjustment,
   FinishedWalk,
   PrayerMarker,
+  SaveOptions,
   TrackSegment,
 } from '../types/walk';
 import type { ReadableStore } from '../utils/store';
@@ -58,6 +59,8 @@ export interface FinishedState extends UnsavedWalkState {
   hasOmittedDistance: boolean;
   /** Null until the walker sets the share switch. */
   shareChoice: boolean | null;
+  /** Null until the walker sets "Count for my groups". A guest's walk starts with false. */
+  groupChoice: boolean | null;
 }
 
 export type RecorderState = IdleState | RecordingState | FinishedState;
@@ -84,13 +87,14 @@ export interface Recorder extends ReadableStore<RecorderState> {
   /** Stores the finished walk's note, so that a process kill does not lose it. */
   setNote(note: string | null): Promise<void>;
   setShareChoice(isShared: boolean): Promise<void>;
+  setGroupChoice(isCounted: boolean): Promise<void>;
   /** Selects part of the finished walk. Null undoes it. */
   setAdjustment(adjustment: Adjustment | null): Promise<void>;
   /** As `setAdjustment`, for the end alone. */
   setAdjustedEnd(endedAtMs: number | null): Promise<void>;
   setBelongsToGuest(belongsToGuest: boolean): Promise<void>;
   /** Moves the finished walk to the history. On failure it rejects and keeps the walk. */
-  saveWalk(options: { isShared: boolean }): Promise<void>;
+  saveWalk(options: SaveOptions): Promise<void>;
   /** Returns null without a current position, or at `MAX_MARKER_COUNT`. */
   addMarker(): Promise<PrayerMarker | null>;
   updateMarker(markerId: string, changes: MarkerChanges): Promise<void>;

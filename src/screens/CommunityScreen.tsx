@@ -5,6 +5,7 @@ import { ScreenTitle } from '../components/common/ScreenTitle';
 import { CommunityViews } from '../components/community/CommunityViews';
 import { SignInPrompt } from '../components/community/SignInPrompt';
 import { useSession } from '../account/useSession';
+import { GroupsView } from '../components/groups/GroupsView';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function CommunityScreen({
@@ -26,6 +27,7 @@ export function CommunityScreen({
     <CommunityViews
       key={session.profile.id}
       view={route.params?.view ?? 'map'}
+      groupsView={<GroupsView />}
       onViewChange={view => navigation.setParams({ view })}
     />
   );

@@ -23,12 +23,17 @@ export function CurrentWalkScreen({
             navigation.setParams({ isFinishRequested: false });
             void recorder.continueWalk();
           }}
-          onSaved={() =>
+          onSaved={({ groupIds = [] }) => {
             navigation.popTo('Tabs', {
               screen: 'HistoryTab',
               params: { screen: 'History', pop: true },
-            })
-          }
+            });
+            if (groupIds.length > 0) {
+              navigation.navigate('WalkContribution', {
+                localId: state.walk.localId,
+              });
+            }
+          }}
           onDiscarded={() => navigation.popTo('Tabs', { screen: 'WalkTab' })}
         />
       );

@@ -21,12 +21,14 @@ import { WalkStats } from '../components/walk/WalkStats';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 import { cropTrack } from '../domain/adjustment';
+import { useFinishedGroupChoice } from '../groups/useGroupChoice';
 import { useAction } from '../hooks/useAction';
 import { useEditedMarker } from '../prayer/useEditedMarker';
 import { noteSchema } from '../prayer/walkTextSchemas';
 import { shouldShareWalk } from '../recording/shouldShareWalk';
 import type { FinishedState } from '../recording/types';
 import { spacing } from '../styles/theme';
+import type { SaveOptions } from '../types/walk';
 import { formatWalkStart } from '../utils/format';
 import { trimToNull } from '../utils/text';
 import { useProvisionalScore } from '../walks/useProvisionalScore';
@@ -34,7 +36,7 @@ import { useProvisionalScore } from '../walks/useProvisionalScore';
 interface SummaryScreenProps {
   state: FinishedState;
   onContinue(): void;
-  onSaved(): void;
+  onSaved(options: SaveOptions): void;
   onDiscarded(): void;
 }
 
@@ -60,6 +62,7 @@ export function SummaryScreen({
   const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
 
   const isShared = shouldShareWalk(state, profile);
+  const groupChoice = useFinishedGroupChoice(state, track);
   const startText = formatWalkStart(walk, services.clock.getTimeMs());
 
   const { control, handleSubmit, subscribe } = useForm({
@@ -78,11 +81,12 @@ export function SummaryScreen({
 
   const saveAction = useAction(
     handleSubmit(async () => {
-      await recorder.saveWalk({ isShared });
+      const options = { isShared, groupIds: groupChoice?.groupIds };
+      await recorder.saveWalk(options);
       if (isKeptSeparate) {
         showToast(t('account.guestData.savedSeparately'));
       }
-      onSaved();
+      onSaved(options);
     }),
   );
 
@@ -148,6 +152,7 @@ export function SummaryScreen({
           track={track}
           score={score}
           isShared={isShared}
+          groupChoice={groupChoice}
         />
         <MarkerList walk={walk} onEditMarker={setEditedMarkerId} />
       </Screen>

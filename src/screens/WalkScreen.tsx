@@ -8,6 +8,7 @@ import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner
 import { Button } from '../components/common/Button';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
+import { GroupRow } from '../components/groups/GroupRow';
 import { DownloadNotice } from '../components/history/DownloadNotice';
 import { MyPrayersRow } from '../components/prayer/MyPrayersRow';
 import { PrayWithSection } from '../components/prayer/PrayWithSection';
@@ -16,6 +17,7 @@ import { DailyPrayerCard } from '../components/walk/DailyPrayerCard';
 import { FocusPicker } from '../components/walk/FocusPicker';
 import { Greeting } from '../components/walk/Greeting';
 import { TodayCard } from '../components/walk/TodayCard';
+import { useFeaturedGroup } from '../groups/useGroups';
 import { calculateStreak, listWeekDays } from '../history/streak';
 import { calculateTotals } from '../history/totals';
 import { useAction } from '../hooks/useAction';
@@ -36,6 +38,7 @@ export function WalkScreen(): ReactElement {
   const { walks, isDownloadPending } = useWalkHistory();
   const status = useRecorderStatus();
   const today = useToday();
+  const group = useFeaturedGroup();
   const walkDates = useMemo(
     () => new Set(walks.map(walk => walk.localDate)),
     [walks],
@@ -101,6 +104,7 @@ export function WalkScreen(): ReactElement {
       )}
       <RowGroup>
         <MyPrayersRow />
+        {group && <GroupRow group={group} />}
       </RowGroup>
       {status === 'idle' && <FocusPicker control={control} walks={walks} />}
       {status === 'idle' && <PrayWithSection />}

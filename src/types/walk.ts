@@ -94,6 +94,8 @@ export interface SavedWalk extends WalkDetails, WalkScore {
   /** False while the score is the phone's own calculation. */
   isScoreConfirmed: boolean;
   isShared: boolean;
+  /** The groups that it counts for, which can include those that the user has left. */
+  groupIds: string[];
   /** Simplified polylines for lists. Empty when the route is unavailable. */
   outline: string[];
   syncState: SyncState;
@@ -103,4 +105,11 @@ export interface SavedWalk extends WalkDetails, WalkScore {
   /** In the order walked. Empty until the server has matched the route. */
   streetNames: string[];
   adjustment: Adjustment | null;
+}
+
+/** The walker's choices at Save. */
+export interface SaveOptions {
+  isShared: boolean;
+  /** Empty when "Count for my groups" is off, and absent when it was not offered. */
+  groupIds?: string[];
 }

@@ -37,7 +37,7 @@ export class TimeSlicer {
     }
   }
 
-  private isYieldDue(): boolean {
+  isYieldDue(): boolean {
     return Math.abs(Date.now() - this.sliceStartMs) >= SLICE_DURATION_MS;
   }
 }

@@ -18,11 +18,30 @@ export const walkSchema = z.object({
   note: z.string().nullable(),
   markers: z.array(storedMarkerSchema),
   isShared: z.boolean(),
+  groupIds: z.array(z.string()).default([]),
   outline: z.array(z.string()),
   newlyCoveredTowns: z.array(z.string()),
   streetNames: z.array(z.string()).default([]),
   adjustment: storedAdjustmentSchema,
 });
+
+const groupSyncSchema = z.object({
+  /** The server's latest withdrawal from the groups, then this phone's unconfirmed ones. */
+  withdrawalIds: z.array(z.string()),
+  /** Null if the upload must leave `groupIds` unchanged. */
+  pendingChange: z
+    .object({
+      id: z.string(),
+      /** Whether the server may count the walk for a group until the change arrives. */
+      mayBeCounted: z.boolean(),
+    })
+    .nullable(),
+});
+
+export const INITIAL_GROUP_SYNC: z.infer<typeof groupSyncSchema> = {
+  withdrawalIds: [],
+  pendingChange: null,
+};
 
 const walkRecordSchema = z.object({
   formatVersion: z.literal(2),
@@ -35,6 +54,7 @@ const walkRecordSchema = z.object({
    * Null while the server's is unknown.
    */
   withdrawalIds: z.array(z.string()).nullable(),
+  groupSync: groupSyncSchema.default(INITIAL_GROUP_SYNC),
   /** Null until the server has confirmed that it stores the walk. */
   serverScore: z
     .object({

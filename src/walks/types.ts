@@ -2,6 +2,7 @@ import type {
   Adjustment,
   FinishedWalk,
   SavedWalk,
+  SaveOptions,
   TrackSegment,
 } from '../types/walk';
 import type { ReadableStore } from '../utils/store';
@@ -16,7 +17,7 @@ export interface WalkHistoryState extends WalkRepositoryState {
 }
 
 export type WalkEdit = Partial<
-  Pick<SavedWalk, 'focus' | 'note' | 'isShared' | 'markers'>
+  Pick<SavedWalk, 'focus' | 'note' | 'isShared' | 'groupIds' | 'markers'>
 >;
 
 /** A write rejects, and changes nothing, when storage fails. */
@@ -24,7 +25,7 @@ export interface WalkHistory extends ReadableStore<WalkHistoryState> {
   /** Idempotent by `walk.localId`. With `belongsToGuest`, the current account does not get the walk. */
   addWalk(
     walk: FinishedWalk,
-    options: { isShared: boolean; belongsToGuest?: boolean },
+    options: SaveOptions & { belongsToGuest?: boolean },
   ): Promise<void>;
   editWalk(localId: string, edit: WalkEdit): Promise<void>;
   /** Null undoes the adjustment. */

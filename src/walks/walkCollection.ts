@@ -1,4 +1,8 @@
-import type { Collection, CollectionType, Owner } from '../offline/collection';
+import type {
+  Collection,
+  MovableCollectionType,
+  Owner,
+} from '../offline/collection';
 import { RECORD_BATCH_SIZE } from '../offline/RecordStore';
 import type { KeyValueStorage } from '../services/storage';
 import type { SavedWalk } from '../types/walk';
@@ -19,7 +23,7 @@ export interface WalkCollection extends Collection {
   readAllWalks(): Promise<readonly SavedWalk[]>;
 }
 
-export interface WalkCollectionType extends CollectionType {
+export interface WalkCollectionType extends MovableCollectionType {
   getCollection(owner: Owner): WalkCollection;
 }
 

@@ -4,6 +4,7 @@ import { calculateWalkRange, cropTrack } from '../domain/adjustment';
 import type { Clock } from '../services/clock';
 import type { TrackSegment } from '../types/walk';
 import { createStore } from '../utils/store';
+import { applyGroupIds } from './groupSync';
 import type { WalkHistory, WalkHistoryState } from './types';
 import type { WalkCollectionType } from './walkCollection';
 import { readOrDownloadTrack } from './walkDownloads';
@@ -70,6 +71,7 @@ export function createWalkHistory(
 
     async addWalk(walk, options) {
       const owner = options.belongsToGuest ? guest : activeOwner.getState();
+      const { groupIds } = options;
       const isShared =
         options.isShared &&
         !owner.isGuest &&
@@ -82,12 +84,16 @@ export function createWalkHistory(
             if (stored?.kind === 'walk') {
               // A kill just after a save reopens Summary, and the second save's choices apply.
               const nowMs = clock.getTimeMs();
-              const record = applyEdit(stored, { ...walk, isShared }, nowMs);
+              const record = applyEdit(
+                stored,
+                { ...walk, isShared, groupIds },
+                nowMs,
+              );
               return applyRange(record, getWalkRange(walk), nowMs);
             }
             return stored?.kind === 'tombstone'
               ? stored
-              : createWalkRecord(walk, isShared);
+              : applyGroupIds(createWalkRecord(walk, isShared), groupIds);
           },
         },
       ]);

@@ -8,6 +8,7 @@ import {
   mergeServerTimes,
   NO_EDITS,
 } from '../offline/fieldEdits';
+import { acknowledgeGroupSync } from './groupSync';
 import type { WalkRecord } from './storedWalk';
 import { getWalkRange, overlayFields } from './walkFields';
 import { getSharingChangeTimeMs, hasPendingAdjustment } from './walkRecord';
@@ -33,6 +34,7 @@ export function convertServerWalk(
       note: serverWalk.note,
       markers: serverWalk.markers.map(deserializeMarker),
       isShared: serverWalk.shared,
+      groupIds: serverWalk.group_ids ?? [],
       outline,
       newlyCoveredTowns: serverWalk.newly_covered_towns,
       streetNames: serverWalk.street_names,
@@ -40,6 +42,12 @@ export function convertServerWalk(
     },
     edits: mergeServerTimes(NO_EDITS, serverWalk.field_updated_at),
     withdrawalIds: serverWalk.withdrawal_id ? [serverWalk.withdrawal_id] : [],
+    groupSync: {
+      withdrawalIds: serverWalk.group_withdrawal_id
+        ? [serverWalk.group_withdrawal_id]
+        : [],
+      pendingChange: null,
+    },
     serverScore: {
       points: serverWalk.points,
       isQualifying: serverWalk.qualifying,
@@ -57,6 +65,7 @@ export function mergeServerWalk(
   const serverRecord = convertServerWalk(serverWalk, record.walk.outline);
   const sharingSource =
     getSharingChangeTimeMs(record) === null ? serverRecord : record;
+  const groupSource = record.groupSync.pendingChange ? record : serverRecord;
   return {
     ...serverRecord,
     walk: {
@@ -68,9 +77,11 @@ export function mergeServerWalk(
       ),
       ...(hasPendingAdjustment(record) && getWalkRange(record.walk)),
       isShared: sharingSource.walk.isShared,
+      groupIds: groupSource.walk.groupIds,
     },
     edits: mergeServerTimes(record.edits, serverWalk.field_updated_at),
     withdrawalIds: sharingSource.withdrawalIds,
+    groupSync: groupSource.groupSync,
     pendingUpload: record.pendingUpload,
   };
 }
@@ -86,10 +97,18 @@ export function acknowledgeUpload(
   const sharingChangedAtMs = wasSharingSent
     ? null
     : getSharingChangeTimeMs(record);
-  const isPending = edits.pendingFields.length > 0 || !wasSharingSent;
+  const groupSync = acknowledgeGroupSync(
+    record.groupSync,
+    sentRecord.groupSync,
+  );
+  const isPending =
+    edits.pendingFields.length > 0 ||
+    !wasSharingSent ||
+    groupSync.pendingChange !== null;
   return {
     ...record,
     edits,
+    groupSync,
     pendingUpload: isPending ? { sharingChangedAtMs, errorCode: null } : null,
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import { addEdits, NO_EDITS } from '../offline/fieldEdits';
 import { parseJsonOrNull } from '../utils/parseJsonOrNull';
 import {
+  INITIAL_GROUP_SYNC,
   QUEUED_TOMBSTONE,
   serverScoreSchema,
   storedWalkSchema,
@@ -53,6 +54,7 @@ function migrateVersion1Record({
     walk,
     edits: addEdits(NO_EDITS, editedFields, updatedAtMs),
     withdrawalIds: null,
+    groupSync: INITIAL_GROUP_SYNC,
     serverScore,
     pendingUpload: pendingUpload && {
       sharingChangedAtMs: wasNeverShared

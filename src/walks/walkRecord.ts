@@ -4,8 +4,10 @@ import { createOutline } from '../domain/track';
 import { addEdits, NO_EDITS, requeueEdits } from '../offline/fieldEdits';
 import type { FinishedWalk, WalkRange } from '../types/walk';
 import { isJsonEqual } from '../utils/isJsonEqual';
+import { applyGroupIds, mayBeCounted, requeueGroupSync } from './groupSync';
 import {
   CONFIRMED_TOMBSTONE,
+  INITIAL_GROUP_SYNC,
   QUEUED_TOMBSTONE,
   type StoredWalk,
   type Tombstone,
@@ -15,14 +17,18 @@ import type { WalkEdit } from './types';
 import { ADJUSTMENT_FIELD, listChangedFields } from './walkFields';
 
 function createUnsentRecord(
-  walk: Omit<WalkRecord['walk'], 'newlyCoveredTowns' | 'streetNames'>,
+  walk: Omit<
+    WalkRecord['walk'],
+    'groupIds' | 'newlyCoveredTowns' | 'streetNames'
+  >,
 ): WalkRecord {
   return {
     formatVersion: 2,
     kind: 'walk',
-    walk: { ...walk, newlyCoveredTowns: [], streetNames: [] },
+    walk: { ...walk, groupIds: [], newlyCoveredTowns: [], streetNames: [] },
     edits: NO_EDITS,
     withdrawalIds: [],
+    groupSync: INITIAL_GROUP_SYNC,
     serverScore: null,
     pendingUpload: {
       sharingChangedAtMs: walk.isShared ? walk.endedAtMs : null,
@@ -137,7 +143,10 @@ export function applyEdit(
   nowMs: number,
 ): WalkRecord {
   const { isShared = record.walk.isShared } = edit;
-  return applySharing(applyContent(record, edit, nowMs), isShared, nowMs);
+  return applyGroupIds(
+    applySharing(applyContent(record, edit, nowMs), isShared, nowMs),
+    edit.groupIds,
+  );
 }
 
 export function setUploadError(
@@ -154,7 +163,10 @@ export function createQueuedTombstone(record: WalkRecord): Tombstone {
   return {
     ...CONFIRMED_TOMBSTONE,
     pendingDeletion: {
-      mayBeShared: isShared || getSharingChangeTimeMs(record) !== null,
+      mayBeShared:
+        isShared ||
+        getSharingChangeTimeMs(record) !== null ||
+        mayBeCounted(record),
     },
     rescoredStart: { localDate, startedAtMs },
   };
@@ -170,6 +182,7 @@ export function requeueWalk(stored: StoredWalk): StoredWalk {
   return {
     ...stored,
     edits: requeueEdits(stored.edits),
+    groupSync: requeueGroupSync(stored),
     pendingUpload: { sharingChangedAtMs, errorCode: null },
   };
 }

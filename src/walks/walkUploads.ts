@@ -24,6 +24,7 @@ import type { PendingChange } from '../offline/collection';
 import { serializePendingTimes } from '../offline/fieldEdits';
 import { isPermanentError } from '../offline/syncErrors';
 import { sanitizeText } from '../utils/sanitizeText';
+import { hasPendingGroupWithdrawal, serializeGroupIds } from './groupSync';
 import type { WalkRecord } from './storedWalk';
 import { createDeletionUpdate, readOrDownloadTrack } from './walkDownloads';
 import { overlayFields, type WalkContent } from './walkFields';
@@ -33,15 +34,22 @@ import type { WalkRepository } from './WalkRepository';
 
 const EMPTY_CONTENT: WalkContent = { focus: null, note: null, markers: [] };
 
-function getPrivacyEffect(record: WalkRecord): PendingChange['privacyEffect'] {
+function getSharingEffect(record: WalkRecord): PendingChange['privacyEffect'] {
   if (getSharingChangeTimeMs(record) === null) {
     return 'none';
   }
   return record.walk.isShared ? 'publishes' : 'withdraws';
 }
 
+function getPrivacyEffect(record: WalkRecord): PendingChange['privacyEffect'] {
+  const sharingEffect = getSharingEffect(record);
+  return sharingEffect === 'none' && hasPendingGroupWithdrawal(record)
+    ? 'withdraws'
+    : sharingEffect;
+}
+
 function serializeSharing(record: WalkRecord): Partial<WalkUpload> {
-  switch (getPrivacyEffect(record)) {
+  switch (getSharingEffect(record)) {
     case 'publishes':
       return {
         shared: true,
@@ -73,6 +81,7 @@ function createUpload(
     field_updated_at: serializePendingTimes(record.edits),
     updated_at: formatTimestamp(getSharingChangeTimeMs(record) ?? latestEditMs),
     ...serializeSharing(record),
+    ...serializeGroupIds(record),
   };
 }
 

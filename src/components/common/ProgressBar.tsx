@@ -1,30 +1,38 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createStylesHook } from '../../context/ThemeContext';
-import { radii } from '../../styles/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, type ColorName } from '../../styles/theme';
 
-/** Decorative: the text beside it must state the value. `fraction` is from 0 to 1. */
-export function ProgressBar({ fraction }: { fraction: number }): ReactElement {
-  const styles = useStyles();
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  color?: ColorName;
+  trackColor?: ColorName;
+}
+
+/** Decorative: the text beside it must state the value. */
+export function ProgressBar({
+  fraction,
+  color = 'primary',
+  trackColor = 'border',
+}: ProgressBarProps): ReactElement {
+  const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.track}>
-      <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
+    <View
+      aria-hidden
+      style={[styles.track, { backgroundColor: colors[trackColor] }]}
+    >
+      <View
+        style={[
+          styles.fill,
+          { width: `${fraction * 100}%`, backgroundColor: colors[color] },
+        ]}
+      />
     </View>
   );
 }
 
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    track: {
-      height: 6,
-      borderRadius: radii.pill,
-      overflow: 'hidden',
-      backgroundColor: colors.border,
-    },
-    fill: {
-      height: '100%',
-      borderRadius: radii.pill,
-      backgroundColor: colors.primary,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  track: { height: 6, borderRadius: radii.pill, overflow: 'hidden' },
+  fill: { height: '100%', borderRadius: radii.pill },
+});

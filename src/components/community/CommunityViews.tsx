@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCommunityCamera } from '../../community/useCommunityCamera';
@@ -11,13 +11,15 @@ import { CommunityMap } from './CommunityMap';
 import { CoverageCard } from './CoverageCard';
 import { LeaderboardView } from './LeaderboardView';
 
-const VIEWS: CommunityView[] = ['map', 'leaderboard'];
+const VIEWS: CommunityView[] = ['map', 'leaderboard', 'groups'];
 
 export function CommunityViews({
   view,
+  groupsView,
   onViewChange,
 }: {
   view: CommunityView;
+  groupsView: ReactNode;
   onViewChange(view: CommunityView): void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +42,7 @@ export function CommunityViews({
           { top: controlTop },
         ]}
       />
-      {/* Stays mounted under the leaderboard, which preserves its position. */}
+      {/* Stays mounted under the other views, which preserves its position. */}
       <CommunityMap
         isVisible={view === 'map'}
         camera={camera}
@@ -49,7 +51,7 @@ export function CommunityViews({
         onRecenter={resetCamera}
         renderCard={result => <CoverageCard result={result} />}
       />
-      {view === 'leaderboard' && (
+      {view !== 'map' && (
         <View
           style={[
             StyleSheet.absoluteFill,
@@ -57,7 +59,7 @@ export function CommunityViews({
             { paddingTop: contentTop },
           ]}
         >
-          <LeaderboardView />
+          {view === 'leaderboard' ? <LeaderboardView /> : groupsView}
         </View>
       )}
     </View>

@@ -1,10 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { LeaderboardRow } from '../../api/generated';
 import { isNamedWalker } from '../../community/namedWalker';
-import { createStylesHook } from '../../context/ThemeContext';
-import { radii, spacing } from '../../styles/theme';
-import { Divider } from '../common/Divider';
+import { useTheme } from '../../context/ThemeContext';
+import { CardListItem } from '../common/CardListItem';
 import type { ModerationRequest } from './ModerationSheet';
 import { Ranking } from './Ranking';
 
@@ -15,18 +13,15 @@ interface RankingListItemProps {
   onModerate(request: ModerationRequest): void;
 }
 
-/** Draws its own part of the card, because a virtualised list has no common wrapper. */
 export const RankingListItem = memo(
-  ({ row, isFirst, isLast, onModerate }: RankingListItemProps) => {
-    const styles = useStyles();
+  ({ row, onModerate, ...itemProps }: RankingListItemProps) => {
+    const { colors } = useTheme();
     return (
-      <View
-        style={[
-          styles.item,
-          isFirst && styles.first,
-          isLast && styles.last,
-          row.is_current_user && styles.currentUser,
-        ]}
+      <CardListItem
+        {...itemProps}
+        style={
+          row.is_current_user && { backgroundColor: colors.primaryContainer }
+        }
       >
         <Ranking
           row={row}
@@ -36,31 +31,7 @@ export const RankingListItem = memo(
               : undefined
           }
         />
-        {!isLast && <Divider />}
-      </View>
+      </CardListItem>
     );
   },
-);
-
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    item: {
-      paddingHorizontal: spacing.md,
-      borderLeftWidth: 1,
-      borderRightWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
-    },
-    first: {
-      borderTopWidth: 1,
-      borderTopLeftRadius: radii.card,
-      borderTopRightRadius: radii.card,
-    },
-    last: {
-      borderBottomWidth: 1,
-      borderBottomLeftRadius: radii.card,
-      borderBottomRightRadius: radii.card,
-    },
-    currentUser: { backgroundColor: colors.primaryContainer },
-  }),
 );

@@ -5,7 +5,10 @@ import { useSession } from '../../account/useSession';
 import { Button } from '../common/Button';
 import { StatusMessage } from '../common/StatusMessage';
 
-export function SignInPrompt(): ReactElement {
+export function SignInPrompt(texts: {
+  title?: string;
+  message?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useSession().status === 'expired' ? 'expired' : 'guest';
@@ -16,6 +19,7 @@ export function SignInPrompt(): ReactElement {
         icon="account-group"
         title={t(`community.signIn.${status}Title`)}
         message={t(`community.signIn.${status}Message`)}
+        {...texts}
       />
       <Button
         label={t('common.signIn')}

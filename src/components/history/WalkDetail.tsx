@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useSavedGroupChoice } from '../../groups/useGroupChoice';
 import { createMarkerEditor } from '../../history/createMarkerEditor';
 import { usePublicRoute } from '../../history/usePublicRoute';
 import { useWalkPaths, useWalkTrack } from '../../history/useWalkTrack';
@@ -16,6 +17,7 @@ import type { SavedWalk } from '../../types/walk';
 import { formatWalkStart } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { TextLink } from '../common/TextLink';
+import { ContributionList } from '../groups/ContributionList';
 import { MarkerList } from '../walk/MarkerList';
 import { MarkerSheet } from '../walk/MarkerSheet';
 import { DeleteWalkButton } from './DeleteWalkButton';
@@ -41,6 +43,7 @@ export function WalkDetail({ walk }: { walk: SavedWalk }): ReactElement {
   const { track } = useWalkTrack(localId);
   const paths = useWalkPaths(walk, track);
   const publicRoute = usePublicRoute(walk);
+  const groupChoice = useSavedGroupChoice(walk, paths);
   const [editedMarker, setEditedMarkerId] = useEditedMarker(walk.markers);
   const title = getWalkTitle(walk);
 
@@ -107,7 +110,12 @@ export function WalkDetail({ walk }: { walk: SavedWalk }): ReactElement {
       <MarkerList walk={{ ...walk, track }} onEditMarker={setEditedMarkerId} />
       {isLargeText && <WalkFigures walk={walk} />}
       <StreetList names={walk.streetNames} />
-      <WalkSettings walk={walk} publicRoute={publicRoute} />
+      <ContributionList walk={walk} />
+      <WalkSettings
+        walk={walk}
+        publicRoute={publicRoute}
+        groupChoice={groupChoice}
+      />
       <DeleteWalkButton localId={localId} />
 
       {editedMarker && (

@@ -13,6 +13,7 @@ import { Banner } from '../common/Banner';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { RowGroup } from '../common/RowGroup';
 import { SwitchRow } from '../common/SwitchRow';
+import { GroupPrivacyNote } from '../groups/GroupPrivacyNote';
 import { ROUTE_VISIBILITIES, VisibilityRow } from './VisibilityRow';
 
 /** These reveal more about past walks, so each needs a confirmation. */
@@ -77,6 +78,7 @@ export function VisibilitySection({
           onChange={setTrimming}
         />
       </RowGroup>
+      <GroupPrivacyNote />
       {isUpdateDelayed && (
         <Banner
           icon="cloud-upload-outline"

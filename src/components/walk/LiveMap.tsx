@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { IRELAND_BOUNDS } from '../../config/irelandBounds';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useWalkStreetLines } from '../../groups/useWalkStreetLines';
 import { createMarkerPin } from '../../history/walkShapes';
 import { useStore } from '../../hooks/useStore';
 import type { RecordingState } from '../../recording/types';
@@ -70,6 +71,7 @@ export const LiveMap = memo(
     const showsPulse =
       isFollowing && isTracking && isForeground && !isMotionReduced;
 
+    const { streetLines, setViewport } = useWalkStreetLines(trackLines.length);
     const startPin = usePin('start', trackLines.at(0)?.coordinates[0]);
     const positionPin = usePin('position', lastPosition);
     const markerPins = useMemo(() => markers.map(createMarkerPin), [markers]);
@@ -80,9 +82,10 @@ export const LiveMap = memo(
           <AppMap
             accessibilityLabel={t('walk.active.mapLabel')}
             camera={camera}
-            lines={trackLines}
+            lines={[...streetLines, ...trackLines]}
             pins={[...startPin, ...positionPin, ...markerPins]}
             padding={MAP_PADDING}
+            onBoundsChange={setViewport}
             onUserPan={() => setFrozenCamera(camera)}
             onPinPress={onEditMarker}
           />

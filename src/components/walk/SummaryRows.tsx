@@ -2,11 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../account/useSession';
 import { useRuntime } from '../../context/RuntimeContext';
+import type { GroupChoice } from '../../groups/useGroupChoice';
 import { mayBeFullyTrimmed } from '../../recording/mayBeFullyTrimmed';
 import type { FinishedState } from '../../recording/types';
 import type { TrackSegment, WalkScore } from '../../types/walk';
 import { Banner } from '../common/Banner';
 import { RowGroup } from '../common/RowGroup';
+import { GroupChoiceRow } from '../groups/GroupChoiceRow';
 import { AdjustWalkRow } from '../history/AdjustWalkRow';
 import { PointsRow } from '../history/PointsRow';
 import { ShareRow } from './ShareRow';
@@ -17,6 +19,7 @@ interface SummaryRowsProps {
   track: readonly TrackSegment[];
   score: WalkScore;
   isShared: boolean;
+  groupChoice: GroupChoice | null;
 }
 
 /** The rows of Summary that say how a walk counts and who sees it. */
@@ -25,6 +28,7 @@ export function SummaryRows({
   track,
   score,
   isShared,
+  groupChoice,
 }: SummaryRowsProps): ReactElement {
   const { t } = useTranslation();
   const { recorder } = useRuntime();
@@ -41,6 +45,7 @@ export function SummaryRows({
           score={score}
           syncState={profile && !belongsToGuest ? 'queued' : 'local'}
         />
+        {groupChoice && <GroupChoiceRow {...groupChoice} />}
         {hasRoute && !isKeptSeparate && (
           <ShareRow isShared={isShared} onChange={recorder.setShareChoice} />
         )}

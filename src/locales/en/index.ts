@@ -1,6 +1,7 @@
 import account from './account.json';
 import common from './common.json';
 import community from './community.json';
+import groups from './groups.json';
 import history from './history.json';
 import myMap from './myMap.json';
 import notifications from './notifications.json';
@@ -12,6 +13,7 @@ export const en = {
   account,
   common,
   community,
+  groups,
   history,
   myMap,
   notifications,

@@ -1,6 +1,6 @@
 import type {
   Collection,
-  CollectionType,
+  MovableCollectionType,
   Owner,
 } from '../../offline/collection';
 import { createPersistedStore } from '../../offline/persistedStore';
@@ -20,7 +20,7 @@ interface PrayerCollection extends Collection {
   repository: PrayerRepository;
 }
 
-export interface PrayerCollectionType extends CollectionType {
+export interface PrayerCollectionType extends MovableCollectionType {
   getCollection(owner: Owner): PrayerCollection;
 }
 

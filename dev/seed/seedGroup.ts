@@ -1,0 +1,93 @@
+import type { ApiClient } from '../../src/api/createApiClient';
+import * as sdk from '../../src/api/generated';
+import { BELFAST } from '../streets/cities';
+import {
+  getSampleGroupDates,
+  SAMPLE_GROUP,
+  SAMPLE_GROUP_EMAILS,
+} from './sampleGroup';
+import type { SampleWalker } from './sampleWalkers';
+import { signInOrRegister } from './seedWalkers';
+
+const CLAIM_COUNT = 5;
+
+function getCompletedFraction(street: sdk.GroupStreet): number {
+  return street.completed_length_m / street.length_m;
+}
+
+/** Completes the most walked streets until half are complete, and claims some of the rest. */
+async function seedProgress(id: string, clients: ApiClient[]): Promise<void> {
+  const options = { client: clients[clients.length - 1], path: { id } };
+  const { streets } = (await sdk.listGroupStreets(options)).data;
+  streets.sort(
+    (first, second) =>
+      getCompletedFraction(second) - getCompletedFraction(first),
+  );
+  const completedStreets = streets.splice(0, streets.length / 2);
+  await sdk.createManualCompletions({
+    ...options,
+    body: {
+      street_ids: completedStreets
+        .filter(street => getCompletedFraction(street) < 1)
+        .map(street => street.street_id),
+    },
+  });
+  const claimedStreets = streets
+    .filter(street => getCompletedFraction(street) < 1)
+    .slice(0, Math.min(CLAIM_COUNT, clients.length));
+  for (const [index, { street_id }] of claimedStreets.entries()) {
+    await sdk.claimStreet({ client: clients[index], path: { id, street_id } });
+  }
+}
+
+async function createSampleGroup(
+  organiser: ApiClient,
+  members: ApiClient[],
+  nowMs: number,
+): Promise<sdk.Group> {
+  const { data: group } = await sdk.createGroup({
+    client: organiser,
+    body: {
+      ...SAMPLE_GROUP,
+      ...getSampleGroupDates(nowMs),
+      include_past_walks: true,
+    },
+  });
+  for (const client of members) {
+    await sdk.joinGroup({
+      client,
+      body: { join_code: group.join_code, include_past_walks: true },
+    });
+  }
+  await seedProgress(group.id, [organiser, ...members]);
+  return group;
+}
+
+/** Starts a half-finished group from the seeded `walkers`, unless its organiser is in a group. Returns the join code. */
+export async function seedGroup(
+  apiUrl: string,
+  walkers: SampleWalker[],
+  nowMs: number,
+): Promise<string> {
+  const signIn = (walker: SampleWalker): Promise<ApiClient> =>
+    signInOrRegister(apiUrl, walker);
+  const organiser = await signIn(
+    walkers.find(({ email }) => email === SAMPLE_GROUP_EMAILS.organiser)!,
+  );
+  let group = (await sdk.listGroups({ client: organiser })).data.groups.at(0);
+  if (!group) {
+    const members = await Promise.all(
+      walkers
+        .filter(({ email, isTestLogin, startPoints }) =>
+          isTestLogin
+            ? email === SAMPLE_GROUP_EMAILS.member
+            : startPoints.includes(BELFAST),
+        )
+        .map(signIn),
+    );
+    group = await createSampleGroup(organiser, members, nowMs);
+    await Promise.all(members.map(client => sdk.logOut({ client })));
+  }
+  await sdk.logOut({ client: organiser });
+  return group.join_code;
+}

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { createStylesHook } from '../../context/ThemeContext';
+import type { Area } from '../../groups/area';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { spacing } from '../../styles/theme';
+import { Button } from '../common/Button';
+import type { IconName } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+
+interface AreaControlsProps {
+  shape: Area['shape'];
+  onResize(direction: 1 | -1): void;
+  onUndo(): void;
+  children: ReactNode;
+}
+
+/** Puts a circle's stepper around `children`, or a polygon's Undo beside them. */
+export function AreaControls({
+  shape,
+  onResize,
+  onUndo,
+  children,
+}: AreaControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
+  function renderStepper(
+    icon: IconName,
+    label: string,
+    onPress: () => void,
+  ): ReactElement {
+    return (
+      <IconButton
+        isRepeatable
+        icon={icon}
+        accessibilityLabel={label}
+        onPress={onPress}
+        style={styles.stepper}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      {shape === 'circle' &&
+        renderStepper('minus', t('groups.area.smaller'), () => onResize(-1))}
+      <View style={styles.status}>{children}</View>
+      {shape === 'circle' &&
+        renderStepper('plus', t('groups.area.larger'), () => onResize(1))}
+      {shape === 'polygon' &&
+        (isLargeText ? (
+          renderStepper('undo', t('groups.area.undo'), onUndo)
+        ) : (
+          <Button
+            isRepeatable
+            variant="secondary"
+            icon="undo"
+            label={t('groups.area.undo')}
+            onPress={onUndo}
+          />
+        ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    // Fits three lines of text, so that the map does not move between two taps.
+    row: {
+      minHeight: 64,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    status: { flex: 1 },
+    stepper: { borderWidth: 1, borderColor: colors.controlBorder },
+  }),
+);

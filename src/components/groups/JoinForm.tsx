@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { GroupInvitation } from '../../api/generated';
+import { getPhase } from '../../groups/dates';
+import { formatDate, formatDatesAndMembers } from '../../groups/format';
+import { useMembership } from '../../groups/useMembership';
+import { useOpenGroup } from '../../groups/useOpenGroup';
+import { usePreviewStreets } from '../../groups/usePreviewStreets';
+import { useAction } from '../../hooks/useAction';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useToday } from '../../hooks/useToday';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Divider } from '../common/Divider';
+import { ErrorText } from '../common/ErrorText';
+import { RowContent } from '../common/RowContent';
+import { Screen } from '../common/Screen';
+import { SwitchRow } from '../common/SwitchRow';
+import { GroupHero } from './GroupHero';
+
+const CONSENT_ICONS = {
+  streets: 'road-variant',
+  anonymity: 'eye-off-outline',
+  name: 'account-outline',
+} as const;
+const CONSENT_TOPICS = ['streets', 'anonymity', 'name'] as const;
+
+interface JoinFormProps {
+  joinCode: string;
+  invitation: GroupInvitation;
+}
+
+/** Shows a group and what it will see, before the user joins. */
+export function JoinForm({
+  joinCode,
+  invitation,
+}: JoinFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isShortScreen = useIsShortScreen();
+  const { joinGroup } = useMembership();
+  const openGroup = useOpenGroup();
+  const [includesPastWalks, setIncludesPastWalks] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const {
+    geometry,
+    completed_sections,
+    excluded_streets,
+    joined_group_id: joinedGroupId,
+  } = invitation;
+  const streetList = usePreviewStreets(joinCode, geometry, {
+    completed_sections,
+    excluded_streets,
+  });
+  const joinAction = useAction(async () => {
+    setErrorMessage(undefined);
+    const group = await joinGroup({
+      join_code: joinCode,
+      include_past_walks: includesPastWalks,
+    });
+    if (navigation.isFocused()) {
+      openGroup(group.id);
+    }
+  }, setErrorMessage);
+
+  const actions = joinedGroupId ? (
+    <Button
+      label={t('groups.join.open')}
+      onPress={() => openGroup(joinedGroupId)}
+    />
+  ) : (
+    <>
+      <ErrorText message={errorMessage} />
+      <Button
+        label={t('groups.join.confirm')}
+        isLoading={joinAction.isPending}
+        onPress={joinAction.runAction}
+      />
+      <Button
+        variant="text"
+        label={t('account.notNow')}
+        onPress={navigation.goBack}
+      />
+    </>
+  );
+  // On a short screen Join follows the terms, so that they are seen first.
+  const hasFooter = !isShortScreen || joinedGroupId !== null;
+
+  return (
+    <Screen
+      hero={
+        <GroupHero
+          streetList={streetList}
+          overline={t(
+            joinedGroupId ? 'groups.join.alreadyJoined' : 'groups.join.invited',
+          )}
+          title={invitation.name}
+          caption={formatDatesAndMembers(invitation, today)}
+          onClose={navigation.goBack}
+        />
+      }
+      footer={hasFooter && actions}
+    >
+      {getPhase(invitation, today) === 'ended' && (
+        <Banner icon="history" message={t('groups.overview.endedForMember')} />
+      )}
+      <View>
+        {CONSENT_TOPICS.map((topic, index) => (
+          <Fragment key={topic}>
+            {index > 0 && <Divider />}
+            <RowContent
+              icon={CONSENT_ICONS[topic]}
+              title={t(`groups.join.${topic}.title`)}
+              subtitle={t(`groups.join.${topic}.subtitle`)}
+            />
+          </Fragment>
+        ))}
+        {invitation.past_walk_count > 0 && !joinedGroupId && (
+          <>
+            <Divider />
+            <SwitchRow
+              icon="history"
+              title={t('groups.join.pastWalks', {
+                count: invitation.past_walk_count,
+                date: formatDate(invitation.starts_on, today),
+              })}
+              value={includesPastWalks}
+              onChange={setIncludesPastWalks}
+            />
+          </>
+        )}
+      </View>
+      {!hasFooter && actions}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { TextLink } from '../common/TextLink';
+import { StreetCredit } from './StreetCredit';
+
+const COLLAPSED_NAME_COUNT = 4;
+
+/** A run of street names that expands, with their credit. */
+export function StreetNames({
+  names,
+}: {
+  names: readonly string[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hiddenCount = names.length - COLLAPSED_NAME_COUNT;
+  // "And 1 more" would take as much room as the name.
+  const isCollapsed = !isExpanded && hiddenCount > 1;
+
+  return (
+    <>
+      <AppText color="textMuted">
+        {isCollapsed
+          ? t('history.streets.andMore', {
+              names: names.slice(0, COLLAPSED_NAME_COUNT).join(', '),
+              count: hiddenCount,
+            })
+          : names.join(', ')}
+      </AppText>
+      <View style={styles.footer}>
+        {isCollapsed && (
+          <TextLink
+            label={t('history.streets.showAll', { count: names.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        <StreetCredit />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

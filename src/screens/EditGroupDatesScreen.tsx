@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCloseScreen } from '../account/useCloseScreen';
+import type { Group } from '../api/generated';
+import { SignedInScreen } from '../components/account/SignedInScreen';
+import { Banner } from '../components/common/Banner';
+import { DateFields } from '../components/groups/DateFields';
+import { DateSubmitButton } from '../components/groups/DateSubmitButton';
+import { GroupLoader } from '../components/groups/GroupLoader';
+import { getPhase, getPresetDates } from '../groups/dates';
+import { useGroupCommands } from '../groups/useGroupCommands';
+import { useToday } from '../hooks/useToday';
+import type { RootScreenProps } from '../navigation/types';
+
+function GroupDatesForm({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const closeScreen = useCloseScreen();
+  const { updateGroup } = useGroupCommands(group.id);
+  const [isRestart] = useState(getPhase(group, today) === 'ended');
+  const [dates, setDates] = useState(() =>
+    isRestart
+      ? getPresetDates('noEnd', today)
+      : { starts_on: group.starts_on, ends_on: group.ends_on },
+  );
+
+  async function saveDates(): Promise<void> {
+    await updateGroup(dates);
+    closeScreen();
+  }
+
+  return (
+    <SignedInScreen
+      title={t(
+        isRestart ? 'groups.overview.startAgain' : 'groups.settings.dates',
+      )}
+      footer={
+        <DateSubmitButton
+          label={t('common.save')}
+          dates={dates}
+          onSubmit={saveDates}
+        />
+      }
+    >
+      <Banner
+        icon="restart"
+        tone="primary"
+        message={t(
+          dates.starts_on > group.starts_on
+            ? 'groups.dates.restartNote'
+            : 'groups.dates.editNote',
+        )}
+      />
+      <DateFields dates={dates} group={group} onChange={setDates} />
+    </SignedInScreen>
+  );
+}
+
+export function EditGroupDatesScreen({
+  route,
+}: RootScreenProps<'EditGroupDates'>): ReactElement {
+  const { groupId } = route.params;
+  return (
+    <GroupLoader key={groupId} groupId={groupId}>
+      {({ group }) => <GroupDatesForm group={group} />}
+    </GroupLoader>
+  );
+}

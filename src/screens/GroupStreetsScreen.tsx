@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { GroupLoader } from '../components/groups/GroupLoader';
+import { StreetBrowser } from '../components/groups/StreetBrowser';
+import type { TabStackScreenProps } from '../navigation/types';
+
+export function GroupStreetsScreen({
+  route,
+}: TabStackScreenProps<'GroupStreets'>): ReactElement {
+  const { groupId } = route.params;
+  return (
+    <GroupLoader key={groupId} groupId={groupId}>
+      {loadedGroup => (
+        <StreetBrowser {...loadedGroup} initialFilter={route.params.filter} />
+      )}
+    </GroupLoader>
+  );
+}
