@@ -6,6 +6,7 @@ use rstar::primitives::GeomWithData;
 
 use crate::domain::geometry::EARTH_RADIUS_M;
 
+#[derive(Clone)]
 pub struct PointIndex<T>(RTree<GeomWithData<[f64; 3], T>>);
 
 impl<T> PointIndex<T> {

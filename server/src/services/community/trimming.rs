@@ -97,7 +97,7 @@ pub async fn find_calling_walks(
         return Ok(Vec::new());
     }
     let nearby_walks = find_nearby_walks(transaction, walks, recurring_zones).await?;
-    let recurring_zones = Arc::new(ZoneSet::from_iter(recurring_zones.iter()));
+    let recurring_zones = Arc::new(recurring_zones.clone());
     let mut calling_walks = Vec::new();
     for batch in split_into_batches(&nearby_walks) {
         let (tracks, zones) = (

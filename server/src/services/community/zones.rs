@@ -24,12 +24,16 @@ pub async fn load_or_create_zones(
 ) -> ApiResult<ZoneSet> {
     let rows = find_nearby_zones(transaction, user_id, tracks).await?;
     let endpoints: Vec<_> = list_endpoints(tracks).collect();
-    let (mut zones, missing_centers) = run_blocking(|| {
+    let (zones, missing_centers) = run_blocking(|| {
         let zones: ZoneSet = rows.into_iter().map(PrivacyZone::from).collect();
         let missing_centers = zones.choose_missing_centers(endpoints);
         (zones, missing_centers)
     })
     .await?;
+    if missing_centers.is_empty() {
+        return Ok(zones);
+    }
+    let mut new_zones = Vec::new();
     for centers in missing_centers.chunks(INSERT_BATCH_SIZE) {
         let new_rows = centers.iter().map(|center| privacy_zone::ActiveModel {
             user_id: Set(user_id),
@@ -40,9 +44,9 @@ pub async fn load_or_create_zones(
         let inserted_rows = privacy_zone::Entity::insert_many(new_rows)
             .exec_with_returning(transaction)
             .await?;
-        zones.extend(inserted_rows.into_iter().map(PrivacyZone::from));
+        new_zones.extend(inserted_rows.into_iter().map(PrivacyZone::from));
     }
-    Ok(zones)
+    Ok(run_blocking(move || zones.iter().chain(new_zones).collect()).await?)
 }
 
 async fn find_nearby_zones(
@@ -85,18 +89,12 @@ pub async fn store_endpoints(
     tracks: &[WalkTrack],
 ) -> ApiResult<ZoneSet> {
     let zones = load_or_create_zones(transaction, user_id, tracks).await?;
-    let mut rows = Vec::new();
-    for WalkTrack { walk, track } in tracks {
-        for &endpoint in &track.endpoints {
-            let zone = zones.find_endpoint_zone(endpoint);
-            rows.push(walk_endpoint::ActiveModel {
-                walk_id: Set(walk.id),
-                lat: Set(endpoint.y),
-                lng: Set(endpoint.x),
-                zone_id: Set(zone.context("an endpoint has no privacy zone")?.id),
-            });
-        }
-    }
+    let endpoints: Vec<_> = (tracks.iter())
+        .flat_map(|it| it.track.endpoints.iter().map(|&point| (it.walk.id, point)))
+        .collect();
+    let (rows, zones) =
+        run_blocking(move || (create_endpoint_rows(&zones, &endpoints), zones)).await?;
+    let rows = rows.context("an endpoint has no privacy zone")?;
     for batch in rows.chunks(INSERT_BATCH_SIZE) {
         walk_endpoint::Entity::insert_many(batch.to_vec())
             .on_conflict_do_nothing()
@@ -104,6 +102,21 @@ pub async fn store_endpoints(
             .await?;
     }
     mark_recurring_zones(transaction, zones, list_endpoints(tracks).collect()).await
+}
+
+fn create_endpoint_rows(
+    zones: &ZoneSet,
+    endpoints: &[(Uuid, Coord)],
+) -> Option<Vec<walk_endpoint::ActiveModel>> {
+    let rows = endpoints.iter().map(|&(walk_id, endpoint)| {
+        Some(walk_endpoint::ActiveModel {
+            walk_id: Set(walk_id),
+            lat: Set(endpoint.y),
+            lng: Set(endpoint.x),
+            zone_id: Set(zones.find_endpoint_zone(endpoint)?.id),
+        })
+    });
+    rows.collect()
 }
 
 async fn mark_recurring_zones(

@@ -35,6 +35,7 @@ pub struct PrivacyZone {
 }
 
 /// Some of one account's zones.
+#[derive(Clone)]
 pub struct ZoneSet(PointIndex<PrivacyZone>);
 
 impl FromIterator<PrivacyZone> for ZoneSet {
@@ -47,14 +48,6 @@ impl FromIterator<PrivacyZone> for ZoneSet {
                 .map(|zone| (zone.center, zone))
                 .collect(),
         )
-    }
-}
-
-impl Extend<PrivacyZone> for ZoneSet {
-    fn extend<I: IntoIterator<Item = PrivacyZone>>(&mut self, new_zones: I) {
-        for zone in new_zones {
-            self.0.insert(zone.center, zone);
-        }
     }
 }
 
