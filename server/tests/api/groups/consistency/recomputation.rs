@@ -27,10 +27,13 @@ pub async fn assert_progress_matches_model(model: &Model) {
     let sections = load_sections(&model.app).await;
     let mut walked_sections = HashSet::new();
     for walk in model.accounts.iter().flat_map(|account| &account.walks) {
+        let groups = model.groups.iter().filter(|group| {
+            walk.group_ids.contains(&group.id) && is_within_dates(group, walk.walk.local_date)
+        });
         let trimming = load_trimming(&model.app, &walk.walk).await;
         for section in match_sections(&Track::new(&trimming.track.lines), &sections) {
             if is_outside_zones(section, &trimming) {
-                walked_sections.extend(walk.group_ids.iter().map(|&id| (id, section.id)));
+                walked_sections.extend(groups.clone().map(|group| (group.id, section.id)));
             }
         }
     }
