@@ -6,8 +6,9 @@ use crate::domain::groups::drawing::Projection;
 use crate::domain::groups::progress::StreetProgress;
 use crate::services::groups::public_pages::PublicGroup;
 
-/// More numbers than this would cover the printed map.
-const MAX_LABEL_COUNT: usize = 150;
+/// More numbers than these would cover each other on the printed map.
+const MAX_SPARSE_LABEL_COUNT: usize = 99;
+const MAX_DENSE_LABEL_COUNT: usize = 40;
 /// Above this, lines are thinner, so that neighbouring streets stay apart.
 const MAX_SPARSE_SECTION_COUNT: usize = 2_000;
 
@@ -44,14 +45,20 @@ impl GroupMap {
             .list_pending_streets()
             .filter_map(|street| projection.locate_label(street))
             .collect();
-        if labels.len() > MAX_LABEL_COUNT {
+        let is_dense = progress.area.list_sections().count() > MAX_SPARSE_SECTION_COUNT;
+        let max_label_count = if is_dense {
+            MAX_DENSE_LABEL_COUNT
+        } else {
+            MAX_SPARSE_LABEL_COUNT
+        };
+        if labels.len() > max_label_count {
             labels.clear();
         }
         Some(Self {
             width: projection.width,
             height: projection.height,
             size: projection.width.max(projection.height),
-            is_dense: progress.area.list_sections().count() > MAX_SPARSE_SECTION_COUNT,
+            is_dense,
             surroundings_path: projection.draw_sections(surroundings),
             pending_path: projection.draw_sections(pending_sections),
             completed_path: projection.draw_sections(completed_sections),

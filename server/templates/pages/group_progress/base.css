@@ -16,7 +16,7 @@
   --surroundings: #10524e;
   background: var(--background);
   color: var(--text);
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, 'Segoe UI', Roboto, Arial, sans-serif;
   line-height: 1.35;
   overflow-wrap: anywhere;
   scrollbar-color: var(--border) var(--background);
@@ -35,7 +35,7 @@ section {
 
 h1 {
   margin-top: 0.75rem;
-  font-family: Comfortaa, system-ui, sans-serif;
+  font-family: Comfortaa, sans-serif;
   font-size: 1.75rem;
   line-height: 1.2;
 }
@@ -55,12 +55,16 @@ figcaption {
   font-weight: 700;
 }
 
-.dates span,
-.count span {
+.dates span {
   display: inline-block;
 }
 
 .count {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  align-items: last baseline;
+  column-gap: 0.4em;
   color: var(--text);
   font-size: 1.25rem;
 }
@@ -69,6 +73,10 @@ figcaption {
   color: var(--highlight);
   font-size: 3.2em;
   line-height: 1.2;
+}
+
+.count span {
+  flex: 1 4em;
 }
 
 .bar {

@@ -112,7 +112,7 @@
   }
 
   .numbered span::before {
-    content: counter(street) ' ';
+    content: counter(street) '. ';
     font-weight: 700;
   }
 }

@@ -9,7 +9,7 @@
     display: flex;
     flex-direction: column;
     gap: 1.5rem;
-    min-height: 100vh;
+    height: 100vh;
     padding: 3.25rem 3.5rem 2.25rem;
     font-size: 1.25rem;
   }
@@ -27,7 +27,7 @@
 
   h1.long,
   .thanks h2 {
-    font-size: 1.9rem;
+    font-size: 1.75rem;
   }
 
   .count {
@@ -40,6 +40,7 @@
 
   .pending-summary {
     display: block;
+    overflow: hidden;
   }
 
   .pending-summary p {
