@@ -23,7 +23,7 @@
 </section>
 <section class="summary">
   <h2>What is deleted</h2>
-  <p>Your profile, walks, routes, notes, prayer markers, points and any download you asked for. You leave the community map and the leaderboard. This cannot be undone.</p>
+  <p>Your profile, walks, routes, notes, prayer markers, points and any download you asked for. You leave the community map, the leaderboard and your groups, which lose the streets that only you prayed. A group that you organised alone passes to its longest-standing member. This cannot be undone.</p>
   <p>We keep your email address only until we have sent you a confirmation, and for three days at most. Copies in our backups go when those backups expire.</p>
 </section>
 {% endblock %}

@@ -24,6 +24,7 @@
     <li>your email address, display name, settings and a scrambled form of your password;</li>
     <li>your saved walks: the route, times, time zone, points, prayer focus, note and markers;</li>
     <li>the areas around your starts, finishes and long stops, on every walk, that we hide from other walkers;</li>
+    <li>the groups you join, the walks you count for them, and the streets you take or mark as prayed;</li>
     <li>reports you make, walkers you block and routes you hide;</li>
     <li>a random code for your phone, to deliver community notifications.</li>
   </ul>
@@ -43,6 +44,18 @@
   <p>The leaderboard shows your points, whole kilometres and number of walks, even if you choose Private. It shows your name only if you choose Public with name.</p>
   <p>Trimming hides at least the first and last 200 m of a shared route, and any long stop. Once two of your walks have started or finished at one place, it also hides your calls there on other walks. It may not hide a house that stands on its own, so think before you share a walk from your door.</p>
   <p>We never show the time of a walk. But someone who keeps watching can see when your route appears, which is usually soon after you finish. They can also match it to the leaderboard row that changed at the same moment, even if you are anonymous.</p>
+</section>
+<section>
+  <h2>Streets and groups</h2>
+  <p>We work out which streets each walk followed, from its whole route. Only you see that list.</p>
+  <p>Joining a group is a separate choice, and changes nothing in your profile.</p>
+  <ul>
+    <li>A group gets only the walks that you count for it, and only the streets along their trimmed routes, even if you have turned trimming off.</li>
+    <li>Members see that a street is prayed or taken, but not by whom or when. In a small group, or by watching the map, someone may guess.</li>
+    <li>Organisers see your display name. If you are an organiser, every member sees it.</li>
+    <li>Anyone with the group’s code can see its map. So can anyone with the link to its public page, if an organiser turns that on. Neither names a person.</li>
+    <li>Switching a walk off, deleting it or deleting your account takes its streets out at once. When you leave a group, you choose whether your streets stay. They stay if you choose Private, or if an organiser removes you.</li>
+  </ul>
 </section>
 <section>
   <h2>Why we keep it</h2>
