@@ -14,11 +14,11 @@ export function pressButton(
   return getButton(scope, name).click();
 }
 
-/** Other screens stay in the page: hidden if lower in a stack, and merely covered if in another tab. */
+/** Other screens stay in the page: hidden if lower in a stack, and only `aria-hidden` if in another tab. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page
     .getByText(text, { exact: true })
-    .and(page.locator(':not([aria-hidden][style*="z-index: -1"] *)'))
+    .and(page.locator(':not([aria-hidden="true"]:has(button) *)'))
     .filter({ visible: true });
 }
 
