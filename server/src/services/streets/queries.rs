@@ -14,6 +14,10 @@ use crate::entities::streets::street_section::Column;
 use crate::entities::streets::{street, street_section};
 use crate::error::ApiResult;
 
+/// PostgreSQL treats a cross product below 1e-6 as zero. In degrees, a point tens of meters outside
+/// a short edge would count as on it.
+const UNITS_PER_DEGREE: f64 = 1e6;
+
 /// Returns the sections that `lines` complete, in the order walked.
 pub async fn match_lines(
     database: &impl ConnectionTrait,
@@ -65,6 +69,7 @@ pub async fn find_sections_in_polygon(
 ) -> ApiResult<Vec<street_section::Model>> {
     let corners = polygon.exterior().coords();
     let corners: Vec<_> = corners
+        .map(|&corner| corner * UNITS_PER_DEGREE)
         .map(|corner| format!("{},{}", corner.x, corner.y))
         .collect();
     let polygon_text = corners.join(",");
@@ -79,7 +84,8 @@ pub async fn find_sections_in_polygon(
              LATERAL (
                  SELECT * FROM street_sections
                  WHERE cell BETWEEN first_cell AND last_cell AND retired_by_import_id IS NULL
-                     AND point(midpoint_lng, midpoint_lat) <@ (SELECT {polygon_text}::polygon)
+                     AND point(midpoint_lng * {UNITS_PER_DEGREE}, midpoint_lat * {UNITS_PER_DEGREE})
+                         <@ (SELECT {polygon_text}::polygon)
                  LIMIT {limit}
              ) AS sections
          LIMIT {limit}"

@@ -40,6 +40,16 @@ async fn a_section_is_in_the_area_when_its_midpoint_is() {
 }
 
 #[tokio::test]
+async fn a_midpoint_just_outside_a_short_diagonal_edge_is_not_in_the_area() {
+    let app = TestApp::with_town().await;
+    let boundary = encode_polyline(create_line(&[(95, -30), (155, -30), (95, 30)])).unwrap();
+
+    let preview = preview_area(&app.register_user().await, &boundary).await;
+
+    assert_eq!(preview.status, AreaStatus::Empty);
+}
+
+#[tokio::test]
 async fn the_preview_has_the_geometry_of_the_group() {
     let test = TestGroup::new().await;
 
