@@ -73,10 +73,7 @@ async fn adjustment_updates_the_leaderboard() {
     let adjusted = user.adjust_walk(&walk, None, Some(2000)).await;
 
     let row = user.get_leaderboard("all").await.current_user_row.unwrap();
-    assert_eq!(
-        (row.points, row.distance_m),
-        (25, adjusted.distance_m.into())
-    );
+    assert_eq!((row.points, row.distance_m), (25, adjusted.distance_m));
 }
 
 #[tokio::test]

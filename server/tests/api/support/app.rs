@@ -6,7 +6,6 @@ use axum_test::TestServer;
 use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use sea_orm::{ConnectionTrait, DatabaseConnection, DbBackend, Statement, TryGetable};
 use tokio::sync::{Semaphore, SemaphorePermit};
-use turas_server::clients::database::migrate_database;
 use turas_server::config::Config;
 use turas_server::routes::create_app;
 use turas_server::state::AppState;
@@ -58,7 +57,7 @@ impl TestApp {
 
     pub async fn with_variables(overrides: &[(&'static str, &str)]) -> Self {
         let permit = APP_PERMITS.acquire().await.unwrap();
-        let database = TestDatabase::create().await;
+        let database = TestDatabase::create_migrated().await;
         let mail_server = MailServer::start().await;
         let storage_server = StorageServer::start().await;
         let variables: HashMap<String, String> = [
@@ -84,7 +83,6 @@ impl TestApp {
         });
         let config = Config::from_variables(variables.clone()).unwrap();
         let state = AppState::new(config, clock).await.unwrap();
-        migrate_database(&state.database).await.unwrap();
         let server = TestServer::builder()
             .http_transport_with_tcp_listener(bind_loopback().await.into_std().unwrap())
             .build(create_app(state.clone()).into_make_service_with_connect_info::<SocketAddr>());
