@@ -54,10 +54,16 @@ REFERENCING OLD TABLE AS old_rows
 FOR EACH STATEMENT EXECUTE FUNCTION update_section_counts();
 
 CREATE FUNCTION recount_sections() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    counted_dates daterange := OLD.dates;
 BEGIN
     PERFORM lock_section_counts(ARRAY[NEW.id]);
-    DELETE FROM group_section_counts WHERE group_id = NEW.id;
-    PERFORM add_section_counts(ARRAY(SELECT group_walks FROM group_walks WHERE group_id = NEW.id), 1);
+    IF NOT NEW.dates @> OLD.dates THEN
+        DELETE FROM group_section_counts WHERE group_id = NEW.id;
+        counted_dates := 'empty';
+    END IF;
+    PERFORM add_section_counts(array_agg(group_walks), 1) FROM group_walks
+    WHERE group_id = NEW.id AND walked_on <@ NEW.dates AND NOT walked_on <@ counted_dates;
     RETURN NULL;
 END $$;
 
@@ -103,10 +109,6 @@ BEGIN
     RETURN NULL;
 END $$;
 
--- Not after an update, which would tell members that a section was walked again.
-CREATE TRIGGER notify_group_changed AFTER INSERT OR DELETE ON group_section_counts
-FOR EACH ROW EXECUTE FUNCTION notify_group_changed();
-
 CREATE TRIGGER notify_group_changed AFTER INSERT OR UPDATE OR DELETE ON group_members
 FOR EACH ROW EXECUTE FUNCTION notify_group_changed();
 
@@ -118,6 +120,21 @@ FOR EACH ROW EXECUTE FUNCTION notify_group_changed();
 
 CREATE TRIGGER notify_group_changed AFTER INSERT OR DELETE ON street_exclusions
 FOR EACH ROW EXECUTE FUNCTION notify_group_changed();
+
+CREATE FUNCTION notify_counts_changed() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM notify_live_event('group_changed', group_id) FROM changed_rows GROUP BY group_id;
+    RETURN NULL;
+END $$;
+
+-- There is none after an update, which would tell members that a section was walked again.
+CREATE TRIGGER notify_after_insert AFTER INSERT ON group_section_counts
+REFERENCING NEW TABLE AS changed_rows
+FOR EACH STATEMENT EXECUTE FUNCTION notify_counts_changed();
+
+CREATE TRIGGER notify_after_delete AFTER DELETE ON group_section_counts
+REFERENCING OLD TABLE AS changed_rows
+FOR EACH STATEMENT EXECUTE FUNCTION notify_counts_changed();
 
 CREATE FUNCTION notify_membership_changed() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

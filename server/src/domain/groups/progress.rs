@@ -32,7 +32,7 @@ impl GroupRecords {
 }
 
 pub struct StreetProgress {
-    pub street: Arc<AreaStreet>,
+    pub details: Arc<AreaStreet>,
     pub is_excluded: bool,
     pub is_marked: bool,
     pub completed_length_m: i32,
@@ -45,13 +45,15 @@ impl StreetProgress {
         let is_marked = !is_excluded && records.marked_street_ids.contains(&street.id);
         let is_completed = |section| !is_excluded && records.completes_section(section);
         let mut progress = Self {
-            street: street.clone(),
+            details: street.clone(),
             is_excluded,
             is_marked,
             completed_length_m: 0,
             completed_sections: street.sections.iter().map(is_completed).collect(),
         };
-        let lengths_m = progress.list_completed_sections().map(|it| it.length_m);
+        let lengths_m = progress
+            .list_completed_sections()
+            .map(|section| section.length_m);
         progress.completed_length_m = lengths_m.sum();
         if is_marked || completes_street(progress.completed_length_m, street.length_m) {
             progress.completed_length_m = street.length_m;
@@ -61,7 +63,7 @@ impl StreetProgress {
     }
 
     pub fn is_completed(&self) -> bool {
-        self.completed_length_m == self.street.length_m
+        self.completed_length_m == self.details.length_m
     }
 
     pub fn is_pending(&self) -> bool {
@@ -69,12 +71,12 @@ impl StreetProgress {
     }
 
     pub fn list_completed_sections(&self) -> impl Iterator<Item = &AreaSection> {
-        let sections = self.street.sections.iter().zip(&self.completed_sections);
+        let sections = self.details.sections.iter().zip(&self.completed_sections);
         sections.filter_map(|(section, &is_completed)| is_completed.then_some(section))
     }
 
     pub fn list_pending_sections(&self) -> impl Iterator<Item = &AreaSection> {
-        let sections = self.street.sections.iter().zip(&self.completed_sections);
+        let sections = self.details.sections.iter().zip(&self.completed_sections);
         sections.filter_map(|(section, &is_completed)| (!is_completed).then_some(section))
     }
 }
@@ -118,7 +120,7 @@ impl Progress {
         for progress in self.list_included_streets() {
             totals.street_count += 1;
             totals.completed_street_count += i32::from(progress.is_completed());
-            totals.length_m += progress.street.length_m;
+            totals.length_m += progress.details.length_m;
             totals.completed_length_m += progress.completed_length_m;
         }
         totals

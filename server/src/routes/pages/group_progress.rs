@@ -75,9 +75,9 @@ impl ProgressPage {
             group, progress, ..
         } = public_group;
         let totals = progress.calculate_totals();
-        let pending_streets = progress.list_pending_streets().map(|it| PendingStreet {
-            name: it.street.name.clone(),
-            remaining_length: format_length(it.street.length_m - it.completed_length_m),
+        let pending_streets = progress.list_pending_streets().map(|street| PendingStreet {
+            name: street.details.name.clone(),
+            remaining_length: format_length(street.details.length_m - street.completed_length_m),
         });
         let create_invitation = || Invitation::new(base_url, &group.join_code);
         Ok(Self {
@@ -100,9 +100,10 @@ impl ProgressPage {
 
     /// Leaves out the current year.
     fn format_date(&self, date: &NaiveDate) -> String {
-        let pattern = match date.year() == self.today.year() {
-            true => "%-d %B",
-            false => "%-d %B %Y",
+        let pattern = if date.year() == self.today.year() {
+            "%-d %B"
+        } else {
+            "%-d %B %Y"
         };
         date.format(pattern).to_string()
     }

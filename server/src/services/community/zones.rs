@@ -90,7 +90,7 @@ pub async fn store_endpoints(
 ) -> ApiResult<ZoneSet> {
     let zones = load_or_create_zones(transaction, user_id, tracks).await?;
     let endpoints: Vec<_> = (tracks.iter())
-        .flat_map(|it| it.track.endpoints.iter().map(|&point| (it.walk.id, point)))
+        .flat_map(|WalkTrack { walk, track }| track.endpoints.iter().map(|&point| (walk.id, point)))
         .collect();
     let (rows, zones) =
         run_blocking(move || (create_endpoint_rows(&zones, &endpoints), zones)).await?;

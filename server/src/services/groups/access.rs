@@ -32,9 +32,10 @@ pub struct Membership {
 
 impl Membership {
     pub fn require_organiser(&self) -> Result<(), GroupError> {
-        match self.member.is_organiser {
-            true => Ok(()),
-            false => Err(GroupError::OrganiserRequired),
+        if self.member.is_organiser {
+            Ok(())
+        } else {
+            Err(GroupError::OrganiserRequired)
         }
     }
 }

@@ -105,9 +105,10 @@ async fn describe_area(
         status: AreaStatus::Valid,
         street_count: collect_street_ids(&sections).len() as i32,
         length_m: sum_lengths_m(&sections),
-        geometry: match include_geometry {
-            true => Some(build_area(database, sections).await?.geometry),
-            false => None,
+        geometry: if include_geometry {
+            Some(build_area(database, sections).await?.geometry)
+        } else {
+            None
         },
     })
 }

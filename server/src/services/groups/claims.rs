@@ -94,12 +94,12 @@ pub(super) fn list_own_claims(
 ) -> Vec<StreetClaim> {
     let mut own_claims = Vec::new();
     for pending in progress.list_pending_streets() {
-        if let Some(claim) = claims.get(&pending.street.id)
+        if let Some(claim) = claims.get(&pending.details.id)
             && claim.user_id == user_id
         {
             own_claims.push(StreetClaim {
                 street_id: claim.street_id,
-                name: pending.street.name.clone(),
+                name: pending.details.name.clone(),
                 expires_at: claim.expires_at,
             });
         }
@@ -110,8 +110,8 @@ pub(super) fn list_own_claims(
 
 fn get_pending_street_name(progress: &Progress, street_id: i32) -> Result<String, GroupError> {
     let mut streets = progress.list_included_streets();
-    match streets.find(|it| it.street.id == street_id) {
-        Some(found) if found.is_pending() => Ok(found.street.name.clone()),
+    match streets.find(|street| street.details.id == street_id) {
+        Some(found) if found.is_pending() => Ok(found.details.name.clone()),
         Some(_) => Err(GroupError::StreetCompleted),
         None => Err(GroupError::StreetNotFound),
     }

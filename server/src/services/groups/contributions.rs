@@ -84,15 +84,15 @@ fn describe_contribution(
 }
 
 fn list_added_streets(progress: &Progress, section_ids: &HashSet<i32>) -> Vec<AddedStreet> {
-    let streets = progress.list_included_streets().map(|it| AddedStreet {
-        street_id: it.street.id,
-        name: it.street.name.clone(),
-        added_length_m: it
+    let streets = progress.list_included_streets().map(|street| AddedStreet {
+        street_id: street.details.id,
+        name: street.details.name.clone(),
+        added_length_m: street
             .list_completed_sections()
             .filter(|section| section_ids.contains(&section.id))
             .map(|section| section.length_m)
             .sum(),
-        is_completed: it.is_completed(),
+        is_completed: street.is_completed(),
     });
     streets.filter(|street| street.added_length_m > 0).collect()
 }
@@ -101,7 +101,7 @@ fn list_added_streets(progress: &Progress, section_ids: &HashSet<i32>) -> Vec<Ad
 fn list_hidden_zone_streets(progress: &Progress, zones: &ZoneSet) -> Vec<HiddenZoneStreet> {
     progress
         .list_pending_streets()
-        .map(|pending| &pending.street)
+        .map(|pending| &pending.details)
         .filter(|street| {
             street
                 .sections

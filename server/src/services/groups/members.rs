@@ -51,9 +51,10 @@ pub async fn set_organiser(
             .exec(transaction)
             .await?;
         let organisers = select_members(group.id).filter(member::Column::IsOrganiser.eq(true));
-        match organisers.exists(transaction).await? {
-            true => Ok(()),
-            false => Err(GroupError::LastOrganiser.into()),
+        if organisers.exists(transaction).await? {
+            Ok(())
+        } else {
+            Err(GroupError::LastOrganiser.into())
         }
     })
     .await

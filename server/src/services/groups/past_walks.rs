@@ -8,6 +8,7 @@ use sea_orm::{DatabaseTransaction, raw_sql};
 
 use super::access::{MemberKey, load_membership};
 use super::walks::write_group_walks;
+use crate::clients::database::begin_snapshot;
 use crate::concurrency::run_blocking;
 use crate::domain::groups::boundary::Boundary;
 use crate::entities::groups::group;
@@ -19,16 +20,35 @@ use crate::services::users::run_user_transaction;
 use crate::services::walks::split_into_batches;
 use crate::state::AppState;
 
-/// Has its own transaction, so that the group's row is not locked while routes are trimmed.
+/// Keeps the lock on the group's counts short, since every member's upload needs it.
+const WALKS_PER_TRANSACTION: usize = 10;
+
+/// After a failure, a repeated call adds the remaining walks.
 pub async fn include_past_walks(state: &AppState, key: MemberKey) -> ApiResult<()> {
+    let snapshot = begin_snapshot(&state.database).await?;
+    let group = load_membership(&snapshot, key).await?.group;
+    let past_walks = find_past_walks(&snapshot, key.user_id, &group).await?;
+    snapshot.commit().await?;
+    for batch in past_walks.chunks(WALKS_PER_TRANSACTION) {
+        include_walks(state, key, batch.iter().map(|walk| walk.id).collect()).await?;
+    }
+    Ok(())
+}
+
+/// Checks the membership and each walk again, because another phone may have changed them.
+async fn include_walks(state: &AppState, key: MemberKey, walk_ids: Vec<Uuid>) -> ApiResult<()> {
     run_user_transaction(state, key.user_id, async |transaction, user| {
-        let group = load_membership(transaction, key).await?.group;
-        let past_walks = find_past_walks(transaction, user.id, &group).await?;
-        let group_ids = Expr::cust_with_values("array_append(group_ids, $1)", [group.id]);
-        let walks = walk::Entity::update_many()
-            .col_expr(walk::Column::GroupIds, group_ids)
-            .filter(walk::Column::Id.eq_any(past_walks.iter().map(|walk| walk.id)))
-            .exec_with_returning(transaction)
+        load_membership(transaction, key).await?;
+        let statement = raw_sql!(
+            Postgres,
+            "UPDATE walks SET group_ids = array_append(group_ids, {key.group_id})
+             WHERE id = ANY ({walk_ids}) AND group_withdrawal_id IS NULL
+                 AND {key.group_id} <> ALL (group_ids)
+             RETURNING *"
+        );
+        let walks = walk::Entity::find()
+            .from_raw_sql(statement)
+            .all(transaction)
             .await?;
         invalidate_export(transaction, user.id, state.now()).await?;
         write_group_walks(transaction, &user, &walks).await
@@ -55,7 +75,8 @@ pub async fn find_past_walks(
              AND NOT EXISTS (
                  SELECT FROM walk_bounds WHERE walk_id = walks.id
                      AND (east < {min.x} OR west > {max.x} OR north < {min.y} OR south > {max.y})
-             )"
+             )
+         ORDER BY started_at"
     );
     let nearby_walks = walk::Entity::find()
         .from_raw_sql(statement)
@@ -65,8 +86,8 @@ pub async fn find_past_walks(
     for batch in split_into_batches(&nearby_walks) {
         let (mut tracks, boundary) = (load_tracks(transaction, batch).await?, boundary.clone());
         let filter_walks = move || {
-            tracks.retain(|it| {
-                it.track
+            tracks.retain(|walk| {
+                walk.track
                     .lines
                     .iter()
                     .any(|line| boundary.polygon.intersects(line))

@@ -55,25 +55,27 @@ pub async fn get_progress(
     let own_marked_ids = load_own_marked_street_ids(&snapshot, key).await?;
     Ok(GroupProgress {
         completed_sections: progress.encode_completed_sections(),
-        claimed_streets: progress
-            .encode_streets(|it| it.is_pending() && claims.contains_key(&it.street.id)),
-        excluded_streets: progress.encode_streets(|it| it.is_excluded),
-        marked_streets: progress.encode_streets(|it| {
-            it.is_marked && (group.is_organiser || own_marked_ids.contains(&it.street.id))
+        claimed_streets: progress.encode_streets(|street| {
+            street.is_pending() && claims.contains_key(&street.details.id)
         }),
-        own_marked_streets: progress
-            .encode_streets(|it| it.is_marked && own_marked_ids.contains(&it.street.id)),
+        excluded_streets: progress.encode_streets(|street| street.is_excluded),
+        marked_streets: progress.encode_streets(|street| {
+            street.is_marked && (group.is_organiser || own_marked_ids.contains(&street.details.id))
+        }),
+        own_marked_streets: progress.encode_streets(|street| {
+            street.is_marked && own_marked_ids.contains(&street.details.id)
+        }),
         group,
     })
 }
 
 pub async fn list_streets(state: &AppState, key: MemberKey) -> ApiResult<Vec<GroupStreet>> {
     let (_, _, progress) = open_group(state, key).await?;
-    let streets = progress.list_included_streets().map(|it| GroupStreet {
-        street_id: it.street.id,
-        name: it.street.name.clone(),
-        length_m: it.street.length_m,
-        completed_length_m: it.completed_length_m,
+    let streets = progress.list_included_streets().map(|street| GroupStreet {
+        street_id: street.details.id,
+        name: street.details.name.clone(),
+        length_m: street.details.length_m,
+        completed_length_m: street.completed_length_m,
     });
     Ok(streets.collect())
 }

@@ -113,9 +113,10 @@ impl Account {
         match operation {
             MemberOperation::Join { include_past_walks } => {
                 self.group_ids.insert(group.id);
-                match include_past_walks {
-                    true => self.join_with_past_walks(app, group).await,
-                    false => self.user.join_group(group).await,
+                if include_past_walks {
+                    self.join_with_past_walks(app, group).await
+                } else {
+                    self.user.join_group(group).await
                 }
             }
             _ if !self.group_ids.contains(&group.id) => {}
