@@ -11,10 +11,10 @@ const LENT_GROUP = buildGroup({
 });
 
 test.each([
-  ['2026-12-30', 'Begins 10 February 2027'],
+  ['2026-12-30', 'Begins 10\u00a0February 2027'],
   ['2027-03-09', '18 days to go'],
   ['2027-03-27', 'Last day'],
-  ['2027-03-28', 'Ended 27 March'],
+  ['2027-03-28', 'Ended 27\u00a0March'],
 ])('the status on %s is "%s"', (today, expectedText) => {
   expect(formatStatus(LENT_GROUP, today)).toBe(expectedText);
 });

@@ -3,6 +3,7 @@ import { applyOffset } from '../../src/domain/geometry';
 import { containsCoordinate } from '../../src/domain/mapLayout';
 import {
   createStreetLines,
+  createStreetPaths,
   limitStreetLines,
 } from '../../src/groups/streetLines';
 import { MAX_MAP_LINES } from '../../src/services/map';
@@ -19,17 +20,17 @@ async function buildLines(sectionCount: number, completedFraction: number) {
     completed_sections: buildRandomBitset(sectionCount, completedFraction),
   });
   const slicer = new TimeSlicer();
+  const networkPaths = await createStreetPaths(
+    streets.flatMap(street => street.sections),
+    slicer,
+  );
+  const completedPaths = await createStreetPaths(
+    streets.flatMap(street => street.completedSections),
+    slicer,
+  );
   return [
-    ...(await createStreetLines(
-      streets.flatMap(street => street.sections),
-      'pendingStreet',
-      slicer,
-    )),
-    ...(await createStreetLines(
-      streets.flatMap(street => street.completedSections),
-      'completedStreet',
-      slicer,
-    )),
+    ...createStreetLines(networkPaths, 'pendingStreet'),
+    ...createStreetLines(completedPaths, 'completedStreet'),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, screen } from '@testing-library/react-native';
 import type { RunningServer } from '../../dev/backend/types';
 import { startMockServer } from '../../dev/mockServer/startMockServer';
@@ -20,6 +21,8 @@ import {
 
 // The default of 1 s is too short for HTTP requests on a loaded machine.
 configure({ asyncUtilTimeout: 30_000 });
+// Background refetches end between a test's steps.
+notifyManager.setNotifyFunction(notifyObservers => act(notifyObservers));
 
 const GROUP_LABEL = /^Every street in Ormeau/;
 const SWITCH_LABEL = /^Count for my groups/;

@@ -1,3 +1,4 @@
+import alea from 'alea';
 import type { ApiClient } from '../../src/api/createApiClient';
 import * as sdk from '../../src/api/generated';
 import { BELFAST } from '../streets/cities';
@@ -11,32 +12,23 @@ import { signInOrRegister } from './seedWalkers';
 
 const CLAIM_COUNT = 5;
 
-function getCompletedFraction(street: sdk.GroupStreet): number {
-  return street.completed_length_m / street.length_m;
-}
-
-/** Completes the most walked streets until half are complete, and claims some of the rest. */
+/** Completes random streets until half are complete, and claims some of the rest. */
 async function seedProgress(id: string, clients: ApiClient[]): Promise<void> {
   const options = { client: clients[clients.length - 1], path: { id } };
   const { streets } = (await sdk.listGroupStreets(options)).data;
-  streets.sort(
-    (first, second) =>
-      getCompletedFraction(second) - getCompletedFraction(first),
-  );
-  const completedStreets = streets.splice(0, streets.length / 2);
+  const pendingIds = streets
+    .filter(street => street.completed_length_m < street.length_m)
+    .sort((first, second) => alea(first.name)() - alea(second.name)())
+    .map(street => street.street_id);
   await sdk.createManualCompletions({
     ...options,
-    body: {
-      street_ids: completedStreets
-        .filter(street => getCompletedFraction(street) < 1)
-        .map(street => street.street_id),
-    },
+    body: { street_ids: pendingIds.slice(streets.length / 2) },
   });
-  const claimedStreets = streets
-    .filter(street => getCompletedFraction(street) < 1)
-    .slice(0, Math.min(CLAIM_COUNT, clients.length));
-  for (const [index, { street_id }] of claimedStreets.entries()) {
-    await sdk.claimStreet({ client: clients[index], path: { id, street_id } });
+  for (const [index, client] of clients.slice(0, CLAIM_COUNT).entries()) {
+    await sdk.claimStreet({
+      client,
+      path: { id, street_id: pendingIds[index] },
+    });
   }
 }
 

@@ -68,7 +68,22 @@ function findNextSeason(
     : season;
 }
 
-function calculatePresetDates(preset: DatePreset, today: string): GroupDates {
+/** A change of an existing group's dates. */
+export interface DateEdit {
+  group: Pick<Group, 'starts_on' | 'can_narrow_dates'>;
+  /** When false, a preset without a first day of its own keeps the group's progress. */
+  isRestart: boolean;
+}
+
+function calculatePresetDates(
+  preset: DatePreset,
+  today: string,
+  edit?: DateEdit,
+): GroupDates {
+  const starts_on =
+    edit && !edit.isRestart && edit.group.starts_on < today
+      ? edit.group.starts_on
+      : today;
   switch (preset) {
     case 'lent':
       return findNextSeason(calculateLent, today);
@@ -76,24 +91,24 @@ function calculatePresetDates(preset: DatePreset, today: string): GroupDates {
       return findNextSeason(calculateAdvent, today);
     case 'month':
       return {
-        starts_on: today,
+        starts_on,
         ends_on: formatLocalDate(endOfMonth(parseISO(today))),
       };
     case 'noEnd':
-      return { starts_on: today, ends_on: null };
+      return { starts_on, ends_on: null };
   }
 }
 
-/** A season that has begun starts `today` if the server would refuse its first day for `group`. */
+/** A season that has begun starts `today` if the server would refuse its first day. */
 export function getPresetDates(
   preset: DatePreset,
   today: string,
-  group?: Pick<Group, 'starts_on' | 'can_narrow_dates'>,
+  edit?: DateEdit,
 ): GroupDates {
-  const dates = calculatePresetDates(preset, today);
+  const dates = calculatePresetDates(preset, today, edit);
   const isRefused =
-    group?.can_narrow_dates === false &&
-    dates.starts_on > group.starts_on &&
+    edit?.group.can_narrow_dates === false &&
+    dates.starts_on > edit.group.starts_on &&
     dates.starts_on < today;
   return isRefused ? { ...dates, starts_on: today } : dates;
 }

@@ -17,10 +17,10 @@ const METERS_PER_SHORT_UNIT: Record<DistanceUnit, number> = {
 };
 const MAX_SHORT_LENGTH = 990;
 
-/** `10 February`, or `10 February 2028` in another year. */
+/** `10 February`, or `10 February 2028` in another year. No line breaks after the day. */
 export function formatDate(date: string, today: string): string {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseISO(date), isCurrentYear ? 'd MMMM' : 'd MMMM yyyy');
+  return format(parseISO(date), `d\u00a0MMMM${isCurrentYear ? '' : ' yyyy'}`);
 }
 
 export function formatDateRange(

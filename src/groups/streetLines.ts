@@ -1,53 +1,60 @@
 import { calculateBounds, doBoundsIntersect } from '../domain/geometry';
 import type { MapLine } from '../services/map';
-import type { Bounds } from '../types/geo';
-import type { TimeSlicer } from '../utils/TimeSlicer';
+import type { Bounds, Coordinate } from '../types/geo';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import { joinSections, type Section } from './joinSections';
 
-export interface StreetLine extends MapLine {
+export interface StreetPath {
+  coordinates: Coordinate[];
   bounds: Bounds;
 }
 
-/** Returns the lines with the most points first. */
-export async function createStreetLines(
+export type StreetLine = MapLine & StreetPath;
+
+export async function createStreetPaths(
   sections: readonly Section[],
-  variant: MapLine['variant'],
   slicer: TimeSlicer,
-): Promise<StreetLine[]> {
-  const paths = await joinSections(sections, slicer);
-  paths.sort((first, second) => second.length - first.length);
-  const lines: StreetLine[] = [];
-  await slicer.forEach(paths, (coordinates, index) => {
-    const bounds = calculateBounds(coordinates);
-    lines.push({
-      id: `streets/${variant}/${index}`,
-      variant,
-      coordinates,
-      bounds,
-    });
+): Promise<StreetPath[]> {
+  const paths: StreetPath[] = [];
+  await slicer.forEach(await joinSections(sections, slicer), coordinates => {
+    paths.push({ coordinates, bounds: calculateBounds(coordinates) });
   });
-  return lines;
+  return paths;
 }
 
-/**
- * Returns at most `maxCount` of `lines`. Those outside `viewport` are dropped first, and then
- * the shortest. A map also shows streets under its controls, so `viewport` is extended there.
- */
+export function createStreetLines(
+  paths: readonly StreetPath[],
+  variant: MapLine['variant'],
+): StreetLine[] {
+  return paths.map((path, index) => ({
+    ...path,
+    id: `streets/${variant}/${index}`,
+    variant,
+  }));
+}
+
+/** A map reports only the part between its controls, and also shows streets above and below. */
+function extendVertically(viewport: Bounds): Bounds {
+  const marginDegrees = (viewport.north - viewport.south) / 2;
+  return {
+    ...viewport,
+    south: viewport.south - marginDegrees,
+    north: viewport.north + marginDegrees,
+  };
+}
+
+/** Returns at most `maxCount` of `lines`. Those outside `viewport` are dropped first, and then the shortest. */
 export function limitStreetLines(
   lines: readonly StreetLine[],
-  viewport: Bounds | null,
+  viewport: Bounds,
   maxCount: number,
 ): readonly StreetLine[] {
   if (lines.length <= maxCount) {
     return lines;
   }
-  const bounds = viewport && {
-    ...viewport,
-    south: viewport.south - (viewport.north - viewport.south) / 2,
-    north: viewport.north + (viewport.north - viewport.south) / 2,
-  };
+  const bounds = extendVertically(viewport);
   return lines
-    .filter(line => !bounds || doBoundsIntersect(line.bounds, bounds))
+    .filter(line => doBoundsIntersect(line.bounds, bounds))
     .sort(
       (first, second) => second.coordinates.length - first.coordinates.length,
     )

@@ -1,28 +1,33 @@
 import { useMemo } from 'react';
 import { calculateDefaultBounds } from '../community/mapCamera';
 import type { MapCamera, MapLine } from '../services/map';
+import { createStreetLines } from './streetLines';
 import type { Street, StreetList } from './streets';
-import { useStreetLayer } from './useStreetLines';
+import { useStreetPaths } from './useStreetLines';
 
 /** A short street is shown with those around it. */
-const MIN_VIEW_RADIUS_M = 180;
+const MIN_VIEW_RADIUS_M = 150;
 
-/** Returns the camera for `street`, and its lines: pending sections as a route, and completed ones as selected. */
+/** Returns the camera for a street, and its lines: pending sections as a route, and completed ones as selected. */
 export function useSelectedStreet(
   { id, sections, completedSections }: Street,
   { completedKey }: StreetList,
 ): { camera: MapCamera; topLines: MapLine[] } {
-  const key = `${completedKey}/${id}`;
-  const completedLayer = { key, listSections: () => completedSections };
-  const topLines = [
-    ...useStreetLayer('route', {
-      key,
-      listSections: () =>
-        sections.filter(section => !completedSections.includes(section)),
-    }),
-    ...useStreetLayer('casing', completedLayer),
-    ...useStreetLayer('selected', completedLayer),
-  ];
+  const pendingPaths = useStreetPaths(`${completedKey}/${id}/pending`, () =>
+    sections.filter(section => !completedSections.includes(section)),
+  );
+  const completedPaths = useStreetPaths(
+    `${completedKey}/${id}/completed`,
+    () => completedSections,
+  );
+  const topLines = useMemo(
+    () => [
+      ...createStreetLines(pendingPaths, 'route'),
+      ...createStreetLines(completedPaths, 'casing'),
+      ...createStreetLines(completedPaths, 'selected'),
+    ],
+    [pendingPaths, completedPaths],
+  );
   const camera = useMemo<MapCamera>(
     () => ({
       type: 'bounds',

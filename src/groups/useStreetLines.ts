@@ -1,40 +1,56 @@
 import { useDeferredValue, useMemo } from 'react';
+import { measureViewport } from '../domain/mapLayout';
 import { MAX_MAP_LINES, type MapLine } from '../services/map';
 import type { Bounds } from '../types/geo';
 import type { Section } from './joinSections';
 import {
   createStreetLines,
+  createStreetPaths,
   limitStreetLines,
-  type StreetLine,
+  type StreetPath,
 } from './streetLines';
-import { isIncluded, type StreetList } from './streets';
+import { isIncluded, type Street, type StreetList } from './streets';
 import { useSlicedQuery } from './useSlicedQuery';
 
-const NO_LINES: readonly StreetLine[] = [];
+const NO_ITEMS: readonly never[] = [];
+/** In a wider viewport, lines of the usual width would merge. */
+const MAX_DETAILED_WIDTH_M = 3000;
 
-interface LayerSource {
-  /** Changes when the result of `listSections` does. */
-  key: string;
-  listSections(): Section[];
-}
+const VARIANTS = {
+  plain: { network: 'pendingStreet', completed: 'completedStreet' },
+  muted: { network: 'pendingStreet', completed: 'mutedStreet' },
+  thin: { network: 'thinPendingStreet', completed: 'thinCompletedStreet' },
+} as const;
 
-export function useStreetLayer(
-  variant: MapLine['variant'],
-  source: LayerSource | undefined,
-): readonly StreetLine[] {
+/** `key` must change when the result of `listSections` does. Without it, there are no paths. */
+export function useStreetPaths(
+  key: string | undefined,
+  listSections: () => Section[],
+): readonly StreetPath[] {
   const { data } = useSlicedQuery(
-    ['streetLines', variant, source?.key],
-    source &&
-      (slicer => createStreetLines(source.listSections(), variant, slicer)),
+    ['streetPaths', key],
+    key ? slicer => createStreetPaths(listSections(), slicer) : undefined,
   );
-  return (source && data) ?? NO_LINES;
+  return key && data ? data : NO_ITEMS;
 }
 
 interface StreetLineOptions {
-  completedVariant: 'completedStreet' | 'mutedStreet';
+  /** Null until the map has a layout. */
   viewport: Bounds | null;
+  /** For a map on which the streets are a background. */
+  isMuted: boolean;
   /** The number of other lines on the same map. */
   otherLineCount: number;
+}
+
+function getVariantSet({
+  viewport,
+  isMuted,
+}: StreetLineOptions): keyof typeof VARIANTS {
+  if (viewport && measureViewport(viewport).widthM > MAX_DETAILED_WIDTH_M) {
+    return 'thin';
+  }
+  return isMuted ? 'muted' : 'plain';
 }
 
 /**
@@ -43,37 +59,33 @@ interface StreetLineOptions {
  */
 export function useStreetLines(
   streetList: StreetList | undefined,
-  { completedVariant, viewport, otherLineCount }: StreetLineOptions,
+  options: StreetLineOptions,
 ): readonly MapLine[] {
-  const networkLines = useStreetLayer(
-    'pendingStreet',
-    streetList && {
-      key: streetList.includedKey,
-      listSections: () =>
-        streetList.streets
-          .filter(isIncluded)
-          .flatMap(street => street.sections),
-    },
+  const { viewport, otherLineCount } = options;
+  const listStreets = (): Street[] =>
+    streetList?.streets.filter(isIncluded) ?? [];
+  const networkPaths = useStreetPaths(streetList?.includedKey, () =>
+    listStreets().flatMap(street => street.sections),
   );
-  const completedLines = useStreetLayer(
-    completedVariant,
-    streetList && {
-      key: streetList.completedKey,
-      listSections: () =>
-        streetList.streets
-          .filter(isIncluded)
-          .flatMap(street => street.completedSections),
-    },
+  const completedPaths = useStreetPaths(streetList?.completedKey, () =>
+    listStreets().flatMap(street => street.completedSections),
   );
+  const variants = VARIANTS[getVariantSet(options)];
+  const allLines = useMemo(
+    () => [
+      ...createStreetLines(networkPaths, variants.network),
+      ...createStreetLines(completedPaths, variants.completed),
+    ],
+    [networkPaths, completedPaths, variants],
+  );
+  // Lines that preceded the layout would all be mounted in one blocking render.
   const lines = useMemo(
     () =>
-      limitStreetLines(
-        [...networkLines, ...completedLines],
-        viewport,
-        MAX_MAP_LINES - otherLineCount,
-      ),
-    [networkLines, completedLines, viewport, otherLineCount],
+      viewport
+        ? limitStreetLines(allLines, viewport, MAX_MAP_LINES - otherLineCount)
+        : NO_ITEMS,
+    [allLines, viewport, otherLineCount],
   );
-  // React yields between the lines of a deferred render. A map mounts its shapes after its first viewport.
-  return useDeferredValue(viewport ? lines : NO_LINES);
+  // React yields between the lines of a deferred render.
+  return useDeferredValue(lines);
 }

@@ -17,7 +17,7 @@ export function useWalkStreetLines(routeLineCount: number): {
   const group = viewport && findVisibleGroup(groups, viewport);
   const { streetList } = useGroup(group?.id ?? null);
   const streetLines = useStreetLines(streetList, {
-    completedVariant: 'mutedStreet',
+    isMuted: true,
     viewport,
     otherLineCount: routeLineCount,
   });

@@ -62,7 +62,7 @@ export type RootStackParams = {
   JoinGroup: { joinCode: string };
   GroupStreet: { groupId: string; streetId: number };
   EditGroupArea: { groupId: string };
-  EditGroupDates: { groupId: string };
+  EditGroupDates: { groupId: string; isRestart?: boolean };
   WalkContribution: { localId: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   LocationPrimer: { focus: string | null };

@@ -7,17 +7,22 @@ import { Banner } from '../components/common/Banner';
 import { DateFields } from '../components/groups/DateFields';
 import { DateSubmitButton } from '../components/groups/DateSubmitButton';
 import { GroupLoader } from '../components/groups/GroupLoader';
-import { getPhase, getPresetDates } from '../groups/dates';
+import { getPresetDates } from '../groups/dates';
 import { useGroupCommands } from '../groups/useGroupCommands';
 import { useToday } from '../hooks/useToday';
 import type { RootScreenProps } from '../navigation/types';
 
-function GroupDatesForm({ group }: { group: Group }): ReactElement {
+function GroupDatesForm({
+  group,
+  isRestart,
+}: {
+  group: Group;
+  isRestart: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const closeScreen = useCloseScreen();
   const { updateGroup } = useGroupCommands(group.id);
-  const [isRestart] = useState(getPhase(group, today) === 'ended');
   const [dates, setDates] = useState(() =>
     isRestart
       ? getPresetDates('noEnd', today)
@@ -51,7 +56,11 @@ function GroupDatesForm({ group }: { group: Group }): ReactElement {
             : 'groups.dates.editNote',
         )}
       />
-      <DateFields dates={dates} group={group} onChange={setDates} />
+      <DateFields
+        dates={dates}
+        edit={{ group, isRestart }}
+        onChange={setDates}
+      />
     </SignedInScreen>
   );
 }
@@ -59,10 +68,10 @@ function GroupDatesForm({ group }: { group: Group }): ReactElement {
 export function EditGroupDatesScreen({
   route,
 }: RootScreenProps<'EditGroupDates'>): ReactElement {
-  const { groupId } = route.params;
+  const { groupId, isRestart = false } = route.params;
   return (
     <GroupLoader key={groupId} groupId={groupId}>
-      {({ group }) => <GroupDatesForm group={group} />}
+      {({ group }) => <GroupDatesForm group={group} isRestart={isRestart} />}
     </GroupLoader>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { GroupLoader } from '../components/groups/GroupLoader';
 import { GroupOverview } from '../components/groups/GroupOverview';
+import { GroupThanks } from '../components/groups/GroupThanks';
+import { isFinished } from '../groups/progress';
 import type { TabStackScreenProps } from '../navigation/types';
 
 export function GroupScreen({
@@ -9,7 +11,13 @@ export function GroupScreen({
   const { groupId } = route.params;
   return (
     <GroupLoader key={groupId} groupId={groupId}>
-      {loadedGroup => <GroupOverview {...loadedGroup} />}
+      {loadedGroup =>
+        isFinished(loadedGroup.group) ? (
+          <GroupThanks {...loadedGroup} />
+        ) : (
+          <GroupOverview {...loadedGroup} />
+        )
+      }
     </GroupLoader>
   );
 }

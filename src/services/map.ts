@@ -17,6 +17,7 @@ export interface MapLine {
    * `halo` is a wide translucent line under a community route.
    * `casing` is the dark edge under a `selected` line.
    * `mutedStreet` is a completed street that a route is drawn over.
+   * The thin streets are for a view of a whole town.
    */
   variant:
     | 'route'
@@ -27,7 +28,9 @@ export interface MapLine {
     | 'selected'
     | 'pendingStreet'
     | 'completedStreet'
-    | 'mutedStreet';
+    | 'mutedStreet'
+    | 'thinPendingStreet'
+    | 'thinCompletedStreet';
 }
 
 export interface MapPin {

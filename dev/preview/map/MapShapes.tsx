@@ -41,6 +41,7 @@ export function AreaShape({
     const { fillColor, strokeColor, strokeWidth } = getAreaStyle(colors);
     const layer = L.polygon(corners.map(convertToLatLng), {
       className: 'map-area',
+      smoothFactor: 0,
       fillColor,
       fillOpacity: 1,
       color: strokeColor,

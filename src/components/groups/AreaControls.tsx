@@ -1,13 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../context/ThemeContext';
 import type { Area } from '../../groups/area';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { spacing } from '../../styles/theme';
+import { spacing, typography } from '../../styles/theme';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+
+/** Fits three lines of text, so that the map does not move between two taps. */
+const ROW_HEIGHT = 3 * typography.caption.lineHeight;
 
 interface AreaControlsProps {
   shape: Area['shape'];
@@ -25,6 +28,7 @@ export function AreaControls({
 }: AreaControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
 
   function renderStepper(
@@ -44,7 +48,9 @@ export function AreaControls({
   }
 
   return (
-    <View style={styles.row}>
+    <View
+      style={[styles.row, { minHeight: ROW_HEIGHT * Math.min(fontScale, 2) }]}
+    >
       {shape === 'circle' &&
         renderStepper('minus', t('groups.area.smaller'), () => onResize(-1))}
       <View style={styles.status}>{children}</View>
@@ -68,9 +74,7 @@ export function AreaControls({
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    // Fits three lines of text, so that the map does not move between two taps.
     row: {
-      minHeight: 64,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,

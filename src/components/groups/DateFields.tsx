@@ -3,11 +3,11 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Group } from '../../api/generated';
 import { useRuntime } from '../../context/RuntimeContext';
 import {
   DATE_PRESETS,
   getPresetDates,
+  type DateEdit,
   type DatePreset,
   type GroupDates,
 } from '../../groups/dates';
@@ -30,14 +30,13 @@ const PRESET_ICONS: Record<DatePreset, IconName> = {
 
 interface DateFieldsProps {
   dates: GroupDates;
-  /** The group whose dates are being changed. */
-  group?: Group;
+  edit?: DateEdit;
   onChange(dates: GroupDates): void;
 }
 
 export function DateFields({
   dates,
-  group,
+  edit,
   onChange,
 }: DateFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +45,7 @@ export function DateFields({
   const [editedField, setEditedField] = useState<keyof GroupDates | null>(null);
   const options = DATE_PRESETS.map(preset => ({
     preset,
-    presetDates: getPresetDates(preset, today, group),
+    presetDates: getPresetDates(preset, today, edit),
   }));
   const selectedOption = options.find(({ presetDates }) =>
     isJsonEqual(presetDates, dates),

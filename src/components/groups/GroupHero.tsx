@@ -1,50 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../context/ThemeContext';
 import type { StreetList } from '../../groups/streets';
-import { spacing } from '../../styles/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { sizes, spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { StreetCredit } from '../map/StreetCredit';
 import { GroupHeading, type GroupHeadingProps } from './GroupHeading';
 import { StreetPicture } from './StreetPicture';
 
-const PICTURE_HEIGHT_FRACTION = 0.24;
+/** The picture takes the height that remains after this much is left for text. */
+const RESERVED_HEIGHT = 480;
+const EXIT_LABELS = {
+  close: 'common.close',
+  'arrow-left': 'common.back',
+} as const;
 
 interface GroupHeroProps extends GroupHeadingProps {
   streetList: StreetList | undefined;
   caption: string;
-  onClose(): void;
+  exitIcon: keyof typeof EXIT_LABELS;
+  maxPictureHeight?: number;
 }
 
 /** The `hero` of a screen about one group. */
 export function GroupHero({
   streetList,
   caption,
-  onClose,
+  exitIcon,
+  maxPictureHeight = 200,
   ...headingProps
 }: GroupHeroProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.hero}>
       <IconButton
-        icon="close"
+        icon={exitIcon}
         color="onBrandSurface"
-        accessibilityLabel={t('common.close')}
-        onPress={onClose}
-        style={styles.closeButton}
+        accessibilityLabel={t(EXIT_LABELS[exitIcon])}
+        onPress={navigation.goBack}
+        style={[styles.exitButton, !isLargeText && styles.overPicture]}
       />
-      <StreetPicture
-        streetList={streetList}
-        height={(height * PICTURE_HEIGHT_FRACTION) / fontScale}
-      />
+      {!isLargeText && (
+        <StreetPicture
+          streetList={streetList}
+          height={Math.max(
+            sizes.touchTarget,
+            Math.min(maxPictureHeight, height - RESERVED_HEIGHT),
+          )}
+        />
+      )}
       <GroupHeading isLarge {...headingProps} />
       <AppText variant="caption" color="onBrandSurfaceMuted">
         {caption}
       </AppText>
+      {isLargeText && <StreetCredit color="onBrandSurfaceMuted" />}
     </View>
   );
 }
@@ -56,11 +74,7 @@ const useStyles = createStylesHook(colors =>
       paddingTop: spacing.xs,
       backgroundColor: colors.brandSurface,
     },
-    closeButton: {
-      position: 'absolute',
-      top: spacing.xs,
-      left: spacing.xs,
-      zIndex: 1,
-    },
+    exitButton: { marginLeft: -spacing.md, zIndex: 1 },
+    overPicture: { marginBottom: -sizes.touchTarget },
   }),
 );

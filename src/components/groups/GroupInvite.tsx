@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { formatJoinCode } from '../../groups/joinCode';
 import { useAction } from '../../hooks/useAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { BrandPanel } from '../common/BrandPanel';
@@ -21,6 +22,7 @@ export function GroupInvite({ group, result }: LoadedGroup): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { links } = useRuntime().services;
+  const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
   const code = formatJoinCode(group.join_code);
   const shareAction = useAction(() =>
@@ -43,7 +45,7 @@ export function GroupInvite({ group, result }: LoadedGroup): ReactElement {
       }
       footer={
         <Button
-          icon="share-variant-outline"
+          icon={isLargeText ? undefined : 'share-variant-outline'}
           label={t('groups.invite.share')}
           onPress={shareAction.runAction}
         />
@@ -51,22 +53,30 @@ export function GroupInvite({ group, result }: LoadedGroup): ReactElement {
     >
       <OldCopyBanner result={result} />
       <BrandPanel hillHeight={96} style={styles.panel}>
-        <AppText
-          role="heading"
-          variant="heading"
-          color="onBrandSurface"
-          align="center"
-          numberOfLines={2}
-        >
-          {group.name}
-        </AppText>
+        {/* With large text, the name would push the code off the screen. */}
+        {!isLargeText && (
+          <AppText
+            role="heading"
+            variant="heading"
+            color="onBrandSurface"
+            align="center"
+            numberOfLines={2}
+          >
+            {group.name}
+          </AppText>
+        )}
         <QrCode
           text={group.invitation_url}
           accessibilityLabel={t('groups.invite.qrLabel')}
           size={Math.round(height * QR_HEIGHT_FRACTION)}
         />
         <View>
-          <AppText variant="caption" color="onBrandSurfaceMuted" align="center">
+          <AppText
+            variant="caption"
+            color="onBrandSurfaceMuted"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+          >
             {t('groups.code.label')}
           </AppText>
           <AppText

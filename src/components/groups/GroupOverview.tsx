@@ -1,30 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useRuntime } from '../../context/RuntimeContext';
 import { calculateBounds } from '../../domain/geometry';
 import { decodePolyline } from '../../domain/polyline';
 import { getPhase } from '../../groups/dates';
-import {
-  formatDate,
-  formatDatesAndMembers,
-  formatStreetCount,
-} from '../../groups/format';
-import { isFinished } from '../../groups/progress';
-import { useAction } from '../../hooks/useAction';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useToday } from '../../hooks/useToday';
 import type { MapCamera } from '../../services/map';
 import { floatingShadow } from '../../styles/theme';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { OldCopyBanner } from '../community/OldCopyBanner';
 import { FloatingButton } from '../walk/FloatingButton';
 import type { LoadedGroup } from './GroupLoader';
-import { GroupProgressSummary } from './GroupProgressSummary';
-import { GroupThanks } from './GroupThanks';
+import { GroupSummary } from './GroupSummary';
 import { StreetMapLayout } from './StreetMapLayout';
 
 export function GroupOverview({
@@ -34,11 +23,10 @@ export function GroupOverview({
 }: LoadedGroup): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { links } = useRuntime().services;
-  const today = useToday();
   const isLargeText = useIsLargeText();
   const { id: groupId, boundary_polyline: boundaryPolyline } = group;
-  const phase = getPhase(group, today);
+  const phase = getPhase(group, useToday());
+  const canRestart = phase === 'ended' && group.is_organiser;
   const camera = useMemo<MapCamera>(
     () => ({
       type: 'bounds',
@@ -46,49 +34,24 @@ export function GroupOverview({
     }),
     [boundaryPolyline],
   );
-  const shareAction = useAction(() =>
-    links.shareText(
-      t('groups.finished.shareText', {
-        name: group.name,
-        streets: formatStreetCount(group.street_count),
-        url: group.public_page?.url ?? '',
-      }).trim(),
+
+  const listAction = {
+    icon: 'format-list-bulleted',
+    label: t(
+      phase === 'active' && !isLargeText
+        ? 'groups.overview.findStreet'
+        : 'groups.overview.seeStreets',
     ),
-  );
-
-  function openStreets(): void {
-    navigation.navigate('GroupStreets', {
-      groupId,
-      filter: isFinished(group) ? 'completed' : 'pending',
-    });
-  }
-
-  function getMainAction(): ComponentProps<typeof Button> {
-    if (phase === 'ended' && group.is_organiser) {
-      return {
-        icon: 'restart',
-        label: t('groups.overview.startAgain'),
-        onPress: () => navigation.navigate('EditGroupDates', { groupId }),
-      };
-    }
-    if (isFinished(group)) {
-      return {
-        icon: 'share-variant-outline',
-        label: t('groups.finished.share'),
-        onPress: shareAction.runAction,
-      };
-    }
-    return {
-      icon: 'format-list-bulleted',
-      label: t(
-        phase === 'active'
-          ? 'groups.overview.findStreet'
-          : 'groups.overview.seeStreets',
-      ),
-      onPress: openStreets,
-    };
-  }
-  const mainAction = getMainAction();
+    onPress: () =>
+      navigation.navigate('GroupStreets', { groupId, filter: 'pending' }),
+  } satisfies ComponentProps<typeof Button>;
+  const restartAction: ComponentProps<typeof Button> = {
+    icon: 'restart',
+    label: t('groups.overview.startAgain'),
+    onPress: () =>
+      navigation.navigate('EditGroupDates', { groupId, isRestart: true }),
+  };
+  const mainAction = canRestart ? restartAction : listAction;
 
   return (
     <StreetMapLayout
@@ -103,12 +66,12 @@ export function GroupOverview({
       onBack={navigation.goBack}
       controls={
         <>
-          {mainAction.onPress !== openStreets && (
+          {canRestart && (
             <IconButton
               isFloating
-              icon="format-list-bulleted"
-              accessibilityLabel={t('groups.overview.seeStreets')}
-              onPress={openStreets}
+              icon={listAction.icon}
+              accessibilityLabel={listAction.label}
+              onPress={listAction.onPress}
             />
           )}
           {phase !== 'ended' && (
@@ -135,37 +98,7 @@ export function GroupOverview({
         />
       }
     >
-      <View>
-        <AppText role="heading" variant="heading" numberOfLines={2}>
-          {group.name}
-        </AppText>
-        {(phase !== 'active' || !isLargeText) && (
-          <AppText variant="caption" color="textMuted">
-            {formatDatesAndMembers(group, today)}
-          </AppText>
-        )}
-      </View>
-      {isFinished(group) && <GroupThanks group={group} />}
-      {phase === 'upcoming' && (
-        <AppText>
-          {t('groups.overview.upcoming', {
-            streets: formatStreetCount(group.street_count),
-            date: formatDate(group.starts_on, today),
-          })}
-        </AppText>
-      )}
-      {phase !== 'upcoming' && !isFinished(group) && (
-        <GroupProgressSummary group={group} />
-      )}
-      {phase === 'ended' && !isFinished(group) && (
-        <AppText>
-          {t(
-            group.is_organiser
-              ? 'groups.overview.ended'
-              : 'groups.overview.endedForMember',
-          )}
-        </AppText>
-      )}
+      <GroupSummary group={group} />
     </StreetMapLayout>
   );
 }

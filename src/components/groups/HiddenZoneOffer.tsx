@@ -59,7 +59,10 @@ export function HiddenZoneOffer({
           {t('groups.hiddenZones.title')}
         </AppText>
         <AppText>{t('groups.hiddenZones.message', { count })}</AppText>
-        <StreetNames names={streets.map(({ name }) => name)} />
+        <StreetNames
+          hasCredit={false}
+          names={streets.map(({ name }) => name)}
+        />
       </View>
       <Button
         variant="secondary"

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinCodeSchema } from '../../groups/fieldSchemas';
@@ -28,6 +28,12 @@ export function JoinCodeSheet({
     onClose();
     navigation.navigate('JoinGroup', { joinCode });
   });
+
+  // An invitation link can open its screen while this sheet is open.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
 
   return (
     <BottomSheet title={t('groups.code.title')} onClose={onClose}>

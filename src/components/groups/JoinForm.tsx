@@ -9,6 +9,7 @@ import { useMembership } from '../../groups/useMembership';
 import { useOpenGroup } from '../../groups/useOpenGroup';
 import { usePreviewStreets } from '../../groups/usePreviewStreets';
 import { useAction } from '../../hooks/useAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useToday } from '../../hooks/useToday';
 import { Banner } from '../common/Banner';
@@ -40,6 +41,7 @@ export function JoinForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const isShortScreen = useIsShortScreen();
   const { joinGroup } = useMembership();
   const openGroup = useOpenGroup();
@@ -79,15 +81,17 @@ export function JoinForm({
         isLoading={joinAction.isPending}
         onPress={joinAction.runAction}
       />
-      <Button
-        variant="text"
-        label={t('account.notNow')}
-        onPress={navigation.goBack}
-      />
+      {!isShortScreen && (
+        <Button
+          variant="text"
+          label={t('account.notNow')}
+          onPress={navigation.goBack}
+        />
+      )}
     </>
   );
-  // On a short screen Join follows the terms, so that they are seen first.
-  const hasFooter = !isShortScreen || joinedGroupId !== null;
+  // With large text Join follows the terms, so that they are seen first.
+  const hasFooter = !isLargeText || joinedGroupId !== null;
 
   return (
     <Screen
@@ -99,7 +103,7 @@ export function JoinForm({
           )}
           title={invitation.name}
           caption={formatDatesAndMembers(invitation, today)}
-          onClose={navigation.goBack}
+          exitIcon="close"
         />
       }
       footer={hasFooter && actions}

@@ -15,8 +15,8 @@ import { ScreenHeader } from '../common/ScreenHeader';
 import { StatusMessage } from '../common/StatusMessage';
 import { TextField } from '../common/TextField';
 import { OldCopyBanner } from '../community/OldCopyBanner';
-import type { LoadedGroup } from './GroupLoader';
 import { StreetCredit } from '../map/StreetCredit';
+import type { LoadedGroup } from './GroupLoader';
 import { StreetRow } from './StreetRow';
 
 const MEMBER_FILTERS: StreetFilter[] = ['pending', 'own', 'completed'];

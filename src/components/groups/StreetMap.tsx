@@ -30,7 +30,7 @@ export function StreetMap({
   const { width } = useWindowDimensions();
   const [viewport, setViewport] = useState<Bounds | null>(null);
   const streetLines = useStreetLines(streetList, {
-    completedVariant: topLines.length > 0 ? 'mutedStreet' : 'completedStreet',
+    isMuted: topLines.length > 0,
     viewport,
     otherLineCount: topLines.length,
   });

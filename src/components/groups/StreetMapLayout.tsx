@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMapControlInsets } from '../../hooks/useMapControlInsets';
 import { floatingShadow, radii, spacing } from '../../styles/theme';
 import { IconButton } from '../common/IconButton';
 import { ScrollArea } from '../common/ScrollArea';
+import { MapCredit } from '../map/MapCredit';
 import { StatusBarScrim } from '../map/StatusBarScrim';
-import { StreetCredit } from '../map/StreetCredit';
 import { StreetMap, type StreetMapProps } from './StreetMap';
 
 interface StreetMapLayoutProps {
   map: Omit<StreetMapProps, 'padding'>;
   /** Shown beside Back. */
   controls?: ReactNode;
-  /** Shown below the controls. */
+  /** Shown below the controls, or in the panel when large text would cover the map. */
   banner?: ReactNode;
   /** `card` floats above a tab bar. `sheet` reaches the bottom of the window. */
   panel: 'card' | 'sheet';
@@ -37,16 +38,17 @@ export function StreetMapLayout({
 }: StreetMapLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { bottom } = useSafeAreaInsets();
   const { controlTop, contentTop } = useMapControlInsets();
-  const [coveredHeight, setCoveredHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
 
   return (
     <View style={styles.screen}>
       <View style={StyleSheet.absoluteFill}>
         <StreetMap
           {...map}
-          padding={{ top: contentTop, bottom: coveredHeight }}
+          padding={{ top: contentTop, bottom: panelHeight + spacing.md }}
         />
       </View>
       <StatusBarScrim />
@@ -61,12 +63,12 @@ export function StreetMapLayout({
           />
           {controls}
         </View>
-        {banner}
+        {!isLargeText && banner}
       </View>
-      <StreetCredit style={styles.credit} />
+      <MapCredit style={styles.credit} />
       <View
         onLayout={({ nativeEvent }) =>
-          setCoveredHeight(nativeEvent.layout.height + spacing.md)
+          setPanelHeight(nativeEvent.layout.height)
         }
         style={[
           styles.panel,
@@ -76,6 +78,7 @@ export function StreetMapLayout({
       >
         <ScrollArea contentContainerStyle={styles.content}>
           {children}
+          {isLargeText && banner}
         </ScrollArea>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -99,15 +102,7 @@ const useStyles = createStylesHook(colors =>
       pointerEvents: 'box-none',
     },
     backButton: { marginRight: 'auto' },
-    credit: {
-      alignSelf: 'flex-end',
-      marginHorizontal: spacing.lg,
-      marginBottom: spacing.xs,
-      paddingHorizontal: spacing.xs,
-      borderRadius: spacing.xs,
-      fontSize: 10,
-      backgroundColor: colors.mapLand,
-    },
+    credit: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
     panel: {
       ...floatingShadow,
       maxHeight: '66%',
@@ -121,6 +116,7 @@ const useStyles = createStylesHook(colors =>
       borderRadius: radii.card,
     },
     sheet: {
+      borderTopWidth: 1,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
     },

@@ -12,7 +12,7 @@ import { StreetCredit } from '../map/StreetCredit';
 
 /** In drawing units, as are the stroke widths. */
 const MARGIN = 16;
-const MIN_STROKE_WIDTH = 2.5;
+const MIN_STROKE_WIDTH = 3.5;
 const MAX_STROKE_WIDTH = 7;
 const STREET_WIDTH_M = 14;
 const NETWORK_STROKE_SCALE = 0.5;
@@ -41,7 +41,7 @@ function DrawingSvg({ drawing }: { drawing: StreetDrawing }): ReactElement {
         <Path
           d={networkPath}
           stroke={colors.brandTeal}
-          strokeOpacity={0.42}
+          strokeOpacity={0.5}
           strokeWidth={strokeWidth * NETWORK_STROKE_SCALE}
         />
         {COMPLETED_LAYERS.map(({ scale, opacity }) => (

@@ -24,8 +24,8 @@ function getIcon({ status, completedLengthM }: Street): IconName {
 function describeStreet(street: Street, unit: DistanceUnit): string {
   const { status, lengthM, completedLengthM, manualCompletion } = street;
   const length = formatStreetLength(lengthM, unit);
-  if (status === 'completed' && manualCompletion === 'own') {
-    return i18n.t('groups.streets.ownCompletion', { length });
+  if (status === 'completed' && manualCompletion !== null) {
+    return i18n.t(`groups.streets.manual.${manualCompletion}`, { length });
   }
   return isPending(street) && completedLengthM > 0
     ? i18n.t('groups.streets.remaining', {

@@ -8,12 +8,17 @@ import { StreetCredit } from './StreetCredit';
 
 const COLLAPSED_NAME_COUNT = 4;
 
-/** A run of street names that expands, with their credit. */
+interface StreetNamesProps {
+  names: readonly string[];
+  /** False where the screen has the credit elsewhere. */
+  hasCredit?: boolean;
+}
+
+/** A run of street names that expands. */
 export function StreetNames({
   names,
-}: {
-  names: readonly string[];
-}): ReactElement {
+  hasCredit = true,
+}: StreetNamesProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const hiddenCount = names.length - COLLAPSED_NAME_COUNT;
@@ -30,20 +35,26 @@ export function StreetNames({
             })
           : names.join(', ')}
       </AppText>
-      <View style={styles.footer}>
+      <View
+        style={[
+          styles.footer,
+          isCollapsed && !hasCredit && styles.compactFooter,
+        ]}
+      >
         {isCollapsed && (
           <TextLink
             label={t('history.streets.showAll', { count: names.length })}
             onPress={() => setIsExpanded(true)}
           />
         )}
-        <StreetCredit />
+        {hasCredit && <StreetCredit />}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  compactFooter: { marginVertical: -spacing.md },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

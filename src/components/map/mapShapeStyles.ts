@@ -9,8 +9,10 @@ export interface LineStyle {
 /** In ascending order. Dots and the area are at 0. */
 export const LINE_Z_INDEXES: Record<MapLine['variant'], number> = {
   pendingStreet: 1,
+  thinPendingStreet: 1,
   mutedStreet: 2,
   completedStreet: 3,
+  thinCompletedStreet: 3,
   halo: 4,
   community: 5,
   hidden: 6,
@@ -53,6 +55,10 @@ export function getLineStyle(
       return { color: colors.controlBorder, width: 1.5 };
     case 'completedStreet':
       return { color: colors.mapGold, width: 3 };
+    case 'thinPendingStreet':
+      return { color: colors.controlBorder, width: 0.8 };
+    case 'thinCompletedStreet':
+      return { color: colors.mapGold, width: 1.8 };
     case 'mutedStreet':
       return { color: colors.mapGoldMuted, width: 4 };
   }

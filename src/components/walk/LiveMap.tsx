@@ -14,6 +14,7 @@ import { radii, sizes, spacing } from '../../styles/theme';
 import type { Coordinate } from '../../types/geo';
 import { IconButton } from '../common/IconButton';
 import { AppMap } from '../map/AppMap';
+import { MapCredit } from '../map/MapCredit';
 import { AddMarkerButton } from './AddMarkerButton';
 import { PositionPulse } from './PositionPulse';
 import { WalkNoticeBanner } from './WalkNoticeBanner';
@@ -91,6 +92,7 @@ export const LiveMap = memo(
           />
           {showsPulse && <PositionPulse padding={MAP_PADDING} />}
         </View>
+        {streetLines.length > 0 && <MapCredit style={styles.credit} />}
         {notice && <WalkNoticeBanner notice={notice} />}
         <View style={styles.buttons}>
           <AddMarkerButton markers={markers} onEditMarker={onEditMarker} />
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: radii.sheet + spacing.md,
   },
+  credit: { position: 'absolute', right: spacing.lg, bottom: radii.sheet },
   buttons: {
     flexDirection: 'row',
     alignItems: 'flex-end',
