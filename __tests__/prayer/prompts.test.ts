@@ -49,7 +49,7 @@ test.each(PRAYER_THEMES)('finds the theme %s by its name', theme => {
 
 test('stays in the theme that a typed focus names', () => {
   const prompts = Array.from({ length: 10 }, (_, index) =>
-    getPrompt('The CRÈCHE on our road', index),
+    getPrompt('The SCHOOL on our road', index),
   );
 
   expect(prompts).toEqual(listThemePrompts('schools'));
@@ -60,6 +60,7 @@ test.each([
   'Aunt Mary, a retired teacher, and her dementia',
   'Mam’s dementia, and the children',
   'My family',
+  'The university',
   'Peace at work',
   'Pray for all',
   'Мир',

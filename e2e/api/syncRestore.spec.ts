@@ -20,6 +20,7 @@ import { registerAccount } from '../../dev/seed/seedWalkers';
 import {
   getCommunityRoutes,
   getProfile,
+  listPrayerChanges,
   listWalkChanges,
 } from '../../src/api/generated';
 import { startOfflineClient } from './syncFixtures';
@@ -117,6 +118,16 @@ test('the phone sends a lost edit again', async () => {
   await signInAgain();
 
   expect(await fetchServerWalks()).toMatchObject([{ note: 'A quiet morning' }]);
+});
+
+test('the phone sends a lost prayer again', async () => {
+  await client.prayerList.addPrayers(['Mam']);
+  await restoreBackup();
+
+  await signInAgain();
+
+  const { data } = await listPrayerChanges({ client: client.api });
+  expect(data.prayers).toMatchObject([{ text: 'Mam' }]);
 });
 
 test('the phone sends a lost deletion again, despite a kill', async () => {

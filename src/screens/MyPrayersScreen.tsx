@@ -11,8 +11,8 @@ import { SegmentedControl } from '../components/common/SegmentedControl';
 import { Skeleton } from '../components/common/Skeleton';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { AnswersSummary } from '../components/prayer/AnswersSummary';
-import { FailedPrayersBanner } from '../components/prayer/FailedPrayersBanner';
 import { PrayerEntryList } from '../components/prayer/PrayerEntryList';
+import { PrayerSyncNotice } from '../components/prayer/PrayerSyncNotice';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import type { TabStackScreenProps } from '../navigation/types';
 import type { PrayerEntry } from '../prayer/list/prayerEntries';
@@ -25,6 +25,8 @@ const EMPTY_ICONS = {
   answered: 'check-decagram',
 } as const;
 const SKELETON_HEIGHTS = [72, 72, 72];
+/** Lets the form's closing transition end, and the list measure its new rows. */
+const SCROLL_DELAY_MS = 400;
 
 export function MyPrayersScreen({
   navigation,
@@ -36,20 +38,25 @@ export function MyPrayersScreen({
   const entriesByView = { praying: prayers, answered: answers };
   const entries = entriesByView[view];
   const listRef = useRef<FlashListRef<PrayerEntry>>(null);
-  const firstAddedIndexRef = useRef(Infinity);
+  const countBeforeAddingRef = useRef(Infinity);
 
   function openAddPrayers(): void {
-    firstAddedIndexRef.current = prayers.length;
+    countBeforeAddingRef.current = prayers.length;
     setView('praying');
     navigation.navigate('AddPrayers');
   }
 
+  // Prayers that were just added are at the end.
   useFocusEffect(
     useCallback(() => {
-      const index = firstAddedIndexRef.current;
-      firstAddedIndexRef.current = Infinity;
-      if (index < prayers.length) {
-        void listRef.current?.scrollToIndex({ index });
+      const hasAddedPrayers = prayers.length > countBeforeAddingRef.current;
+      countBeforeAddingRef.current = Infinity;
+      if (hasAddedPrayers) {
+        const timer = setTimeout(
+          () => listRef.current?.scrollToEnd(),
+          SCROLL_DELAY_MS,
+        );
+        return () => clearTimeout(timer);
       }
     }, [prayers.length]),
   );
@@ -114,6 +121,7 @@ export function MyPrayersScreen({
         />
       }
     >
+      {entries.length === 0 && <PrayerSyncNotice />}
       {entries.length === 0 ? (
         placeholder
       ) : (
@@ -123,7 +131,7 @@ export function MyPrayersScreen({
           entries={entries}
           header={
             <>
-              <FailedPrayersBanner />
+              <PrayerSyncNotice />
               {view === 'answered' && <AnswersSummary answers={answers} />}
             </>
           }

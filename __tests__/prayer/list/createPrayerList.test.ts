@@ -175,6 +175,18 @@ describe('an account', () => {
     expect(listTexts(await fixture.startSignedInClient())).toEqual(['Mam']);
   });
 
+  test('reports a pending download until its prayers have arrived', async () => {
+    const client = await fixture.startClient();
+    client.proxy.setInterceptor('GET /prayers', respondWithError(500));
+    await registerAccount(client);
+    expect(client.prayerList.getState().isDownloadPending).toBe(true);
+    client.proxy.clearInterceptor();
+
+    await client.flushSyncQueue();
+
+    expect(client.prayerList.getState().isDownloadPending).toBe(false);
+  });
+
   test('downloads a corrupt prayer again', async () => {
     const client = await startAccount(['Mam', 'Dad']);
     await corruptEntry(client, '/prayer/');

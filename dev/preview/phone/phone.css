@@ -31,6 +31,11 @@ div[style*='safe-area-inset'] {
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A phone draws no focus ring around a text input or a sheet's backdrop. */
 input[aria-label],
 textarea[aria-label],

@@ -6,9 +6,11 @@ import {
   View,
   type ScrollViewProps,
 } from 'react-native';
+import { createStylesHook } from '../../context/ThemeContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { spacing } from '../../styles/theme';
-import { IconButton } from './IconButton';
+import { sizes, spacing } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 /** A smaller overflow or offset hides only padding. */
 const MIN_SCROLL_DISTANCE = spacing.xl;
@@ -25,6 +27,7 @@ export function ScrollArea({
   ...scrollViewProps
 }: ScrollAreaProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
@@ -50,10 +53,7 @@ export function ScrollArea({
         {...scrollViewProps}
       />
       {isLargeText && hasOverflow && isAtTop && (
-        <IconButton
-          isFloating
-          icon="arrow-down"
-          color="primary"
+        <Touchable
           accessibilityLabel={t('common.scrollDown')}
           onPress={() =>
             scrollViewRef.current?.scrollTo({
@@ -61,13 +61,32 @@ export function ScrollArea({
             })
           }
           style={styles.button}
-        />
+        >
+          <View style={styles.bar}>
+            <Icon name="arrow-down" color="primary" />
+          </View>
+        </Touchable>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  area: { flexGrow: 1, flexShrink: 1 },
-  button: { position: 'absolute', bottom: spacing.xs, alignSelf: 'center' },
-});
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    area: { flexGrow: 1, flexShrink: 1 },
+    button: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      height: sizes.touchTarget,
+      justifyContent: 'flex-end',
+    },
+    // It spans the width, so that it reads as the content's edge and sits on no control.
+    bar: {
+      alignItems: 'center',
+      paddingVertical: spacing.xs,
+      backgroundColor: colors.primaryContainer,
+    },
+  }),
+);

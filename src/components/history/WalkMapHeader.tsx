@@ -12,7 +12,7 @@ import { IconButton } from '../common/IconButton';
 import { TrackMap, type TrackMapProps } from '../walk/TrackMap';
 import { getNoRouteIcon } from './TrackOutline';
 
-const MAP_HEIGHT = 252;
+const MAP_HEIGHT = 236;
 const SHORT_SCREEN_MAP_HEIGHT = 176;
 const EXPANDED_MAP_SCREEN_FRACTION = 0.62;
 
@@ -40,9 +40,9 @@ export function WalkMapHeader({
     useWindowDimensions().height * EXPANDED_MAP_SCREEN_FRACTION;
   const collapsedHeight = isShortScreen ? SHORT_SCREEN_MAP_HEIGHT : MAP_HEIGHT;
   const height = top + (isExpanded ? expandedHeight : collapsedHeight);
-  // The map's own margin keeps the route clear of the lower half of the buttons.
+  // The map's own margin keeps the route clear of the lowest quarter of the buttons.
   const padding = useMemo(
-    () => ({ top: top + barHeight / 2, bottom: 0 }),
+    () => ({ top: top + 0.75 * barHeight, bottom: 0 }),
     [top, barHeight],
   );
 

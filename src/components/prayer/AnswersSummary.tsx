@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useToday } from '../../hooks/useToday';
 import {
   countAnswersThisYear,
@@ -22,6 +23,7 @@ export function AnswersSummary({
 }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const yearCount = countAnswersThisYear(answers, useToday());
 
   return (
@@ -31,7 +33,7 @@ export function AnswersSummary({
       )}
       <View style={styles.text}>
         <AppText
-          variant="heading"
+          variant={isNarrowScreen ? 'subheading' : 'heading'}
           color="onBrandSurface"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >

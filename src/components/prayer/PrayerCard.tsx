@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   formatAnswerLabel,
   formatOrigin,
@@ -10,6 +10,7 @@ import {
 import { spacing } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 interface PrayerCardProps {
@@ -42,16 +43,21 @@ export const PrayerCard = memo(
         style={styles.target}
       >
         <Card style={styles.card}>
-          {answerLabel !== null && (
-            <AppText variant="label" color="highlight">
-              {answerLabel}
+          <View style={styles.texts}>
+            {answerLabel !== null && (
+              <AppText variant="label" color="highlight">
+                {answerLabel}
+              </AppText>
+            )}
+            <AppText variant="subheading">{text}</AppText>
+            {answer?.text ? <AppText>{answer.text}</AppText> : null}
+            <AppText variant="caption" color="textMuted">
+              {origin}
             </AppText>
+          </View>
+          {answerLabel === null && (
+            <Icon name="chevron-right" color="textMuted" />
           )}
-          <AppText variant="subheading">{text}</AppText>
-          {answer?.text ? <AppText>{answer.text}</AppText> : null}
-          <AppText variant="caption" color="textMuted">
-            {origin}
-          </AppText>
         </Card>
       </Touchable>
     );
@@ -60,5 +66,11 @@ export const PrayerCard = memo(
 
 const styles = StyleSheet.create({
   target: { marginBottom: spacing.md },
-  card: { gap: 2, paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
 });

@@ -53,6 +53,7 @@ export function PrayerStepView({ step }: { step: PrayerStep }): ReactElement {
       </View>
       <View style={styles.row}>
         <IconButton
+          isRepeatable
           icon="chevron-left"
           color="onBrandSurface"
           accessibilityLabel={t('prayer.guide.previous')}
@@ -68,6 +69,7 @@ export function PrayerStepView({ step }: { step: PrayerStep }): ReactElement {
           {step.caption}
         </AppText>
         <IconButton
+          isRepeatable
           icon="chevron-right"
           color="onBrandSurface"
           accessibilityLabel={t('prayer.guide.next')}

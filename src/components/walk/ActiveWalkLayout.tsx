@@ -8,6 +8,7 @@ import { useWalkNotice } from '../../recording/useWalkNotice';
 import { floatingShadow, radii, spacing } from '../../styles/theme';
 import { BrandStatusBar } from '../common/BrandStatusBar';
 import { ScrollArea } from '../common/ScrollArea';
+import { AddMarkerButton } from './AddMarkerButton';
 import { LiveMap } from './LiveMap';
 import { LiveStats } from './LiveStats';
 import { WalkControls } from './WalkControls';
@@ -42,6 +43,12 @@ export function ActiveWalkLayout({
         {isLargeText && (
           <View style={styles.scrollingStats}>
             {notice && <WalkNoticeBanner notice={notice} />}
+            <View style={styles.markerRow}>
+              <AddMarkerButton
+                markers={state.markers}
+                onEditMarker={onEditMarker}
+              />
+            </View>
             {stats}
           </View>
         )}
@@ -52,6 +59,7 @@ export function ActiveWalkLayout({
           trackLines={state.trackLines}
           markers={state.markers}
           notice={isLargeText ? null : notice}
+          hasMarkerButton={!isLargeText}
           onEditMarker={onEditMarker}
         />
       </ScrollArea>
@@ -77,6 +85,7 @@ const useStyles = createStylesHook(colors =>
     screen: { flex: 1, backgroundColor: colors.brandSurface },
     content: { flexGrow: 1, backgroundColor: colors.surface },
     stats: { paddingHorizontal: spacing.sm },
+    markerRow: { flexDirection: 'row' },
     scrollingStats: {
       zIndex: 1,
       gap: spacing.md,

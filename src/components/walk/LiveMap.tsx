@@ -31,6 +31,7 @@ interface LiveMapProps extends Pick<
   'status' | 'locationError' | 'position' | 'trackLines' | 'markers'
 > {
   notice: WalkNotice | null;
+  hasMarkerButton: boolean;
   onEditMarker(markerId: string): void;
 }
 
@@ -50,6 +51,7 @@ export const LiveMap = memo(
     trackLines,
     markers,
     notice,
+    hasMarkerButton,
     onEditMarker,
   }: LiveMapProps): ReactElement => {
     const { t } = useTranslation();
@@ -95,7 +97,9 @@ export const LiveMap = memo(
         {streetLines.length > 0 && <MapCredit style={styles.credit} />}
         {notice && <WalkNoticeBanner notice={notice} />}
         <View style={styles.buttons}>
-          <AddMarkerButton markers={markers} onEditMarker={onEditMarker} />
+          {hasMarkerButton && (
+            <AddMarkerButton markers={markers} onEditMarker={onEditMarker} />
+          )}
           <IconButton
             isFloating
             icon={frozenCamera ? 'crosshairs' : 'crosshairs-gps'}
@@ -122,6 +126,7 @@ const styles = StyleSheet.create({
   buttons: {
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     marginTop: 'auto',
     pointerEvents: 'box-none',

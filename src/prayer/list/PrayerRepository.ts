@@ -7,7 +7,7 @@ import { comparePrayers } from './prayerOrder';
 import { parseStoredPrayer, type StoredPrayer } from './prayerRecord';
 
 /** An unchanged list keeps its identity, so a sync does not render it again. */
-export interface PrayerListState {
+export interface PrayerRepositoryState {
   /** The unanswered prayers, in the walker's order. */
   prayers: readonly Prayer[];
   answeredPrayers: readonly Prayer[];
@@ -28,7 +28,7 @@ function getPrayer(stored?: StoredPrayer | null): Prayer | undefined {
 
 /** One owner's prayers and their tombstones. */
 export class PrayerRepository {
-  readonly state = createStore<PrayerListState>({
+  readonly state = createStore<PrayerRepositoryState>({
     prayers: [],
     answeredPrayers: [],
     isLoading: true,
@@ -98,7 +98,10 @@ export class PrayerRepository {
     return this.records.removeRecords(ids);
   }
 
-  private createLists(): Pick<PrayerListState, 'prayers' | 'answeredPrayers'> {
+  private createLists(): Pick<
+    PrayerRepositoryState,
+    'prayers' | 'answeredPrayers'
+  > {
     const prayers = this.listPrayers().sort(comparePrayers);
     return {
       prayers: prayers.filter(prayer => !prayer.answer),

@@ -17,11 +17,16 @@ import {
   type PrayerEdit,
 } from './prayerRecord';
 import type {
-  PrayerListState,
   PrayerRepository,
+  PrayerRepositoryState,
   PrayerUpdate,
 } from './PrayerRepository';
 import { selectNewTexts } from './prayerText';
+
+interface PrayerListState extends PrayerRepositoryState {
+  /** True until the first page of the account's prayers has been downloaded. */
+  isDownloadPending: boolean;
+}
 
 /** The prayers of the current account, or else of the guest. A write that rejects changes nothing. */
 export interface PrayerList extends ReadableStore<PrayerListState> {
@@ -54,24 +59,35 @@ export function createPrayerList(
   { getCollection }: PrayerCollectionType,
   clock: Clock,
 ): PrayerList {
-  const store = createStore(getRepository().state.getState());
+  const store = createStore(computeState());
 
   function getRepository(): PrayerRepository {
     return getCollection(activeOwner.getState()).repository;
   }
 
+  function computeState(): PrayerListState {
+    const owner = activeOwner.getState();
+    const { repository, feed } = getCollection(owner);
+    return {
+      ...repository.state.getState(),
+      isDownloadPending: !owner.isGuest && feed.getState().cursor === null,
+    };
+  }
+
   function publishState(): void {
-    store.setState(getRepository().state.getState());
+    store.setState(computeState());
   }
 
   function followActiveOwner(): void {
-    getRepository().state.subscribe(publishState);
+    const collection = getCollection(activeOwner.getState());
+    collection.subscribe(publishState);
+    collection.feed.subscribe(publishState);
     publishState();
   }
 
   async function commitUpdates(
     listUpdates: (
-      state: PrayerListState,
+      state: PrayerRepositoryState,
     ) => PrayerUpdate[] | Promise<PrayerUpdate[]>,
   ): Promise<void> {
     const repository = getRepository();

@@ -8,6 +8,7 @@ import { RECORD_BATCH_SIZE } from '../../offline/RecordStore';
 import type { KeyValueStorage } from '../../services/storage';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import type { ReadableStore } from '../../utils/store';
 import { requeuePrayer } from './prayerRecord';
 import { PrayerRepository } from './PrayerRepository';
 import {
@@ -18,6 +19,7 @@ import {
 
 interface PrayerCollection extends Collection {
   repository: PrayerRepository;
+  feed: ReadableStore<{ cursor: string | null }>;
 }
 
 export interface PrayerCollectionType extends MovableCollectionType {
@@ -38,6 +40,7 @@ function createPrayerCollection(
 
   return {
     repository,
+    feed,
     subscribe: repository.state.subscribe,
     listPendingChanges: () => listPrayerUploads(repository),
     downloadChanges: api => downloadPrayerPage(api, repository, feed),

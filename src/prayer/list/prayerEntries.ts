@@ -1,3 +1,5 @@
+import { monthsInYear } from 'date-fns/constants';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../../locales/i18n';
@@ -41,10 +43,6 @@ function getOriginDate(entry: PrayerEntry): string {
     : formatLocalDate(entry.createdAtMs);
 }
 
-function isSameYear(date: string, otherDate: string): boolean {
-  return date.slice(0, 4) === otherDate.slice(0, 4);
-}
-
 /** Returns the answered prayers and markers, the latest answer first. */
 export function listAnswers(
   answeredPrayers: readonly Prayer[],
@@ -60,20 +58,20 @@ export function countAnswersThisYear(
   answers: readonly PrayerEntry[],
   today: string,
 ): number {
-  return answers.filter(entry => isSameYear(getAnswerDate(entry), today))
-    .length;
+  const [year] = today.split('-');
+  return answers.filter(entry => getAnswerDate(entry).startsWith(year)).length;
 }
 
 export const searchPrayers = createSearchFilter(
   ({ text, answer }: PrayerEntry) => `${text} ${answer?.text ?? ''}`,
 );
 
-/** `9 March`, or `9 March 2026` in another year. */
+/** `9 March`, or `9 March 2026` once March has come round again. */
 export function formatPrayerDate(date: string, today: string): string {
-  return format(
-    parseISO(date),
-    isSameYear(date, today) ? 'd MMMM' : 'd MMMM yyyy',
-  );
+  const day = parseISO(date);
+  const isRecent =
+    differenceInCalendarMonths(parseISO(today), day) < monthsInYear;
+  return format(day, isRecent ? 'd MMMM' : 'd MMMM yyyy');
 }
 
 /** `Answered 9 March`, or `Answered` without `answer`. */
