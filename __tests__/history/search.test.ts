@@ -44,3 +44,12 @@ test('finds a walk without a focus by its default title', () => {
     morningWalk,
   ]);
 });
+
+test("finds a walk by the words of a marker's answer", () => {
+  const answer = { answeredOn: '2027-01-08', text: 'A crossing was put in' };
+  const answeredWalk = buildSavedWalk({
+    markers: [buildMarker({ isAnswered: true, answer })],
+  });
+
+  expect(searchWalks([answeredWalk], 'crossing')).toEqual([answeredWalk]);
+});

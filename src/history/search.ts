@@ -18,9 +18,11 @@ function getCachedTitle(walk: SavedWalk): string {
 }
 
 function listQuotedTexts({ note, markers, streetNames }: SavedWalk): string[] {
-  return [note, ...markers.map(marker => marker.text), ...streetNames].filter(
-    text => text !== null,
-  );
+  const markerTexts = markers.flatMap(({ text, answer }) => [
+    text,
+    answer?.text ?? null,
+  ]);
+  return [note, ...markerTexts, ...streetNames].filter(text => text !== null);
 }
 
 /** Returns the walks whose title, note, markers and streets together contain every word of the query. */

@@ -145,6 +145,6 @@ const useStyles = createStylesHook(colors =>
       fontSize: typography.body.fontSize,
       color: colors.text,
     },
-    multiline: { minHeight: 80, textAlignVertical: 'top' },
+    multiline: { minHeight: 66, textAlignVertical: 'top' },
   }),
 );
