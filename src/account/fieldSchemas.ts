@@ -6,7 +6,11 @@ import {
   MIN_PASSWORD_LENGTH,
 } from '../config/limits';
 import { i18n } from '../locales/i18n';
-import { countCodePoints, normalizeForSearch } from '../utils/text';
+import {
+  countCodePoints,
+  normalizeForSearch,
+  normalizeName,
+} from '../utils/text';
 import type { Credentials } from './types';
 
 const DISPLAY_NAME_RANGE = {
@@ -28,7 +32,7 @@ function hasLengthInRange(
 
 export const displayNameSchema = z
   .string()
-  .transform(name => name.trim().replace(/\s+/g, ' ').normalize())
+  .transform(normalizeName)
   .refine(
     name => hasLengthInRange(name, DISPLAY_NAME_RANGE),
     i18n.t('account.errors.displayNameLength', DISPLAY_NAME_RANGE),

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
+import { useDelayedFlag } from '../hooks/useDelayedFlag';
 import { useStoreSelector } from '../hooks/useStore';
 
 /** A withdrawal that is confirmed within this time causes no warning. */
@@ -11,15 +11,5 @@ export function useHasDelayedWithdrawal(): boolean {
     useRuntime().unsentChanges,
     state => state.publicWithdrawalCount > 0,
   );
-  const [isDelayed, setIsDelayed] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setIsDelayed(hasPublicRoutes),
-      WARNING_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [hasPublicRoutes]);
-
-  return hasPublicRoutes && isDelayed;
+  return useDelayedFlag(hasPublicRoutes, WARNING_DELAY_MS);
 }

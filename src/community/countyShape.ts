@@ -1,5 +1,6 @@
 import type { Town } from '../api/generated';
-import { getTownPoint, type Point } from './islandPaths';
+import type { Point } from '../types/geo';
+import { getTownPoint } from './islandPaths';
 
 /** Hardly any land is further than this from a town, on either axis. */
 const MAX_REACH_KM = 15;

@@ -3,16 +3,11 @@ import irelandOutline from '../assets/ireland-outline.json';
 import { IRELAND_BOUNDS } from '../config/irelandBounds';
 import { calculateOffset, getBoundsCenter } from '../domain/geometry';
 import { measureViewport } from '../domain/mapLayout';
-import type { Bounds, Coordinate } from '../types/geo';
+import type { Bounds, Coordinate, Point } from '../types/geo';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { getTownCenter } from './townProgress';
 
 const ORIGIN = getBoundsCenter(IRELAND_BOUNDS);
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** The part of the island that a drawing of `width` by `height` points shows. */
 export interface IslandFrame {

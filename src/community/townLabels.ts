@@ -1,5 +1,6 @@
 import type { Town } from '../api/generated';
-import { locateTown, type IslandFrame, type Point } from './islandPaths';
+import type { Point } from '../types/geo';
+import { locateTown, type IslandFrame } from './islandPaths';
 
 const MAX_LABEL_COUNT = 12;
 /** An upper estimate for the `small` text variant, in points. */

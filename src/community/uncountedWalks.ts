@@ -1,11 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { canShareWalks } from '../account/canShareWalks';
 import type { Profile, Town } from '../api/generated';
-import { calculateOffset, doBoundsIntersect } from '../domain/geometry';
+import { calculatePathDistanceM, doBoundsIntersect } from '../domain/geometry';
 import { getLineBounds, getOutlineLines } from '../history/walkShapes';
-import type { Coordinate } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
-import { calculateSegmentDistance } from '../utils/calculateSegmentDistance';
 import { createSquareBounds } from './mapCamera';
 import { ROUTE_WINDOW_DAYS } from './queries';
 import { getTownCenter } from './townProgress';
@@ -35,18 +33,6 @@ function findReason(
   return profile.trim_ends ? 'trimmed' : null;
 }
 
-function doesPathReach(
-  path: readonly Coordinate[],
-  center: Coordinate,
-): boolean {
-  const offsets = path.map(point => calculateOffset(center, point));
-  return offsets.some(
-    (offset, index) =>
-      calculateSegmentDistance(offset, offsets[index + 1] ?? offset) <=
-      TOWN_RADIUS_M,
-  );
-}
-
 /** Returns the latest of `walks` (newest first) through each waiting town, keyed by town id. */
 export function findUncountedWalks(
   towns: readonly Town[],
@@ -74,7 +60,8 @@ export function findUncountedWalks(
     const townBounds = createSquareBounds(center, TOWN_RADIUS_M);
     const walk = recentLines.find(
       ({ bounds, path }) =>
-        doBoundsIntersect(bounds, townBounds) && doesPathReach(path, center),
+        doBoundsIntersect(bounds, townBounds) &&
+        calculatePathDistanceM(path, center) <= TOWN_RADIUS_M,
     )?.walk;
     const reason = walk && findReason(walk, profile);
     // `towns` can be older than the upload that covered this one.

@@ -1,6 +1,7 @@
 import haversineDistance from 'haversine-distance';
 import simplify from 'simplify-js';
 import type { Bounds, Coordinate } from '../types/geo';
+import { calculateSegmentDistance } from '../utils/calculateSegmentDistance';
 
 /** The radius that haversine-distance and the server use. */
 const EARTH_RADIUS_M = 6_378_137;
@@ -67,6 +68,19 @@ export function calculatePathLengthM(path: readonly Coordinate[]): number {
   return lengthM;
 }
 
+/** Returns the distance from `point` to the nearest part of `path`. */
+export function calculatePathDistanceM(
+  path: readonly Coordinate[],
+  point: Coordinate,
+): number {
+  const offsets = path.map(coordinate => calculateOffset(point, coordinate));
+  return Math.min(
+    ...offsets.map((start, index) =>
+      calculateSegmentDistance(start, offsets[index + 1] ?? start),
+    ),
+  );
+}
+
 /** Returns the narrowest box around `coordinates`, which must not be empty. */
 export function calculateBounds(coordinates: readonly Coordinate[]): Bounds {
   if (coordinates.length === 0) {
@@ -95,6 +109,19 @@ export function calculateBounds(coordinates: readonly Coordinate[]): Bounds {
     }
   }
   return { west, south, east, north };
+}
+
+/** Returns the south-west and north-east corners. */
+export function listBoundsCorners({
+  west,
+  south,
+  east,
+  north,
+}: Bounds): Coordinate[] {
+  return [
+    { latitude: south, longitude: west },
+    { latitude: north, longitude: east },
+  ];
 }
 
 /** Returns the width of `bounds` in degrees, from 0 to 360. */

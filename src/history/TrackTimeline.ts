@@ -2,16 +2,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { decodeTimedPaths, type TimedCoordinate } from '../domain/adjustment';
 import { calculateDistanceM } from '../domain/geometry';
 import { calculateMovingMs, type WalkTotals } from '../domain/track';
+import { findStopTimeMs } from '../recording/findStopTimeMs';
 import type { Coordinate } from '../types/geo';
 import type { Adjustment, TrackSegment } from '../types/walk';
 import { simplifyForDisplay } from './walkShapes';
 
 const MIN_WALK_MS = millisecondsInMinute;
-/** The walker has arrived once the rest of the route stays this close to its last point. */
-const ARRIVAL_RADIUS_M = 60;
-/** The last steps to the door follow each other more quickly than this. */
-const MAX_STEP_INTERVAL_MS = 30_000;
-const MAX_APPROACH_MS = 2 * millisecondsInMinute;
 const MIN_SUGGESTED_CUT_MS = 5 * millisecondsInMinute;
 
 export type WalkEnd = 'start' | 'end';
@@ -140,31 +136,6 @@ export class TrackTimeline {
 
   /** Returns when the walker reached the end of the route, or null unless the recording went on for a while. */
   findArrivalTimeMs(): number | null {
-    const points = this.paths.flat().map(({ point }) => point);
-    if (points.length === 0) {
-      return null;
-    }
-    const lastPoint = points[points.length - 1];
-    let index = points.length - 1;
-    while (
-      index > 0 &&
-      calculateDistanceM(points[index - 1], lastPoint) <= ARRIVAL_RADIUS_M
-    ) {
-      index--;
-    }
-    const approachEndMs = points[index].timeMs + MAX_APPROACH_MS;
-    while (
-      index < points.length - 1 &&
-      points[index + 1].timeMs <=
-        Math.min(points[index].timeMs + MAX_STEP_INTERVAL_MS, approachEndMs)
-    ) {
-      index++;
-    }
-    const { timeMs } = points[index];
-    const walkedMs = calculateMovingMs(this.track, timeMs);
-    return walkedMs >= MIN_WALK_MS &&
-      this.movingMs - walkedMs >= MIN_SUGGESTED_CUT_MS
-      ? timeMs
-      : null;
+    return findStopTimeMs(this.track, MIN_SUGGESTED_CUT_MS);
   }
 }

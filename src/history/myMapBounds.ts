@@ -1,4 +1,8 @@
-import { calculateBounds, calculateDistanceM } from '../domain/geometry';
+import {
+  calculateBounds,
+  calculateDistanceM,
+  listBoundsCorners,
+} from '../domain/geometry';
 import type { Bounds, Coordinate } from '../types/geo';
 import type { SavedWalk } from '../types/walk';
 import { TimeSlicer } from '../utils/TimeSlicer';
@@ -13,14 +17,12 @@ export function hasMapShapes(walk: SavedWalk): boolean {
 }
 
 function listCorners(walk: SavedWalk): Coordinate[] {
-  const { west, south, east, north } = calculateBounds([
-    ...getOutlineLines(walk).flatMap(line => line.coordinates),
-    ...walk.markers,
-  ]);
-  return [
-    { latitude: south, longitude: west },
-    { latitude: north, longitude: east },
-  ];
+  return listBoundsCorners(
+    calculateBounds([
+      ...getOutlineLines(walk).flatMap(line => line.coordinates),
+      ...walk.markers,
+    ]),
+  );
 }
 
 /** `walks` must not be empty, and each must satisfy `hasMapShapes`. */

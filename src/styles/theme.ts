@@ -90,7 +90,6 @@ export const typography = {
   caption: { fontSize: 14, lineHeight: 20 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   small: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
-  figureLarge: { ...figure, fontSize: 60, lineHeight: 68 },
   figure: { ...figure, fontSize: 28, lineHeight: 34 },
   figureSmall: { ...figure, fontSize: 22, lineHeight: 28 },
 } satisfies Record<string, TextStyle>;

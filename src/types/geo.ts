@@ -10,3 +10,9 @@ export interface Bounds {
   east: number;
   north: number;
 }
+
+/** A position on a plane. */
+export interface Point {
+  x: number;
+  y: number;
+}

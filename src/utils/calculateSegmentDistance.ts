@@ -1,7 +1,4 @@
-interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../types/geo';
 
 /** Returns the distance from (0, 0) to the segment from `start` to `end`. */
 export function calculateSegmentDistance(start: Point, end: Point): number {

@@ -51,22 +51,17 @@ export function formatQuotient(
   return fractionDigits === 0 ? integerPart : `${integerPart}.${fractionPart}`;
 }
 
-/** `2.41`. Rounds down, so that 999 m never reads as 1.00 km. */
-export function formatDistanceValue(
-  distanceM: number,
-  unit: DistanceUnit,
-  fractionDigits = 2,
-): string {
-  return formatQuotient(distanceM, METERS_PER_UNIT[unit], fractionDigits);
-}
-
-/** `2.41 km` */
+/** `2.41 km`. Rounds down, so that 999 m never reads as 1.00 km. */
 export function formatDistance(
   distanceM: number,
   unit: DistanceUnit,
   fractionDigits = 2,
 ): string {
-  const value = formatDistanceValue(distanceM, unit, fractionDigits);
+  const value = formatQuotient(
+    distanceM,
+    METERS_PER_UNIT[unit],
+    fractionDigits,
+  );
   return `${value} ${i18n.t(`common.units.${unit}`)}`;
 }
 
@@ -117,7 +112,7 @@ function formatDay(date: Date, today: Date): string {
 
 /** `Today, 08:52`, `Thu 7 Jan, 07:35`, or `7 Jan 2026, 07:35` in another year. */
 export function formatDateTime(timeMs: number, nowMs: number): string {
-  return `${formatDay(new Date(timeMs), new Date(nowMs))}, ${format(timeMs, 'HH:mm')}`;
+  return `${formatDay(new Date(timeMs), new Date(nowMs))}, ${formatLocalTime(timeMs)}`;
 }
 
 /** As `formatDateTime`, in the time zone where `walk` started. */
@@ -128,7 +123,18 @@ export function formatWalkStart(
   return `${formatDay(parseISO(walk.localDate), new Date(nowMs))}, ${walk.localTime}`;
 }
 
+/** `9 March`, or `9 March 2026` in another year. Both parameters are `yyyy-MM-dd`. */
+export function formatDate(date: string, today: string): string {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return format(parseISO(date), isCurrentYear ? 'd MMMM' : 'd MMMM yyyy');
+}
+
 /** `yyyy-MM-dd` in the phone's time zone. */
 export function formatLocalDate(time: Date | number): string {
   return formatISO(time, { representation: 'date' });
+}
+
+/** `HH:mm` in the phone's time zone. */
+export function formatLocalTime(time: Date | number): string {
+  return format(time, 'HH:mm');
 }

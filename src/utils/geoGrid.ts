@@ -24,14 +24,17 @@ export function thinByCell<Item>(
   getCoordinate: (item: Item) => Coordinate,
   { cellSizeM, maxCount }: { cellSizeM: number; maxCount: number },
 ): Item[] {
-  const occupiedCells = new Set<number>();
-  const keptItems = items.filter(item => {
+  const itemsByCell = new Map<number, Item>();
+  for (const item of items) {
     const key = getCellKey(getCoordinate(item), cellSizeM);
-    return !occupiedCells.has(key) && occupiedCells.add(key);
-  });
-  return keptItems.length <= maxCount
-    ? keptItems
-    : thinByCell(keptItems, getCoordinate, {
+    if (!itemsByCell.has(key)) {
+      itemsByCell.set(key, item);
+    }
+  }
+  const retainedItems = [...itemsByCell.values()];
+  return retainedItems.length <= maxCount
+    ? retainedItems
+    : thinByCell(retainedItems, getCoordinate, {
         cellSizeM: cellSizeM * CELL_GROWTH_FACTOR,
         maxCount,
       });

@@ -21,6 +21,11 @@ export function trimToNull(text: string): string | null {
   return text.trim() || null;
 }
 
+/** Returns `name` trimmed, with single spaces and composed accents, as the server stores it. */
+export function normalizeName(name: string): string {
+  return name.trim().replace(/\s+/g, ' ').normalize();
+}
+
 /** Removes case, accents and surrounding spaces, and unifies apostrophes. */
 export function normalizeForSearch(text: string): string {
   return text

@@ -1,7 +1,6 @@
-import { format } from 'date-fns/format';
 import { v4 as createUuid } from 'uuid';
 import type { FinishedWalk } from '../types/walk';
-import { formatLocalDate } from '../utils/format';
+import { formatLocalDate, formatLocalTime } from '../utils/format';
 
 type DerivedField =
   'localId' | 'localDate' | 'localTime' | 'startedAtMs' | 'endedAtMs';
@@ -16,7 +15,7 @@ export function createWalk(
     ...fields,
     localId: createUuid(),
     localDate: formatLocalDate(startedAtMs),
-    localTime: format(startedAtMs, 'HH:mm'),
+    localTime: formatLocalTime(startedAtMs),
     startedAtMs,
     endedAtMs: track[track.length - 1].endedAtMs,
   };

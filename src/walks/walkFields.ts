@@ -21,7 +21,7 @@ export function getWalkRange(walk: WalkDetails): WalkRange {
   };
 }
 
-export function getMarkerField(marker: PrayerMarker): string {
+function getMarkerField(marker: PrayerMarker): string {
   return `markers/${marker.id}`;
 }
 

@@ -14,7 +14,6 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   heading: 1.5,
   subheading: 1.7,
-  figureLarge: 1.1,
   figure: 1.5,
   figureSmall: 1.6,
 };

@@ -1,24 +1,17 @@
-import {
-  Children,
-  Fragment,
-  isValidElement,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Divider } from './Divider';
+import { RowList } from './RowList';
 
 interface RowGroupProps {
   title?: string;
   children: ReactNode;
 }
 
-/** A card of rows separated by dividers, under an optional heading. */
+/** A card of rows, under an optional heading. */
 export function RowGroup({ title, children }: RowGroupProps): ReactElement {
-  const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View>
       {title !== undefined && (
@@ -27,12 +20,7 @@ export function RowGroup({ title, children }: RowGroupProps): ReactElement {
         </AppText>
       )}
       <Card style={styles.card}>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+        <RowList>{children}</RowList>
       </Card>
     </View>
   );
@@ -40,5 +28,5 @@ export function RowGroup({ title, children }: RowGroupProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { marginVertical: spacing.sm },
-  card: { gap: 0, paddingVertical: 0 },
+  card: { paddingVertical: 0 },
 });

@@ -1,13 +1,12 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { CommunityRoute, ReportReason } from '../../api/generated';
 import { isNamedWalker, type NamedWalker } from '../../community/namedWalker';
 import { useModeration } from '../../community/useModeration';
 import { BottomSheet } from '../common/BottomSheet';
 import { ConfirmForm } from '../common/ConfirmForm';
-import { Divider } from '../common/Divider';
 import { LinkRow } from '../common/LinkRow';
+import { RowList } from '../common/RowList';
 import { ReportForm } from './ReportForm';
 
 const ROUTE_REASONS: ReportReason[] = ['reveals_home', 'not_a_walk', 'other'];
@@ -63,19 +62,17 @@ function ModerationMenu({
   const { t } = useTranslation();
 
   return (
-    <View>
-      {listMenuRequests(request).map((item, index) => (
-        <Fragment key={item.kind}>
-          {index > 0 && <Divider />}
-          <LinkRow
-            icon={MENU_ICONS[item.kind]}
-            title={t(`community.moderation.${item.kind}`)}
-            isDestructive={item.kind === 'blockWalker'}
-            onPress={() => onChange(item)}
-          />
-        </Fragment>
+    <RowList>
+      {listMenuRequests(request).map(item => (
+        <LinkRow
+          key={item.kind}
+          icon={MENU_ICONS[item.kind]}
+          title={t(`community.moderation.${item.kind}`)}
+          isDestructive={item.kind === 'blockWalker'}
+          onPress={() => onChange(item)}
+        />
       ))}
-    </View>
+    </RowList>
   );
 }
 

@@ -1,13 +1,10 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Town } from '../../api/generated';
-import {
-  findNearestTown,
-  type IslandFrame,
-  type Point,
-} from '../../community/islandPaths';
+import { findNearestTown, type IslandFrame } from '../../community/islandPaths';
 import { findLabelledTown, type TownLabel } from '../../community/townLabels';
 import { sizes } from '../../styles/theme';
+import type { Point } from '../../types/geo';
 import { Touchable } from '../common/Touchable';
 
 interface TownPickerProps {

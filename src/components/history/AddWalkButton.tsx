@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BottomSheet } from '../common/BottomSheet';
-import { Divider } from '../common/Divider';
 import { IconButton } from '../common/IconButton';
 import { LinkRow } from '../common/LinkRow';
+import { RowList } from '../common/RowList';
 
 /** Offers the two ways to add a walk that Turas did not record. */
 export function AddWalkButton(): ReactElement {
@@ -30,21 +29,20 @@ export function AddWalkButton(): ReactElement {
           title={t('history.addMenu.title')}
           onClose={() => setIsOpen(false)}
         >
-          <View>
+          <RowList>
             <LinkRow
               icon="calendar-plus"
               title={t('history.add.title')}
               subtitle={t('history.addMenu.addHint')}
               onPress={() => openScreen('AddWalk')}
             />
-            <Divider />
             <LinkRow
               icon="file-import-outline"
               title={t('history.import.title')}
               subtitle={t('history.addMenu.importHint')}
               onPress={() => openScreen('ImportWalks')}
             />
-          </View>
+          </RowList>
         </BottomSheet>
       )}
     </>

@@ -12,13 +12,11 @@ import { useRecorderStatus } from '../../recording/useRecorderStatus';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../styles/theme';
 import type { SavedWalk } from '../../types/walk';
+import { SEARCHABLE_LIST_PROPS } from '../common/searchableListProps';
 import { MonthCard } from './MonthCard';
 import { WalkRow } from './WalkRow';
 
 type ListItem = WalkMonth | SavedWalk;
-
-/** By default FlashList holds the visible rows still, which hides a new walk above them. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface WalkListProps {
   items: readonly ListItem[];
@@ -73,9 +71,7 @@ export function WalkList({
       refreshing={refreshAction.isPending}
       onRefresh={isSignedIn ? refreshAction.runAction : undefined}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...SEARCHABLE_LIST_PROPS}
       contentContainerStyle={styles.content}
     />
   );

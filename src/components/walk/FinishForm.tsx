@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { getDisqualificationReasons } from '../../domain/scoring';
 import { findStopTimeMs } from '../../recording/findStopTimeMs';
 import { spacing } from '../../styles/theme';
+import { formatLocalTime } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
@@ -38,7 +38,7 @@ export function FinishForm({
     onClose();
   }
 
-  const stopTime = stopTimeMs === null ? null : format(stopTimeMs, 'HH:mm');
+  const stopTime = stopTimeMs === null ? null : formatLocalTime(stopTimeMs);
   return (
     <>
       {stopTime === null ? (

@@ -11,10 +11,10 @@ import {
 import Svg, { G } from 'react-native-svg';
 import { MAP_PIN_SIZE, MapPinIcon } from '../../components/map/MapPinIcon';
 import { useTheme } from '../../context/ThemeContext';
+import type { Point } from '../../types/geo';
 import { findPressedShapeId } from './hitTest';
 import {
   calculateVisibleBounds,
-  type Point,
   projectCoordinate,
   scaleCamera,
   unprojectPoint,

@@ -1,6 +1,6 @@
 import { getLongitudeSpan, wrapLongitude } from '../../domain/geometry';
 import type { MapCamera } from '../../services/map';
-import type { Bounds, Coordinate } from '../../types/geo';
+import type { Bounds, Coordinate, Point } from '../../types/geo';
 
 /** The width of the world at zoom 0 in Google's Web Mercator, in points. */
 const WORLD_SIZE = 256;
@@ -10,11 +10,6 @@ const MAX_LATITUDE = 85;
 
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 20;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface Size {
   width: number;

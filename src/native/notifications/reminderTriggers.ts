@@ -6,7 +6,8 @@ import type {
   NotificationContent,
   WeeklySchedule,
 } from '../../services/notifications';
-import { formatWallTime, setWallTime } from '../wallTime';
+import { formatLocalTime } from '../../utils/format';
+import { setWallTime } from '../wallTime';
 import { scheduleNotification, type TriggerTime } from './postNotification';
 
 const REMINDER_ID_PREFIX = 'reminder-';
@@ -48,7 +49,7 @@ function buildIosTriggers(
   return new Map(
     listOccurrences(schedule, nowMs)
       // An occurrence in the hour that a clock change skips has another wall time.
-      .filter(date => formatWallTime(date) === schedule.time)
+      .filter(date => formatLocalTime(date) === schedule.time)
       .map(date => [
         `${REMINDER_ID_PREFIX}${date.getDay()}`,
         { timestamp: date.getTime(), repeatFrequency: RepeatFrequency.WEEKLY },
