@@ -51,7 +51,7 @@ export function EditGroupAreaScreen({
 }: RootScreenProps<'EditGroupArea'>): ReactElement {
   const { groupId } = route.params;
   return (
-    <GroupLoader key={groupId} groupId={groupId}>
+    <GroupLoader groupId={groupId}>
       {({ group }) => <GroupAreaForm group={group} />}
     </GroupLoader>
   );

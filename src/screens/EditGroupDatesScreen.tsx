@@ -70,7 +70,7 @@ export function EditGroupDatesScreen({
 }: RootScreenProps<'EditGroupDates'>): ReactElement {
   const { groupId, isRestart = false } = route.params;
   return (
-    <GroupLoader key={groupId} groupId={groupId}>
+    <GroupLoader groupId={groupId}>
       {({ group }) => <GroupDatesForm group={group} isRestart={isRestart} />}
     </GroupLoader>
   );

@@ -8,7 +8,7 @@ export function GroupInviteScreen({
 }: TabStackScreenProps<'GroupInvite'>): ReactElement {
   const { groupId } = route.params;
   return (
-    <GroupLoader key={groupId} groupId={groupId}>
+    <GroupLoader groupId={groupId}>
       {loadedGroup => <GroupInvite {...loadedGroup} />}
     </GroupLoader>
   );

@@ -8,7 +8,7 @@ export function GroupMembersScreen({
 }: TabStackScreenProps<'GroupMembers'>): ReactElement {
   const { groupId } = route.params;
   return (
-    <GroupLoader key={groupId} groupId={groupId}>
+    <GroupLoader groupId={groupId}>
       {({ group }) => <MemberList group={group} />}
     </GroupLoader>
   );

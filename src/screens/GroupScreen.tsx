@@ -10,7 +10,7 @@ export function GroupScreen({
 }: TabStackScreenProps<'Group'>): ReactElement {
   const { groupId } = route.params;
   return (
-    <GroupLoader key={groupId} groupId={groupId}>
+    <GroupLoader groupId={groupId}>
       {loadedGroup =>
         isFinished(loadedGroup.group) ? (
           <GroupThanks {...loadedGroup} />

@@ -8,7 +8,7 @@ export function GroupSettingsScreen({
 }: TabStackScreenProps<'GroupSettings'>): ReactElement {
   const { groupId } = route.params;
   return (
-    <GroupLoader key={groupId} groupId={groupId}>
+    <GroupLoader groupId={groupId}>
       {loadedGroup => <GroupSettings {...loadedGroup} />}
     </GroupLoader>
   );

@@ -37,9 +37,5 @@ export function GroupStreetScreen({
     );
   }
 
-  return (
-    <GroupLoader key={groupId} groupId={groupId}>
-      {renderStreet}
-    </GroupLoader>
-  );
+  return <GroupLoader groupId={groupId}>{renderStreet}</GroupLoader>;
 }

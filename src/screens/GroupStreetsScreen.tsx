@@ -8,7 +8,7 @@ export function GroupStreetsScreen({
 }: TabStackScreenProps<'GroupStreets'>): ReactElement {
   const { groupId } = route.params;
   return (
-    <GroupLoader key={groupId} groupId={groupId}>
+    <GroupLoader groupId={groupId}>
       {loadedGroup => (
         <StreetBrowser {...loadedGroup} initialFilter={route.params.filter} />
       )}

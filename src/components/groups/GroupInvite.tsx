@@ -13,6 +13,7 @@ import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { OldCopyBanner } from '../community/OldCopyBanner';
+import { SEND_ICONS } from '../history/sendIcons';
 import type { LoadedGroup } from './GroupLoader';
 import { QrCode } from './QrCode';
 
@@ -21,7 +22,7 @@ const QR_HEIGHT_FRACTION = 0.28;
 export function GroupInvite({ group, result }: LoadedGroup): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { links } = useRuntime().services;
+  const { links, platform } = useRuntime().services;
   const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
   const code = formatJoinCode(group.join_code);
@@ -45,7 +46,7 @@ export function GroupInvite({ group, result }: LoadedGroup): ReactElement {
       }
       footer={
         <Button
-          icon={isLargeText ? undefined : 'share-variant-outline'}
+          icon={isLargeText ? undefined : SEND_ICONS[platform]}
           label={t('groups.invite.share')}
           onPress={shareAction.runAction}
         />

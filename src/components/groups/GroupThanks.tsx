@@ -19,6 +19,7 @@ import { LinkRow } from '../common/LinkRow';
 import { RowGroup } from '../common/RowGroup';
 import { Screen } from '../common/Screen';
 import { OldCopyBanner } from '../community/OldCopyBanner';
+import { SEND_ICONS } from '../history/sendIcons';
 import { GroupHero } from './GroupHero';
 import type { LoadedGroup } from './GroupLoader';
 
@@ -32,7 +33,7 @@ export function GroupThanks({
 }: LoadedGroup): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { links } = useRuntime().services;
+  const { links, platform } = useRuntime().services;
   const { distanceUnit } = usePreferences();
   const isLargeText = useIsLargeText();
   const { id: groupId, name } = group;
@@ -67,7 +68,7 @@ export function GroupThanks({
       }
       footer={
         <Button
-          icon={isLargeText ? undefined : 'share-variant-outline'}
+          icon={isLargeText ? undefined : SEND_ICONS[platform]}
           label={t('groups.finished.share')}
           onPress={shareAction.runAction}
         />
@@ -103,6 +104,11 @@ export function GroupThanks({
             }
           />
         )}
+        <LinkRow
+          icon="account-plus-outline"
+          title={t('groups.invite.title')}
+          onPress={() => navigation.navigate('GroupInvite', { groupId })}
+        />
         <LinkRow
           icon="cog-outline"
           title={t('groups.settings.title')}

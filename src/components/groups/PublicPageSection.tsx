@@ -8,10 +8,11 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { LinkRow } from '../common/LinkRow';
 import { RowGroup } from '../common/RowGroup';
 import { SwitchRow } from '../common/SwitchRow';
+import { SEND_ICONS } from '../history/sendIcons';
 
 export function PublicPageSection({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const { links } = useRuntime().services;
+  const { links, platform } = useRuntime().services;
   const { setPublicPage } = useGroupCommands(group.id);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const pageAction = useAction(setPublicPage);
@@ -52,7 +53,7 @@ export function PublicPageSection({ group }: { group: Group }): ReactElement {
           />,
           <LinkRow
             key="share"
-            icon="share-variant-outline"
+            icon={SEND_ICONS[platform]}
             title={t('groups.publicPage.share')}
             onPress={() => shareAction.runAction(page.url)}
           />,

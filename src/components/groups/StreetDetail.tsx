@@ -19,6 +19,7 @@ import { floatingShadow } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { OldCopyBanner } from '../community/OldCopyBanner';
 import { FloatingButton } from '../walk/FloatingButton';
 import type { LoadedGroup } from './GroupLoader';
 import { StreetActions } from './StreetActions';
@@ -35,6 +36,7 @@ interface StreetDetailProps extends LoadedGroup {
 export function StreetDetail({
   group,
   streetList,
+  result,
   street,
   onStreetPress,
 }: StreetDetailProps): ReactElement {
@@ -78,13 +80,15 @@ export function StreetDetail({
           )
         }
         banner={
-          isChangeDelayed && (
+          isChangeDelayed ? (
             <Banner
               icon="cloud-upload-outline"
               tone="primary"
               message={t('groups.street.queued')}
               style={floatingShadow}
             />
+          ) : (
+            <OldCopyBanner result={result} style={floatingShadow} />
           )
         }
         footer={

@@ -105,17 +105,19 @@ const useStyles = createStylesHook(colors =>
     credit: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
     panel: {
       ...floatingShadow,
-      maxHeight: '66%',
+
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
     card: {
+      maxHeight: '52%',
       margin: spacing.md,
       marginTop: 0,
       borderWidth: 1,
       borderRadius: radii.card,
     },
     sheet: {
+      maxHeight: '66%',
       borderTopWidth: 1,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,

@@ -34,7 +34,8 @@ export function SummaryRows({
   const { recorder } = useRuntime();
   const { profile } = useSession();
   const isKeptSeparate = belongsToGuest && profile !== null;
-  const hasRoute = track.some(segment => segment.polylines.length > 0);
+  // Undoing the adjustment later publishes the whole recording, so it decides.
+  const hasRoute = walk.track.some(segment => segment.polylines.length > 0);
   const isNearEndpoints = useMemo(() => mayBeFullyTrimmed(track), [track]);
 
   return (
