@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { i18n } from '../locales/i18n';
-import { countCodePoints } from '../utils/text';
+import { countCodePoints, normalizeName } from '../utils/text';
 import { parseJoinCode } from './joinCode';
 
 const MIN_GROUP_NAME_LENGTH = 2;
@@ -9,7 +9,7 @@ export const MAX_GROUP_NAME_LENGTH = 60;
 export const groupNameSchema = z.object({
   name: z
     .string()
-    .transform(name => name.trim().replace(/\s+/g, ' ').normalize())
+    .transform(normalizeName)
     .refine(
       name => countCodePoints(name) >= MIN_GROUP_NAME_LENGTH,
       i18n.t('groups.name.tooShort', { minLength: MIN_GROUP_NAME_LENGTH }),

@@ -4,8 +4,10 @@ import { parseISO } from 'date-fns/parseISO';
 import type { WalkContribution } from '../api/generated';
 import { i18n } from '../locales/i18n';
 import {
+  formatDate,
   formatDistance,
   formatInteger,
+  formatLocalTime,
   type DistanceUnit,
 } from '../utils/format';
 import { getPhase, type GroupDates } from './dates';
@@ -17,19 +19,18 @@ const METERS_PER_SHORT_UNIT: Record<DistanceUnit, number> = {
 };
 const MAX_SHORT_LENGTH = 990;
 
-/** `10 February`, or `10 February 2028` in another year. No line breaks after the day. */
-export function formatDate(date: string, today: string): string {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseISO(date), `d\u00a0MMMM${isCurrentYear ? '' : ' yyyy'}`);
+/** As `formatDate`, without a line break after the day. */
+export function formatUnbrokenDate(date: string, today: string): string {
+  return formatDate(date, today).replace(' ', '\u00a0');
 }
 
 export function formatDateRange(
   { starts_on, ends_on }: GroupDates,
   today: string,
 ): string {
-  const start = formatDate(starts_on, today);
+  const start = formatUnbrokenDate(starts_on, today);
   if (ends_on !== null) {
-    const end = formatDate(ends_on, today);
+    const end = formatUnbrokenDate(ends_on, today);
     return i18n.t('groups.dates.range', { start, end });
   }
   return starts_on < today
@@ -49,14 +50,16 @@ export function formatStatus(
   }
   if (phase === 'upcoming') {
     return i18n.t('groups.dates.begins', {
-      date: formatDate(starts_on, today),
+      date: formatUnbrokenDate(starts_on, today),
     });
   }
   if (ends_on === null) {
     return formatDateRange(group, today);
   }
   if (phase === 'ended') {
-    return i18n.t('groups.dates.ended', { date: formatDate(ends_on, today) });
+    return i18n.t('groups.dates.ended', {
+      date: formatUnbrokenDate(ends_on, today),
+    });
   }
   const count = differenceInCalendarDays(parseISO(ends_on), parseISO(today));
   return count === 0
@@ -112,7 +115,7 @@ export function formatClaimExpiry(expiresAt: string, today: string): string {
   const weekday = format(expiry, 'EEEE');
   const dayCount = differenceInCalendarDays(expiry, parseISO(today));
   if (dayCount <= 0) {
-    return format(expiry, 'HH:mm');
+    return formatLocalTime(expiry);
   }
   if (dayCount === 1) {
     return i18n.t('groups.dates.tomorrow');

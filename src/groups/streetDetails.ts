@@ -2,7 +2,11 @@ import type { Group } from '../api/generated';
 import { i18n } from '../locales/i18n';
 import type { DistanceUnit } from '../utils/format';
 import { getPhase } from './dates';
-import { formatClaimExpiry, formatDate, formatStreetLength } from './format';
+import {
+  formatClaimExpiry,
+  formatUnbrokenDate,
+  formatStreetLength,
+} from './format';
 import { isPending, type Street } from './streets';
 
 /** A pace that allows for prayer. */
@@ -32,7 +36,7 @@ export function formatStreetMessage(
   }
   if (isPending(street) && phase !== 'active') {
     return i18n.t(`groups.street.message.${phase}`, {
-      date: formatDate(group.starts_on, today),
+      date: formatUnbrokenDate(group.starts_on, today),
     });
   }
   if (ownClaimExpiresAt !== null) {

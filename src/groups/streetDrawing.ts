@@ -1,11 +1,12 @@
 import {
   calculateBounds,
   getBoundsCenter,
+  listBoundsCorners,
   wrapLongitude,
 } from '../domain/geometry';
 import { getMetersPerDegree, measureViewport } from '../domain/mapLayout';
 import type { Coordinate } from '../types/geo';
-import type { TimeSlicer } from '../utils/TimeSlicer';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import type { Section } from './joinSections';
 import { isIncluded, type Street } from './streets';
 
@@ -52,13 +53,8 @@ export async function createStreetDrawing(
   }
   const corners: Coordinate[] = [];
   await slicer.forEach(streets, street => {
-    const { west, south, east, north } = calculateBounds(
-      street.sections.flatMap(({ path }) => path),
-    );
-    corners.push(
-      { latitude: south, longitude: west },
-      { latitude: north, longitude: east },
-    );
+    const points = street.sections.flatMap(({ path }) => path);
+    corners.push(...listBoundsCorners(calculateBounds(points)));
   });
   const bounds = calculateBounds(corners);
   const { widthM, heightM } = measureViewport(bounds);

@@ -1,11 +1,10 @@
 import type { GroupGeometry } from '../api/generated';
-import { calculateOffset } from '../domain/geometry';
+import { calculatePathDistanceM } from '../domain/geometry';
 import { getMetersPerDegree } from '../domain/mapLayout';
 import { decodePolyline } from '../domain/polyline';
 import type { Coordinate } from '../types/geo';
-import { calculateSegmentDistance } from '../utils/calculateSegmentDistance';
 import { createSearchText } from '../utils/search';
-import type { TimeSlicer } from '../utils/TimeSlicer';
+import { TimeSlicer } from '../utils/TimeSlicer';
 import { createSection, type Section } from './joinSections';
 
 export interface StreetSection extends Section {
@@ -56,15 +55,6 @@ export async function decodeStreets(
     });
   });
   return streets;
-}
-
-function calculatePathDistanceM(path: Coordinate[], point: Coordinate): number {
-  const offsets = path.map(coordinate => calculateOffset(point, coordinate));
-  return Math.min(
-    ...offsets
-      .slice(1)
-      .map((end, index) => calculateSegmentDistance(offsets[index], end)),
-  );
 }
 
 export function findNearestStreet<Street extends NetworkStreet>(

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { z } from 'zod/v3';
 import { storedAdjustmentSchema } from '../domain/adjustment';
 import { decodePolyline } from '../domain/polyline';
@@ -6,7 +5,7 @@ import {
   storedMarkerSchema,
   storedSegmentSchema,
 } from '../domain/storedSchemas';
-import { formatLocalDate } from '../utils/format';
+import { formatLocalDate, formatLocalTime } from '../utils/format';
 
 export const DRAFT_FORMAT_VERSION = 1;
 
@@ -86,7 +85,7 @@ export function createDraftHeader(
     formatVersion: DRAFT_FORMAT_VERSION,
     timeZone,
     localDate: formatLocalDate(startedAtMs),
-    localTime: format(startedAtMs, 'HH:mm'),
+    localTime: formatLocalTime(startedAtMs),
     startedAtMs,
     focus: null,
     note: null,

@@ -11,7 +11,7 @@ import {
   type DatePreset,
   type GroupDates,
 } from '../../groups/dates';
-import { formatDate, formatDateRange } from '../../groups/format';
+import { formatUnbrokenDate, formatDateRange } from '../../groups/format';
 import { useToday } from '../../hooks/useToday';
 import { formatLocalDate } from '../../utils/format';
 import { isJsonEqual } from '../../utils/isJsonEqual';
@@ -71,7 +71,7 @@ export function DateFields({
         <LinkRow
           icon="calendar-start-outline"
           title={t('groups.dates.firstDay')}
-          subtitle={formatDate(dates.starts_on, today)}
+          subtitle={formatUnbrokenDate(dates.starts_on, today)}
           onPress={() => setEditedField('starts_on')}
         />
         <LinkRow
@@ -80,7 +80,7 @@ export function DateFields({
           subtitle={
             dates.ends_on === null
               ? t('groups.none')
-              : formatDate(dates.ends_on, today)
+              : formatUnbrokenDate(dates.ends_on, today)
           }
           onPress={() => setEditedField('ends_on')}
         />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPhase, getPresetDates, type GroupDates } from '../../groups/dates';
-import { formatDate } from '../../groups/format';
+import { formatUnbrokenDate } from '../../groups/format';
 import { useToday } from '../../hooks/useToday';
 import { useWalkHistory } from '../../walks/useWalkHistory';
 import { SignedInScreen } from '../account/SignedInScreen';
@@ -49,7 +49,7 @@ export function DatesStep({
           <SwitchRow
             icon="history"
             title={t('groups.start.pastWalks', {
-              date: formatDate(dates.starts_on, today),
+              date: formatUnbrokenDate(dates.starts_on, today),
             })}
             value={includesPastWalks}
             onChange={setIncludesPastWalks}

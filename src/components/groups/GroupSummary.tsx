@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Group } from '../../api/generated';
 import { getPhase } from '../../groups/dates';
 import {
-  formatDate,
+  formatUnbrokenDate,
   formatDatesAndMembers,
   formatProgress,
   formatStatus,
@@ -69,7 +69,7 @@ export function GroupSummary({ group }: { group: Group }): ReactElement {
         <AppText>
           {t('groups.overview.upcoming', {
             streets: formatStreetCount(group.street_count),
-            date: formatDate(group.starts_on, today),
+            date: formatUnbrokenDate(group.starts_on, today),
           })}
         </AppText>
       ) : (

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { GroupInvitation } from '../../api/generated';
 import { getPhase } from '../../groups/dates';
-import { formatDate, formatDatesAndMembers } from '../../groups/format';
+import { formatDatesAndMembers, formatUnbrokenDate } from '../../groups/format';
 import { useMembership } from '../../groups/useMembership';
 import { useOpenGroup } from '../../groups/useOpenGroup';
 import { usePreviewStreets } from '../../groups/usePreviewStreets';
@@ -14,9 +13,9 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useToday } from '../../hooks/useToday';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { Divider } from '../common/Divider';
 import { ErrorText } from '../common/ErrorText';
 import { RowContent } from '../common/RowContent';
+import { RowList } from '../common/RowList';
 import { Screen } from '../common/Screen';
 import { SwitchRow } from '../common/SwitchRow';
 import { GroupHero } from './GroupHero';
@@ -111,32 +110,27 @@ export function JoinForm({
       {getPhase(invitation, today) === 'ended' && (
         <Banner icon="history" message={t('groups.overview.endedForMember')} />
       )}
-      <View>
-        {CONSENT_TOPICS.map((topic, index) => (
-          <Fragment key={topic}>
-            {index > 0 && <Divider />}
-            <RowContent
-              icon={CONSENT_ICONS[topic]}
-              title={t(`groups.join.${topic}.title`)}
-              subtitle={t(`groups.join.${topic}.subtitle`)}
-            />
-          </Fragment>
+      <RowList>
+        {CONSENT_TOPICS.map(topic => (
+          <RowContent
+            key={topic}
+            icon={CONSENT_ICONS[topic]}
+            title={t(`groups.join.${topic}.title`)}
+            subtitle={t(`groups.join.${topic}.subtitle`)}
+          />
         ))}
         {invitation.past_walk_count > 0 && !joinedGroupId && (
-          <>
-            <Divider />
-            <SwitchRow
-              icon="history"
-              title={t('groups.join.pastWalks', {
-                count: invitation.past_walk_count,
-                date: formatDate(invitation.starts_on, today),
-              })}
-              value={includesPastWalks}
-              onChange={setIncludesPastWalks}
-            />
-          </>
+          <SwitchRow
+            icon="history"
+            title={t('groups.join.pastWalks', {
+              count: invitation.past_walk_count,
+              date: formatUnbrokenDate(invitation.starts_on, today),
+            })}
+            value={includesPastWalks}
+            onChange={setIncludesPastWalks}
+          />
         )}
-      </View>
+      </RowList>
       {!hasFooter && actions}
     </Screen>
   );

@@ -1,12 +1,11 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { GroupMember } from '../../api/generated';
 import { useGroupCommands } from '../../groups/useGroupCommands';
 import { BottomSheet } from '../common/BottomSheet';
 import { ConfirmForm } from '../common/ConfirmForm';
-import { Divider } from '../common/Divider';
 import { LinkRow } from '../common/LinkRow';
+import { RowList } from '../common/RowList';
 
 const ACTION_ICONS = {
   promote: 'account-star-outline',
@@ -51,19 +50,17 @@ export function MemberSheet({
           onClose={onClose}
         />
       ) : (
-        <View>
-          {menuActions.map((menuAction, index) => (
-            <Fragment key={menuAction}>
-              {index > 0 && <Divider />}
-              <LinkRow
-                icon={ACTION_ICONS[menuAction]}
-                title={t(`groups.members.${menuAction}.label`)}
-                isDestructive={menuAction === 'remove'}
-                onPress={() => setAction(menuAction)}
-              />
-            </Fragment>
+        <RowList>
+          {menuActions.map(menuAction => (
+            <LinkRow
+              key={menuAction}
+              icon={ACTION_ICONS[menuAction]}
+              title={t(`groups.members.${menuAction}.label`)}
+              isDestructive={menuAction === 'remove'}
+              onPress={() => setAction(menuAction)}
+            />
           ))}
-        </View>
+        </RowList>
       )}
     </BottomSheet>
   );

@@ -12,6 +12,7 @@ import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { SEARCHABLE_LIST_PROPS } from '../common/searchableListProps';
 import { StatusMessage } from '../common/StatusMessage';
 import { TextField } from '../common/TextField';
 import { OldCopyBanner } from '../community/OldCopyBanner';
@@ -135,10 +136,7 @@ export function StreetBrowser({
         ListFooterComponent={
           streets.length > 0 ? <StreetCredit style={styles.credit} /> : null
         }
-        // It would keep the first match in place, and scroll the search field away.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...SEARCHABLE_LIST_PROPS}
         contentContainerStyle={styles.list}
       />
     </Screen>
