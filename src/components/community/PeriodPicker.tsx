@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { LeaderboardPeriod } from '../../api/generated';
-import { spacing } from '../../styles/theme';
 import { Chip } from '../common/Chip';
+import { ChipGroup } from '../common/ChipGroup';
 
 const PERIODS: LeaderboardPeriod[] = ['week', 'month', 'all'];
 
@@ -18,11 +17,7 @@ export function PeriodPicker({
 }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('community.leaderboard.period')}
-      style={styles.row}
-    >
+    <ChipGroup label={t('community.leaderboard.period')}>
       {PERIODS.map(option => (
         <Chip
           key={option}
@@ -31,10 +26,6 @@ export function PeriodPicker({
           onPress={() => onChange(option)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -10,7 +10,7 @@ import { MAX_ANSWER_TEXT_LENGTH } from '../../config/limits';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useToday } from '../../hooks/useToday';
 import type { AnswerFieldValue } from '../../prayer/answerForm';
-import { formatPrayerDate } from '../../prayer/list/prayerEntries';
+import { formatDate } from '../../utils/format';
 import { LinkRow } from '../common/LinkRow';
 import { RowGroup } from '../common/RowGroup';
 import { SwitchRow } from '../common/SwitchRow';
@@ -38,13 +38,11 @@ export function AnswerFields<Values extends FieldValues>(
     field.onChange({ isAnswered, answeredOn: date, text, ...changes });
   }
 
-  function formatDate(): string {
+  function describeDate(): string {
     if (answeredOn === null) {
       return t('prayer.answer.noDate');
     }
-    return date === today
-      ? t('common.dates.today')
-      : formatPrayerDate(date, today);
+    return date === today ? t('common.dates.today') : formatDate(date, today);
   }
 
   return (
@@ -61,7 +59,7 @@ export function AnswerFields<Values extends FieldValues>(
           <LinkRow
             icon="calendar-outline"
             title={t('prayer.answer.date')}
-            subtitle={formatDate()}
+            subtitle={describeDate()}
             onPress={() => setIsPickerOpen(true)}
           />
         )}

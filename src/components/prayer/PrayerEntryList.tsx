@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import type { PrayerEntry } from '../../prayer/list/prayerEntries';
 import { spacing } from '../../styles/theme';
+import { SEARCHABLE_LIST_PROPS } from '../common/searchableListProps';
 import { PrayerCard } from './PrayerCard';
-
-/** By default FlashList holds the visible rows still, which hides a new row above them. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface PrayerEntryListProps {
   entries: readonly PrayerEntry[];
@@ -28,9 +26,7 @@ export function PrayerEntryList({
       keyExtractor={entry => entry.id}
       renderItem={({ item }) => <PrayerCard entry={item} today={today} />}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...SEARCHABLE_LIST_PROPS}
       contentContainerStyle={styles.content}
     />
   );

@@ -4,7 +4,7 @@ import { PRAYER_MODES } from '../../preferences/preferences';
 import { usePreferences } from '../../preferences/usePreferences';
 import { useUpdatePreferences } from '../../preferences/useUpdatePreferences';
 import { Chip } from '../common/Chip';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup } from '../common/ChipGroup';
 
 /** `trailing` shares the last row of choices. */
 export function PrayerModePicker({

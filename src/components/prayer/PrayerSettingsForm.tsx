@@ -7,9 +7,9 @@ import { formatDuration } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
+import { ChipGroup } from '../common/ChipGroup';
 import { RowGroup } from '../common/RowGroup';
 import { SwitchRow } from '../common/SwitchRow';
-import { ChipGroup } from './ChipGroup';
 import { PrayerModePicker } from './PrayerModePicker';
 
 const INTERVALS_SECONDS = [30, 60, 120, 180, 240, 300, 600];

@@ -8,17 +8,21 @@ import { spacing, typography, type TextVariant } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
-/** From the largest. A long text takes the next one, and so does a short screen. */
-const TEXT_VARIANTS: TextVariant[] = ['title', 'heading', 'bodyStrong'];
 const MAX_SHORT_TEXT_LENGTH = 70;
 /** Keeps a prayer of 200 characters whole on the smallest screen. */
 const MAX_FONT_SCALE = 1.5;
+
+function selectTextVariant(text: string, isShortScreen: boolean): TextVariant {
+  if (text.length > MAX_SHORT_TEXT_LENGTH) {
+    return isShortScreen ? 'bodyStrong' : 'heading';
+  }
+  return isShortScreen ? 'heading' : 'title';
+}
 
 export function PrayerStepView({ step }: { step: PrayerStep }): ReactElement {
   const { t } = useTranslation();
   const { prayerGuide } = useRuntime();
   const isShortScreen = useIsShortScreen();
-  const isLongText = step.text.length > MAX_SHORT_TEXT_LENGTH;
 
   function moveStep(offset: 1 | -1): void {
     prayerGuide.moveStep(offset);
@@ -34,7 +38,7 @@ export function PrayerStepView({ step }: { step: PrayerStep }): ReactElement {
         style={[styles.texts, isShortScreen && styles.shortTexts]}
       >
         <AppText
-          variant={TEXT_VARIANTS[Number(isLongText) + Number(isShortScreen)]}
+          variant={selectTextVariant(step.text, isShortScreen)}
           color="onBrandSurface"
           align="center"
           maxFontSizeMultiplier={MAX_FONT_SCALE}

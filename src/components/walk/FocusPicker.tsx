@@ -8,8 +8,8 @@ import type { SavedWalk } from '../../types/walk';
 import { normalizeForSearch } from '../../utils/text';
 import { BottomSheet } from '../common/BottomSheet';
 import { Chip } from '../common/Chip';
+import { ChipGroup } from '../common/ChipGroup';
 import { IconButton } from '../common/IconButton';
-import { ChipGroup } from '../prayer/ChipGroup';
 import { FocusField } from './FocusField';
 
 interface FocusPickerProps {

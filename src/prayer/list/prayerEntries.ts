@@ -1,11 +1,7 @@
-import { monthsInYear } from 'date-fns/constants';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../../locales/i18n';
 import type { Prayer, PrayerAnswer } from '../../types/prayer';
 import type { SavedWalk } from '../../types/walk';
-import { formatLocalDate } from '../../utils/format';
+import { formatDate, formatLocalDate } from '../../utils/format';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import { createSearchFilter } from '../../utils/search';
 
@@ -66,14 +62,6 @@ export const searchPrayers = createSearchFilter(
   ({ text, answer }: PrayerEntry) => `${text} ${answer?.text ?? ''}`,
 );
 
-/** `9 March`, or `9 March 2026` once March has come round again. */
-export function formatPrayerDate(date: string, today: string): string {
-  const day = parseISO(date);
-  const isRecent =
-    differenceInCalendarMonths(parseISO(today), day) < monthsInYear;
-  return format(day, isRecent ? 'd MMMM' : 'd MMMM yyyy');
-}
-
 /** `Answered 9 March`, or `Answered` without `answer`. */
 export function formatAnswerLabel(
   answer: PrayerAnswer | null | undefined,
@@ -81,7 +69,7 @@ export function formatAnswerLabel(
 ): string {
   return answer
     ? i18n.t('prayer.answer.answeredOn', {
-        date: formatPrayerDate(answer.answeredOn, today),
+        date: formatDate(answer.answeredOn, today),
       })
     : i18n.t('prayer.markers.answered');
 }
@@ -92,5 +80,5 @@ export function formatOrigin(entry: PrayerEntry, today: string): string {
   const date = getOriginDate(entry);
   return date === today
     ? i18n.t(`prayer.origin.${kind}Today`)
-    : i18n.t(`prayer.origin.${kind}`, { date: formatPrayerDate(date, today) });
+    : i18n.t(`prayer.origin.${kind}`, { date: formatDate(date, today) });
 }
