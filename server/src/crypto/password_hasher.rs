@@ -6,6 +6,8 @@ use argon2::password_hash::{PasswordHasher as _, PasswordVerifier};
 use tokio::sync::Semaphore;
 use unicode_normalization::UnicodeNormalization;
 
+use crate::concurrency::run_blocking;
+
 /// Each Argon2 computation occupies a thread and 19 MiB.
 const MAX_CONCURRENT_HASHES: usize = 2;
 
@@ -26,7 +28,7 @@ impl PasswordHasher {
     pub async fn hash_password(&self, password: &str) -> anyhow::Result<String> {
         let password = normalize_password(password);
         let hash = self
-            .run_blocking(move || Argon2::default().hash_password(&password))
+            .run_with_permit(move || Argon2::default().hash_password(&password))
             .await??;
         Ok(hash.to_string())
     }
@@ -34,21 +36,21 @@ impl PasswordHasher {
     pub async fn verify_password(&self, password: &str, hash: &str) -> anyhow::Result<bool> {
         let password = normalize_password(password);
         let hash = PasswordHash::new(hash)?;
-        self.run_blocking(move || Argon2::default().verify_password(&password, &hash).is_ok())
+        self.run_with_permit(move || Argon2::default().verify_password(&password, &hash).is_ok())
             .await
     }
 
-    async fn run_blocking<T: Send + 'static>(
+    async fn run_with_permit<T: Send + 'static>(
         &self,
         compute: impl FnOnce() -> T + Send + 'static,
     ) -> anyhow::Result<T> {
         // The task owns the permit because it keeps running when the request is cancelled.
         let permit = self.semaphore.clone().acquire_owned().await?;
-        let task = tokio::task::spawn_blocking(move || {
+        run_blocking(move || {
             let _permit = permit;
             compute()
-        });
-        Ok(task.await?)
+        })
+        .await
     }
 }
 

@@ -100,7 +100,7 @@ impl Curve {
 
     /// Returns the offset of the curve's nearest point to `target`, and their distance.
     pub fn project_point(&self, target: DVec3) -> Projection {
-        let mut nearest = Projection {
+        let mut nearest_projection = Projection {
             offset_m: 0.0,
             distance_m: self.points[0].distance(target),
         };
@@ -108,14 +108,14 @@ impl Curve {
             let heading = (end - start).normalize_or_zero();
             let along_m = heading.dot(target - start).clamp(0.0, start.distance(end));
             let distance_m = target.distance(start + heading * along_m);
-            if distance_m < nearest.distance_m {
-                nearest = Projection {
+            if distance_m < nearest_projection.distance_m {
+                nearest_projection = Projection {
                     offset_m: start_m + along_m,
                     distance_m,
                 };
             }
         }
-        nearest
+        nearest_projection
     }
 }
 

@@ -81,11 +81,12 @@ fn find_section_predecessor(
         .filter_map(|item| {
             let other = &previous_sections[item.data];
             let other_curve = Curve::from(&other.line);
-            let nearest = other_curve.project_point(midpoint);
-            let other_heading = other_curve.calculate_heading(nearest.offset_m, MAX_DISPLACEMENT_M);
+            let projection = other_curve.project_point(midpoint);
+            let other_heading =
+                other_curve.calculate_heading(projection.offset_m, MAX_DISPLACEMENT_M);
             let is_aligned = heading.dot(other_heading).abs() >= MIN_HEADING_COSINE;
-            let is_same_road = is_aligned && nearest.distance_m <= MAX_DISPLACEMENT_M;
-            (is_same_road || other.line == section.line).then_some((other, nearest.distance_m))
+            let is_same_road = is_aligned && projection.distance_m <= MAX_DISPLACEMENT_M;
+            (is_same_road || other.line == section.line).then_some((other, projection.distance_m))
         })
         .min_by_key(|(other, distance_m)| {
             (
@@ -141,7 +142,9 @@ fn assign_ids(
 ) -> Vec<(i32, Option<i32>)> {
     let inheriting_indices: HashSet<usize> = (0..)
         .zip(predecessors)
-        .filter_map(|(index, predecessor)| predecessor.map(|it| (it.id, (it.score, index))))
+        .filter_map(|(index, predecessor)| {
+            predecessor.map(|Predecessor { id, score }| (id, (score, index)))
+        })
         .into_grouping_map()
         .max_by(|_, first, second| first.0.total_cmp(&second.0))
         .into_values()

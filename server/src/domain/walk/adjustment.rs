@@ -1,8 +1,11 @@
 //! Selects a range of a recording. test-data/adjustment-cases.json keeps the app's rule equal.
 
 use chrono::{DateTime, TimeDelta, Utc};
+use geo::LineString;
 
-use crate::domain::geometry::{InvalidPolyline, decode_polyline, encode_polyline};
+use crate::domain::geometry::{
+    InvalidPolyline, decode_polyline, decode_polylines, encode_polyline,
+};
 use crate::domain::validation::InvalidValue;
 use crate::entities::walk;
 use crate::schemas::walk::WalkSegment;
@@ -60,6 +63,18 @@ impl Adjustment {
             }
         }
         Ok(())
+    }
+
+    /// Returns the lines that were recorded in the selected time.
+    pub fn decode_lines(
+        self,
+        segments: &[WalkSegment],
+    ) -> Result<Vec<LineString>, InvalidPolyline> {
+        let mut lines = Vec::new();
+        for segment in self.crop_segments(segments)? {
+            lines.extend(decode_polylines(&segment.polylines)?);
+        }
+        Ok(lines)
     }
 
     /// Returns the selected time of `segments`, with the points recorded in it. Both ends are

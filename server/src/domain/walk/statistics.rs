@@ -4,7 +4,7 @@ use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use chrono_tz::Tz;
 use geo::LineString;
 
-use crate::domain::geometry::{calculate_length_m, decode_polyline};
+use crate::domain::geometry::{calculate_length_m, decode_polylines};
 use crate::domain::scoring::is_qualifying;
 use crate::domain::validation::check_timestamp;
 use crate::entities::walk::WalkSource;
@@ -128,11 +128,7 @@ fn measure_track(segments: &[WalkSegment]) -> Result<(f64, usize), InvalidWalk> 
     check_count("polylines", polyline_count, MAX_POLYLINES)?;
     let mut lines = Vec::new();
     for segment in segments {
-        let segment_lines = segment
-            .polylines
-            .iter()
-            .map(|polyline| decode_polyline(polyline))
-            .collect::<Result<Vec<_>, _>>()
+        let segment_lines = decode_polylines(&segment.polylines)
             .map_err(|error| InvalidWalk::Malformed(error.to_string()))?;
         check_time_offsets(segment, &segment_lines)?;
         lines.extend(segment_lines);

@@ -100,10 +100,8 @@ pub async fn find_calling_walks(
     let recurring_zones = Arc::new(recurring_zones.clone());
     let mut calling_walks = Vec::new();
     for batch in split_into_batches(&nearby_walks) {
-        let (tracks, zones) = (
-            load_tracks(transaction, batch).await?,
-            recurring_zones.clone(),
-        );
+        let tracks = load_tracks(transaction, batch).await?;
+        let zones = recurring_zones.clone();
         let filter_walks = move || {
             let calling_tracks = tracks
                 .into_iter()

@@ -89,7 +89,8 @@ pub async fn store_endpoints(
     tracks: &[WalkTrack],
 ) -> ApiResult<ZoneSet> {
     let zones = load_or_create_zones(transaction, user_id, tracks).await?;
-    let endpoints: Vec<_> = (tracks.iter())
+    let endpoints: Vec<_> = tracks
+        .iter()
         .flat_map(|WalkTrack { walk, track }| track.endpoints.iter().map(|&point| (walk.id, point)))
         .collect();
     let (rows, zones) =

@@ -111,7 +111,7 @@ pub(super) fn list_own_claims(
 fn get_pending_street_name(progress: &Progress, street_id: i32) -> Result<String, GroupError> {
     let mut streets = progress.list_included_streets();
     match streets.find(|street| street.details.id == street_id) {
-        Some(found) if found.is_pending() => Ok(found.details.name.clone()),
+        Some(street) if street.is_pending() => Ok(street.details.name.clone()),
         Some(_) => Err(GroupError::StreetCompleted),
         None => Err(GroupError::StreetNotFound),
     }

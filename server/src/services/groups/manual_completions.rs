@@ -30,7 +30,9 @@ pub async fn create_manual_completions(
         check_timestamp("completed_on", completed_on)?;
 
         let area = load_area(state, transaction, &membership.group.boundary_polyline).await?;
-        let rows: Vec<_> = (area.streets.iter())
+        let rows: Vec<_> = area
+            .streets
+            .iter()
             .filter(|street| street_ids.contains(&street.id))
             .map(|street| ActiveModel {
                 group_id: Set(key.group_id),

@@ -84,7 +84,8 @@ pub async fn find_past_walks(
         .await?;
     let mut past_walks = Vec::new();
     for batch in split_into_batches(&nearby_walks) {
-        let (mut tracks, boundary) = (load_tracks(transaction, batch).await?, boundary.clone());
+        let mut tracks = load_tracks(transaction, batch).await?;
+        let boundary = boundary.clone();
         let filter_walks = move || {
             tracks.retain(|walk| {
                 walk.track

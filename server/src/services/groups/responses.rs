@@ -33,7 +33,7 @@ pub async fn list_groups(state: &AppState, user_id: Uuid, base_url: &str) -> Api
 }
 
 pub async fn get_group(state: &AppState, key: MemberKey, base_url: &str) -> ApiResult<Group> {
-    let (snapshot, membership, progress) = open_group(state, key).await?;
+    let (snapshot, membership, progress) = load_group_snapshot(state, key).await?;
     describe_group(state, &snapshot, membership, &progress, base_url).await
 }
 
@@ -49,7 +49,7 @@ pub async fn get_progress(
     key: MemberKey,
     base_url: &str,
 ) -> ApiResult<GroupProgress> {
-    let (snapshot, membership, progress) = open_group(state, key).await?;
+    let (snapshot, membership, progress) = load_group_snapshot(state, key).await?;
     let group = describe_group(state, &snapshot, membership, &progress, base_url).await?;
     let claims = load_claims(&snapshot, key.group_id, state.now()).await?;
     let own_marked_ids = load_own_marked_street_ids(&snapshot, key).await?;
@@ -70,7 +70,7 @@ pub async fn get_progress(
 }
 
 pub async fn list_streets(state: &AppState, key: MemberKey) -> ApiResult<Vec<GroupStreet>> {
-    let (_, _, progress) = open_group(state, key).await?;
+    let (_, _, progress) = load_group_snapshot(state, key).await?;
     let streets = progress.list_included_streets().map(|street| GroupStreet {
         street_id: street.details.id,
         name: street.details.name.clone(),
@@ -80,7 +80,7 @@ pub async fn list_streets(state: &AppState, key: MemberKey) -> ApiResult<Vec<Gro
     Ok(streets.collect())
 }
 
-async fn open_group(
+async fn load_group_snapshot(
     state: &AppState,
     key: MemberKey,
 ) -> ApiResult<(DatabaseTransaction, Membership, Progress)> {

@@ -67,7 +67,8 @@ fn convert_id_conflict(error: DbErr) -> ApiError {
 pub async fn update_group(state: &AppState, key: MemberKey, update: GroupUpdate) -> ApiResult<()> {
     GROUP_EDIT_BY_USER.count_request(state, key.user_id).await?;
     run_organiser_transaction(state, key, async |transaction, group| {
-        let (now, mut changes) = (state.now(), group.clone().into_active_model());
+        let now = state.now();
+        let mut changes = group.clone().into_active_model();
         if let Some(name) = update.name {
             changes.name = Set(parse_group_name(&name)?);
         }

@@ -10,7 +10,6 @@ use turas_streets::Section;
 use super::import_locks::pin_latest_import;
 use super::queries::{load_list_names, match_lines};
 use crate::concurrency::run_blocking;
-use crate::domain::geometry::decode_polyline;
 use crate::domain::walk::Adjustment;
 use crate::entities::streets::{street_match, street_section};
 use crate::entities::walk;
@@ -125,19 +124,10 @@ async fn match_route(
     transaction: &DatabaseTransaction,
     walk: &walk::Model,
 ) -> ApiResult<Vec<Section>> {
-    let (segments, adjustment) = (
-        load_segments(transaction, walk).await?,
-        Adjustment::from(walk),
-    );
-    let lines = run_blocking(move || -> anyhow::Result<_> {
-        let segments = adjustment.crop_segments(&segments)?;
-        let polylines = segments.iter().flat_map(|segment| &segment.polylines);
-        polylines
-            .map(|polyline| Ok(decode_polyline(polyline)?))
-            .collect()
-    })
-    .await?;
-    match_lines(transaction, lines?).await
+    let segments = load_segments(transaction, walk).await?;
+    let adjustment = Adjustment::from(walk);
+    let lines = run_blocking(move || adjustment.decode_lines(&segments)).await?;
+    match_lines(transaction, lines.map_err(anyhow::Error::from)?).await
 }
 
 /// Returns each distinct one of `street_ids` with its name, in order of first occurrence.

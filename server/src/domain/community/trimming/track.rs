@@ -7,7 +7,7 @@ use super::dwells::find_dwells;
 use super::timeline::{Segment, build_timeline};
 use crate::domain::community::plane::unwrap_line;
 use crate::domain::community::viewport::BoundingBox;
-use crate::domain::geometry::{InvalidPolyline, calculate_distance_m, decode_polylines};
+use crate::domain::geometry::{InvalidPolyline, calculate_distance_m};
 use crate::domain::walk::Adjustment;
 use crate::schemas::walk::WalkSegment;
 
@@ -87,10 +87,7 @@ impl Track {
             return Ok(track);
         }
         let start = track.lines[0][0];
-        let mut lines = Vec::new();
-        for segment in adjustment.crop_segments(segments)? {
-            lines.extend(decode_polylines(&segment.polylines)?);
-        }
+        let lines = adjustment.decode_lines(segments)?;
         let mut points = lines.iter().flat_map(LineString::coords);
         track.endpoints.extend(points.next());
         track.endpoints.extend(points.last());
