@@ -212,6 +212,6 @@ test('finds a walk by street and lists its streets, offline after a kill', async
 
   await expect(getVisibleText(page, 'Streets you prayed')).toBeVisible();
   await expect(
-    getVisibleText(page, new RegExp(`^${streetName}, `)),
+    getVisibleText(page, new RegExp(`^${streetName} · `)),
   ).toBeVisible();
 });

@@ -7,6 +7,8 @@ import { TextLink } from '../common/TextLink';
 import { StreetCredit } from './StreetCredit';
 
 const COLLAPSED_NAME_COUNT = 4;
+/** Not a comma, because a name can contain one: "Main Street, Kilcar". */
+const NAME_SEPARATOR = ' · ';
 
 interface StreetNamesProps {
   names: readonly string[];
@@ -30,10 +32,10 @@ export function StreetNames({
       <AppText color="textMuted">
         {isCollapsed
           ? t('history.streets.andMore', {
-              names: names.slice(0, COLLAPSED_NAME_COUNT).join(', '),
+              names: names.slice(0, COLLAPSED_NAME_COUNT).join(NAME_SEPARATOR),
               count: hiddenCount,
             })
-          : names.join(', ')}
+          : names.join(NAME_SEPARATOR)}
       </AppText>
       <View
         style={[
