@@ -13,6 +13,7 @@ import { useManualCompletions } from '../../groups/useManualCompletions';
 import { useSelectedStreet } from '../../groups/useSelectedStreet';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useToday } from '../../hooks/useToday';
 import { usePreferences } from '../../preferences/usePreferences';
 import { floatingShadow } from '../../styles/theme';
@@ -44,6 +45,7 @@ export function StreetDetail({
   const navigation = useNavigation();
   const { distanceUnit } = usePreferences();
   const today = useToday();
+  const isShortScreen = useIsShortScreen();
   const { setStreetExcluded } = useGroupCommands(group.id);
   const { queuedChanges } = useManualCompletions(group.id);
   const [isConfirmingExclusion, setIsConfirmingExclusion] = useState(false);
@@ -88,7 +90,10 @@ export function StreetDetail({
               style={floatingShadow}
             />
           ) : (
-            <OldCopyBanner result={result} style={floatingShadow} />
+            // On a short screen it would cover the street.
+            !isShortScreen && (
+              <OldCopyBanner result={result} style={floatingShadow} />
+            )
           )
         }
         footer={
