@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
 import { getLocalTime } from '../domain/adjustment';
 import { useAction } from '../hooks/useAction';
+import { useExitGuard, type BlockedExit } from '../hooks/useExitGuard';
 import type { Coordinate } from '../types/geo';
 import type { Adjustment, FinishedWalk } from '../types/walk';
 import { isJsonEqual } from '../utils/isJsonEqual';
@@ -12,7 +13,6 @@ import {
   type WalkEnd,
   type WalkPreview,
 } from './TrackTimeline';
-import { useExitGuard, type BlockedExit } from './useExitGuard';
 
 export interface AdjustmentForm {
   recordedPaths: Coordinate[][];

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
+import { useExitGuard, type BlockedExit } from '../hooks/useExitGuard';
 import { useFormSubmit } from '../hooks/useFormSubmit';
 import { createPersistedStore } from '../offline/persistedStore';
 import { logError } from '../utils/logError';
@@ -15,7 +16,6 @@ import {
   manualWalkValuesSchema,
   type ManualWalkValues,
 } from './manualWalk';
-import { useExitGuard, type BlockedExit } from './useExitGuard';
 
 const draftSchema = z.object({
   formatVersion: z.literal(1),

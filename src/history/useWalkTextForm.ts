@@ -4,11 +4,11 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
+import { useExitGuard, type BlockedExit } from '../hooks/useExitGuard';
 import { walkTextSchema, type WalkTextValues } from '../prayer/walkTextSchemas';
 import type { SavedWalk } from '../types/walk';
 import { getErrorMessage } from '../api/getErrorMessage';
 import { trimToNull } from '../utils/text';
-import { useExitGuard, type BlockedExit } from './useExitGuard';
 
 interface WalkTextForm {
   control: Control<WalkTextValues>;

@@ -8,8 +8,8 @@ import { ErrorText } from '../components/common/ErrorText';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { TextField } from '../components/common/TextField';
-import { UnsavedChangesSheet } from '../components/history/UnsavedChangesSheet';
-import { useExitGuard } from '../history/useExitGuard';
+import { UnsavedChangesSheet } from '../components/common/UnsavedChangesSheet';
+import { useExitGuard } from '../hooks/useExitGuard';
 import { useFormSubmit } from '../hooks/useFormSubmit';
 import type { RootScreenProps } from '../navigation/types';
 import {

@@ -6,7 +6,7 @@ import { ErrorText } from '../components/common/ErrorText';
 import { FormTextField } from '../components/common/FormTextField';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
-import { UnsavedChangesSheet } from '../components/history/UnsavedChangesSheet';
+import { UnsavedChangesSheet } from '../components/common/UnsavedChangesSheet';
 import { WalkStartFields } from '../components/history/WalkStartFields';
 import { FocusField } from '../components/walk/FocusField';
 import { NoteField } from '../components/walk/NoteField';

@@ -8,7 +8,6 @@ import {
   existingPasswordSchema,
   newPasswordSchema,
 } from '../account/fieldSchemas';
-import { useCloseScreen } from '../account/useCloseScreen';
 import { PasswordField } from '../components/account/PasswordField';
 import { SignedInScreen } from '../components/account/SignedInScreen';
 import { AppText } from '../components/common/AppText';
@@ -16,6 +15,7 @@ import { Button } from '../components/common/Button';
 import { ErrorText } from '../components/common/ErrorText';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useFormSubmit } from '../hooks/useFormSubmit';
 
 const schema = z.object({

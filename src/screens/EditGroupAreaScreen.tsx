@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Group } from '../api/generated';
+import { UnsavedChangesSheet } from '../components/common/UnsavedChangesSheet';
 import { AreaEditor } from '../components/groups/AreaEditor';
 import { GroupLoader } from '../components/groups/GroupLoader';
-import { UnsavedChangesSheet } from '../components/history/UnsavedChangesSheet';
 import { decodePolyline, encodePolyline } from '../domain/polyline';
 import { convertToArea, createBoundary } from '../groups/area';
 import { useGroupCommands } from '../groups/useGroupCommands';
-import { useExitGuard } from '../history/useExitGuard';
+import { useExitGuard } from '../hooks/useExitGuard';
 import type { RootScreenProps } from '../navigation/types';
 import { isJsonEqual } from '../utils/isJsonEqual';
 

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCloseScreen } from '../account/useCloseScreen';
 import type { Group } from '../api/generated';
 import { SignedInScreen } from '../components/account/SignedInScreen';
 import { Banner } from '../components/common/Banner';
@@ -9,6 +8,7 @@ import { DateSubmitButton } from '../components/groups/DateSubmitButton';
 import { GroupLoader } from '../components/groups/GroupLoader';
 import { getPresetDates } from '../groups/dates';
 import { useGroupCommands } from '../groups/useGroupCommands';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useToday } from '../hooks/useToday';
 import type { RootScreenProps } from '../navigation/types';
 

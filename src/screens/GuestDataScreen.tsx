@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatGuestItems } from '../account/guestData';
-import { useCloseScreen } from '../account/useCloseScreen';
 import { useGuestData } from '../account/useGuestData';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
@@ -10,6 +9,7 @@ import { StatusMessage } from '../components/common/StatusMessage';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../context/ToastContext';
 import { useAction } from '../hooks/useAction';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 export function GuestDataScreen(): ReactElement {

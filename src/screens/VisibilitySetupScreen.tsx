@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCloseScreen } from '../account/useCloseScreen';
 import type { RouteVisibility } from '../api/generated';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
@@ -13,6 +12,7 @@ import {
 } from '../components/profile/VisibilityRow';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAction } from '../hooks/useAction';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 
 export function VisibilitySetupScreen(): ReactElement {

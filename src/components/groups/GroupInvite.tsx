@@ -12,8 +12,8 @@ import { BrandPanel } from '../common/BrandPanel';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { SEND_ICONS } from '../common/sendIcons';
 import { OldCopyBanner } from '../community/OldCopyBanner';
-import { SEND_ICONS } from '../history/sendIcons';
 import type { LoadedGroup } from './GroupLoader';
 import { QrCode } from './QrCode';
 

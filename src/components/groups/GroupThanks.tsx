@@ -18,8 +18,8 @@ import { Button } from '../common/Button';
 import { LinkRow } from '../common/LinkRow';
 import { RowGroup } from '../common/RowGroup';
 import { Screen } from '../common/Screen';
+import { SEND_ICONS } from '../common/sendIcons';
 import { OldCopyBanner } from '../community/OldCopyBanner';
-import { SEND_ICONS } from '../history/sendIcons';
 import { GroupHero } from './GroupHero';
 import type { LoadedGroup } from './GroupLoader';
 

@@ -7,8 +7,8 @@ import { useAction } from '../../hooks/useAction';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { LinkRow } from '../common/LinkRow';
 import { RowGroup } from '../common/RowGroup';
+import { SEND_ICONS } from '../common/sendIcons';
 import { SwitchRow } from '../common/SwitchRow';
-import { SEND_ICONS } from '../history/sendIcons';
 
 export function PublicPageSection({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();

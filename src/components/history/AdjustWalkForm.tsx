@@ -9,9 +9,9 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { TextLink } from '../common/TextLink';
+import { UnsavedChangesSheet } from '../common/UnsavedChangesSheet';
 import { AdjustmentMap } from './AdjustmentMap';
 import { AdjustmentStepper } from './AdjustmentStepper';
-import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 import { WalkFigures } from './WalkFigures';
 
 interface AdjustWalkFormProps {

@@ -7,9 +7,9 @@ import type { SavedWalk } from '../../types/walk';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { UnsavedChangesSheet } from '../common/UnsavedChangesSheet';
 import { FocusField } from '../walk/FocusField';
 import { NoteField } from '../walk/NoteField';
-import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 export function EditWalkForm({ walk }: { walk: SavedWalk }): ReactElement {
   const { t } = useTranslation();

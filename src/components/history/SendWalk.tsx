@@ -14,9 +14,9 @@ import { RowContent } from '../common/RowContent';
 import { RowGroup } from '../common/RowGroup';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { SEND_ICONS } from '../common/sendIcons';
 import { SwitchRow } from '../common/SwitchRow';
 import { ExportGpxButton } from './ExportGpxButton';
-import { SEND_ICONS } from './sendIcons';
 import { WalkPicture } from './WalkPicture';
 
 export function SendWalk({ walk }: { walk: SavedWalk }): ReactElement {

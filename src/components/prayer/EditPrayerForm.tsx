@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PRAYER_TEXT_LENGTH } from '../../config/limits';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useExitGuard } from '../../history/useExitGuard';
 import { useAction } from '../../hooks/useAction';
+import { useExitGuard } from '../../hooks/useExitGuard';
 import { usePrayerForm } from '../../prayer/list/usePrayerForm';
 import type { Prayer } from '../../types/prayer';
 import { Button } from '../common/Button';
@@ -12,7 +12,7 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { FormTextField } from '../common/FormTextField';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
-import { UnsavedChangesSheet } from '../history/UnsavedChangesSheet';
+import { UnsavedChangesSheet } from '../common/UnsavedChangesSheet';
 import { AnswerFields } from './AnswerFields';
 
 /** Leaving the screen saves too. */

@@ -4,6 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useCloseScreen } from './useCloseScreen';
 
 export interface BlockedExit {
   confirmExit(): void;
@@ -23,6 +24,7 @@ export function useExitGuard(
   saveChanges?: () => Promise<boolean>,
 ): ExitGuard {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isExitAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -43,10 +45,7 @@ export function useExitGuard(
     },
     exitScreen() {
       isExitAllowedRef.current = true;
-      // The user may have left during a slow save.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     },
   };
 }

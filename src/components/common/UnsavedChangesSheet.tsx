@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BlockedExit } from '../../history/useExitGuard';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import type { BlockedExit } from '../../hooks/useExitGuard';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface UnsavedChangesSheetProps {
   blockedExit: BlockedExit | null;
@@ -17,10 +17,10 @@ export function UnsavedChangesSheet({
     blockedExit && (
       <ConfirmSheet
         isDestructive
-        title={t('history.detail.unsavedTitle')}
+        title={t('common.unsavedChanges.title')}
         message={message}
-        confirmLabel={t('history.detail.unsavedConfirm')}
-        cancelLabel={t('history.detail.unsavedCancel')}
+        confirmLabel={t('common.unsavedChanges.confirm')}
+        cancelLabel={t('common.unsavedChanges.cancel')}
         onConfirm={blockedExit.confirmExit}
         onClose={blockedExit.cancelExit}
       />
