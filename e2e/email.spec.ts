@@ -85,7 +85,7 @@ test.describe('in Profile', () => {
   });
 
   test('reports a wrong password inline', async ({ page }) => {
-    await pressButton(page, 'Change email');
+    await pressButton(page, /^Change email/);
 
     await submitEmailChange(page, { email: newEmail, password: 'incorrect' });
 
@@ -95,7 +95,7 @@ test.describe('in Profile', () => {
   });
 
   test('finishes a change after a kill', async ({ page, phone }) => {
-    await pressButton(page, 'Change email');
+    await pressButton(page, /^Change email/);
     await submitEmailChange(page, { ...account, email: newEmail });
     await page.getByLabel('Six-digit code').waitFor();
     await phone.restartApp();
@@ -108,7 +108,7 @@ test.describe('in Profile', () => {
   });
 
   test('cancels a change', async ({ page }) => {
-    await pressButton(page, 'Change email');
+    await pressButton(page, /^Change email/);
     await submitEmailChange(page, { ...account, email: newEmail });
 
     await pressButton(page, 'Keep my current email');

@@ -8,6 +8,8 @@ const CHARACTER_WIDTH = 7.5;
 const LABEL_HEIGHT = 16;
 const DOT_RADIUS = 3;
 const LABEL_GAP = 6;
+/** Any closer, a waiting town's name reads as that of the covered town beside it. */
+const COVERED_TOWN_CLEARANCE = 14;
 
 export interface TownLabel {
   town: Town;
@@ -28,20 +30,34 @@ function doLabelsOverlap(first: TownLabel, second: TownLabel): boolean {
 function doesLabelCover(
   { left, top, width }: TownLabel,
   { x, y }: Point,
+  margin = 0,
 ): boolean {
   return (
-    x > left &&
-    x < left + width &&
-    y > top - DOT_RADIUS &&
-    y < top + LABEL_HEIGHT + DOT_RADIUS
+    x > left - margin &&
+    x < left + width + margin &&
+    y > top - DOT_RADIUS - margin &&
+    y < top + LABEL_HEIGHT + DOT_RADIUS + margin
   );
+}
+
+/** Returns the positions above and below `town` that are inside `frame`. */
+function listLabelOptions(town: Town, frame: IslandFrame): TownLabel[] {
+  const { x, y } = locateTown(town, frame);
+  const width = town.name.length * CHARACTER_WIDTH + 2 * LABEL_GAP;
+  const left = x - width / 2;
+  if (left < 0 || left + width > frame.width) {
+    return [];
+  }
+  return [y - LABEL_HEIGHT - LABEL_GAP, y + LABEL_GAP]
+    .filter(top => top >= 0 && top + LABEL_HEIGHT <= frame.height)
+    .map(top => ({ town, left, top, width }));
 }
 
 function getPriority({ name, county, covered }: Town): number {
   return name === county ? 2 : Number(covered);
 }
 
-/** Places a name above as many of `towns` as fit: the county's namesake, then the covered ones. */
+/** Places a name at as many of `towns` as fit: the county's namesake, then the covered ones. */
 export function placeTownLabels(
   towns: readonly Town[],
   frame: IslandFrame,
@@ -54,21 +70,13 @@ export function placeTownLabels(
     (first, second) => getPriority(second) - getPriority(first),
   );
   for (const town of candidates) {
-    const { x, y } = locateTown(town, frame);
-    const width = town.name.length * CHARACTER_WIDTH + 2 * LABEL_GAP;
-    const label = {
-      town,
-      width,
-      left: x - width / 2,
-      top: y - LABEL_HEIGHT - LABEL_GAP,
-    };
-    const isInside =
-      label.left >= 0 && label.top >= 0 && label.left + width <= frame.width;
-    if (
-      isInside &&
-      !labels.some(other => doLabelsOverlap(label, other)) &&
-      !coveredPoints.some(point => doesLabelCover(label, point))
-    ) {
+    const margin = town.covered ? 0 : COVERED_TOWN_CLEARANCE;
+    const label = listLabelOptions(town, frame).find(
+      option =>
+        !labels.some(other => doLabelsOverlap(option, other)) &&
+        !coveredPoints.some(point => doesLabelCover(option, point, margin)),
+    );
+    if (label) {
       labels.push(label);
     }
   }

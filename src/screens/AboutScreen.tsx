@@ -11,7 +11,7 @@ import { useRuntime } from '../context/RuntimeContext';
 import type { TabStackScreenProps } from '../navigation/types';
 import { version } from '../../package.json';
 
-const CREDITS = ['towns', 'coastline', 'typeface', 'icons'] as const;
+const CREDITS = ['streets', 'towns', 'coastline', 'typeface', 'icons'] as const;
 
 export function AboutScreen({
   navigation,

@@ -25,7 +25,7 @@ export function EmailCard({ caption, email }: EmailCardProps): ReactElement {
       <AppText
         variant="bodyStrong"
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
         style={styles.email}
       >
         {email}

@@ -21,9 +21,11 @@ export function PasswordField<Values extends FieldValues>({
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
-      placeholder={t('account.fields.passwordHint', {
-        minLength: MIN_PASSWORD_LENGTH,
-      })}
+      placeholder={
+        isNew
+          ? t('account.fields.passwordHint', { minLength: MIN_PASSWORD_LENGTH })
+          : undefined
+      }
       returnKeyType="go"
       trailing={
         <IconButton

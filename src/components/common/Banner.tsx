@@ -39,7 +39,12 @@ export function Banner({
       <View style={styles.text}>
         {title !== undefined && <AppText variant="label">{title}</AppText>}
         <AppText variant="caption">{message}</AppText>
-        {action && <TextLink {...action} style={styles.action} />}
+        {action && (
+          <TextLink
+            {...action}
+            style={[styles.action, !isLargeText && styles.compactAction]}
+          />
+        )}
       </View>
     </View>
   );
@@ -53,9 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   text: { flex: 1 },
-  action: {
-    alignSelf: 'flex-start',
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.md,
-  },
+  action: { alignSelf: 'flex-start' },
+  // The link's touch target is taller than its text.
+  compactAction: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

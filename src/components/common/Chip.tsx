@@ -37,6 +37,7 @@ export function Chip({
           variant="label"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-import { radii } from '../../styles/theme';
+import { radii, spacing } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 
 const SIZE = 132;
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: SIZE,
     height: SIZE,
+    marginVertical: spacing.sm,
     borderRadius: radii.pill,
     overflow: 'hidden',
   },

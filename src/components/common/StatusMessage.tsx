@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.xl,
+    gap: spacing.lg,
     padding: spacing.lg,
   },
   fullWidth: { paddingHorizontal: 0 },
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     minWidth: 200,
     maxWidth: '100%',
+    marginTop: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
 });

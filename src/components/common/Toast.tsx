@@ -12,22 +12,32 @@ export function Toast({ message }: { message: string }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View role="alert" style={[styles.toast, { top: top + HEADER_CLEARANCE }]}>
-      <AppText color="background">{message}</AppText>
+    <View style={[styles.container, { top: top + HEADER_CLEARANCE }]}>
+      <View role="alert" style={styles.toast}>
+        <AppText color="background">{message}</AppText>
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    toast: {
+    container: {
       position: 'absolute',
       left: spacing.lg,
       right: spacing.lg,
-      padding: spacing.lg,
-      borderRadius: radii.card,
-      backgroundColor: colors.text,
+      alignItems: 'center',
       pointerEvents: 'none',
+    },
+    toast: {
+      maxWidth: '100%',
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      // Separates it from the brand surface, which is as dark.
+      borderWidth: 1,
+      borderColor: colors.controlBorder,
+      borderRadius: radii.sheet,
+      backgroundColor: colors.text,
     },
   }),
 );

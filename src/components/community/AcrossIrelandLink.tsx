@@ -65,7 +65,7 @@ export function AcrossIrelandLink({
             >
               {subtitle}
             </AppText>
-            <ProgressBar fraction={fraction} />
+            {towns && <ProgressBar fraction={fraction} color="mapGold" />}
           </>
         )}
       </View>

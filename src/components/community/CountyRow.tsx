@@ -38,7 +38,7 @@ export function CountyRow({
             {subtitle}
           </AppText>
         </View>
-        <ProgressBar fraction={fraction} />
+        <ProgressBar fraction={fraction} color="mapGold" />
       </View>
       <Icon name="chevron-right" color="textMuted" />
     </Touchable>

@@ -2,9 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Town } from '../../api/generated';
-import { fitIslandFrame } from '../../community/islandPaths';
+import { fitIslandFrame, locateTown } from '../../community/islandPaths';
 import { ROUTE_WINDOW_DAYS } from '../../community/queries';
-import { placeTownLabels } from '../../community/townLabels';
+import { findLabelledTown, placeTownLabels } from '../../community/townLabels';
 import { getTownCenter } from '../../community/townProgress';
 import { calculateBounds } from '../../domain/geometry';
 import { AppText } from '../common/AppText';
@@ -41,6 +41,9 @@ export function CountySummary({
     [towns, width, height],
   );
   const labels = placeTownLabels(towns, frame);
+  const unobscuredTowns = towns.filter(
+    town => !findLabelledTown(labels, locateTown(town, frame)),
+  );
 
   return (
     <>
@@ -59,7 +62,7 @@ export function CountySummary({
               frame={frame}
             />
           }
-          towns={towns}
+          towns={unobscuredTowns}
           frame={frame}
           dotSize={DOT_SIZE}
         />

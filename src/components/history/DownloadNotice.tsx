@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSession } from '../../account/useSession';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useStore } from '../../hooks/useStore';
+import { spacing } from '../../styles/theme';
 import { formatInteger } from '../../utils/format';
 import { useWalkHistory } from '../../walks/useWalkHistory';
 import { AppText } from '../common/AppText';
@@ -44,8 +46,13 @@ export function DownloadNotice(): ReactElement | null {
         <TextLink
           label={t('common.retry')}
           onPress={syncQueue.flushSyncQueue}
+          style={styles.retry}
         />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  retry: { alignSelf: 'flex-start', marginVertical: -spacing.md },
+});

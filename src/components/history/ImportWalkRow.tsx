@@ -74,7 +74,7 @@ export function ImportWalkRow({
         <View style={styles.summary}>
           {!isLargeText && <TrackOutline outline={outline} source="imported" />}
           <View style={styles.text}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={isLargeText ? 3 : 2}>
               {title}
             </AppText>
             <AppText variant="caption" color="textMuted">

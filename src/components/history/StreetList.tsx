@@ -26,5 +26,5 @@ export function StreetList({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xs },
+  section: { gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { usePreferences } from '../../preferences/usePreferences';
 import type { SavedWalk } from '../../types/walk';
 import {
   formatDistance,
+  formatDuration,
   formatInteger,
   formatPace,
   formatStopwatch,
@@ -20,14 +21,22 @@ export function WalkFigures({
   const { distanceUnit } = usePreferences();
   const { distanceM, movingSeconds, points, source } = walk;
 
+  if (source === 'manual') {
+    return (
+      <StatGrid>
+        <Stat
+          label={t('walk.stats.inPrayer')}
+          value={formatDuration(movingSeconds)}
+        />
+      </StatGrid>
+    );
+  }
   return (
     <StatGrid>
-      {source !== 'manual' && (
-        <Stat
-          label={t('walk.stats.distance')}
-          value={formatDistance(distanceM, distanceUnit)}
-        />
-      )}
+      <Stat
+        label={t('walk.stats.distance')}
+        value={formatDistance(distanceM, distanceUnit)}
+      />
       <Stat
         label={t('walk.stats.movingTime')}
         value={formatStopwatch(movingSeconds)}

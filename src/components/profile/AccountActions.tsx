@@ -6,7 +6,6 @@ import { useGuestData } from '../../account/useGuestData';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
 import { LinkRow } from '../common/LinkRow';
-import { RowContent } from '../common/RowContent';
 import { RowGroup } from '../common/RowGroup';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutSheet } from './SignOutSheet';
@@ -28,11 +27,6 @@ export function AccountActions({ email }: { email: string }): ReactElement {
   return (
     <>
       <RowGroup title={t('profile.account.title')}>
-        <RowContent
-          icon="email-outline"
-          title={t('profile.account.email')}
-          subtitle={email}
-        />
         {guestData && guestData.totalCount > 0 && (
           <LinkRow
             icon="cloud-upload-outline"
@@ -44,8 +38,9 @@ export function AccountActions({ email }: { email: string }): ReactElement {
           />
         )}
         <LinkRow
-          icon="email-edit-outline"
+          icon="email-outline"
           title={t('account.changeEmail.title')}
+          subtitle={email}
           onPress={() => navigation.navigate('ChangeEmail')}
         />
         <LinkRow
@@ -70,7 +65,7 @@ export function AccountActions({ email }: { email: string }): ReactElement {
         />
         <LinkRow
           isDestructive
-          icon="delete-outline"
+          icon="trash-can-outline"
           title={t('profile.deleteAccount.label')}
           onPress={() => openSheetAction.runAction('deleteAccount')}
         />

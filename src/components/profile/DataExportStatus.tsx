@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useDataExport } from '../../account/useDataExport';
 import type { DataExport } from '../../api/generated';
 import { getErrorMessage } from '../../api/getErrorMessage';
@@ -22,10 +21,11 @@ const STATUS_ICONS: Record<DataExport['status'], IconName> = {
 
 export function DataExportStatus(): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useRuntime().services;
+  const { clock, links } = useRuntime().services;
   const { dataExport, error, hasUnsentChanges, reloadExport, requestExport } =
     useDataExport();
   const requestAction = useAction(requestExport);
+  const downloadAction = useAction(links.openUrl);
 
   if (error) {
     return (
@@ -67,7 +67,7 @@ export function DataExportStatus(): ReactElement {
           <Button
             icon="download"
             label={t('profile.export.download')}
-            onPress={() => Linking.openURL(downloadUrl)}
+            onPress={() => downloadAction.runAction(downloadUrl)}
           />
           <Button
             variant="text"
