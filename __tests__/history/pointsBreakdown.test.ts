@@ -16,7 +16,7 @@ test('omits the bonus from a later walk of the day', () => {
 test('subtracts the points above the cap', () => {
   expect(listRows({ distanceM: 21_000, movingSeconds: 18_000 })).toEqual([
     ['21 full kilometres', 210],
-    ['First qualifying walk of the day', 5],
+    ['Daily bonus', 5],
     ['Limit of 200 points a walk', -15],
   ]);
 });
