@@ -31,6 +31,30 @@ test('an adjustment on Summary survives a kill, and is scored', async ({
   ]);
 });
 
+test('Summary keeps the share switch when an adjustment leaves no route', async ({
+  page,
+  phone,
+  createAccount,
+}) => {
+  await phone.openAsAccount(
+    await createAccount({ routeVisibility: 'public_anonymous' }),
+  );
+  await startWalk(page);
+  await phone.advanceMinutes(5);
+  await phone.replayDistance({ distanceM: 600, minutes: 8 });
+  await finishWalk(page);
+  await pressButton(page, 'Adjust start or end');
+  await pressButton(page, '10 minutes earlier');
+
+  await pressButton(page, 'Save changes');
+
+  await expect(getVisibleText(page, /^Adjusted to/)).toBeVisible();
+  await expect(getVisibleText(page, '0.00 km')).toBeVisible();
+  await expect(
+    page.getByRole('switch', { name: /^Share on the community map/ }),
+  ).toBeChecked();
+});
+
 test('the public route follows an adjustment, and its undo on a second phone', async ({
   page,
   phone,

@@ -65,6 +65,32 @@ test('a withdrawal that is made offline is sent after sign-out', async ({
   expect(await group.fetchCompletedLengthM()).toBe(0);
 });
 
+const WITHDRAWALS = {
+  'switching a walk off': (client: SyncClient, localId: string) =>
+    client.walkHistory.editWalk(localId, { groupIds: [] }),
+  'deleting a walk': (client: SyncClient, localId: string) =>
+    client.walkHistory.deleteWalk(localId),
+};
+
+for (const [name, withdrawWalk] of Object.entries(WITHDRAWALS)) {
+  for (const visibility of ['private', 'public_named'] as const) {
+    test(`${name} offline reports only a group withdrawal for a ${visibility} profile`, async ({
+      client,
+    }) => {
+      await client.session.updateProfile({ route_visibility: visibility });
+      const localId = await saveWalk(client, [group.id]);
+      await syncOnce(client);
+
+      await withdrawWalk(client, localId);
+
+      expect(client.unsentChanges.getState()).toMatchObject({
+        publicWithdrawalCount: 0,
+        groupWithdrawalCount: 1,
+      });
+    });
+  }
+}
+
 test('the retry of a first upload does not undo a withdrawal by another phone', async ({
   client,
   otherClient,

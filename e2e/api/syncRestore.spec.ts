@@ -16,8 +16,12 @@ import {
   runServerCommand,
   startRustBackend,
 } from '../../dev/backend/startBackend';
+import { encodeCircle } from '../../dev/seed/sampleGroup';
 import { registerAccount } from '../../dev/seed/seedWalkers';
+import { BELFAST } from '../../dev/streets/cities';
+import { importSampleStreets } from '../../dev/streets/importSampleStreets';
 import {
+  createGroup,
   getCommunityRoutes,
   getProfile,
   listPrayerChanges,
@@ -48,6 +52,12 @@ async function startServer() {
     databaseUrl,
     onMail() {},
   });
+}
+
+async function createBackup() {
+  await serverCleanups.runCleanups();
+  await copyDatabase(databaseUrl, backupUrl);
+  await startServer();
 }
 
 /** Syncs the phone's changes, and then loses them on the server. */
@@ -90,9 +100,7 @@ test.beforeEach(async () => {
   ({ localId } = await client.saveWalk(SHARED_WALK));
   await client.goOnline();
   await client.goOffline();
-  await serverCleanups.runCleanups();
-  await copyDatabase(databaseUrl, backupUrl);
-  await startServer();
+  await createBackup();
 });
 
 test.afterEach(async () => {
@@ -192,4 +200,24 @@ test('the walks of an account that the backup lacks can join a new account', asy
   expect(await fetchServerWalks()).toMatchObject([
     { note: 'A quiet morning', shared: false },
   ]);
+});
+
+test('a choice to count a walk that the backup lacks is sent again', async () => {
+  await importSampleStreets(databaseUrl);
+  const { data: group } = await createGroup({
+    client: client.api,
+    body: {
+      name: 'Lent in Ormeau',
+      boundary_polyline: encodeCircle(BELFAST, 900),
+      starts_on: '2020-01-01',
+    },
+  });
+  await dropDatabase(backupUrl);
+  await createBackup();
+  await client.walkHistory.editWalk(localId, { groupIds: [group.id] });
+  await restoreBackup();
+
+  await signInAgain();
+
+  expect(await fetchServerWalks()).toMatchObject([{ group_ids: [group.id] }]);
 });

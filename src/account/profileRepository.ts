@@ -87,12 +87,12 @@ function createProfileRepository(
       if (!queuedUpdate) {
         return [];
       }
+      const isStricter = isQueuedUpdateStricter(getState());
       return [
         {
           id: 'profile',
-          privacyEffect: isQueuedUpdateStricter(getState())
-            ? 'withdraws'
-            : 'publishes',
+          privacyEffect: isStricter ? 'withdraws' : 'publishes',
+          withdrawsFrom: { community: isStricter },
           isRefused: false,
           sendChange: api => sendUpdate(api, queuedUpdate),
         },

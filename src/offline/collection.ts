@@ -7,12 +7,16 @@ export interface Owner {
   isGuest: boolean;
 }
 
+export type Audience = 'community' | 'groups';
+
 /** A change of one item that the server has not confirmed. */
 export interface PendingChange {
   /** Unique across collections. */
   id: string;
   /** What the change does to data that other users can see. */
   privacyEffect: 'withdraws' | 'publishes' | 'none';
+  /** Who may still see what the change withdraws, until it is sent. */
+  withdrawsFrom?: Partial<Record<Audience, boolean>>;
   /** True after the server refused it permanently. It is not sent until the user retries. */
   isRefused: boolean;
   /** Resolves once the server's answer is stored. Safe to repeat. */

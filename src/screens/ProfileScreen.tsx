@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmEmailBanner } from '../components/account/ConfirmEmailBanner';
-import { RoutesStillPublicBanner } from '../components/account/RoutesStillPublicBanner';
 import { SessionExpiredBanner } from '../components/account/SessionExpiredBanner';
+import { UnsentWithdrawalBanner } from '../components/account/UnsentWithdrawalBanner';
 import { Screen } from '../components/common/Screen';
 import { AccountInvitation } from '../components/profile/AccountInvitation';
 import { AccountActions } from '../components/profile/AccountActions';
@@ -21,7 +21,7 @@ export function ProfileScreen(): ReactElement {
     <Screen key={profile?.id}>
       <ProfileHeader profile={profile} />
       <SessionExpiredBanner />
-      <RoutesStillPublicBanner />
+      <UnsentWithdrawalBanner />
       <ProfileTotals />
       <ConfirmEmailBanner />
       {profile ? (

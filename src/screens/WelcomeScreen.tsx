@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../account/useSession';
 import { AuthForm } from '../components/account/AuthForm';
 import { BrandHero } from '../components/account/BrandHero';
-import { RoutesStillPublicBanner } from '../components/account/RoutesStillPublicBanner';
+import { UnsentWithdrawalBanner } from '../components/account/UnsentWithdrawalBanner';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
@@ -45,7 +45,7 @@ export function WelcomeScreen({
             message={t('account.accountDeleted')}
           />
         )}
-        <RoutesStillPublicBanner />
+        <UnsentWithdrawalBanner />
         <AuthForm initialMode={route.params?.mode ?? 'signIn'} />
         {canGoBack ? (
           <Button

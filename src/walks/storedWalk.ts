@@ -76,7 +76,9 @@ const walkRecordSchema = z.object({
 const tombstoneSchema = z.object({
   formatVersion: z.literal(2),
   kind: z.literal('tombstone'),
-  pendingDeletion: z.object({ mayBeShared: z.boolean() }).nullable(),
+  pendingDeletion: z
+    .object({ mayBeShared: z.boolean(), mayBeCounted: z.boolean().optional() })
+    .nullable(),
   /** Kept until the change feed has delivered the new scores of that date. */
   rescoredStart: walkSchema
     .pick({ localDate: true, startedAtMs: true })

@@ -163,10 +163,8 @@ export function createQueuedTombstone(record: WalkRecord): Tombstone {
   return {
     ...CONFIRMED_TOMBSTONE,
     pendingDeletion: {
-      mayBeShared:
-        isShared ||
-        getSharingChangeTimeMs(record) !== null ||
-        mayBeCounted(record),
+      mayBeShared: isShared || getSharingChangeTimeMs(record) !== null,
+      mayBeCounted: mayBeCounted(record),
     },
     rescoredStart: { localDate, startedAtMs },
   };

@@ -183,15 +183,21 @@ export function listWalkUploads(repository: WalkRepository): PendingChange[] {
       return {
         id: localId,
         privacyEffect: getPrivacyEffect(stored),
+        withdrawsFrom: {
+          community: getSharingEffect(stored) === 'withdraws',
+          groups: hasPendingGroupWithdrawal(stored),
+        },
         isRefused: stored.pendingUpload?.errorCode !== null,
         sendChange: api => sendRecord(api, repository, stored),
       };
     }
-    const mayBeShared =
-      stored?.kind === 'tombstone' && stored.pendingDeletion?.mayBeShared;
+    const deletion =
+      stored?.kind === 'tombstone' ? stored.pendingDeletion : null;
+    const { mayBeShared, mayBeCounted } = deletion ?? {};
     return {
       id: localId,
-      privacyEffect: mayBeShared ? 'withdraws' : 'none',
+      privacyEffect: mayBeShared || mayBeCounted ? 'withdraws' : 'none',
+      withdrawsFrom: { community: mayBeShared, groups: mayBeCounted },
       isRefused: false,
       sendChange: api => sendDeletion(api, repository, localId),
     };

@@ -9,6 +9,7 @@ import { spacing } from '../../styles/theme';
 import { formatInteger } from '../../utils/format';
 import { CardListItem } from '../common/CardListItem';
 import { Chip } from '../common/Chip';
+import { ChipGroup } from '../common/ChipGroup';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -74,11 +75,7 @@ export function StreetBrowser({
           )
         }
       />
-      <View
-        role="radiogroup"
-        aria-label={t('groups.streets.filter')}
-        style={styles.filters}
-      >
+      <ChipGroup label={t('groups.streets.filter')}>
         {filters.map(option => (
           <Chip
             key={option}
@@ -87,7 +84,7 @@ export function StreetBrowser({
             onPress={() => setFilter(option)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
   const hasOtherMatches = filters.some(
@@ -150,7 +147,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   item: { paddingHorizontal: spacing.lg },
   credit: { paddingVertical: spacing.md },
 });

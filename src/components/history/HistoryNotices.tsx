@@ -6,8 +6,8 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useStore } from '../../hooks/useStore';
 import { spacing } from '../../styles/theme';
 import { useWalkHistory } from '../../walks/useWalkHistory';
-import { RoutesStillPublicBanner } from '../account/RoutesStillPublicBanner';
 import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
+import { UnsentWithdrawalBanner } from '../account/UnsentWithdrawalBanner';
 import { Banner } from '../common/Banner';
 import { DownloadNotice } from './DownloadNotice';
 
@@ -21,7 +21,7 @@ export function HistoryNotices(): ReactElement {
   return (
     <View style={styles.notices}>
       <SessionExpiredBanner />
-      <RoutesStillPublicBanner />
+      <UnsentWithdrawalBanner />
       {queuedCount > 0 && !isOnline && !isExpired && (
         <Banner
           icon="cloud-off-outline"
