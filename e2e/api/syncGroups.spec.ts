@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { SyncClient } from '../../__tests__/support/SyncClient';
 import { createSampleWalk } from '../../dev/seed/sampleWalk';
-import { joinGroup } from '../../src/api/generated';
+import { joinGroup, listWalkChanges } from '../../src/api/generated';
 import {
   getDateAfterDays,
   skipOnMockServer,
@@ -63,6 +63,33 @@ test('a withdrawal that is made offline is sent after sign-out', async ({
   await syncOnce(client);
 
   expect(await group.fetchCompletedLengthM()).toBe(0);
+});
+
+test.describe('a withdrawal and a share of one walk, queued before sign-out', () => {
+  test.beforeEach(async ({ client }) => {
+    const localId = await saveWalk(client, [group.id]);
+    await syncOnce(client);
+    await client.walkHistory.editWalk(localId, {
+      groupIds: [],
+      isShared: true,
+    });
+    await client.session.signOut();
+    await client.goOnline();
+  });
+
+  test('send only the withdrawal', async ({ account }) => {
+    const { data } = await listWalkChanges({ client: account.api });
+
+    expect(data.walks).toMatchObject([{ group_ids: [], shared: false }]);
+  });
+
+  test('send the share after the next sign-in', async ({ account, client }) => {
+    await client.session.signIn(account);
+    await client.waitForSync();
+
+    const { data } = await listWalkChanges({ client: account.api });
+    expect(data.walks).toMatchObject([{ group_ids: [], shared: true }]);
+  });
 });
 
 const WITHDRAWALS = {

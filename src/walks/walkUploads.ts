@@ -42,10 +42,18 @@ function getSharingEffect(record: WalkRecord): PendingChange['privacyEffect'] {
 }
 
 function getPrivacyEffect(record: WalkRecord): PendingChange['privacyEffect'] {
-  const sharingEffect = getSharingEffect(record);
-  return sharingEffect === 'none' && hasPendingGroupWithdrawal(record)
+  return hasPendingGroupWithdrawal(record)
     ? 'withdraws'
-    : sharingEffect;
+    : getSharingEffect(record);
+}
+
+/** A withdrawal is sent even when nothing may be published, so a share stays for the next upload. */
+function omitDeferredShare(record: WalkRecord): WalkRecord {
+  const isDeferred =
+    hasPendingGroupWithdrawal(record) &&
+    getSharingEffect(record) === 'publishes';
+  const pendingUpload = { sharingChangedAtMs: null, errorCode: null };
+  return isDeferred ? { ...record, pendingUpload } : record;
 }
 
 function serializeSharing(record: WalkRecord): Partial<WalkUpload> {
@@ -131,8 +139,9 @@ async function uploadRecord(
 async function sendRecord(
   api: ApiClient,
   repository: WalkRepository,
-  sentRecord: WalkRecord,
+  queuedRecord: WalkRecord,
 ): Promise<void> {
+  const sentRecord = omitDeferredShare(queuedRecord);
   const { localId } = sentRecord.walk;
   try {
     const serverWalk = await uploadRecord(api, repository, sentRecord);
@@ -145,7 +154,7 @@ async function sendRecord(
     } else if (isPermanentError(error)) {
       // A record that was edited during the request is sent again.
       await repository.updateRecord(localId, record =>
-        record === sentRecord ? setUploadError(record, error.code) : record,
+        record === queuedRecord ? setUploadError(record, error.code) : record,
       );
     } else {
       throw error;
