@@ -11,7 +11,11 @@ export function LinkControls({ phone }: { phone: Phone }): ReactElement {
       <h2>Links</h2>
       <label>
         Link
-        <input value={url} onChange={event => setUrl(event.target.value)} />
+        <input
+          type="text"
+          value={url}
+          onChange={event => setUrl(event.target.value)}
+        />
       </label>
       <div className="buttons">
         <button onClick={() => phone.links.emitLink(url)}>Open link</button>

@@ -44,6 +44,7 @@
 }
 
 .panel select,
+.panel input[type='text'],
 .panel button,
 .panel ::file-selector-button {
   height: 30px;
