@@ -133,6 +133,7 @@ test('keeps the previous routes, but not their figures, while a new viewport loa
 }) => {
   const start = allocateLocation();
   await createWalker(start, 'public_named');
+  await disableLiveUpdates(page);
   await openMapAt(phone, start);
   await page.route(ROUTES_URL, () => {});
 
@@ -141,6 +142,24 @@ test('keeps the previous routes, but not their figures, while a new viewport loa
   await expect(page.getByText('Updating…')).toBeVisible();
   await expect(page.getByText('km²')).toBeHidden();
   await expect(phone.map.getLines('community')).not.toHaveCount(0);
+});
+
+test('drops the previous routes while a new viewport loads, once one may be withdrawn', async ({
+  page,
+  phone,
+}) => {
+  const start = allocateLocation();
+  const walker = await createWalker(start, 'public_named');
+  await openMapAt(phone, start);
+  await page.route(ROUTES_URL, () => {});
+  await Promise.all([page.waitForRequest(ROUTES_URL), panMap(phone)]);
+
+  await updateProfile({
+    client: walker.api,
+    body: { route_visibility: 'private' },
+  });
+
+  await expect(phone.map.getLines('community')).toHaveCount(0);
 });
 
 test('returns to the latest walk on Recentre', async ({ page, phone }) => {

@@ -70,6 +70,17 @@ test('does not restart a refetch that is slower than the interval', async () => 
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
+test('invalidates a copy at once while the refresh is throttled', async () => {
+  const { emitMessage, queryClient } = await observeQuery();
+  await emitMessage({ type: 'refresh', topics: ['towns'] });
+
+  await emitMessage({ type: 'refresh', topics: ['towns'] });
+
+  expect(queryClient.getQueryState(TOWNS_QUERY.queryKey).isInvalidated).toBe(
+    true,
+  );
+});
+
 test.each([
   [['map', 'leaderboard'], 0],
   [['topic_of_a_newer_server', 'towns'], 1],

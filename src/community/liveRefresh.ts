@@ -47,11 +47,16 @@ export function connectLiveRefresh(
   queryClient: QueryClient,
 ): void {
   for (const [topic, queryKeys] of Object.entries(QUERY_KEYS_BY_TOPIC)) {
-    // Refetches the open screen's queries, and marks the others as stale.
-    const requestRefresh = createThrottledRefresh(() =>
+    const invalidateCopies = (
+      refetchType: 'active' | 'none',
+    ): Promise<unknown> =>
       Promise.all(
-        queryKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })),
-      ),
+        queryKeys.map(queryKey =>
+          queryClient.invalidateQueries({ queryKey, refetchType }),
+        ),
+      );
+    const requestRefresh = createThrottledRefresh(() =>
+      invalidateCopies('active'),
     );
     connection.addListener(event => {
       const hasChanged =
@@ -59,6 +64,8 @@ export function connectLiveRefresh(
         (event.topics?.some(name => name === topic) ?? true);
       // Changes that were made while disconnected are not announced.
       if (hasChanged || event.type === 'connected') {
+        // The refresh may wait for a slow request, but the copies are outdated now.
+        void invalidateCopies('none');
         requestRefresh();
       }
     });

@@ -1,4 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 import { IRELAND_BOUNDS } from '../config/irelandBounds';
 import { useRuntime } from '../context/RuntimeContext';
 import { createRoutesQuery, type ViewportRoutes } from './queries';
@@ -25,17 +26,30 @@ export function useCommunityRoutes(
     createRoutesQuery(bounds ?? IRELAND_BOUNDS),
     isEnabled && bounds !== null,
   );
+  const matchesViewport =
+    bounds !== null &&
+    result.snapshot !== undefined &&
+    !isExpired(result.snapshot, nowMs);
 
-  if (bounds === null) {
-    return { ...result, snapshot: undefined, matchesViewport: false };
-  }
-  if (result.snapshot && !isExpired(result.snapshot, nowMs)) {
-    return { ...result, matchesViewport: true };
-  }
-  const snapshot = findCachedRoutes(queryClient, {
-    nowMs,
-    bounds,
-    acceptsInvalidated: result.failure !== null,
-  });
-  return { ...result, snapshot, matchesViewport: false };
+  // A live update can invalidate another viewport's copy while it is shown.
+  const subscribeToCache = useCallback(
+    (listener: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+    [queryClient],
+  );
+  const otherSnapshot = useSyncExternalStore(subscribeToCache, () =>
+    bounds === null || matchesViewport
+      ? undefined
+      : findCachedRoutes(queryClient, {
+          nowMs,
+          bounds,
+          acceptsInvalidated: result.failure !== null,
+        }),
+  );
+
+  return {
+    ...result,
+    snapshot: matchesViewport ? result.snapshot : otherSnapshot,
+    matchesViewport,
+  };
 }

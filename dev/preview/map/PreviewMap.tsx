@@ -13,6 +13,8 @@ const MAP_OPTIONS: L.MapOptions = {
   attributionControl: false,
   zoomControl: false,
   keyboard: false,
+  // With inertia, where a test's drag ends depends on the machine's speed.
+  inertia: false,
   trackResize: false,
   zoomSnap: 0,
   wheelPxPerZoomLevel: 30,
