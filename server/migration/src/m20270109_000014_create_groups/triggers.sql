@@ -53,17 +53,33 @@ CREATE TRIGGER count_after_delete AFTER DELETE ON group_walks
 REFERENCING OLD TABLE AS old_rows
 FOR EACH STATEMENT EXECUTE FUNCTION update_section_counts();
 
+-- Counts before it takes the lock, for which members' uploads wait, and then corrects the result
+-- for the walks that changed in between.
 CREATE FUNCTION recount_sections() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-    counted_dates daterange := OLD.dates;
+    counted_walks group_walks[] := ARRAY(
+        SELECT group_walks FROM group_walks WHERE group_id = NEW.id AND walked_on <@ NEW.dates
+    );
+    new_counts group_section_counts[] := ARRAY(
+        SELECT ROW(NEW.id, section_id, count(*))::group_section_counts
+        FROM (SELECT unnest(section_ids) AS section_id FROM unnest(counted_walks) WHERE NOT is_hidden) AS sections
+        GROUP BY section_id
+    );
+    added_walks group_walks[];
+    removed_walks group_walks[];
 BEGIN
     PERFORM lock_section_counts(ARRAY[NEW.id]);
-    IF NOT NEW.dates @> OLD.dates THEN
-        DELETE FROM group_section_counts WHERE group_id = NEW.id;
-        counted_dates := 'empty';
-    END IF;
-    PERFORM add_section_counts(array_agg(group_walks), 1) FROM group_walks
-    WHERE group_id = NEW.id AND walked_on <@ NEW.dates AND NOT walked_on <@ counted_dates;
+    DELETE FROM group_section_counts WHERE group_id = NEW.id;
+    INSERT INTO group_section_counts SELECT * FROM unnest(new_counts);
+
+    SELECT array_agg(stored) FILTER (WHERE stored.walk_id IS NOT NULL),
+        array_agg(counted) FILTER (WHERE counted.walk_id IS NOT NULL)
+    INTO added_walks, removed_walks
+    FROM (SELECT * FROM group_walks WHERE group_id = NEW.id AND walked_on <@ NEW.dates) AS stored
+    FULL JOIN unnest(counted_walks) AS counted USING (walk_id)
+    WHERE (stored.is_hidden, stored.section_ids) IS DISTINCT FROM (counted.is_hidden, counted.section_ids);
+    PERFORM add_section_counts(added_walks, 1);
+    PERFORM add_section_counts(removed_walks, -1);
     RETURN NULL;
 END $$;
 

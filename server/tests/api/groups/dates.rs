@@ -2,12 +2,13 @@
 
 use axum::http::StatusCode;
 use chrono::TimeDelta;
+use sea_orm::{ConnectionTrait, TransactionTrait};
 use serde_json::json;
 use turas_server::error::ErrorCode;
 use turas_server::schemas::groups::Group;
 
 use super::support::TestGroup;
-use crate::support::{TestApp, assert_error};
+use crate::support::{TestApp, assert_error, wait_until};
 
 async fn upload_walk_at(test: &TestGroup, started_at: &str) {
     let walk = test.create_walk().started_at(started_at.parse().unwrap());
@@ -43,6 +44,50 @@ async fn widening_the_dates_counts_earlier_walks() {
     test.patch_group(json!({ "starts_on": "2026-05-20" })).await;
 
     assert_eq!(test.get_completed_length_m().await, 900);
+}
+
+/// Commits `sql` while a widening to 20 May has counted its walks and waits for the lock.
+async fn count_walks_after_concurrent_change(test: &TestGroup, sql: &str) -> Vec<i32> {
+    let transaction = test.app.database().begin().await.unwrap();
+    transaction.execute_unprepared(sql).await.unwrap();
+    let commit_change = async {
+        let sql = "SELECT pid FROM pg_stat_activity
+            WHERE datname = current_database() AND wait_event = 'advisory'";
+        wait_until("the widening is blocked", async || {
+            !test.app.query_column::<i32>(sql).await.is_empty()
+        })
+        .await;
+        transaction.commit().await.unwrap();
+    };
+    let widen_dates = test.patch_group(json!({ "starts_on": "2026-05-20" }));
+    tokio::join!(widen_dates, commit_change)
+        .0
+        .assert_status_ok();
+    test.app
+        .query_column("SELECT DISTINCT walk_count FROM group_section_counts")
+        .await
+}
+
+#[tokio::test]
+async fn widening_the_dates_omits_a_walk_that_is_withdrawn_meanwhile() {
+    let test = TestGroup::new().await;
+    upload_walk_at(&test, "2026-05-20T12:00:00Z").await;
+
+    let counts = count_walks_after_concurrent_change(&test, "DELETE FROM group_walks").await;
+
+    assert!(counts.is_empty());
+}
+
+#[tokio::test]
+async fn widening_the_dates_counts_a_walk_that_enters_them_meanwhile() {
+    let test = TestGroup::new().await;
+    upload_walk_at(&test, "2026-05-19T12:00:00Z").await;
+    upload_walk_at(&test, "2026-05-20T12:00:00Z").await;
+
+    let sql = "UPDATE group_walks SET walked_on = '2026-05-20'";
+    let counts = count_walks_after_concurrent_change(&test, sql).await;
+
+    assert_eq!(counts, [2]);
 }
 
 #[tokio::test]
