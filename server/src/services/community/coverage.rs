@@ -18,7 +18,7 @@ pub struct CoverageChanges {
 
 impl CoverageChanges {
     /// Without this call, `transaction` applies its changes in one batch while it commits.
-    pub async fn defer(transaction: &DatabaseTransaction) -> ApiResult<Self> {
+    pub async fn defer_changes(transaction: &DatabaseTransaction) -> ApiResult<Self> {
         let statement = raw_sql!(
             Postgres,
             "SELECT txid_current(), set_config('turas.defer_coverage', 'on', true)"

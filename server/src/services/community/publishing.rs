@@ -113,7 +113,7 @@ pub async fn delete_expired_shapes(
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     let transaction = database.begin().await?;
-    let coverage_changes = CoverageChanges::defer(&transaction).await?;
+    let coverage_changes = CoverageChanges::defer_changes(&transaction).await?;
     let is_expired = route_shape::Column::WalkedOn.lt(get_window_start(now, PUBLIC_DAYS));
     delete_shapes(&transaction, is_expired).await?;
     transaction.commit().await?;
