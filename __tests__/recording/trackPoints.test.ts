@@ -1,5 +1,5 @@
 import { calculateDistanceM } from '../../src/domain/geometry';
-import { decodeSegment } from '../../src/recording/trackPoints';
+import { decodePolyline } from '../../src/domain/polyline';
 import {
   createNoiseSource,
   expectBetween,
@@ -13,7 +13,16 @@ jest.useFakeTimers();
 const HOUR_MS = 3_600_000;
 
 function getPoints({ track }) {
-  return track.flatMap(segment => decodeSegment(segment).paths.flat());
+  return track.flatMap(({ polylines, timeOffsetsS, accuraciesM, speedsMps }) =>
+    polylines.flatMap((polyline, pathIndex) =>
+      decodePolyline(polyline).map((coordinate, index) => ({
+        ...coordinate,
+        timeOffsetS: timeOffsetsS[pathIndex][index],
+        accuracyM: accuraciesM[pathIndex][index],
+        speedMps: speedsMps[pathIndex][index],
+      })),
+    ),
+  );
 }
 
 /** For a walk north from `GALWAY` at 1 m/s, where metres equal seconds. */

@@ -1,4 +1,5 @@
 import { isSameCoordinate } from '../domain/geometry';
+import { calculateMovingMs, decodeTrack } from '../domain/track';
 import {
   MAX_POLYLINE_COUNT,
   MAX_TRACK_POINT_COUNT,
@@ -7,8 +8,8 @@ import {
 } from '../domain/walkLimits';
 import type { Coordinate } from '../types/geo';
 import type { TrackSegment } from '../types/walk';
+import { appendChunk, NO_CHUNKS, type JoinedChunks } from './joinChunks';
 import {
-  decodeSegment,
   encodeSegment,
   type DecodedSegment,
   type TrackLeg,
@@ -30,46 +31,34 @@ function appendPath(paths: TrackPath[], path: TrackPath): void {
   }
 }
 
-/** Joins the parts of each segment and path that chunk boundaries divide. */
-function joinChunks(chunks: readonly TrackSegment[][]): DecodedSegment[] {
-  const segmentsByStart = new Map<number, DecodedSegment>();
-  for (const part of chunks.flat().map(decodeSegment)) {
-    const paths = segmentsByStart.get(part.startedAtMs)?.paths ?? [];
-    part.paths.forEach(path => appendPath(paths, path));
-    segmentsByStart.set(part.startedAtMs, { ...part, paths });
-  }
-  return [...segmentsByStart.values()];
-}
-
 /**
  * The segments of a walk, with running totals. Only the open chunk changes, so
  * the cost of adding and storing a leg does not grow with the walk.
  */
 export class WalkTrack {
-  private readonly closedChunks: TrackSegment[][];
+  private closedChunks: JoinedChunks;
   private openChunk: DecodedSegment[];
   private progress = EMPTY_TRACK_PROGRESS;
   private lastPoint: Coordinate | null = null;
-  private earlierSegmentsMs = 0;
+  private earlierSegmentsMs: number;
   private segmentCount: number;
   private polylineCount = 0;
   private pointCount = 0;
 
   constructor(startedAtMs: number, storedChunks: readonly TrackSegment[][]) {
-    const segments = joinChunks(storedChunks);
-    for (const path of segments.flatMap(segment => segment.paths)) {
-      path.slice(1).forEach((end, index) => this.countLeg(path[index], end));
-    }
-    const lastSegment = segments.pop() ?? {
-      startedAtMs,
-      endedAtMs: startedAtMs,
-    };
-    for (const segment of segments) {
-      this.earlierSegmentsMs += segment.endedAtMs - segment.startedAtMs;
-    }
-    this.segmentCount = segments.length + 1;
-    this.closedChunks = [...storedChunks];
-    this.openChunk = [{ ...lastSegment, paths: [] }];
+    this.closedChunks = storedChunks.reduce(appendChunk, NO_CHUNKS);
+    const { segments } = this.closedChunks;
+    decodeTrack(segments).forEach(path => this.countPath(path));
+    this.earlierSegmentsMs = calculateMovingMs(segments.slice(0, -1));
+    this.segmentCount = Math.max(1, segments.length);
+    const lastSegment = segments.at(-1);
+    this.openChunk = [
+      {
+        startedAtMs: lastSegment?.startedAtMs ?? startedAtMs,
+        endedAtMs: lastSegment?.endedAtMs ?? startedAtMs,
+        paths: [],
+      },
+    ];
   }
 
   private get lastSegment(): DecodedSegment {
@@ -78,7 +67,10 @@ export class WalkTrack {
 
   /** Includes `provisionalLegs` in the result without adding them to the track. */
   getProgress(provisionalLegs: readonly TrackLeg[] = []): TrackProgress {
-    return provisionalLegs.reduce(extendProgress, this.progress);
+    return provisionalLegs.reduce(
+      (progress, { start, end }) => extendProgress(progress, [start, end]),
+      this.progress,
+    );
   }
 
   getLastSegmentStartMs(): number {
@@ -121,7 +113,7 @@ export class WalkTrack {
   addLeg({ start, end }: TrackLeg): void {
     if (this.hasCapacity()) {
       appendPath(this.lastSegment.paths, [start, end]);
-      this.countLeg(start, end);
+      this.countPath([start, end]);
     }
   }
 
@@ -138,13 +130,13 @@ export class WalkTrack {
 
   /** Continues the last segment in a new chunk. */
   closeChunk(): void {
-    this.closedChunks.push(this.encodeOpenChunk());
+    this.closedChunks = appendChunk(this.closedChunks, this.encodeOpenChunk());
     this.openChunk = [{ ...this.lastSegment, paths: [] }];
   }
 
   encodeTrack(pendingLegs: readonly TrackLeg[] = []): TrackSegment[] {
-    const chunks = [...this.closedChunks, this.encodeOpenChunk(pendingLegs)];
-    return joinChunks(chunks).map(encodeSegment);
+    return appendChunk(this.closedChunks, this.encodeOpenChunk(pendingLegs))
+      .segments;
   }
 
   /** Assumes the worst case, in which each leg starts a polyline. */
@@ -155,13 +147,13 @@ export class WalkTrack {
     );
   }
 
-  private countLeg(start: Coordinate, end: Coordinate): void {
-    if (!isSameCoordinate(start, this.lastPoint)) {
+  private countPath(path: readonly Coordinate[]): void {
+    if (!isSameCoordinate(path[0], this.lastPoint)) {
       this.polylineCount++;
       this.pointCount++;
     }
-    this.pointCount++;
-    this.lastPoint = end;
-    this.progress = extendProgress(this.progress, { start, end });
+    this.pointCount += path.length - 1;
+    this.lastPoint = path[path.length - 1];
+    this.progress = extendProgress(this.progress, path);
   }
 }

@@ -1,5 +1,5 @@
 import { calculateDistanceM } from '../domain/geometry';
-import { decodePolyline, encodePolyline } from '../domain/polyline';
+import { encodePolyline } from '../domain/polyline';
 import type { Coordinate } from '../types/geo';
 import type { TrackSegment } from '../types/walk';
 
@@ -16,8 +16,7 @@ export interface TrackLeg {
   end: TrackPoint;
 }
 
-/** A path that was stored without times has only coordinates. */
-export type TrackPath = (TrackPoint | Coordinate)[];
+export type TrackPath = TrackPoint[];
 
 export interface DecodedSegment {
   startedAtMs: number;
@@ -32,48 +31,15 @@ export function measureLegsM(legs: readonly TrackLeg[]): number {
   );
 }
 
-function hasTimes(path: TrackPath): path is TrackPoint[] {
-  return path.every(point => 'timeOffsetS' in point);
-}
-
 export function encodeSegment({
   paths,
   ...times
 }: DecodedSegment): TrackSegment {
-  const segment = { ...times, polylines: paths.map(encodePolyline) };
-  if (!paths.every(hasTimes)) {
-    return segment;
-  }
   return {
-    ...segment,
+    ...times,
+    polylines: paths.map(encodePolyline),
     timeOffsetsS: paths.map(path => path.map(point => point.timeOffsetS)),
     accuraciesM: paths.map(path => path.map(point => point.accuracyM)),
     speedsMps: paths.map(path => path.map(point => point.speedMps)),
-  };
-}
-
-export function decodeSegment({
-  startedAtMs,
-  endedAtMs,
-  polylines,
-  timeOffsetsS,
-  accuraciesM,
-  speedsMps,
-}: TrackSegment): DecodedSegment {
-  const paths = polylines.map(decodePolyline);
-  if (!timeOffsetsS || !accuraciesM || !speedsMps) {
-    return { startedAtMs, endedAtMs, paths };
-  }
-  return {
-    startedAtMs,
-    endedAtMs,
-    paths: paths.map((path, pathIndex) =>
-      path.map((coordinate, pointIndex) => ({
-        ...coordinate,
-        timeOffsetS: timeOffsetsS[pathIndex][pointIndex],
-        accuracyM: accuraciesM[pathIndex][pointIndex],
-        speedMps: speedsMps[pathIndex][pointIndex],
-      })),
-    ),
   };
 }

@@ -1,4 +1,4 @@
-import { calculateDistanceM, isSameCoordinate } from '../domain/geometry';
+import { calculatePathLengthM, isSameCoordinate } from '../domain/geometry';
 import { roundCoordinate } from '../domain/polyline';
 import { MAX_MAP_LINES, type MapLine } from '../services/map';
 import type { Coordinate } from '../types/geo';
@@ -22,32 +22,35 @@ export const EMPTY_TRACK_PROGRESS: TrackProgress = {
 /** Beyond `MAX_MAP_LINES`, the oldest line is dropped. */
 export function extendProgress(
   progress: TrackProgress,
-  leg: { start: Coordinate; end: Coordinate },
+  path: readonly Coordinate[],
 ): TrackProgress {
-  const { lines, createdLineCount } = progress;
-  const [start, end] = [leg.start, leg.end].map(roundCoordinate);
-  const distanceM = progress.distanceM + calculateDistanceM(start, end);
+  const points = path.map(roundCoordinate);
+  const lines = [...progress.lines];
+  let { createdLineCount } = progress;
+  let coordinates = points;
+
   const lastLine = lines.at(-1);
   if (
     lastLine &&
-    isSameCoordinate(start, lastLine.coordinates.at(-1)) &&
+    isSameCoordinate(points[0], lastLine.coordinates.at(-1)) &&
     lastLine.coordinates.length < MAX_LINE_POINT_COUNT
   ) {
-    return {
-      distanceM,
-      lines: lines
-        .slice(0, -1)
-        .concat({ ...lastLine, coordinates: lastLine.coordinates.concat(end) }),
-      createdLineCount,
-    };
+    // It is created again below, with the same id.
+    coordinates = lastLine.coordinates.concat(points.slice(1));
+    lines.pop();
+    createdLineCount--;
+  }
+  const legCount = coordinates.length - 1;
+  for (let index = 0; index < legCount; index += MAX_LINE_POINT_COUNT - 1) {
+    lines.push({
+      id: `track-${createdLineCount++}`,
+      variant: 'route',
+      coordinates: coordinates.slice(index, index + MAX_LINE_POINT_COUNT),
+    });
   }
   return {
-    distanceM,
-    lines: lines.slice(1 - MAX_MAP_LINES).concat({
-      id: `track-${createdLineCount}`,
-      variant: 'route',
-      coordinates: [start, end],
-    }),
-    createdLineCount: createdLineCount + 1,
+    distanceM: progress.distanceM + calculatePathLengthM(points),
+    lines: lines.slice(-MAX_MAP_LINES),
+    createdLineCount,
   };
 }
