@@ -1,4 +1,4 @@
-import { parseSearchTerms } from '../utils/search';
+import { filterByQuery } from '../utils/search';
 import { isPending, type Street } from './streets';
 
 export type StreetFilter = 'pending' | 'own' | 'completed' | 'excluded';
@@ -17,10 +17,7 @@ export function filterStreets(
   streets: readonly Street[],
   query: string,
 ): Record<StreetFilter, Street[]> {
-  const terms = parseSearchTerms(query);
-  const matches = streets.filter(({ searchText }) =>
-    terms.every(term => searchText.includes(term)),
-  );
+  const matches = filterByQuery(streets, query, street => street.searchText);
   return {
     pending: matches.filter(PREDICATES.pending),
     own: matches.filter(PREDICATES.own),

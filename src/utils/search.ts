@@ -18,21 +18,27 @@ export function createSearchText(text: string): string {
   return normalizeForSearch(text).replace(PUNCTUATION, '');
 }
 
-/** Returns a filter for the items whose text contains every term of a query. Items must be immutable. */
+/** Returns the items that contain every term of `query`. `getSearchText` returns the result of `createSearchText`. */
+export function filterByQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getSearchText: (item: Item) => string,
+): Item[] {
+  const terms = parseSearchTerms(query);
+  if (terms.length === 0) {
+    return query.trim() === '' ? [...items] : [];
+  }
+  return items.filter(item =>
+    terms.every(term => getSearchText(item).includes(term)),
+  );
+}
+
+/** Returns a `filterByQuery` that creates each item's search text once. Items must be immutable. */
 export function createSearchFilter<Item extends object>(
   getText: (item: Item) => string,
 ): (items: readonly Item[], query: string) => Item[] {
   const getSearchText = memoizeByIdentity((item: Item) =>
     createSearchText(getText(item)),
   );
-
-  return (items, query) => {
-    const terms = parseSearchTerms(query);
-    if (terms.length === 0) {
-      return query.trim() === '' ? [...items] : [];
-    }
-    return items.filter(item =>
-      terms.every(term => getSearchText(item).includes(term)),
-    );
-  };
+  return (items, query) => filterByQuery(items, query, getSearchText);
 }

@@ -1,9 +1,10 @@
 import { canShareWalks } from '../account/canShareWalks';
 import type { AccountServices } from '../account/createAccountServices';
 import { calculateWalkRange, cropTrack } from '../domain/adjustment';
+import type { Owner } from '../offline/collection';
+import { createOwnerStore } from '../offline/createOwnerStore';
 import type { Clock } from '../services/clock';
 import type { TrackSegment } from '../types/walk';
-import { createStore } from '../utils/store';
 import { applyGroupIds } from './groupSync';
 import type { WalkHistory, WalkHistoryState } from './types';
 import type { WalkCollectionType } from './walkCollection';
@@ -23,14 +24,17 @@ export function createWalkHistory(
   { getCollection }: WalkCollectionType,
   clock: Clock,
 ): WalkHistory {
-  const store = createStore(computeState());
+  const store = createOwnerStore(
+    activeOwner,
+    owner => [getCollection(owner), getCollection(owner).feedPosition],
+    computeState,
+  );
 
   function getRepository(): WalkRepository {
     return getCollection(activeOwner.getState()).repository;
   }
 
-  function computeState(): WalkHistoryState {
-    const owner = activeOwner.getState();
+  function computeState(owner: Owner): WalkHistoryState {
     const { repository, feedPosition } = getCollection(owner);
     const { hasHistory, remainingCount } = feedPosition.getState();
     return {
@@ -38,17 +42,6 @@ export function createWalkHistory(
       isDownloadPending: !owner.isGuest && !hasHistory,
       remainingDownloadCount: hasHistory ? 0 : remainingCount,
     };
-  }
-
-  function publishState(): void {
-    store.setState(computeState());
-  }
-
-  function followActiveOwner(): void {
-    const collection = getCollection(activeOwner.getState());
-    collection.subscribe(publishState);
-    collection.feedPosition.subscribe(publishState);
-    publishState();
   }
 
   async function readTrack(localId: string): Promise<TrackSegment[]> {
@@ -62,12 +55,8 @@ export function createWalkHistory(
     return track;
   }
 
-  activeOwner.subscribe(followActiveOwner);
-  followActiveOwner();
-
   return {
-    getState: store.getState,
-    subscribe: store.subscribe,
+    ...store,
 
     async addWalk(walk, options) {
       const owner = options.belongsToGuest ? guest : activeOwner.getState();

@@ -2,10 +2,12 @@ import { v4 as createUuid } from 'uuid';
 import type { AccountServices } from '../../account/createAccountServices';
 import { MAX_PRAYER_COUNT } from '../../config/limits';
 import { i18n } from '../../locales/i18n';
+import type { Owner } from '../../offline/collection';
+import { createOwnerStore } from '../../offline/createOwnerStore';
 import type { Clock } from '../../services/clock';
 import type { Prayer } from '../../types/prayer';
 import { logError } from '../../utils/logError';
-import { createStore, type ReadableStore } from '../../utils/store';
+import type { ReadableStore } from '../../utils/store';
 import { TimeSlicer } from '../../utils/TimeSlicer';
 import { UserFacingError } from '../../utils/UserFacingError';
 import type { PrayerCollectionType } from './prayerCollection';
@@ -59,30 +61,22 @@ export function createPrayerList(
   { getCollection }: PrayerCollectionType,
   clock: Clock,
 ): PrayerList {
-  const store = createStore(computeState());
+  const store = createOwnerStore(
+    activeOwner,
+    owner => [getCollection(owner), getCollection(owner).feed],
+    computeState,
+  );
 
   function getRepository(): PrayerRepository {
     return getCollection(activeOwner.getState()).repository;
   }
 
-  function computeState(): PrayerListState {
-    const owner = activeOwner.getState();
+  function computeState(owner: Owner): PrayerListState {
     const { repository, feed } = getCollection(owner);
     return {
       ...repository.state.getState(),
       isDownloadPending: !owner.isGuest && feed.getState().cursor === null,
     };
-  }
-
-  function publishState(): void {
-    store.setState(computeState());
-  }
-
-  function followActiveOwner(): void {
-    const collection = getCollection(activeOwner.getState());
-    collection.subscribe(publishState);
-    collection.feed.subscribe(publishState);
-    publishState();
   }
 
   async function commitUpdates(
@@ -126,12 +120,8 @@ export function createPrayerList(
     return updates.length;
   }
 
-  activeOwner.subscribe(followActiveOwner);
-  followActiveOwner();
-
   return {
-    getState: store.getState,
-    subscribe: store.subscribe,
+    ...store,
     addPrayers,
 
     loadPrayers: () =>
