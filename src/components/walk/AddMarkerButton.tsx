@@ -3,13 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MAX_MARKER_COUNT } from '../../config/limits';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
-import { spacing } from '../../styles/theme';
+import { floatingShadow, spacing } from '../../styles/theme';
 import type { PrayerMarker } from '../../types/walk';
+import { Banner } from '../common/Banner';
 import { FloatingButton } from './FloatingButton';
 
 const ADD_TEXT_TIMEOUT_MS = 30_000;
+const REFUSAL_TIMEOUT_MS = 8000;
+
+/** The result of the latest tap. It has one of the two fields. */
+interface Outcome {
+  markerId?: string;
+  refusal?: string;
+}
 
 interface AddMarkerButtonProps {
   markers: readonly PrayerMarker[];
@@ -23,35 +30,45 @@ export function AddMarkerButton({
 }: AddMarkerButtonProps): ReactElement {
   const { t } = useTranslation();
   const { recorder, services } = useRuntime();
-  const showToast = useToast();
-  const [addedMarkerId, setAddedMarkerId] = useState<string | null>(null);
-  const addedMarker = markers.find(marker => marker.id === addedMarkerId);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const addedMarker = markers.find(marker => marker.id === outcome?.markerId);
 
   useEffect(() => {
-    if (addedMarkerId !== null) {
+    if (outcome) {
       const timer = setTimeout(
-        () => setAddedMarkerId(null),
-        ADD_TEXT_TIMEOUT_MS,
+        () => setOutcome(null),
+        outcome.refusal ? REFUSAL_TIMEOUT_MS : ADD_TEXT_TIMEOUT_MS,
       );
       return () => clearTimeout(timer);
     }
-  }, [addedMarkerId]);
+  }, [outcome]);
 
   const addAction = useAction(async () => {
     const marker = await recorder.addMarker();
     if (marker) {
       services.playHaptic('marker');
       AccessibilityInfo.announceForAccessibility(t('prayer.markers.added'));
-      setAddedMarkerId(marker.id);
-    } else if (markers.length >= MAX_MARKER_COUNT) {
-      showToast(t('prayer.markers.limit', { maxCount: MAX_MARKER_COUNT }));
+      setOutcome({ markerId: marker.id });
     } else {
-      showToast(t('prayer.markers.noPosition'));
+      setOutcome({
+        refusal:
+          markers.length >= MAX_MARKER_COUNT
+            ? t('prayer.markers.limit', { maxCount: MAX_MARKER_COUNT })
+            : t('prayer.markers.noPosition'),
+      });
     }
   });
 
   return (
     <View style={styles.column}>
+      {/* A toast would cover the prayer. */}
+      {outcome?.refusal && (
+        <Banner
+          icon="map-marker-off-outline"
+          message={outcome.refusal}
+          style={styles.refusal}
+        />
+      )}
       {addedMarker?.text === null && (
         <FloatingButton
           icon="pencil-outline"
@@ -75,4 +92,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  refusal: { ...floatingShadow, alignSelf: 'stretch' },
 });
