@@ -8,6 +8,8 @@ const MAX_OUTLINE_POINT_COUNT = 48;
 const MAX_OUTLINE_PATH_COUNT = 16;
 const MAX_OUTLINE_INPUT_POINT_COUNT = 600;
 const MIN_OUTLINE_TOLERANCE_M = 3;
+/** A finer tolerance removes almost no point of a long route, and each pass costs the same. */
+const MIN_OUTLINE_TOLERANCE_PER_M = 0.001;
 const OUTLINE_TOLERANCE_GROWTH = 1.5;
 
 export type WalkTotals = Pick<WalkDetails, 'distanceM' | 'movingSeconds'>;
@@ -32,14 +34,14 @@ export function calculateMovingMs(
   );
 }
 
+function sumPathLengthsM(paths: Coordinate[][]): number {
+  return paths.reduce((sum, path) => sum + calculatePathLengthM(path), 0);
+}
+
 /** Derives the totals as the server does: each is summed, then rounded down. */
 export function measureTrack(track: readonly TrackSegment[]): WalkTotals {
-  const distanceM = decodeTrack(track).reduce(
-    (sum, path) => sum + calculatePathLengthM(path),
-    0,
-  );
   return {
-    distanceM: Math.floor(distanceM),
+    distanceM: Math.floor(sumPathLengthsM(decodeTrack(track))),
     movingSeconds: Math.floor(calculateMovingMs(track) / 1000),
   };
 }
@@ -76,7 +78,10 @@ export function createOutline(track: readonly TrackSegment[]): string[] {
     downsamplePaths(decodeTrack(track), MAX_OUTLINE_INPUT_POINT_COUNT),
     MAX_OUTLINE_PATH_COUNT,
   );
-  let toleranceM = MIN_OUTLINE_TOLERANCE_M;
+  let toleranceM = Math.max(
+    MIN_OUTLINE_TOLERANCE_M,
+    MIN_OUTLINE_TOLERANCE_PER_M * sumPathLengthsM(paths),
+  );
   do {
     paths = paths.map(path => simplifyPath(path, toleranceM));
     toleranceM *= OUTLINE_TOLERANCE_GROWTH;
