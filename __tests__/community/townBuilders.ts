@@ -15,6 +15,7 @@ export function buildTown({
     id: ++townCount,
     name: 'Bearna',
     county: 'Galway',
+    radius_m: 1500,
     covered: false,
     lat,
     lng,

@@ -32,3 +32,22 @@ test('omits a waiting town’s name that would be beside a covered town', () => 
 
   expect(names).not.toContain('Oranmore');
 });
+
+test('names the county’s namesake between two covered towns', () => {
+  const names = listLabelledNames([
+    buildTown({ y: 1500, covered: true }),
+    buildTown({ y: -1500, covered: true }),
+    buildTown({ name: 'Galway' }),
+  ]);
+
+  expect(names).toContain('Galway');
+});
+
+test('names the larger of two waiting towns whose names do not both fit', () => {
+  const names = listLabelledNames([
+    buildTown({ name: 'Abbey', y: -19_000 }),
+    buildTown({ name: 'Tuam', x: 500, y: -19_000, radius_m: 2500 }),
+  ]);
+
+  expect(names).toEqual(['Tuam']);
+});

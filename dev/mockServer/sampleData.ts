@@ -60,4 +60,4 @@ export const SAMPLE_TOWNS: Town[] = [
   })),
   { name: 'Larne', county: 'Antrim', lat: 54.85, lng: -5.82, covered: false },
   { name: 'Sligo', county: 'Sligo', lat: 54.27, lng: -8.47, covered: false },
-].map((town, index) => ({ ...town, id: index + 1 }));
+].map((town, index) => ({ ...town, id: index + 1, radius_m: 1500 }));

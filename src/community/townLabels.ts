@@ -53,11 +53,19 @@ function listLabelOptions(town: Town, frame: IslandFrame): TownLabel[] {
     .map(top => ({ town, left, top, width }));
 }
 
-function getPriority({ name, county, covered }: Town): number {
-  return name === county ? 2 : Number(covered);
+function isCountyNamesake({ name, county }: Town): boolean {
+  return name === county;
 }
 
-/** Places a name at as many of `towns` as fit: the county's namesake, then the covered ones. */
+function compareByPriority(first: Town, second: Town): number {
+  return (
+    Number(isCountyNamesake(second)) - Number(isCountyNamesake(first)) ||
+    Number(second.covered) - Number(first.covered) ||
+    second.radius_m - first.radius_m
+  );
+}
+
+/** Places a name at as many of `towns` as fit: the county's namesake, the covered ones, then the largest. */
 export function placeTownLabels(
   towns: readonly Town[],
   frame: IslandFrame,
@@ -66,16 +74,18 @@ export function placeTownLabels(
   const coveredPoints = towns
     .filter(town => town.covered)
     .map(town => locateTown(town, frame));
-  const candidates = [...towns].sort(
-    (first, second) => getPriority(second) - getPriority(first),
-  );
-  for (const town of candidates) {
+  for (const town of [...towns].sort(compareByPriority)) {
     const margin = town.covered ? 0 : COVERED_TOWN_CLEARANCE;
-    const label = listLabelOptions(town, frame).find(
+    const options = listLabelOptions(town, frame).filter(
+      option => !labels.some(other => doLabelsOverlap(option, other)),
+    );
+    const clearOption = options.find(
       option =>
-        !labels.some(other => doLabelsOverlap(option, other)) &&
         !coveredPoints.some(point => doesLabelCover(option, point, margin)),
     );
+    // A city is named even when its suburbs surround it.
+    const label =
+      clearOption ?? (isCountyNamesake(town) ? options[0] : undefined);
     if (label) {
       labels.push(label);
     }

@@ -106,6 +106,8 @@ pub struct Town {
     pub county: String,
     pub lat: f64,
     pub lng: f64,
+    /// A route within this distance of the position covers the town. It is larger for a city.
+    pub radius_m: i32,
     pub covered: bool,
 }
 

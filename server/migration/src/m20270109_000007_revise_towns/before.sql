@@ -4,6 +4,11 @@ ALTER TABLE towns
     DROP COLUMN bounds,
     ADD COLUMN radius_m integer NOT NULL DEFAULT 1500 CHECK (radius_m BETWEEN 1 AND 20000);
 
+CREATE OR REPLACE VIEW town_coverage AS
+SELECT id, name, county, lat, lng,
+    (SELECT max(walked_on) FROM route_towns WHERE town_id = towns.id) AS last_walked_on, radius_m
+FROM towns;
+
 -- Each row gets the id that it has in towns, which identifies it after any edit by the operator.
 CREATE TEMPORARY TABLE base_towns (
     id integer GENERATED ALWAYS AS IDENTITY, name text, county text, lat float8, lng float8

@@ -11,6 +11,7 @@ pub struct Model {
     pub county: String,
     pub lat: f64,
     pub lng: f64,
+    pub radius_m: i32,
     pub last_walked_on: Option<Date>,
 }
 

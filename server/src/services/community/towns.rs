@@ -33,6 +33,7 @@ pub async fn list_towns(
             county: town.county,
             lat: town.lat,
             lng: town.lng,
+            radius_m: town.radius_m,
             covered: town.last_walked_on.is_some_and(|date| date >= window_start),
         })
         .collect())
