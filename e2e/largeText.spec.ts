@@ -42,6 +42,18 @@ test('shows an arrow until a long screen is scrolled', async ({
   await expect(getButton(page, 'Scroll down')).toBeHidden();
 });
 
+test('shows an arrow until a long list is scrolled', async ({
+  page,
+  phone,
+}) => {
+  await phone.addWalks([{ focus: 'Schools' }, { focus: 'Shops' }]);
+  await phone.openTab('History');
+
+  await pressButton(page, 'Scroll down');
+
+  await expect(getButton(page, 'Scroll down')).toBeHidden();
+});
+
 test('shows a toast below Back', async ({ page, phone }) => {
   await phone.addWalks([{ focus: 'Schools' }]);
   await phone.openTab('History');

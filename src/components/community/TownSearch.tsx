@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import type { Town } from '../../api/generated';
 import { TOWNS_QUERY } from '../../community/queries';
 import { searchTowns } from '../../community/searchTowns';
 import { useCommunityQuery } from '../../community/useCommunityQuery';
+import { AppList } from '../common/AppList';
 import { Divider } from '../common/Divider';
 import { Screen } from '../common/Screen';
 import { SearchHeader } from '../common/SearchHeader';
@@ -61,7 +61,7 @@ export function TownSearch({
           />
         </QueryContent>
       ) : (
-        <FlashList
+        <AppList
           // The results of a new query start at the top.
           key={query}
           data={matches}
@@ -73,8 +73,6 @@ export function TownSearch({
             />
           )}
           ItemSeparatorComponent={Divider}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           contentContainerStyle={styles.list}
         />
       )}

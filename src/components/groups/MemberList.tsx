@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useCommunityQuery } from '../../community/useCommunityQuery';
 import { createMembersQuery } from '../../groups/queries';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/theme';
+import { AppList } from '../common/AppList';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { CardListItem } from '../common/CardListItem';
@@ -100,7 +100,7 @@ export function MemberList({ group }: { group: Group }): ReactElement {
   }
   return (
     <Screen isScrollable={false} header={header}>
-      <FlashList
+      <AppList
         data={members}
         keyExtractor={member => member.member_id}
         renderItem={({ item, index }) => (

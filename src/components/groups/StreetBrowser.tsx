@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +6,13 @@ import { filterStreets, type StreetFilter } from '../../groups/streetFilters';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles/theme';
 import { formatInteger } from '../../utils/format';
+import { AppList } from '../common/AppList';
 import { CardListItem } from '../common/CardListItem';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
-import { SEARCHABLE_LIST_PROPS } from '../common/searchableListProps';
 import { StatusMessage } from '../common/StatusMessage';
 import { TextField } from '../common/TextField';
 import { OldCopyBanner } from '../community/OldCopyBanner';
@@ -103,7 +102,7 @@ export function StreetBrowser({
         />
       }
     >
-      <FlashList
+      <AppList
         data={streets}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item, index }) => (
@@ -133,7 +132,6 @@ export function StreetBrowser({
         ListFooterComponent={
           streets.length > 0 ? <StreetCredit style={styles.credit} /> : null
         }
-        {...SEARCHABLE_LIST_PROPS}
         contentContainerStyle={styles.list}
       />
     </Screen>

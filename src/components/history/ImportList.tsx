@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeRefusal } from '../../gpx/describeRefusal';
 import type { ImportRow } from '../../gpx/importReview';
 import { spacing } from '../../styles/theme';
+import { AppList } from '../common/AppList';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { DownloadNotice } from './DownloadNotice';
@@ -44,7 +44,7 @@ export function ImportList({
   }
 
   return (
-    <FlashList
+    <AppList
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../account/useSession';
@@ -12,7 +12,7 @@ import { useRecorderStatus } from '../../recording/useRecorderStatus';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../styles/theme';
 import type { SavedWalk } from '../../types/walk';
-import { SEARCHABLE_LIST_PROPS } from '../common/searchableListProps';
+import { AppList } from '../common/AppList';
 import { MonthCard } from './MonthCard';
 import { WalkRow } from './WalkRow';
 
@@ -49,8 +49,8 @@ export function WalkList({
   }, [isRecorderIdle, query]);
 
   return (
-    <FlashList
-      ref={listRef}
+    <AppList
+      listRef={listRef}
       data={items}
       keyExtractor={item => (isMonth(item) ? item.yearMonth : item.localId)}
       getItemType={item => (isMonth(item) ? 'month' : 'walk')}
@@ -71,7 +71,6 @@ export function WalkList({
       refreshing={refreshAction.isPending}
       onRefresh={isSignedIn ? refreshAction.runAction : undefined}
       ListHeaderComponent={header}
-      {...SEARCHABLE_LIST_PROPS}
       contentContainerStyle={styles.content}
     />
   );

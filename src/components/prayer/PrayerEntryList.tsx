@@ -1,16 +1,16 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import type { PrayerEntry } from '../../prayer/list/prayerEntries';
 import { spacing } from '../../styles/theme';
-import { SEARCHABLE_LIST_PROPS } from '../common/searchableListProps';
+import { AppList } from '../common/AppList';
 import { PrayerCard } from './PrayerCard';
 
 interface PrayerEntryListProps {
   entries: readonly PrayerEntry[];
   header?: ReactElement;
-  ref?: Ref<FlashListRef<PrayerEntry>>;
+  ref?: RefObject<FlashListRef<PrayerEntry> | null>;
 }
 
 export function PrayerEntryList({
@@ -20,13 +20,12 @@ export function PrayerEntryList({
 }: PrayerEntryListProps): ReactElement {
   const today = useToday();
   return (
-    <FlashList
-      ref={ref}
+    <AppList
+      listRef={ref}
       data={entries}
       keyExtractor={entry => entry.id}
       renderItem={({ item }) => <PrayerCard entry={item} today={today} />}
       ListHeaderComponent={header}
-      {...SEARCHABLE_LIST_PROPS}
       contentContainerStyle={styles.content}
     />
   );
