@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { formatLocalDate } from '../utils/format';
@@ -14,9 +15,15 @@ export function calculateStreak(
   walkDates: ReadonlySet<string>,
   today: string,
 ): number {
-  const lastDate = addDays(parseISO(today), walkDates.has(today) ? 0 : -1);
+  // In UTC each day has the same length, and a streak of years is counted without a time zone lookup.
+  const lastDayMs =
+    Date.parse(today) - (walkDates.has(today) ? 0 : millisecondsInDay);
+  const getDate = (daysBefore: number): string =>
+    new Date(lastDayMs - daysBefore * millisecondsInDay)
+      .toISOString()
+      .slice(0, 10);
   let dayCount = 0;
-  while (walkDates.has(formatLocalDate(addDays(lastDate, -dayCount)))) {
+  while (walkDates.has(getDate(dayCount))) {
     dayCount++;
   }
   return dayCount;
