@@ -13,10 +13,10 @@ test('start-up failure', async ({ page, captureScreen }) => {
   await captureScreen('startup-failure', { includeLargeText: true });
 });
 
-test('toast', async ({ page, phone, captureScreen }) => {
+test('refused marker', async ({ page, phone, captureScreen }) => {
   await phone.openAsGuest();
   await pressButton(page, 'Start prayer walk');
-  await captureScreen('toast', {
+  await captureScreen('active-no-position', {
     includeLargeText: true,
     beforeCapture: () => pressButton(page, 'Prayed here'),
   });

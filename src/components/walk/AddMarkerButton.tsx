@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MAX_MARKER_COUNT } from '../../config/limits';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { floatingShadow, spacing } from '../../styles/theme';
 import type { PrayerMarker } from '../../types/walk';
 import { Banner } from '../common/Banner';
@@ -30,6 +32,8 @@ export function AddMarkerButton({
 }: AddMarkerButtonProps): ReactElement {
   const { t } = useTranslation();
   const { recorder, services } = useRuntime();
+  const showToast = useToast();
+  const isLargeText = useIsLargeText();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const addedMarker = markers.find(marker => marker.id === outcome?.markerId);
 
@@ -43,25 +47,30 @@ export function AddMarkerButton({
     }
   }, [outcome]);
 
+  /** A toast covers the prayer, but with large text there is no room beside the button. */
+  function showRefusal(refusal: string): void {
+    if (isLargeText) {
+      showToast(refusal);
+    } else {
+      setOutcome({ refusal });
+    }
+  }
+
   const addAction = useAction(async () => {
     const marker = await recorder.addMarker();
     if (marker) {
       services.playHaptic('marker');
       AccessibilityInfo.announceForAccessibility(t('prayer.markers.added'));
       setOutcome({ markerId: marker.id });
+    } else if (markers.length >= MAX_MARKER_COUNT) {
+      showRefusal(t('prayer.markers.limit', { maxCount: MAX_MARKER_COUNT }));
     } else {
-      setOutcome({
-        refusal:
-          markers.length >= MAX_MARKER_COUNT
-            ? t('prayer.markers.limit', { maxCount: MAX_MARKER_COUNT })
-            : t('prayer.markers.noPosition'),
-      });
+      showRefusal(t('prayer.markers.noPosition'));
     }
   });
 
   return (
     <View style={styles.column}>
-      {/* A toast would cover the prayer. */}
       {outcome?.refusal && (
         <Banner
           icon="map-marker-off-outline"
