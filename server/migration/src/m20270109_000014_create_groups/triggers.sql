@@ -57,29 +57,32 @@ FOR EACH STATEMENT EXECUTE FUNCTION update_section_counts();
 -- for the walks that changed in between.
 CREATE FUNCTION recount_sections() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-    counted_walks group_walks[] := ARRAY(
-        SELECT group_walks FROM group_walks WHERE group_id = NEW.id AND walked_on <@ NEW.dates
-    );
-    new_counts group_section_counts[] := ARRAY(
+    counted_walks group_walks[];
+    -- A ctid identifies one version of a row, and is not reused while the calling statement runs.
+    counted_versions tid[];
+    new_counts group_section_counts[];
+BEGIN
+    SELECT array_agg(group_walks), array_agg(ctid) INTO counted_walks, counted_versions
+    FROM group_walks WHERE group_id = NEW.id AND walked_on <@ NEW.dates;
+    new_counts := ARRAY(
         SELECT ROW(NEW.id, section_id, count(*))::group_section_counts
-        FROM (SELECT unnest(section_ids) AS section_id FROM unnest(counted_walks) WHERE NOT is_hidden) AS sections
+        FROM (SELECT unnest(section_ids) FROM unnest(counted_walks) WHERE NOT is_hidden) AS sections (section_id)
         GROUP BY section_id
     );
-    added_walks group_walks[];
-    removed_walks group_walks[];
-BEGIN
-    PERFORM lock_section_counts(ARRAY[NEW.id]);
-    DELETE FROM group_section_counts WHERE group_id = NEW.id;
-    INSERT INTO group_section_counts SELECT * FROM unnest(new_counts);
 
-    SELECT array_agg(stored) FILTER (WHERE stored.walk_id IS NOT NULL),
-        array_agg(counted) FILTER (WHERE counted.walk_id IS NOT NULL)
-    INTO added_walks, removed_walks
-    FROM (SELECT * FROM group_walks WHERE group_id = NEW.id AND walked_on <@ NEW.dates) AS stored
-    FULL JOIN unnest(counted_walks) AS counted USING (walk_id)
-    WHERE (stored.is_hidden, stored.section_ids) IS DISTINCT FROM (counted.is_hidden, counted.section_ids);
-    PERFORM add_section_counts(added_walks, 1);
-    PERFORM add_section_counts(removed_walks, -1);
+    PERFORM lock_section_counts(ARRAY[NEW.id]);
+    DELETE FROM group_section_counts
+    WHERE group_id = NEW.id AND section_id NOT IN (SELECT section_id FROM unnest(new_counts));
+    MERGE INTO group_section_counts AS stored USING unnest(new_counts) AS counted
+    ON stored.group_id = NEW.id AND stored.section_id = counted.section_id
+    WHEN MATCHED AND stored.walk_count <> counted.walk_count THEN UPDATE SET walk_count = counted.walk_count
+    WHEN NOT MATCHED THEN INSERT VALUES (NEW.id, counted.section_id, counted.walk_count);
+
+    PERFORM add_section_counts(array_agg(group_walks), 1) FROM group_walks
+    WHERE group_id = NEW.id AND walked_on <@ NEW.dates AND ctid NOT IN (SELECT unnest(counted_versions));
+    PERFORM add_section_counts(array_agg(counted_walks[index]), -1)
+    FROM unnest(counted_versions) WITH ORDINALITY AS counted (version, index)
+    WHERE NOT EXISTS (SELECT FROM group_walks WHERE ctid = version);
     RETURN NULL;
 END $$;
 
