@@ -33,14 +33,14 @@ test('omits a waiting town’s name that would be beside a covered town', () => 
   expect(names).not.toContain('Oranmore');
 });
 
-test('names the county’s namesake between two covered towns', () => {
+test('hides no covered town behind the name of the county’s namesake', () => {
   const names = listLabelledNames([
     buildTown({ y: 1500, covered: true }),
     buildTown({ y: -1500, covered: true }),
-    buildTown({ name: 'Galway' }),
+    buildTown({ name: 'Galway', covered: true }),
   ]);
 
-  expect(names).toContain('Galway');
+  expect(names).not.toContain('Galway');
 });
 
 test('names the larger of two waiting towns whose names do not both fit', () => {

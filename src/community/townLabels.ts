@@ -76,16 +76,11 @@ export function placeTownLabels(
     .map(town => locateTown(town, frame));
   for (const town of [...towns].sort(compareByPriority)) {
     const margin = town.covered ? 0 : COVERED_TOWN_CLEARANCE;
-    const options = listLabelOptions(town, frame).filter(
-      option => !labels.some(other => doLabelsOverlap(option, other)),
-    );
-    const clearOption = options.find(
+    const label = listLabelOptions(town, frame).find(
       option =>
+        !labels.some(other => doLabelsOverlap(option, other)) &&
         !coveredPoints.some(point => doesLabelCover(option, point, margin)),
     );
-    // A city is named even when its suburbs surround it.
-    const label =
-      clearOption ?? (isCountyNamesake(town) ? options[0] : undefined);
     if (label) {
       labels.push(label);
     }
